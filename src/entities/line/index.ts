@@ -1,0 +1,4 @@
+export { getLineFill, getModeColor, getModeIcon } from './model/modes';
+export { useLineLabel } from './model/useLineLabel';
+export { LineBadge } from './ui/LineBadge';
+export { ModeCircle } from './ui/ModeCircle';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { triggerHaptic } from '@/shared/lib';
+
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/theme';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  /** When defined, the chip is a checkbox instead of a button. */
+  isSelected?: boolean;
+  /** Adds a shadow, for use over a map. */
+  isFloating?: boolean;
+  'aria-label'?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  isFloating = false,
+  'aria-label': spokenLabel = label,
+}: ChipProps): ReactElement {
+  const { shadows } = useTheme();
+  const isCheckbox = isSelected !== undefined;
+  const color = isSelected ? 'on-brand' : 'text';
+  const borderClass = isFloating ? 'border-surface' : 'border-border-strong';
+
+  function handlePress(): void {
+    if (isCheckbox) triggerHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-label={spokenLabel}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      className="max-w-full py-[3px] active:opacity-70"
+    >
+      <View
+        className={`min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-brand bg-brand' : `bg-surface ${borderClass}`}`}
+        style={isFloating && { boxShadow: shadows.card }}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="caption" weight="semibold" color={color} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon, type IconName } from '../primitives/Icon';
+import { useTheme, type ColorProps } from '../theme/theme';
+
+const VARIANT_CLASSES = {
+  plain: '',
+  floating: 'bg-surface',
+  surface: 'bg-surface',
+  tonal: 'bg-brand-subtle',
+};
+
+interface IconButtonProps extends ColorProps {
+  icon: IconName;
+  /** The accessibility label. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANT_CLASSES;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  color = variant === 'tonal' ? 'brand' : 'text',
+  customColor,
+  isSelected,
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  const { shadows } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : ''}`}
+      style={variant === 'floating' && { boxShadow: shadows.floating }}
+    >
+      <Icon name={icon} size={24} color={color} customColor={customColor} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,95 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import { useContext, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { addAlpha } from '@/shared/lib';
+
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../theme/theme';
+
+const TAB_ICONS: Record<string, { focused: IconName; unfocused: IconName }> = {
+  PlanTab: { focused: 'directions', unfocused: 'directions' },
+  NearbyTab: { focused: 'map-marker-radius', unfocused: 'map-marker-radius-outline' },
+  TrafficTab: { focused: 'traffic-light', unfocused: 'traffic-light-outline' },
+  WalletTab: { focused: 'wallet', unfocused: 'wallet-outline' },
+  AccountTab: { focused: 'account-circle', unfocused: 'account-circle-outline' },
+};
+
+interface TabButtonProps {
+  routeName: string;
+  title: string | undefined;
+  isFocused: boolean;
+  onPress: () => void;
+}
+
+function TabButton({ routeName, title, isFocused, onPress }: TabButtonProps): ReactElement {
+  const icons = TAB_ICONS[routeName];
+  const color = isFocused ? 'brand' : 'text-secondary';
+  return (
+    <Pressable
+      role="tab"
+      aria-label={title}
+      aria-selected={isFocused}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={title}
+      onPress={onPress}
+      className={`h-[54px] flex-1 items-center justify-center rounded-full active:opacity-60 ${isFocused ? 'bg-brand-subtle' : 'bg-transparent'}`}
+    >
+      {icons && <Icon name={isFocused ? icons.focused : icons.unfocused} size={24} color={color} />}
+      <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+        {title}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const { scheme, colors, shadows } = useTheme();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+
+  function selectTab(route: (typeof state.routes)[number], isFocused: boolean): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View
+      className="absolute inset-x-0 bottom-0 px-4"
+      style={[styles.container, { paddingBottom: Math.max(insets.bottom, 12) }]}
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+    >
+      <View className="rounded-full" style={{ boxShadow: shadows.floating }}>
+        <View className="overflow-hidden rounded-full border border-border">
+          <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />
+          <View
+            role="tablist"
+            className="flex-row p-[3px]"
+            style={{ backgroundColor: addAlpha(colors.surface, 0.84) }}
+          >
+            {state.routes.map((route, index) => (
+              <TabButton
+                key={route.key}
+                routeName={route.name}
+                title={descriptors[route.key]?.options.title}
+                isFocused={index === state.index}
+                onPress={() => selectTab(route, index === state.index)}
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });

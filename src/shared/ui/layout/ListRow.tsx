@@ -1,0 +1,91 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type AccessibilityProps } from 'react-native';
+
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+
+export interface RowContentProps {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  isDisabled?: boolean;
+  /** False removes the horizontal padding, for a row inside a padded parent. */
+  isInset?: boolean;
+  'aria-label'?: string;
+}
+
+interface ListRowProps extends RowContentProps, Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  value,
+  trailing,
+  onPress,
+  hasChevron = false,
+  isDestructive = false,
+  isDisabled = false,
+  isInset = true,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${isInset ? 'px-4' : ''} ${isDisabled ? 'opacity-50' : ''}`;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        {typeof title === 'string' ? (
+          <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && (
+              <Text variant="caption" color="text-secondary">
+                {subtitle}
+              </Text>
+            )
+          : subtitle}
+      </View>
+      {value ? (
+        <Text variant="caption" color="text-secondary" className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color="text-secondary" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View
+        accessible={accessibilityProps['aria-label'] !== undefined}
+        className={className}
+        {...accessibilityProps}
+      >
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      className={`${className} active:opacity-60`}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActionBar } from '../layout/ActionBar';
+import { useBottomClearance } from '../layout/useBottomClearance';
+import { SHEET_PROPS } from './sheetProps';
+
+/** The height of `MapControls` below the top safe area inset. */
+export const MAP_CONTROLS_HEIGHT = 60;
+
+/** A row of floating buttons at the top of a full-bleed map. */
+export function MapControls({ children }: PropsWithChildren): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="absolute inset-x-0 flex-row items-center justify-between gap-2 px-4 py-2"
+      style={[styles.controls, { top: insets.top }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface MapSheetProps {
+  /** The height of the map that the collapsed sheet covers, including `footer`. */
+  collapsedHeight: number;
+  /** Buttons, which the sheet pins to the bottom of the screen in an `ActionBar`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A permanent sheet over a map. It expands up to `MapControls`. */
+export function MapSheet({ collapsedHeight, footer, children }: MapSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const bottomClearance = useBottomClearance();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <BottomSheet
+        {...SHEET_PROPS}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        snapPoints={[collapsedHeight, '100%']}
+        topInset={insets.top + MAP_CONTROLS_HEIGHT}
+      >
+        <BottomSheetScrollView>
+          <View
+            className="gap-3 px-5 pt-1"
+            style={{ paddingBottom: 16 + (footer ? footerHeight : bottomClearance) }}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      {footer && (
+        <View
+          className="absolute inset-x-0 bottom-0"
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <ActionBar>{footer}</ActionBar>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { pointerEvents: 'box-none' } });

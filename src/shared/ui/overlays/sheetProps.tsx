@@ -1,0 +1,29 @@
+import type { BottomSheetBackgroundProps, BottomSheetProps } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTheme } from '../theme/theme';
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  const { shadows } = useTheme();
+  return (
+    <View className="rounded-t-sheet bg-surface" style={[style, { boxShadow: shadows.floating }]} />
+  );
+}
+
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center py-2">
+      <View className="h-1 w-10 rounded-full bg-border-strong" />
+    </View>
+  );
+}
+
+// By default the library exposes the whole sheet as one accessibility element, labelled in English.
+export const SHEET_PROPS = {
+  accessible: false,
+  accessibilityLabel: null,
+  accessibilityRole: null,
+  backgroundComponent: SheetBackground,
+  handleComponent: SheetHandle,
+} satisfies Partial<BottomSheetProps>;
