@@ -1,0 +1,34 @@
+import { getDistanceMeters } from '../geo.ts';
+import type { LatLon } from '../geo.ts';
+import type { StreetLink } from './edge-geometry.ts';
+import { WALK_SPEED_METERS_PER_SECOND } from './street-graph.ts';
+import type { StreetPath } from './street-path.ts';
+
+export interface LinkedPoint extends LatLon {
+  /** Null when the profile has no usable edge near the point. */
+  link: StreetLink | null;
+  /** True when no walkable edge is near the point, whatever the profile. */
+  isOutsideExtract: boolean;
+}
+
+const DETOUR_FACTOR = 1.3;
+// Points this close share a pavement, so a path by way of the street's centre line would be longer.
+const MAX_ADJACENT_METERS = 10;
+
+/**
+ * Returns the straight walk between two points when the street graph cannot describe that walk.
+ * Two points inside the extract get null, even if no street joins them: a river may lie between.
+ */
+export function findStraightWalk(from: LinkedPoint, to: LinkedPoint): StreetPath | null {
+  const straightMeters = getDistanceMeters(from, to);
+  const isApproximate = straightMeters > MAX_ADJACENT_METERS;
+  if (isApproximate && !from.isOutsideExtract && !to.isOutsideExtract) return null;
+  const distanceMeters = straightMeters * (isApproximate ? DETOUR_FACTOR : 1);
+  return {
+    durationSeconds: Math.round(distanceMeters / WALK_SPEED_METERS_PER_SECOND),
+    distanceMeters: Math.round(distanceMeters),
+    geometry: [from, to].map(({ lat, lon }) => ({ lat, lon })),
+    steps: [],
+    isApproximate,
+  };
+}

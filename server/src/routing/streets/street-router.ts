@@ -1,0 +1,194 @@
+import { getDistanceMeters } from '../geo.ts';
+import type { LatLon } from '../geo.ts';
+import { buildSteps } from './directions.ts';
+import { getArcPathPoints, joinPaths } from './edge-geometry.ts';
+import type { StreetLink } from './edge-geometry.ts';
+import { createSearchBuffers, findArrival, runSearch } from './graph-search.ts';
+import type { Search, SearchBuffers } from './graph-search.ts';
+import { createPointLinker } from './point-linker.ts';
+import type { RoadSpeeds } from './road-speeds.ts';
+import { getArcPath } from './search-tree.ts';
+import type { Arrival, SearchTree } from './search-tree.ts';
+import { createSpatialIndex } from './spatial-index.ts';
+import { findStraightWalk } from './straight-walk.ts';
+import { WALK_SPEED_METERS_PER_SECOND } from './street-graph.ts';
+import type { StreetGraph, StreetProfile, Weights } from './street-graph.ts';
+import type { StreetPath } from './street-path.ts';
+import { linkEndpoint, linkTargets } from './street-targets.ts';
+import type { LinkContext, StreetTargets } from './street-targets.ts';
+
+interface PathQuery {
+  from: LatLon;
+  to: LatLon;
+  profile: StreetProfile;
+  maxDurationSeconds?: number;
+  /** Affects the car profile only. */
+  roadSpeeds?: RoadSpeeds | null;
+}
+
+interface TargetQuery {
+  point: LatLon;
+  /** `forward` travels from `point` to the targets, and `reverse` from the targets to `point`. */
+  direction: 'forward' | 'reverse';
+  targets: StreetTargets;
+  maxDurationSeconds: number;
+  roadSpeeds?: RoadSpeeds | null;
+}
+
+export interface ReachedTarget {
+  targetIndex: number;
+  durationSeconds: number;
+  distanceMeters: number;
+}
+
+/** The result of a bounded search. It stays valid while the router runs other searches. */
+export interface TargetSearch {
+  reachedTargets: ReachedTarget[];
+  getPath: (targetIndex: number) => StreetPath;
+}
+
+export interface StreetRouter {
+  linkPoint: (point: LatLon, profile: StreetProfile) => StreetLink | null;
+  linkTargets: (points: readonly LatLon[], profile: StreetProfile) => StreetTargets;
+  findPath: (query: PathQuery) => StreetPath | null;
+  searchTargets: (query: TargetQuery) => TargetSearch;
+}
+
+interface RouterContext extends LinkContext {
+  buffers: SearchBuffers;
+}
+
+export function createStreetRouter(graph: StreetGraph): StreetRouter {
+  const context: RouterContext = {
+    graph,
+    linker: createPointLinker(graph.network),
+    buffers: createSearchBuffers(graph.network),
+  };
+  return {
+    linkPoint: (point, profile) => linkEndpoint(context, point, profile).link,
+    linkTargets: (points, profile) => linkTargets(context, points, profile),
+    findPath: (query) => findPath(context, query),
+    searchTargets: (query) => searchTargets(context, query),
+  };
+}
+
+function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
+  const { profile, maxDurationSeconds = Infinity } = query;
+  const rangeMeters = getRangeMeters(profile, maxDurationSeconds);
+  if (getDistanceMeters(query.from, query.to) > rangeMeters) return null;
+
+  const from = linkEndpoint(context, query.from, profile);
+  const to = linkEndpoint(context, query.to, profile);
+  const straightWalk = isWalkProfile(profile) ? findStraightWalk(from, to) : null;
+  if (straightWalk) return straightWalk.durationSeconds <= maxDurationSeconds ? straightWalk : null;
+  if (!from.link || !to.link) return null;
+
+  const search = runSearch(context.buffers, {
+    weights: getWeights(context.graph, profile, query.roadSpeeds),
+    sources: [from.link],
+    maxDurationSeconds,
+    goal: { point: to, links: [to.link] },
+  });
+  return search.goalArrival && buildPath(context.graph, search, search.goalArrival, [from, to]);
+}
+
+function searchTargets(context: RouterContext, query: TargetQuery): TargetSearch {
+  const { targets, maxDurationSeconds } = query;
+  const { profile } = targets;
+  const isReverse = query.direction === 'reverse';
+  const point = linkEndpoint(context, query.point, profile);
+  const search = runSearch(context.buffers, {
+    weights: getWeights(context.graph, profile, query.roadSpeeds),
+    sources: point.link ? [point.link] : [],
+    isReverse,
+    maxDurationSeconds,
+  });
+  const tree = copyTree(search);
+
+  const reachedTargets: ReachedTarget[] = [];
+  const results = new Map<number, StreetPath | Arrival>();
+  const rangeMeters = getRangeMeters(profile, maxDurationSeconds);
+  for (const targetIndex of createSpatialIndex(targets.pointIndexData).findItems(
+    point,
+    rangeMeters,
+  )) {
+    const target = targets.points[targetIndex]!;
+    const straightWalk = isWalkProfile(profile)
+      ? findStraightWalk(...orderEnds(point, target, isReverse))
+      : null;
+    const result = straightWalk ?? (target.link && findArrival(search, target.link));
+    if (!result || result.durationSeconds > maxDurationSeconds) continue;
+    results.set(targetIndex, result);
+    reachedTargets.push({
+      targetIndex,
+      durationSeconds: Math.round(result.durationSeconds),
+      distanceMeters: Math.round(result.distanceMeters),
+    });
+  }
+
+  return {
+    reachedTargets,
+    getPath(targetIndex) {
+      const result = results.get(targetIndex);
+      if (!result) throw new RangeError(`targetIndex=${targetIndex} was not reached`);
+      if ('geometry' in result) return result;
+      const ends = orderEnds(point, targets.points[targetIndex]!, isReverse);
+      return buildPath(context.graph, tree, result, ends);
+    },
+  };
+}
+
+function orderEnds<Point>(point: Point, target: Point, isReverse: boolean): [Point, Point] {
+  return isReverse ? [target, point] : [point, target];
+}
+
+function isWalkProfile(profile: StreetProfile): boolean {
+  return profile === 'walk' || profile === 'stepFree';
+}
+
+/** Returns an upper bound of the straight-line distance covered in `durationSeconds`. */
+function getRangeMeters(profile: StreetProfile, durationSeconds: number): number {
+  return isWalkProfile(profile) ? durationSeconds * WALK_SPEED_METERS_PER_SECOND : Infinity;
+}
+
+function getWeights(
+  graph: StreetGraph,
+  profile: StreetProfile,
+  roadSpeeds?: RoadSpeeds | null,
+): Weights {
+  const weights = graph.weights[profile];
+  return profile === 'car' && roadSpeeds ? { ...weights, ...roadSpeeds } : weights;
+}
+
+function copyTree({ sources, isReverse, buffers }: Search): SearchTree {
+  return {
+    sources,
+    isReverse,
+    labelArcs: buffers.labelArcs.slice(0, buffers.labelCount),
+    labelParents: buffers.labelParents.slice(0, buffers.labelCount),
+  };
+}
+
+function buildPath(
+  graph: StreetGraph,
+  tree: SearchTree,
+  arrival: Arrival,
+  [from, to]: [LatLon, LatLon],
+): StreetPath {
+  const arcPath = getArcPath(tree, arrival);
+  const arcPoints = getArcPathPoints(graph.network, arcPath);
+  const steps = buildSteps(graph, arcPath.arcs, arcPoints);
+  steps[0]!.distanceMeters += Math.round(arcPath.start.offsetMeters);
+  steps.at(-1)!.distanceMeters += Math.round(arcPath.end.offsetMeters);
+  return {
+    durationSeconds: Math.round(arrival.durationSeconds),
+    distanceMeters: Math.round(arrival.distanceMeters),
+    geometry: joinPaths([
+      [{ lat: from.lat, lon: from.lon }],
+      ...arcPoints,
+      [{ lat: to.lat, lon: to.lon }],
+    ]),
+    steps,
+    isApproximate: false,
+  };
+}
