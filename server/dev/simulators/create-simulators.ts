@@ -1,0 +1,30 @@
+import { createGbfsSimulator, type GbfsSimulator } from './gbfs/gbfs-simulator.ts';
+import {
+  createGtfsRealtimeSimulator,
+  type GtfsRealtimeSimulator,
+} from './gtfs-realtime/gtfs-realtime-simulator.ts';
+import { createIngestSimulator, type IngestSimulator } from './ingest/ingest-simulator.ts';
+import { createMailSimulator, type MailSimulator } from './mail/mail-simulator.ts';
+import { createPaymentSimulator, type PaymentSimulator } from './payments/payment-simulator.ts';
+import { createPushSimulator, type PushSimulator } from './push/push-simulator.ts';
+import type { SimulatorSetup } from './simulator.ts';
+
+export type Simulators = {
+  mail: MailSimulator;
+  push: PushSimulator;
+  payments: PaymentSimulator;
+  gtfsRealtime: GtfsRealtimeSimulator;
+  gbfs: GbfsSimulator;
+  ingest: IngestSimulator;
+};
+
+export async function createSimulators(setup: SimulatorSetup): Promise<Simulators> {
+  return {
+    mail: await createMailSimulator(setup),
+    push: createPushSimulator(setup),
+    payments: createPaymentSimulator(setup),
+    gtfsRealtime: createGtfsRealtimeSimulator(setup),
+    gbfs: createGbfsSimulator(setup),
+    ingest: createIngestSimulator(setup),
+  };
+}

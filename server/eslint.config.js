@@ -1,0 +1,52 @@
+import eslint from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import tseslint from 'typescript-eslint';
+
+/** Forbids imports from the named directories, so that dependencies point one way. */
+function forbidImports(files, directories) {
+  const regex = `^(\\.\\./)+(${directories.join('|')})/`;
+  const message = `${files} must not import from: ${directories.join(', ')}.`;
+  return {
+    files: [files],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+  };
+}
+
+const tooling = ['dev', 'test', 'bench'];
+const application = [...tooling, 'admin', 'modules', 'http'];
+
+export default defineConfig(
+  { ignores: ['dist', '.cache', '**/node_modules'] },
+  eslint.configs.recommended,
+  tseslint.configs.recommendedTypeChecked,
+  {
+    languageOptions: {
+      parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Fastify treats an async hook or handler differently from a callback one.
+      '@typescript-eslint/require-await': 'off',
+    },
+  },
+  {
+    // Typed arrays are indexed within their bounds by construction.
+    files: ['src/{routing,region}/**', 'dev/demo-region/**', 'bench/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  {
+    files: ['**/*.test.*', 'test/**', 'bench/peers/**', '*.config.*'],
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'off',
+      '@typescript-eslint/no-non-null-assertion': 'off',
+    },
+  },
+  forbidImports('src/**', tooling),
+  forbidImports('src/modules/**', [...tooling, 'admin']),
+  forbidImports('src/{gateways,realtime,region,db}/**', application),
+  forbidImports('src/routing/**', [...application, 'gateways', 'realtime', 'region', 'db']),
+);

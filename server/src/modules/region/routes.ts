@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { ApiInstance } from '../../http/api-instance.ts';
+import { latLonSchema } from '../../http/schemas.ts';
+import { attributionSchema } from '../../region/region-config.ts';
+import type { AppContext } from '../context.ts';
+import { DEFAULT_PREFERENCES } from '../../routing/planner/preferences.ts';
+import { preferencesSchema } from '../journeys/schemas.ts';
+import { LIMITS } from './limits.ts';
+
+const regionSchema = z
+  .object({
+    name: z.string(),
+    timeZone: z.string(),
+    currency: z.string(),
+    center: latLonSchema,
+    bounds: z
+      .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
+      .describe('The area with streets or stops. A position outside it is outside the region'),
+    attributions: z.array(attributionSchema),
+    services: z
+      .array(z.enum(['bike', 'car', 'taxi', 'carpool']))
+      .describe('The services that have a partner'),
+    defaultPreferences: preferencesSchema,
+    limits: z.object({
+      minWalkMin: z.int(),
+      maxWalkMin: z.int(),
+      liveDataMaxAgeMin: z.int(),
+      maxFavouriteLabelLength: z.int(),
+      maxTicketQuantity: z.int(),
+      carLeadTimeMin: z.int(),
+      minCarDurationHours: z.int(),
+      maxCarDurationHours: z.int(),
+      creditLimitCents: z.int(),
+    }),
+  })
+  .meta({ id: 'Region' });
+
+export function registerRegionRoutes(app: ApiInstance, { region, config }: AppContext): void {
+  app.get(
+    '/region',
+    {
+      config: { isPublic: true },
+      schema: { operationId: 'getRegion', tags: ['service'], response: { 200: regionSchema } },
+    },
+    (): z.infer<typeof regionSchema> => ({
+      name: region.name,
+      timeZone: region.timeZone,
+      currency: region.currency,
+      center: region.center,
+      bounds: { south: -90, west: -180, north: 90, east: 180 },
+      attributions: region.attributions,
+      services: ['bike', 'car', 'taxi', 'carpool'],
+      defaultPreferences: DEFAULT_PREFERENCES,
+      limits: { ...LIMITS, creditLimitCents: config.CREDIT_LIMIT_CENTS },
+    }),
+  );
+}

@@ -1,0 +1,57 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { types } from 'node:util';
+import { deserialize, serialize } from 'node:v8';
+import type { Region } from './region.ts';
+
+export const REGION_FILE_NAME = 'region.bin';
+
+/** Increment when `Region` changes, so that a server refuses a build that it would misread. */
+const FORMAT_VERSION = 1;
+
+interface RegionFile {
+  formatVersion: number;
+  region: Region;
+}
+
+type TypedArrayConstructor = new (buffer: SharedArrayBuffer) => NodeJS.TypedArray;
+
+export async function saveRegion(region: Region, directory: string): Promise<void> {
+  const file: RegionFile = { formatVersion: FORMAT_VERSION, region };
+  await writeFile(path.join(directory, REGION_FILE_NAME), serialize(file));
+}
+
+/** Loads a built region with its typed arrays on shared memory. */
+export async function loadRegion(directory: string): Promise<Region> {
+  const filePath = path.join(directory, REGION_FILE_NAME);
+  const { formatVersion, region } = await readRegionFile(filePath);
+  if (formatVersion !== FORMAT_VERSION) {
+    throw new Error(
+      `${filePath} has formatVersion=${formatVersion}, expected ${FORMAT_VERSION}. Run region:build again.`,
+    );
+  }
+  moveToSharedMemory(region);
+  return region;
+}
+
+async function readRegionFile(filePath: string): Promise<RegionFile> {
+  try {
+    return deserialize(await readFile(filePath)) as RegionFile;
+  } catch (error) {
+    throw new Error(`${filePath} is not a built region: ${String(error)}`, { cause: error });
+  }
+}
+
+function moveToSharedMemory(container: object): void {
+  for (const [key, value] of Object.entries(container) as [string, unknown][]) {
+    if (types.isTypedArray(value)) Reflect.set(container, key, copyToSharedMemory(value));
+    else if (typeof value === 'object' && value !== null) moveToSharedMemory(value);
+  }
+}
+
+function copyToSharedMemory(array: NodeJS.TypedArray): NodeJS.TypedArray {
+  if (types.isSharedArrayBuffer(array.buffer)) return array;
+  const buffer = new SharedArrayBuffer(array.byteLength);
+  new Uint8Array(buffer).set(new Uint8Array(array.buffer, array.byteOffset, array.byteLength));
+  return new (array.constructor as TypedArrayConstructor)(buffer);
+}

@@ -1,0 +1,39 @@
+import { afterAll, afterEach } from 'vitest';
+import { createAdjustableClock } from '../../dev/adjustable-clock.ts';
+import { dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
+import { prepareRegion } from '../../dev/prepare-region.ts';
+import { startStack, type DevelopmentStack, type StackOptions } from '../../dev/start-stack.ts';
+
+export const TEST_START_TIME = '2027-03-16T08:41:00+01:00';
+
+export type TestApp = DevelopmentStack;
+
+interface TestAppOptions extends Pick<StackOptions, 'environment' | 'logDestination'> {
+  startTime?: string;
+  /** Defaults to the demo region. */
+  regionConfigPath?: string;
+}
+
+/**
+ * Starts the API and the simulators on a new database. Call it at the top level of a test file.
+ * The clock is frozen; it and the fault switches are reset after each test.
+ */
+export async function createTestApp(options: TestAppOptions = {}): Promise<TestApp> {
+  const { startTime = TEST_START_TIME, regionConfigPath, ...stackOptions } = options;
+  const databaseUrl = generateTemporaryDatabaseUrl();
+  const stack = await startStack({
+    ...stackOptions,
+    databaseUrl,
+    regionDirectory: await prepareRegion(regionConfigPath),
+    clock: createAdjustableClock(startTime, { isFrozen: true }),
+  });
+  afterEach(() => {
+    stack.clock.set(startTime);
+    stack.faults.clear();
+  });
+  afterAll(async () => {
+    await stack.close();
+    await dropDatabase(databaseUrl);
+  });
+  return stack;
+}

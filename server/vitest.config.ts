@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 300_000,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{src,dev}/**/*.test.{ts,tsx}'] } },
+      { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'reference', include: ['test/reference/**/*.test.ts'], testTimeout: 300_000 },
+      },
+    ],
+  },
+});
