@@ -1,0 +1,34 @@
+import type { Station, TransitMode } from '../../routing/timetable/timetable.ts';
+import { findNearestStreet } from './addresses.ts';
+import type { StreetData } from './addresses.ts';
+import type { NamedLocation } from './geocoding-data.ts';
+
+const IMPORTANCE_BY_MODE: Record<TransitMode, number> = {
+  train: 0.75,
+  metro: 0.7,
+  tram: 0.65,
+  ferry: 0.55,
+  bus: 0.5,
+  coach: 0.4,
+};
+const IMPORTANCE_PER_LINE_DOUBLING = 0.05;
+const LOCALITY_RADIUS_METERS = 150;
+
+export function toStationLocation(station: Station, streetData: StreetData): NamedLocation {
+  const { id, name, lat, lon, modes, lineIndexes } = station;
+  const isRailwayStation = modes.includes('train');
+  const modeImportance = Math.max(0, ...modes.map((mode) => IMPORTANCE_BY_MODE[mode]));
+  const lineImportance = IMPORTANCE_PER_LINE_DOUBLING * Math.log2(lineIndexes.length || 1);
+  return {
+    id,
+    kind: 'stop',
+    name,
+    locality: findNearestStreet(streetData, station, LOCALITY_RADIUS_METERS)?.locality ?? null,
+    lat,
+    lon,
+    importance: Math.min(1, modeImportance + lineImportance),
+    // Rail feeds name a station after its town alone.
+    aliases: isRailwayStation ? [...station.aliases, `Gare de ${name}`] : station.aliases,
+    keywords: isRailwayStation ? `railway ${modes.join(' ')}` : `stop arret ${modes.join(' ')}`,
+  };
+}
