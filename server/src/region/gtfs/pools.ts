@@ -1,0 +1,67 @@
+const INITIAL_CAPACITY = 1024;
+const FNV_PRIME = 16_777_619;
+
+/** Returns `array`, or a larger copy when it is shorter than `minLength`. */
+export function ensureCapacity(array: Int32Array, minLength: number): Int32Array {
+  if (minLength <= array.length) return array;
+  const largerArray = new Int32Array(2 * minLength);
+  largerArray.set(array);
+  return largerArray;
+}
+
+/** Stores each distinct integer sequence once. */
+export class SequencePool {
+  #values: Int32Array = new Int32Array(INITIAL_CAPACITY);
+  #length = 0;
+  readonly #entries = new Map<number, { offset: number; length: number }>();
+
+  /** Returns the offset of `sequence` in `toArray()`. */
+  internSequence(sequence: number[]): number {
+    let hash = 0;
+    for (const value of sequence) hash = Math.imul(hash ^ value, FNV_PRIME);
+    // A hash collision moves on to the next key.
+    for (let entry = this.#entries.get(hash); entry; entry = this.#entries.get(++hash)) {
+      const { offset, length } = entry;
+      const isEqual =
+        length === sequence.length &&
+        sequence.every((value, index) => this.#values[offset + index] === value);
+      if (isEqual) return offset;
+    }
+
+    const offset = this.#length;
+    this.#length += sequence.length;
+    this.#values = ensureCapacity(this.#values, this.#length);
+    this.#values.set(sequence, offset);
+    this.#entries.set(hash, { offset, length: sequence.length });
+    return offset;
+  }
+
+  toArray(): Int32Array {
+    return this.#values.slice(0, this.#length);
+  }
+}
+
+/** Stores each distinct text once. Index 0 is the empty text. */
+export class TextPool {
+  readonly #indexes = new Map([['', 0]]);
+
+  /** Returns the index of `text` in `toArray()`. */
+  internText(text: string): number {
+    const index = this.#indexes.get(text);
+    if (index !== undefined) return index;
+    // A parsed value is a slice that would keep its whole CSV chunk in memory.
+    this.#indexes.set(structuredClone(text), this.#indexes.size);
+    return this.#indexes.size - 1;
+  }
+
+  toArray(): string[] {
+    return [...this.#indexes.keys()];
+  }
+}
+
+/** The deduplicated arrays of the Timetable, which all feeds add to. */
+export interface Pools {
+  timeProfiles: SequencePool;
+  stopLabels: SequencePool;
+  texts: TextPool;
+}
