@@ -25,11 +25,12 @@ async function writeFeed(feed: Feed, feedDirectory: string): Promise<void> {
 export async function generateDemoRegion(outputDirectory: string): Promise<string> {
   const layout = createRegionLayout(SEED);
   const feeds = createFeeds(layout);
+  const allRoutes = feeds.flatMap(({ routes }) => routes);
   const features = [
     ...layout.roads,
     ...layout.otherFeatures,
-    ...createTramTracks(feeds),
-    ...createFacilities(feeds, createRandom(SEED)),
+    ...createTramTracks(allRoutes),
+    ...createFacilities(allRoutes, createRandom(SEED)),
   ];
   const config = {
     name: BELRIVE.name,

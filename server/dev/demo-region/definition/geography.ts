@@ -143,7 +143,7 @@ export const TOWNS = [BELRIVE, VALMONT, SAINT_AUBIN, MONTFAUCON, CHENEVERT, PORT
 /** The outer end of a town's avenue. */
 export type TownExit = [town: Town, avenueIndex: number];
 
-export const COUNTRY_ROADS: { from: TownExit; to: TownExit | 'airport'; tags: Tags }[] = [
+export const COUNTRY_ROADS: { from: TownExit; to: TownExit | Point; tags: Tags }[] = [
   {
     from: [BELRIVE, 0],
     to: [VALMONT, 3],
@@ -172,7 +172,7 @@ export const COUNTRY_ROADS: { from: TownExit; to: TownExit | 'airport'; tags: Ta
   },
   {
     from: [BELRIVE, 7],
-    to: 'airport',
+    to: AIRPORT_TERMINAL,
     tags: { highway: 'primary', ref: 'D 85', name: "Route de l'Aéroport" },
   },
   {
@@ -199,6 +199,36 @@ export const COUNTRY_ROADS: { from: TownExit; to: TownExit | 'airport'; tags: Ta
     from: [SAINT_AUBIN, 1],
     to: [CHENEVERT, 2],
     tags: { highway: 'secondary', ref: 'D 41', name: 'Route des Étangs' },
+  },
+  {
+    from: [BELRIVE, 3],
+    to: [CHENEVERT, 2],
+    tags: { highway: 'secondary', ref: 'D 16', name: 'Route des Loges' },
+  },
+  {
+    from: [BELRIVE, 6],
+    to: { x: -1500, y: EXTENT.minY },
+    tags: { highway: 'secondary', ref: 'D 29', name: 'Route de Brumaire' },
+  },
+  {
+    from: [CHENEVERT, 0],
+    to: { x: -1700, y: EXTENT.maxY },
+    tags: { highway: 'secondary', ref: 'D 7', name: 'Route du Nord' },
+  },
+  {
+    from: [SAINT_AUBIN, 3],
+    to: { x: EXTENT.minX, y: -3300 },
+    tags: { highway: 'primary', ref: 'D 23', name: 'Route de Port-Océane' },
+  },
+  {
+    from: [PORT_LAZARE, 4],
+    to: { x: 12_600, y: EXTENT.minY },
+    tags: { highway: 'secondary', ref: 'D 64', name: 'Route des Hérons' },
+  },
+  {
+    from: [VALMONT, 6],
+    to: { x: EXTENT.maxX, y: 4500 },
+    tags: { highway: 'primary', ref: 'D 12', name: 'Route de Hautecombe' },
   },
 ];
 

@@ -42,7 +42,7 @@ export const KEY_STATIONS = {
   'Croix Verte': [BELRIVE, 1, 10],
   'Trois Moulins': [BELRIVE, 1, 12],
   'Sainte-Anne': [BELRIVE, 1, 14],
-  Hôpital: [BELRIVE, 1, 16],
+  Arsenal: [BELRIVE, 1, 16],
   Roseraie: [BELRIVE, 2, 0],
   'Haute Borne': [BELRIVE, 2, 1],
   Technopole: [BELRIVE, 2, 2],
@@ -120,13 +120,13 @@ export const BUS_LINES: RoadLine[] = [
     'C3',
     '8E3C97',
     'frequentBus',
-    ['Dervallons', 'Observatoire', 'Montplaisir', 'Octroi', 'Saint-Clair', 'Hôpital'],
+    ['Dervallons', 'Observatoire', 'Montplaisir', 'Octroi', 'Saint-Clair', 'Arsenal'],
   ],
   [
     'C4',
     '00A3B4',
     'frequentBus',
-    ['Dervallons', 'Croix Verte', 'Trois Moulins', 'Sainte-Anne', 'Hôpital'],
+    ['Dervallons', 'Croix Verte', 'Trois Moulins', 'Sainte-Anne', 'Arsenal'],
   ],
   [
     '10',
@@ -144,7 +144,7 @@ export const BUS_LINES: RoadLine[] = [
       'Jardin des Plantes',
       'Porte Saint-Clair',
       'Manufacture',
-      'Hôpital',
+      'Arsenal',
     ],
   ],
   [
@@ -197,7 +197,7 @@ export const COACH_LINES: RoadLine[] = [
     [
       'Gare de Belrive',
       'Porte Saint-Clair',
-      'Hôpital',
+      'Arsenal',
       'Stade',
       'Port-Lazare Centre',
       'Les Coteaux',

@@ -36,9 +36,3 @@ export interface Feed {
   agencyName: string;
   routes: Route[];
 }
-
-export function listStations(routes: Route[]): Station[] {
-  return [
-    ...new Set(routes.flatMap(({ patterns }) => patterns[0]!.stops.map(({ station }) => station))),
-  ];
-}

@@ -12,14 +12,14 @@ const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'satur
 const MODE_PROPERTIES = {
   tram: {
     routeType: 0,
-    speedKmh: 40,
+    speedKmh: 32,
     stopPenaltySeconds: 30,
     dwellSeconds: 0,
     resolutionSeconds: 10,
   },
   bus: {
     routeType: 3,
-    speedKmh: 32,
+    speedKmh: 27,
     stopPenaltySeconds: 30,
     dwellSeconds: 0,
     resolutionSeconds: 10,

@@ -1,7 +1,7 @@
 import { LANDMARKS } from '../definition/landmarks.ts';
 import { KEY_STATIONS, type StationLocation } from '../definition/networks.ts';
 import type { RegionLayout } from '../layout/region-layout.ts';
-import { removeStreetType } from '../layout/street-names.ts';
+import { shortenStreetName } from '../layout/street-names.ts';
 import {
   getCumulativeDistances,
   getDistance,
@@ -63,8 +63,13 @@ function findStationName(
   ).map(({ name }) => name);
   const crossStreetNames = node.links
     .filter(({ target }) => !path.includes(target))
-    .map(({ streetName }) => removeStreetType(streetName));
-  return [...landmarkNames, ...crossStreetNames].find((name) => !registry.nodesByName.has(name));
+    .map(({ streetName }) => shortenStreetName(streetName));
+  // A name that extends a key station's name, such as "Université de Belrive", would be ambiguous.
+  return [...landmarkNames, ...crossStreetNames].find(
+    (name) =>
+      !registry.nodesByName.has(name) &&
+      !Object.keys(KEY_STATIONS).some((keyName) => name.includes(keyName)),
+  );
 }
 
 /** Of every 12 bus stations, one is inaccessible and one has unknown accessibility. */

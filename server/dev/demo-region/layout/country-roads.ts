@@ -1,9 +1,4 @@
-import {
-  AIRPORT_TERMINAL,
-  COUNTRY_ROADS,
-  type Town,
-  type TownExit,
-} from '../definition/geography.ts';
+import { COUNTRY_ROADS, type Town, type TownExit } from '../definition/geography.ts';
 import { splitAtBridges } from './corridors.ts';
 import type { Feature } from './feature.ts';
 import type { TownLayout } from './town.ts';
@@ -48,16 +43,15 @@ function createCurve(from: RoadEnd, to: RoadEnd): Point[] {
 
 /** Continues the avenues from town to town. */
 export function createCountryRoads(layouts: Map<Town, TownLayout>): Feature[] {
-  const getRoadEnd = (exit: TownExit | 'airport'): RoadEnd => {
-    if (exit === 'airport') return { point: AIRPORT_TERMINAL, direction: { x: 0, y: 1 } };
-    const [town, avenueIndex] = exit;
+  const getAvenueEnd = ([town, avenueIndex]: TownExit): RoadEnd => {
     const point = layouts.get(town)!.junctions.at(-1)![2 * avenueIndex]!;
     return { point, direction: getDirection(town.center, point) };
   };
-  return COUNTRY_ROADS.flatMap(({ from, to, tags }) =>
-    splitAtBridges({
-      points: createCurve(getRoadEnd(from), getRoadEnd(to)),
-      tags: { maxspeed: '80', ...tags },
-    }),
-  );
+  return COUNTRY_ROADS.flatMap(({ from, to, tags }) => {
+    const start = getAvenueEnd(from);
+    const end = Array.isArray(to)
+      ? getAvenueEnd(to)
+      : { point: to, direction: getDirection(to, start.point) };
+    return splitAtBridges({ points: createCurve(start, end), tags: { maxspeed: '80', ...tags } });
+  });
 }

@@ -4,7 +4,7 @@ import { createAirport } from './airport.ts';
 import { createCountryRoads } from './country-roads.ts';
 import { createCountryside } from './countryside.ts';
 import type { Feature } from './feature.ts';
-import { insertJunctions } from './junctions.ts';
+import { insertJunctions, splitIntoWays } from './junctions.ts';
 import { createRailway } from './railway.ts';
 import { createRiver } from './river.ts';
 import { createTown, type TownLayout } from './town.ts';
@@ -37,7 +37,7 @@ export function createRegionLayout(seed: number): RegionLayout {
   );
   return {
     towns,
-    roads: insertJunctions(features.filter(({ tags }) => tags.highway)),
+    roads: insertJunctions(features.filter(({ tags }) => tags.highway)).flatMap(splitIntoWays),
     otherFeatures: features.filter(({ tags }) => !tags.highway),
   };
 }

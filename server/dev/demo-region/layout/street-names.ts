@@ -17,7 +17,10 @@ export function createStreetNameGenerator(random: Random): StreetNameGenerator {
   };
 }
 
-/** "Rue des Lilas" becomes "Lilas". */
-export function removeStreetType(streetName: string): string {
-  return streetName.replace(/^\S+ (de la |de l'|des |du |de |d')?/, '');
+/** "Rue des Lilas" becomes "Lilas", and "Rue Alice Duval" becomes "Duval". */
+export function shortenStreetName(streetName: string): string {
+  const [firstWord, ...otherWords] = streetName
+    .replace(/^\S+ (de la |de l'|des |du |de |d')?/, '')
+    .split(' ');
+  return (FIRST_NAMES.includes(firstWord!) ? otherWords : [firstWord, ...otherWords]).join(' ');
 }

@@ -1,10 +1,18 @@
-import { BELRIVE } from '../definition/geography.ts';
+import { BELRIVE, CORRIDORS } from '../definition/geography.ts';
 import { KEY_STATIONS, type KeyStationName } from '../definition/networks.ts';
-import { listStations, type Feed, type Station } from '../gtfs/feed.ts';
+import type { Route, Station } from '../gtfs/feed.ts';
 import type { Feature, Tags } from '../layout/feature.ts';
-import { addVector, getDistance, getUnitVector, sortByDistance } from '../layout/vector.ts';
+import { getSignedDistance } from '../layout/polygon.ts';
+import {
+  addVector,
+  getDistance,
+  getUnitVector,
+  sortByDistance,
+  type Point,
+} from '../layout/vector.ts';
 import type { Random } from '../random.ts';
 
+const HUB_STATIONS: KeyStationName[] = ['République', 'Gare de Belrive'];
 const PARK_AND_RIDE_STATIONS: KeyStationName[] = [
   'Université',
   'Grand Sud',
@@ -17,7 +25,6 @@ const OUTLYING_CAR_PARK_STATIONS: KeyStationName[] = [
   'Gare de Valmont',
   'Valmont Centre',
 ];
-const PRIORITY_STATIONS: KeyStationName[] = ['République', 'Gare de Belrive'];
 
 /** The first `count` of `candidates` that are at least `spacingMeters` apart. */
 function selectSpacedStations(
@@ -33,71 +40,96 @@ function selectSpacedStations(
   return selected.slice(0, count);
 }
 
-function createFacility(station: Station, angleDegrees: number, tags: Tags): Feature {
-  return {
-    points: [addVector(station, getUnitVector(angleDegrees), tags.amenity === 'parking' ? 70 : 38)],
-    tags: { name: station.name, ...tags },
-  };
+/** Turns away from `angleDegrees` when that position is in the river or on the railway. */
+function findFacilityPosition(
+  station: Station,
+  angleDegrees: number,
+  distanceMeters: number,
+): Point {
+  return (
+    [0, 60, -60, 120, -120, 180]
+      .map((turnDegrees) =>
+        addVector(station, getUnitVector(angleDegrees + turnDegrees), distanceMeters),
+      )
+      .find((point) =>
+        CORRIDORS.every(
+          (corridor) => Math.abs(getSignedDistance(point, corridor)) > corridor.halfWidth,
+        ),
+      ) ?? station
+  );
 }
 
 /** Bike stations, car stations and car parks, each next to a transit station and named after it. */
-export function createFacilities(feeds: Feed[], random: Random): Feature[] {
-  const stations = listStations(
-    feeds.flatMap(({ routes }) => routes).filter(({ mode }) => mode !== 'train'),
+export function createFacilities(routes: Route[], random: Random): Feature[] {
+  const roadStops = routes
+    .filter(({ mode }) => mode !== 'train')
+    .flatMap(({ patterns }) => patterns[0]!.stops);
+  const stations = sortByDistance(
+    [...new Set(roadStops.map(({ station }) => station))],
+    BELRIVE.center,
   );
   const getStation = (name: KeyStationName): Station =>
     stations.find((station) => station.name === name)!;
-  const cityStations = sortByDistance(stations, BELRIVE.center).filter(
-    (station) => getDistance(station, BELRIVE.center) < BELRIVE.outerRadius,
+  const hubs = HUB_STATIONS.map(getStation);
+  const parkAndRideStations = PARK_AND_RIDE_STATIONS.map(getStation);
+  const keyOrCentralStations = stations.filter(
+    ({ name }, index) => name in KEY_STATIONS || index < 12 || index % 5 === 0,
   );
-  const candidates = [...PRIORITY_STATIONS.map(getStation), ...cityStations];
-  const bikeCandidates = [
-    ...PRIORITY_STATIONS.map(getStation),
-    ...PARK_AND_RIDE_STATIONS.map(getStation),
-    ...cityStations.filter(
-      (station, index) => station.name in KEY_STATIONS || index < 8 || index % 4 === 0,
+
+  const createFacility = (
+    position: Point,
+    tags: Tags,
+    [minimum, maximum, step]: [number, number, number],
+  ): Feature => ({
+    points: [position],
+    tags: { ...tags, capacity: String(step * random.getInteger(minimum / step, maximum / step)) },
+  });
+  const bikeStations = selectSpacedStations(
+    [...hubs, ...parkAndRideStations, ...keyOrCentralStations],
+    42,
+    330,
+  ).map((station) =>
+    createFacility(
+      findFacilityPosition(station, 140, 38),
+      { amenity: 'bicycle_rental', name: station.name },
+      [12, 30, 2],
     ),
-  ];
-  const getCapacity = (minimum: number, maximum: number, step: number): string =>
-    String(step * random.getInteger(minimum / step, maximum / step));
-  return [
-    ...selectSpacedStations(bikeCandidates, 42, 330).map((station) =>
-      createFacility(station, 140, {
-        amenity: 'bicycle_rental',
-        network: 'Belrive Vélo',
-        capacity: getCapacity(12, 30, 2),
-      }),
+  );
+  const carStations = selectSpacedStations([...hubs, ...keyOrCentralStations], 12, 900).map(
+    (station) =>
+      createFacility(
+        findFacilityPosition(station, 290, 55),
+        { amenity: 'car_sharing', name: station.name },
+        [2, 5, 1],
+      ),
+  );
+  const carParks = [
+    ...selectSpacedStations([...hubs, ...keyOrCentralStations], 12, 600),
+    ...OUTLYING_CAR_PARK_STATIONS.map(getStation),
+  ].map((station) =>
+    createFacility(
+      findFacilityPosition(station, 20, 90),
+      { amenity: 'parking', name: `Parking ${station.name}`, parking: 'underground', fee: 'yes' },
+      [180, 720, 20],
     ),
-    ...selectSpacedStations(candidates, 12, 950).map((station) =>
-      createFacility(station, 320, { amenity: 'car_sharing', capacity: getCapacity(2, 5, 1) }),
-    ),
-    ...[
-      ...selectSpacedStations(candidates, 12, 620),
-      ...OUTLYING_CAR_PARK_STATIONS.map(getStation),
-    ].map((station) =>
-      createFacility(station, station.name === 'Aéroport' ? 40 : 230, {
-        amenity: 'parking',
-        name: `Parking ${station.name}`,
-        parking: 'underground',
-        fee: 'yes',
-        capacity: getCapacity(180, 720, 20),
-      }),
-    ),
-    ...PARK_AND_RIDE_STATIONS.map(getStation).map((station) =>
-      createFacility(station, 50, {
+  );
+  const parkAndRides = parkAndRideStations.map((station) =>
+    createFacility(
+      findFacilityPosition(station, 50, 70),
+      {
         amenity: 'parking',
         name: `P+R ${station.name}`,
         parking: 'multi-storey',
         park_ride: 'yes',
-        capacity: getCapacity(200, 500, 50),
-      }),
+      },
+      [200, 500, 50],
     ),
-  ];
+  );
+  return [...bikeStations, ...carStations, ...carParks, ...parkAndRides];
 }
 
-export function createTramTracks(feeds: Feed[]): Feature[] {
-  return feeds
-    .flatMap(({ routes }) => routes)
+export function createTramTracks(routes: Route[]): Feature[] {
+  return routes
     .filter(({ mode }) => mode === 'tram')
     .map(({ patterns }) => ({ points: patterns[0]!.shape, tags: { railway: 'tram' } }));
 }
