@@ -6,7 +6,7 @@ CREATE TABLE "disruptions" (
 	"severity" text NOT NULL,
 	"title" jsonb NOT NULL,
 	"body" jsonb NOT NULL,
-	"start_at" timestamp with time zone NOT NULL,
+	"start_at" timestamp with time zone,
 	"end_at" timestamp with time zone,
 	"updated_at" timestamp with time zone NOT NULL,
 	"is_push_pending" boolean DEFAULT false NOT NULL,
@@ -127,6 +127,39 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "car_parks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"free" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"is_park_and_ride" boolean NOT NULL,
+	"is_open" boolean NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" text PRIMARY KEY NOT NULL,
+	"source" text NOT NULL,
+	"type" text NOT NULL,
+	"road" text NOT NULL,
+	"text" jsonb NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"delay_min" integer,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "road_speeds" (
+	"way_id" bigint NOT NULL,
+	"direction" text NOT NULL,
+	"speed_kph" real NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "road_speeds_way_id_direction_pk" PRIMARY KEY("way_id","direction")
+);
+--> statement-breakpoint
 CREATE TABLE "audit_entries" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"staff_email" text NOT NULL,
@@ -189,7 +222,6 @@ CREATE TABLE "statements" (
 	"total_cents" integer NOT NULL,
 	"vat_cents" integer NOT NULL,
 	"billed_cents" integer,
-	"payment_id" text,
 	"closed_at" timestamp with time zone,
 	"paid_at" timestamp with time zone,
 	"email_due_at" timestamp with time zone,
@@ -211,6 +243,7 @@ CREATE TABLE "fare_cap_days" (
 CREATE TABLE "purchases" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
+	"idempotency_key" text NOT NULL,
 	"product" jsonb NOT NULL,
 	"quantity" integer NOT NULL,
 	"payment_id" text,
@@ -291,7 +324,6 @@ ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_member_id_staf
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_line_id_statement_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."statement_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statement_lines" ADD CONSTRAINT "statement_lines_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "statements" ADD CONSTRAINT "statements_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revoked_ticket_devices" ADD CONSTRAINT "revoked_ticket_devices_user_id_ticket_devices_user_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."ticket_devices"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -300,7 +332,7 @@ ALTER TABLE "validations" ADD CONSTRAINT "validations_ticket_id_tickets_id_fk" F
 ALTER TABLE "validations" ADD CONSTRAINT "validations_fare_cap_day_id_fare_cap_days_id_fk" FOREIGN KEY ("fare_cap_day_id") REFERENCES "public"."fare_cap_days"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "disruptions_source_end_index" ON "disruptions" USING btree ("source","end_at");--> statement-breakpoint
-CREATE INDEX "favourites_subscriber_index" ON "favourites" USING btree ("kind","ref_id","user_id") WHERE "favourites"."notify";--> statement-breakpoint
+CREATE INDEX "favourites_subscriber_index" ON "favourites" USING btree ("ref_id","user_id") WHERE "favourites"."notify";--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "billing_accounts_next_retry_at_index" ON "billing_accounts" USING btree ("next_retry_at") WHERE "billing_accounts"."next_retry_at" is not null;--> statement-breakpoint
 CREATE INDEX "card_setups_user_id_index" ON "card_setups" USING btree ("user_id");--> statement-breakpoint
@@ -308,6 +340,7 @@ CREATE INDEX "payment_methods_removed_at_index" ON "payment_methods" USING btree
 CREATE INDEX "payments_user_id_state_created_at_index" ON "payments" USING btree ("user_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "payments_lease_expires_at_index" ON "payments" USING btree ("lease_expires_at") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "incidents_end_index" ON "incidents" USING btree ("end_at");--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff_member_index" ON "staff_sessions" USING btree ("staff_member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_line_id_index" ON "refunds" USING btree ("line_id") WHERE "refunds"."state" <> 'retried';--> statement-breakpoint
 CREATE INDEX "refunds_state_lease_expires_at_index" ON "refunds" USING btree ("state","lease_expires_at");--> statement-breakpoint
