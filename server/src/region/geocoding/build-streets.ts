@@ -2,7 +2,7 @@ import { getDistanceMeters, interpolatePoint } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import { buildSpatialIndexData } from '../../routing/streets/spatial-index.ts';
 import { findFeatures, getCentroid, getFeatureId } from '../osm/features.ts';
-import { getNodePoint, splitWayAtGaps } from '../osm/osm-extract.ts';
+import { getWayPaths } from '../osm/osm-extract.ts';
 import type { OsmExtract, OsmTags } from '../osm/osm-extract.ts';
 import { getRoadClass, isOneOf } from '../osm/way-tags.ts';
 import type { GeocodingData, NamedLocation, StreetPoints } from './geocoding-data.ts';
@@ -62,8 +62,7 @@ function groupByStreet(osm: OsmExtract, findLocality: LocalityFinder): StreetGro
   }
 
   for (const way of osm.ways.filter(({ tags }) => isNamedStreet(tags))) {
-    for (const nodeIndexes of splitWayAtGaps(way)) {
-      const samples = samplePath(nodeIndexes.map((nodeIndex) => getNodePoint(osm, nodeIndex)));
+    for (const samples of getWayPaths(osm, way).map(samplePath)) {
       getGroup(way.tags.name!, samples[samples.length >> 1]!).samples.push(...samples);
     }
   }

@@ -1,6 +1,6 @@
+import { groupBy } from 'es-toolkit';
 import { getDistanceMeters } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
-import { groupBy } from './group-by.ts';
 import { getNodePoint } from './osm-extract.ts';
 import type { OsmExtract, OsmMember, OsmTags } from './osm-extract.ts';
 
@@ -53,7 +53,7 @@ export function removeNearbyDuplicates<Item extends LatLon & { name: string }>(
   items: readonly Item[],
   radiusMeters: number,
 ): Item[] {
-  return [...groupBy(items, (item) => item.name.toLowerCase()).values()].flatMap((group) =>
+  return Object.values(groupBy(items, (item) => item.name.toUpperCase())).flatMap((group) =>
     group.filter(
       (item) => item === group.find((other) => getDistanceMeters(item, other) <= radiusMeters),
     ),

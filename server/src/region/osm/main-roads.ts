@@ -1,6 +1,6 @@
 import type { LatLon } from '../../routing/geo.ts';
 import type { WayDirection } from '../../routing/streets/road-speeds.ts';
-import { getNodePoint, splitWayAtGaps } from './osm-extract.ts';
+import { getWayPaths } from './osm-extract.ts';
 import type { OsmExtract } from './osm-extract.ts';
 import { getRoadClass, getSpeedLimitKph, isDirectionAllowed } from './way-tags.ts';
 
@@ -25,8 +25,8 @@ export function extractMainRoads(osm: OsmExtract | null): MainRoad[] {
     const speedLimitKph = getSpeedLimitKph(tags);
     if (speedLimitKph === null) return [];
     const roadClass = MAIN_ROAD_CLASSES.find((candidate) => candidate === getRoadClass(tags));
-    const [nodeIndexes] = splitWayAtGaps(way);
-    if (!roadClass || !nodeIndexes) return [];
+    const [geometry] = roadClass ? getWayPaths(osm, way) : [];
+    if (!roadClass || !geometry) return [];
     return [
       {
         wayId: way.id,
@@ -34,7 +34,7 @@ export function extractMainRoads(osm: OsmExtract | null): MainRoad[] {
         roadClass,
         speedLimitKph,
         directions: DIRECTIONS.filter((direction) => isDirectionAllowed(tags, direction)),
-        geometry: nodeIndexes.map((nodeIndex) => getNodePoint(osm, nodeIndex)),
+        geometry,
       },
     ];
   });

@@ -63,3 +63,8 @@ export function splitWayAtGaps({ nodeIndexes, gapPositions = [] }: OsmWay): numb
     .map((start, index) => nodeIndexes.slice(start, gapPositions[index]))
     .filter((part) => part.length >= 2);
 }
+
+/** Returns the geometry of each part of `way` that the extract contains. */
+export function getWayPaths(osm: OsmExtract, way: OsmWay): LatLon[][] {
+  return splitWayAtGaps(way).map((part) => part.map((nodeIndex) => getNodePoint(osm, nodeIndex)));
+}

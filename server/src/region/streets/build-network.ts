@@ -22,6 +22,8 @@ export interface SourceNetwork {
   nodeTags: Map<number, OsmTags>;
 }
 
+const GRID_CELL_DEGREES = 0.004;
+
 /** Builds the network of the ways that at least one of `profiles` can use. */
 export function buildNetwork(osm: OsmExtract, profiles: readonly ProfileRules[]): SourceNetwork {
   const ways = osm.ways.filter(
@@ -35,9 +37,20 @@ export function buildNetwork(osm: OsmExtract, profiles: readonly ProfileRules[])
   for (const { nodeIndex, tags } of osm.taggedNodes) {
     if ((tags.barrier ?? tags.highway) !== undefined) nodeTags.set(nodeIndex, tags);
   }
-  const edges = splitIntoEdges(osm, ways, nodeTags);
+  const edges = splitIntoEdges(osm, sortByGridCell(osm, ways), nodeTags);
   const network = { ...buildTopology(osm, edges), ...buildGeometry(osm, edges) };
   return { osm, network, edges, nodeTags };
+}
+
+/** Gives nearby ways nearby indexes, so that a local search stays in the processor's cache. */
+function sortByGridCell(osm: OsmExtract, ways: readonly OsmWay[]): OsmWay[] {
+  const getCell = (degrees: Float64Array, way: OsmWay): number =>
+    Math.floor(degrees[way.nodeIndexes[0] ?? 0]! / GRID_CELL_DEGREES);
+  return ways.toSorted(
+    (left, right) =>
+      getCell(osm.nodeLats, left) - getCell(osm.nodeLats, right) ||
+      getCell(osm.nodeLons, left) - getCell(osm.nodeLons, right),
+  );
 }
 
 function splitIntoEdges(
@@ -67,7 +80,7 @@ function splitIntoEdges(
 function buildTopology(
   osm: OsmExtract,
   edges: readonly SourceEdge[],
-): Pick<Network, 'arcHeads' | 'arcOffsets' | 'outgoingArcs' | 'vertexCoordinates'> {
+): Pick<Network, 'arcHeads' | 'arcOffsets' | 'outgoingArcs'> {
   const verticesByNode = new Map<number, number>();
   const arcHeads = new Int32Array(2 * edges.length).map((_, arc) => {
     const nodeIndex = edges[arc >> 1]!.nodeIndexes.at(arc & 1 ? 0 : -1)!;
@@ -85,8 +98,7 @@ function buildTopology(
   for (let arc = 0; arc < arcHeads.length; arc++) {
     outgoingArcs[nextOffsets[arcHeads[arc ^ 1]!]!++] = arc;
   }
-  const vertexCoordinates = getCoordinates(osm, [...verticesByNode.keys()]);
-  return { arcHeads, arcOffsets, outgoingArcs, vertexCoordinates };
+  return { arcHeads, arcOffsets, outgoingArcs };
 }
 
 function buildGeometry(

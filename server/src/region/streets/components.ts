@@ -3,76 +3,72 @@ import type { Network, Weights } from '../../routing/streets/street-graph.ts';
 const MIN_COMPONENT_EDGE_COUNT = 100;
 
 /**
- * Unlinks the edges outside the large strongly connected components. A point linked to a courtyard,
- * or to a one-way street that leaves the extract, could reach nothing.
+ * Returns the edges of each large strongly connected component. A point linked elsewhere, such as a
+ * courtyard or a one-way street that leaves the extract, could reach nothing.
  */
-export function unlinkSmallComponents(network: Network, weights: Weights): Weights {
-  const { arcHeads } = network;
-  const { arcCosts } = weights;
-  const components = findComponents(network, arcCosts);
-  const getEdgeComponent = (edge: number): number => {
-    const component = components[arcHeads[2 * edge]!]!;
-    const isUsable = Math.min(arcCosts[2 * edge]!, arcCosts[2 * edge + 1]!) < Infinity;
-    return isUsable && component === components[arcHeads[2 * edge + 1]!] ? component : -1;
-  };
-  const edgeComponents = Int32Array.from(weights.linkableEdges, (_, edge) =>
-    getEdgeComponent(edge),
-  );
-
-  const edgeCounts = new Int32Array(components.length);
-  for (const component of edgeComponents) if (component >= 0) edgeCounts[component]!++;
-  const largestCount = edgeCounts.reduce((largest, count) => Math.max(largest, count), 0);
-  // In a small extract, "tiny" is relative to the largest component.
-  const minEdgeCount = Math.min(MIN_COMPONENT_EDGE_COUNT, largestCount / 2);
-  const linkableEdges = weights.linkableEdges.map((isLinkable, edge) => {
-    const component = edgeComponents[edge]!;
-    return component >= 0 && edgeCounts[component]! >= minEdgeCount ? isLinkable : 0;
-  });
-  return { ...weights, linkableEdges };
-}
-
-/** Labels each vertex with a root vertex of its strongly connected component (Kosaraju). */
-function findComponents(network: Network, arcCosts: Float32Array): Int32Array {
-  const { arcOffsets, outgoingArcs, arcHeads } = network;
-  const components = new Int32Array(arcOffsets.length - 1).fill(-1);
-  for (const root of getPostorder(network, arcCosts).reverse()) {
-    if (components[root] !== -1) continue;
-    components[root] = root;
-    const stack = [root];
-    while (stack.length > 0) {
-      const vertex = stack.pop()!;
-      for (let offset = arcOffsets[vertex]!; offset < arcOffsets[vertex + 1]!; offset++) {
-        const arc = outgoingArcs[offset]!;
-        const neighbor = arcHeads[arc]!;
-        if (arcCosts[arc ^ 1] === Infinity || components[neighbor] !== -1) continue;
-        components[neighbor] = root;
-        stack.push(neighbor);
-      }
-    }
+export function findLargeComponents(network: Network, weights: Weights): number[][] {
+  const visitedArcs = new Uint8Array(network.arcHeads.length);
+  const components: number[][] = [];
+  // Kosaraju's algorithm. It runs on arcs, not vertices, because a turn restriction can make a trap.
+  for (const root of getPostorder(network, weights).reverse()) {
+    if (visitedArcs[root] === 1) continue;
+    const arcs = visitPredecessors(network, weights, root, visitedArcs);
+    components.push([...new Set(arcs.map((arc) => arc >> 1))]);
   }
-  return components;
+  const largestCount = components.reduce((largest, edges) => Math.max(largest, edges.length), 0);
+  // In a small extract, "large" is relative to the largest component.
+  const minEdgeCount = Math.min(MIN_COMPONENT_EDGE_COUNT, largestCount / 2);
+  return components.filter((edges) => edges.length >= minEdgeCount);
 }
 
-function getPostorder(network: Network, arcCosts: Float32Array): number[] {
+function canTurn({ arcCosts, turns }: Weights, fromArc: number, toArc: number): boolean {
+  if (arcCosts[fromArc] === Infinity || arcCosts[toArc] === Infinity) return false;
+  const restrictions = turns?.forwardRestrictions.get(toArc);
+  return !restrictions?.some((arcs) => arcs.length === 1 && arcs[0] === fromArc);
+}
+
+function getPostorder(network: Network, weights: Weights): number[] {
   const { arcOffsets, outgoingArcs, arcHeads } = network;
-  const visited = new Uint8Array(arcOffsets.length - 1);
-  const nextOffsets = arcOffsets.slice();
+  const visitedArcs = new Uint8Array(arcHeads.length);
+  const nextOffsets = arcHeads.map((vertex) => arcOffsets[vertex]!);
   const postorder: number[] = [];
-  for (let root = 0; root < visited.length; root++) {
-    if (visited[root] === 1) continue;
-    visited[root] = 1;
+  for (let root = 0; root < arcHeads.length; root++) {
+    if (visitedArcs[root] === 1 || weights.arcCosts[root] === Infinity) continue;
+    visitedArcs[root] = 1;
     const stack = [root];
     while (stack.length > 0) {
-      const vertex = stack.at(-1)!;
-      if (nextOffsets[vertex] === arcOffsets[vertex + 1]) {
+      const arc = stack.at(-1)!;
+      if (nextOffsets[arc] === arcOffsets[arcHeads[arc]! + 1]) {
         postorder.push(stack.pop()!);
         continue;
       }
-      const arc = outgoingArcs[nextOffsets[vertex]!++]!;
-      if (arcCosts[arc] === Infinity || visited[arcHeads[arc]!] === 1) continue;
-      visited[arcHeads[arc]!] = 1;
-      stack.push(arcHeads[arc]!);
+      const successor = outgoingArcs[nextOffsets[arc]!++]!;
+      if (visitedArcs[successor] === 1 || !canTurn(weights, arc, successor)) continue;
+      visitedArcs[successor] = 1;
+      stack.push(successor);
     }
   }
   return postorder;
+}
+
+/** Marks and returns the unvisited arcs from which `root` can be reached. */
+function visitPredecessors(
+  network: Network,
+  weights: Weights,
+  root: number,
+  visitedArcs: Uint8Array,
+): number[] {
+  const { arcOffsets, outgoingArcs, arcHeads } = network;
+  const arcs = [root];
+  visitedArcs[root] = 1;
+  for (const arc of arcs) {
+    const tail = arcHeads[arc ^ 1]!;
+    for (let offset = arcOffsets[tail]!; offset < arcOffsets[tail + 1]!; offset++) {
+      const predecessor = outgoingArcs[offset]! ^ 1;
+      if (visitedArcs[predecessor] === 1 || !canTurn(weights, predecessor, arc)) continue;
+      visitedArcs[predecessor] = 1;
+      arcs.push(predecessor);
+    }
+  }
+  return arcs;
 }

@@ -2,14 +2,16 @@ import { getDistanceMeters } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import {
   getArcPathPoints,
-  getPointAt,
+  getEdgePoints,
   joinPaths,
   projectOntoEdge,
 } from '../../routing/streets/edge-geometry.ts';
 import type { StreetLink } from '../../routing/streets/edge-geometry.ts';
-import { createSearchBuffers, findArrival, runSearch } from '../../routing/streets/graph-search.ts';
-import type { Search, SearchBuffers } from '../../routing/streets/graph-search.ts';
+import { findArrival } from '../../routing/streets/arrivals.ts';
+import { runSearch } from '../../routing/streets/graph-search.ts';
 import { createPointLinker } from '../../routing/streets/point-linker.ts';
+import { createSearchBuffers } from '../../routing/streets/search-state.ts';
+import type { Search, SearchBuffers } from '../../routing/streets/search-state.ts';
 import { getArcPath } from '../../routing/streets/search-tree.ts';
 import type { Arrival } from '../../routing/streets/search-tree.ts';
 import type { Weights } from '../../routing/streets/street-graph.ts';
@@ -69,7 +71,7 @@ function traceWholeHop(
   to: HopEnd,
 ): LatLon[] | null {
   if (from.links.length === 0 || to.links.length === 0) return null;
-  const search = runSearch(buffers, { weights, sources: from.links, goal: to });
+  const search = runSearch(buffers, { weights, sources: from.links, goals: to.links });
   const straightMeters = getDistanceMeters(from.point, to.point);
   const maxMeters = straightMeters * MAX_DETOUR_FACTOR + DETOUR_ALLOWANCE_METERS;
   const arrival = search.goalArrival;
@@ -93,7 +95,7 @@ function tracePartialHop(
   let exit: StreetLink | null = null;
   for (let label = 0; label < buffers.labelCount; label++) {
     const arc = labelArcs[label]!;
-    const vertex = getPointAt(network.vertexCoordinates, network.arcHeads[arc]!);
+    const vertex = getEdgePoints(network, arc >> 1).at(arc & 1 ? 0 : -1)!;
     const score =
       labelDistances[label]! + getDistanceMeters(vertex, otherEnd) * STRAIGHT_LINE_PENALTY;
     if (score < bestScore) {

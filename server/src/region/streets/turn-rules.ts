@@ -1,5 +1,5 @@
+import { groupBy } from 'es-toolkit';
 import type { TurnRules } from '../../routing/streets/street-graph.ts';
-import { groupBy } from '../osm/group-by.ts';
 import { findNodeIndex } from '../osm/osm-extract.ts';
 import type { OsmRelation, OsmTags } from '../osm/osm-extract.ts';
 import type { SourceNetwork } from './build-network.ts';
@@ -9,14 +9,14 @@ import type { ProfileRules } from './profiles/profile-rules.ts';
 type ArcSequence = number[];
 
 interface RestrictionContext extends SourceNetwork {
-  edgesByWayId: Map<number, number[]>;
+  edgesByWayId: Record<number, number[]>;
 }
 
 export function buildTurnRules(
   source: SourceNetwork,
   { getCost, modeKeys }: NonNullable<ProfileRules['turns']>,
 ): TurnRules {
-  const edgesByWayId = groupBy(source.edges.keys(), (edge) => source.edges[edge]!.way.id);
+  const edgesByWayId = groupBy([...source.edges.keys()], (edge) => source.edges[edge]!.way.id);
   const context = { ...source, edgesByWayId };
   const sequences = source.osm.relations.flatMap((relation) =>
     findForbiddenSequences(context, relation, modeKeys),
@@ -41,9 +41,9 @@ function reverseSequence(arcs: ArcSequence): ArcSequence {
 }
 
 function indexByLastArc(sequences: readonly ArcSequence[]): Map<number, number[][]> {
-  const groups = [...groupBy(sequences, (arcs) => arcs.at(-1)!)];
+  const groups = Object.entries(groupBy(sequences, (arcs) => arcs.at(-1)!));
   return new Map(
-    groups.map(([arc, group]) => [arc, group.map((arcs) => arcs.slice(0, -1).reverse())]),
+    groups.map(([arc, group]) => [Number(arc), group.map((arcs) => arcs.slice(0, -1).reverse())]),
   );
 }
 
@@ -95,7 +95,7 @@ function findManeuvers(context: RestrictionContext, { members }: OsmRelation): A
 
 /** Returns the arcs of a way in each direction, or nothing when the network lacks the way. */
 function getWayDirections(context: RestrictionContext, wayId: number): ArcSequence[] {
-  const forwardArcs = context.edgesByWayId.get(wayId)?.map((edge) => 2 * edge);
+  const forwardArcs = context.edgesByWayId[wayId]?.map((edge) => 2 * edge);
   return forwardArcs ? [forwardArcs, reverseSequence(forwardArcs)] : [];
 }
 

@@ -1,7 +1,11 @@
+import type { SegmentSet } from './segment-set.ts';
+
 export type WalkProfile = 'walk' | 'stepFree';
 export type StreetProfile = WalkProfile | 'bike' | 'car';
 
 export const WALK_SPEED_METERS_PER_SECOND = 4.8 / 3.6;
+
+export const POTENTIAL_COUNT = 16;
 
 export const WAY_TYPES = ['street', 'footpath', 'cycle_path', 'stairs', 'roundabout'] as const;
 export type WayType = (typeof WAY_TYPES)[number];
@@ -21,8 +25,7 @@ export interface Network {
   arcHeads: Int32Array;
   /** The bearing at the start of each arc, in 256ths of a full turn. */
   arcBearings: Uint8Array;
-  /** The latitude and longitude of each vertex, interleaved. */
-  vertexCoordinates: Float64Array;
+
   edgeLengthsMeters: Float32Array;
   /** The geometry of edge `e` is points `pointOffsets[e] .. pointOffsets[e + 1]`, exclusive. */
   pointOffsets: Int32Array;
@@ -39,8 +42,12 @@ export interface Weights {
   arcDurationsSeconds: Float32Array;
   /** Per edge: 1 when a point may link to it. */
   linkableEdges: Uint8Array;
-  /** The A* heuristic's factor: no arc costs less per metre. */
-  minCostPerMeter: number;
+  maxSpeedMetersPerSecond: number;
+  /**
+   * `POTENTIAL_COUNT` values per vertex, for the A* heuristic. No path costs less than the increase
+   * of any one potential along it.
+   */
+  potentials: Float32Array | null;
   /** Null when turns are free, which allows a search with one label per vertex, not per arc. */
   turns: TurnRules | null;
 }
@@ -65,4 +72,6 @@ export interface StreetGraph {
   /** Per edge: an index into `names`, or -1. */
   edgeNameIndexes: Int32Array;
   names: string[];
+  /** The centre lines of rivers, which no straight-line walk may cross. */
+  rivers: SegmentSet;
 }

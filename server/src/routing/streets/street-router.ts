@@ -3,15 +3,18 @@ import type { LatLon } from '../geo.ts';
 import { buildSteps } from './directions.ts';
 import { getArcPathPoints, joinPaths } from './edge-geometry.ts';
 import type { StreetLink } from './edge-geometry.ts';
-import { createSearchBuffers, findArrival, runSearch } from './graph-search.ts';
-import type { Search, SearchBuffers } from './graph-search.ts';
+import { findArrival } from './arrivals.ts';
+import { runSearch } from './graph-search.ts';
 import { createPointLinker } from './point-linker.ts';
 import type { RoadSpeeds } from './road-speeds.ts';
+import { createSearchBuffers } from './search-state.ts';
+import type { Search, SearchBuffers } from './search-state.ts';
 import { getArcPath } from './search-tree.ts';
 import type { Arrival, SearchTree } from './search-tree.ts';
+import { createCrossingCounter } from './segment-set.ts';
+import type { CrossingCounter } from './segment-set.ts';
 import { createSpatialIndex } from './spatial-index.ts';
 import { findStraightWalk } from './straight-walk.ts';
-import { WALK_SPEED_METERS_PER_SECOND } from './street-graph.ts';
 import type { StreetGraph, StreetProfile, Weights } from './street-graph.ts';
 import type { StreetPath } from './street-path.ts';
 import { linkEndpoint, linkTargets } from './street-targets.ts';
@@ -56,6 +59,7 @@ export interface StreetRouter {
 
 interface RouterContext extends LinkContext {
   buffers: SearchBuffers;
+  countRiverCrossings: CrossingCounter;
 }
 
 export function createStreetRouter(graph: StreetGraph): StreetRouter {
@@ -63,6 +67,7 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
     graph,
     linker: createPointLinker(graph.network),
     buffers: createSearchBuffers(graph.network),
+    countRiverCrossings: createCrossingCounter(graph.rivers),
   };
   return {
     linkPoint: (point, profile) => linkEndpoint(context, point, profile).link,
@@ -74,12 +79,14 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
 
 function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
   const { profile, maxDurationSeconds = Infinity } = query;
-  const rangeMeters = getRangeMeters(profile, maxDurationSeconds);
+  const rangeMeters = maxDurationSeconds * context.graph.weights[profile].maxSpeedMetersPerSecond;
   if (getDistanceMeters(query.from, query.to) > rangeMeters) return null;
 
   const from = linkEndpoint(context, query.from, profile);
   const to = linkEndpoint(context, query.to, profile);
-  const straightWalk = isWalkProfile(profile) ? findStraightWalk(from, to) : null;
+  const straightWalk = isWalkProfile(profile)
+    ? findStraightWalk(from, to, context.countRiverCrossings)
+    : null;
   if (straightWalk) return straightWalk.durationSeconds <= maxDurationSeconds ? straightWalk : null;
   if (!from.link || !to.link) return null;
 
@@ -87,7 +94,7 @@ function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
     weights: getWeights(context.graph, profile, query.roadSpeeds),
     sources: [from.link],
     maxDurationSeconds,
-    goal: { point: to, links: [to.link] },
+    goals: [to.link],
   });
   return search.goalArrival && buildPath(context.graph, search, search.goalArrival, [from, to]);
 }
@@ -107,14 +114,14 @@ function searchTargets(context: RouterContext, query: TargetQuery): TargetSearch
 
   const reachedTargets: ReachedTarget[] = [];
   const results = new Map<number, StreetPath | Arrival>();
-  const rangeMeters = getRangeMeters(profile, maxDurationSeconds);
+  const rangeMeters = maxDurationSeconds * search.weights.maxSpeedMetersPerSecond;
   for (const targetIndex of createSpatialIndex(targets.pointIndexData).findItems(
     point,
     rangeMeters,
   )) {
     const target = targets.points[targetIndex]!;
     const straightWalk = isWalkProfile(profile)
-      ? findStraightWalk(...orderEnds(point, target, isReverse))
+      ? findStraightWalk(...orderEnds(point, target, isReverse), context.countRiverCrossings)
       : null;
     const result = straightWalk ?? (target.link && findArrival(search, target.link));
     if (!result || result.durationSeconds > maxDurationSeconds) continue;
@@ -144,11 +151,6 @@ function orderEnds<Point>(point: Point, target: Point, isReverse: boolean): [Poi
 
 function isWalkProfile(profile: StreetProfile): boolean {
   return profile === 'walk' || profile === 'stepFree';
-}
-
-/** Returns an upper bound of the straight-line distance covered in `durationSeconds`. */
-function getRangeMeters(profile: StreetProfile, durationSeconds: number): number {
-  return isWalkProfile(profile) ? durationSeconds * WALK_SPEED_METERS_PER_SECOND : Infinity;
 }
 
 function getWeights(
