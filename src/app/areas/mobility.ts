@@ -1,0 +1,5 @@
+import type { AppArea } from './appArea';
+
+export const mobilityArea: AppArea = {
+  screens: [],
+};

@@ -1,0 +1,9 @@
+declare module '*.html' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.pmtiles' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,54 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { DehydratedState } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
+
+/** Increment when a persisted response changes incompatibly; this discards the stored cache. */
+const CACHE_VERSION = '1';
+
+type DehydratedQuery = DehydratedState['queries'][number];
+
+function keepMostRecentPerGroup(queries: DehydratedQuery[]): DehydratedQuery[] {
+  const countByGroup = new Map<string, number>();
+  return [...queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .filter(({ meta }) => {
+      if (!meta?.persistence) return false;
+      const { group, maxCount } = meta.persistence;
+      const count = (countByGroup.get(group) ?? 0) + 1;
+      countByGroup.set(group, count);
+      return count <= maxCount;
+    });
+}
+
+// A failed refresh keeps its data, which must survive a restart without the stale error.
+function removeError(query: DehydratedQuery): DehydratedQuery {
+  return {
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+function serializeClient(client: PersistedClient): string {
+  const queries = keepMostRecentPerGroup(client.clientState.queries).map(removeError);
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: 'vialo.queries',
+      serialize: serializeClient,
+    }),
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        meta?.persistence !== undefined && state.data !== undefined,
+    },
+  };
+}

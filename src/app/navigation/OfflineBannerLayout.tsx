@@ -1,0 +1,58 @@
+import tokens from '@vialo/design-tokens/tokens.json';
+import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useConnectivityStore, useIsOffline } from '@/shared/api';
+import { useAccountId } from '@/shared/auth';
+import { Icon, Span, Text } from '@/shared/ui';
+
+// Dark in both themes, so that the banner stands out from cards and maps.
+const colors = tokens.colors.dark;
+
+function OfflineBanner(): ReactElement {
+  const { t } = useTranslation();
+  const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
+  const accountId = useAccountId();
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className="mx-4 my-1 flex-row items-center gap-2.5 rounded-control px-3.5 py-2.5"
+      style={{ backgroundColor: colors['surface-muted'] }}
+    >
+      <Icon
+        name={hasNetwork ? 'cloud-off-outline' : 'wifi-off'}
+        size={18}
+        customColor={colors.text}
+      />
+      <Text
+        variant="caption"
+        customColor={colors.text}
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+      >
+        <Span weight="bold">{t(hasNetwork ? 'offline.apiUnreachable' : 'offline.noNetwork')}</Span>{' '}
+        {t(accountId ? 'offline.accountHint' : 'offline.guestHint')}
+      </Text>
+    </View>
+  );
+}
+
+/** Shows the banner above every screen. The banner consumes the top inset while it is visible. */
+export function OfflineBannerLayout({ children }: PropsWithChildren): ReactElement {
+  const isOffline = useIsOffline();
+  const insets = useSafeAreaInsets();
+  const contentInsets = useMemo(
+    () => (isOffline ? { ...insets, top: 0 } : insets),
+    [insets, isOffline],
+  );
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: isOffline ? insets.top : 0 }}>
+      {isOffline && <OfflineBanner />}
+      <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { useSessionStore } from '../auth';
+import { recordServerTime } from '../clock';
+import { getLanguage } from '../i18n';
+import { createApiError, type ApiError } from './apiError';
+import { useConnectivityStore } from './connectivityStore';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export const httpClient = create({
+  timeout: REQUEST_TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+  // Fastify parses repeated keys as an array, and does not parse bracket suffixes.
+  paramsSerializer: { indexes: null },
+});
+
+let onTokenRejected: (() => void) | undefined;
+
+export function configureApi(options: { apiUrl: string; onTokenRejected: () => void }): void {
+  httpClient.defaults.baseURL = options.apiUrl;
+  onTokenRejected = options.onTokenRejected;
+}
+
+function measureServerTime(response: AxiosResponse | undefined, sentAtMs: number): void {
+  const serverTimeMs = Date.parse(String(response?.headers['x-server-time']));
+  if (Number.isNaN(serverTimeMs)) return;
+  recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
+}
+
+/** The orval mutator: every generated function sends its request through it. */
+export async function sendRequest<Data>(
+  config: AxiosRequestConfig,
+  options?: AxiosRequestConfig,
+): Promise<Data> {
+  const { token } = useSessionStore.getState();
+  const headers = {
+    'Accept-Language': getLanguage(),
+    ...(token ? { Authorization: `Bearer ${token}` } : {}),
+    ...config.headers,
+    ...options?.headers,
+  };
+  const sentAtMs = Date.now();
+  try {
+    const response = await httpClient.request<Data>({ ...config, ...options, headers });
+    measureServerTime(response, sentAtMs);
+    useConnectivityStore.setState({ isApiReachable: true });
+    return response.data;
+  } catch (error) {
+    if (!isAxiosError(error) || error.code === 'ERR_CANCELED') throw error;
+    const apiError = createApiError(error);
+    measureServerTime(error.response, sentAtMs);
+    if (apiError.code !== 'timeout') {
+      useConnectivityStore.setState({ isApiReachable: apiError.code !== 'network_error' });
+    }
+    // A late 401 for a previous token must not expire the session that replaced it.
+    const isCurrentToken = token !== null && token === useSessionStore.getState().token;
+    if (apiError.status === 401 && isCurrentToken) onTokenRejected?.();
+    throw apiError;
+  }
+}
+
+/** Read by orval as the error type of the generated hooks. */
+export type ErrorType<_Body> = ApiError;

@@ -1,0 +1,10 @@
+export {
+  expireSession,
+  restoreSession,
+  saveSession,
+  useAccountId,
+  useIsSignedIn,
+  useSessionStore,
+} from './sessionStore';
+export { prepareSignOut, useClearAccountData, useSignOutHandler } from './signOutHandlers';
+export { takePendingAction, useRequireSignIn } from './useRequireSignIn';

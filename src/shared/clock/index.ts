@@ -1,0 +1,3 @@
+export { getNow, recordServerTime, useClockStore } from './serverClock';
+export { useIsScreenActive } from './useIsScreenActive';
+export { useNow } from './useNow';

@@ -1,0 +1,2 @@
+export { findErrorTranslation, getLanguage, getSystemLanguage, i18n, useLanguage } from './i18n';
+export type { Language } from './i18n';

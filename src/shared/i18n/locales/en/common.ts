@@ -1,0 +1,35 @@
+export const common = {
+  tabs: {
+    Plan: 'Plan',
+    Nearby: 'Nearby',
+    Traffic: 'Traffic',
+    Wallet: 'Wallet',
+    Account: 'Account',
+  },
+  actions: { cancel: 'Cancel', save: 'Save', tryAgain: 'Try again' },
+  offline: {
+    noNetwork: 'You’re offline.',
+    apiUnreachable: 'Can’t reach Vialo.',
+    guestHint: 'Showing saved information.',
+    accountHint: 'Your tickets still work.',
+  },
+  firstLaunch: {
+    title: 'Can’t reach Vialo',
+    message: 'Vialo needs a connection the first time you open it.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Vialo ran into a problem. Your tickets and favourites are safe.',
+  },
+  dateTimePicker: { date: 'Date', time: 'Time' },
+  pushChannels: { default: 'Travel alerts', quiet: 'Night-time alerts' },
+  errors: {
+    unknown: 'Something went wrong. Please try again.',
+    network_error: 'No connection. Check your network and try again.',
+    timeout: 'This is taking too long. Please try again.',
+    unauthorized: 'Please sign in again to continue.',
+    rate_limited: 'Too many attempts. Wait a moment and try again.',
+    invalid_request: 'Some details aren’t valid. Check them and try again.',
+    service_unavailable: 'Service unavailable, try again',
+  },
+} as const;

@@ -1,0 +1,3 @@
+export const guidance = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const live = {
+  errors: {},
+} as const;

@@ -1,0 +1,7 @@
+export const map = {
+  attribution: '© OpenStreetMap',
+  cluster: 'places, zoom in',
+  failure: 'The map couldn’t be shown.',
+  reload: 'Reload map',
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const mobility = {
+  errors: {},
+} as const;

@@ -1,0 +1,14 @@
+/** The kind of action that sign-in interrupts; it selects the explanation that is shown. */
+export type SignInReason = 'account' | 'booking' | 'expired' | 'favourite' | 'ticket';
+
+export type AccountRoutes = {
+  Account: undefined;
+  SignIn: { reason: SignInReason };
+  PersonalDetails: undefined;
+  Appearance: undefined;
+  DataCredits: undefined;
+  DeleteAccount: undefined;
+  Favourites: undefined;
+  EditFavourite: { favouriteId: string };
+  DisruptionDetail: { disruptionId: string };
+};

@@ -1,0 +1,1 @@
+export type GuidanceRoutes = Record<never, never>;

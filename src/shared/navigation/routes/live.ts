@@ -1,0 +1,4 @@
+export type LiveRoutes = {
+  Nearby: undefined;
+  Traffic: undefined;
+};

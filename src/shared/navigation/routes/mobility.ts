@@ -1,0 +1,1 @@
+export type MobilityRoutes = Record<never, never>;

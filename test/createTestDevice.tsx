@@ -1,0 +1,49 @@
+import { TextInput } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { DateTimePickerProps, DeviceServices } from '@/shared/device';
+
+import { openFakeSystemSettings } from '../dev/deviceControls';
+import { fakeLocation } from '../dev/fakeLocation';
+import { fakeNetwork } from '../dev/fakeNetwork';
+import { fakePush } from '../dev/fakePush';
+import { webCrypto } from '../dev/webCrypto';
+import { createFakeMapHost } from './fakeMapHost';
+
+function DateTimePicker({ value, onChange }: DateTimePickerProps) {
+  return (
+    <TextInput
+      aria-label="Date and time"
+      value={value.toISOString()}
+      onChangeText={(text) => onChange(new Date(text))}
+    />
+  );
+}
+
+function createSecureStorage() {
+  const items = new Map<string, string>();
+  return {
+    items,
+    getItem: async (key: string) => items.get(key) ?? null,
+    setItem: async (key: string, value: string) => void items.set(key, value),
+    removeItem: async (key: string) => void items.delete(key),
+  };
+}
+
+export function createTestDevice() {
+  return {
+    crypto: webCrypto,
+    DateTimePicker,
+    fileSharing: {
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      deleteSharedFiles: jest.fn(),
+    },
+    location: fakeLocation,
+    mapHost: createFakeMapHost(),
+    network: fakeNetwork,
+    openSystemSettings: jest.fn(openFakeSystemSettings),
+    push: fakePush,
+    SafeAreaProvider,
+    secureStorage: createSecureStorage(),
+  } satisfies DeviceServices;
+}
