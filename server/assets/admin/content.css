@@ -1,0 +1,191 @@
+.card {
+  padding: clamp(16px, 2vw, 20px);
+  border-radius: var(--radius-card);
+  background: var(--color-surface);
+  box-shadow: 0 2px 10px rgb(20 23 31 / 5%);
+}
+
+.card > header {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.tone-neutral {
+  color: var(--color-text-secondary);
+  background: var(--color-surface-muted);
+}
+
+.tone-brand,
+.icon-circle {
+  color: var(--color-brand);
+  background: var(--color-brand-subtle);
+}
+
+.tone-success {
+  color: var(--color-success);
+  background: var(--color-success-subtle);
+}
+
+.tone-warning {
+  color: var(--color-warning);
+  background: var(--color-warning-subtle);
+}
+
+.tone-danger {
+  color: var(--color-danger);
+  background: var(--color-danger-subtle);
+}
+
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 999px;
+  font: 600 var(--font-caption);
+  white-space: nowrap;
+}
+
+.line-badge {
+  display: inline-block;
+  min-width: 28px;
+  padding: 3px 7px;
+  border-radius: 7px;
+  font: 700 var(--font-caption);
+  color: var(--color-surface);
+  background: var(--color-text-secondary);
+  text-align: center;
+}
+
+.line-badges {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+  align-items: center;
+}
+
+strong + .line-badges {
+  margin-top: 6px;
+}
+
+.notice {
+  display: flex;
+  gap: 10px;
+  padding: 14px 16px;
+  border-radius: var(--radius-control);
+  font-weight: 600;
+}
+
+.verdict,
+.empty-state {
+  display: grid;
+  gap: 8px;
+  justify-items: center;
+  padding: 28px 16px;
+  border-radius: var(--radius-card);
+  text-align: center;
+}
+
+.verdict > .icon {
+  width: 88px;
+  height: 88px;
+}
+
+.verdict h2 {
+  font-size: 2.5rem;
+  line-height: 1.15;
+  letter-spacing: -0.02em;
+}
+
+.icon-circle {
+  display: grid;
+  place-items: center;
+  width: 72px;
+  height: 72px;
+  border-radius: 50%;
+  font-size: 24px;
+}
+
+.empty-state h3 {
+  margin-top: 8px;
+}
+
+.statistics {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(9rem, 100%), 1fr));
+  gap: 16px;
+}
+
+.statistics .card {
+  gap: 4px;
+}
+
+.statistics dt {
+  font: 600 var(--font-caption);
+  color: var(--color-text-secondary);
+}
+
+.statistics dd {
+  font: 700 var(--font-display);
+}
+
+.detail-list > div {
+  display: flex;
+  gap: 24px;
+  align-items: baseline;
+  justify-content: space-between;
+}
+
+.detail-list > div + div {
+  margin-top: 12px;
+  padding-top: 12px;
+  border-top: 1px solid var(--color-border);
+}
+
+.detail-list dt {
+  flex: none;
+  max-width: 50%;
+  color: var(--color-text-secondary);
+}
+
+.detail-list dd {
+  text-align: right;
+}
+
+time,
+.money {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}
+
+progress {
+  width: 100%;
+}
+
+.multiline {
+  margin-top: 4px;
+  white-space: pre-line;
+}
+
+.push-preview {
+  display: flex;
+  gap: 12px;
+  align-items: center;
+  margin-top: auto;
+  padding: 12px;
+  border-radius: var(--radius-card);
+  font: var(--font-caption);
+  background: var(--color-surface-muted);
+}
+
+.push-preview img {
+  flex: none;
+}
+
+.push-preview p {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 3;
+}

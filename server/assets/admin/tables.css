@@ -1,0 +1,96 @@
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+
+th,
+td::before {
+  font: 600 var(--font-caption);
+  color: var(--color-text-secondary);
+  text-align: left;
+}
+
+@media (width >= 48rem) {
+  .card:has(> table) {
+    overflow-x: auto;
+  }
+
+  th {
+    padding: 0 12px 10px;
+  }
+
+  td {
+    padding: 12px;
+    border-top: 1px solid var(--color-border);
+  }
+
+  tr > :first-child {
+    min-width: 10rem;
+    padding-left: 0;
+    overflow-wrap: anywhere;
+  }
+
+  tr > :last-child {
+    padding-right: 0;
+  }
+
+  tr:last-child > td {
+    padding-bottom: 0;
+  }
+
+  .numeric {
+    text-align: right;
+  }
+
+  td form {
+    align-items: flex-start;
+  }
+
+  .numeric form {
+    align-items: flex-end;
+  }
+
+  td .actions {
+    flex-wrap: nowrap;
+    justify-content: flex-end;
+  }
+}
+
+@media (width < 48rem) {
+  table,
+  tbody,
+  tr {
+    display: grid;
+    gap: 8px;
+  }
+
+  thead,
+  td:has(> div:empty) {
+    display: none;
+  }
+
+  tr + tr {
+    margin-top: 8px;
+    padding-top: 16px;
+    border-top: 1px solid var(--color-border);
+  }
+
+  td {
+    display: flex;
+    gap: 16px;
+    align-items: baseline;
+    padding: 0;
+  }
+
+  td > div {
+    flex: 1;
+  }
+
+  td + td {
+    text-align: right;
+  }
+
+  td + td:not([data-header=''])::before {
+    content: attr(data-header);
+  }
+}

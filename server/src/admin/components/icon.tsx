@@ -1,0 +1,10 @@
+import type { JSX } from 'preact';
+
+/** `path` is an icon of @mdi/js, the set that the app uses. */
+export function Icon({ path }: { path: string }): JSX.Element {
+  return (
+    <svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
+      <path d={path} />
+    </svg>
+  );
+}

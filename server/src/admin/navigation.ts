@@ -1,0 +1,45 @@
+import {
+  mdiAccountKeyOutline,
+  mdiAccountSearchOutline,
+  mdiAlertOutline,
+  mdiCreditCardOutline,
+  mdiFileDocumentOutline,
+  mdiHistory,
+  mdiQrcodeScan,
+  mdiTagOutline,
+  mdiTrafficCone,
+  mdiViewDashboardOutline,
+} from '@mdi/js';
+
+interface NavigationSection {
+  title: string;
+  links: { label: string; path: string; icon: string }[];
+}
+
+export const NAVIGATION: NavigationSection[] = [
+  {
+    title: 'Network',
+    links: [
+      { label: 'Overview', path: '/admin', icon: mdiViewDashboardOutline },
+      { label: 'Disruptions', path: '/admin/disruptions', icon: mdiAlertOutline },
+      { label: 'Road incidents', path: '/admin/incidents', icon: mdiTrafficCone },
+    ],
+  },
+  {
+    title: 'Sales',
+    links: [
+      { label: 'Inspection', path: '/admin/inspection', icon: mdiQrcodeScan },
+      { label: 'Fares', path: '/admin/fares', icon: mdiTagOutline },
+      { label: 'Statements', path: '/admin/statements', icon: mdiFileDocumentOutline },
+      { label: 'Payments', path: '/admin/payments', icon: mdiCreditCardOutline },
+      { label: 'Travellers', path: '/admin/travellers', icon: mdiAccountSearchOutline },
+    ],
+  },
+  {
+    title: 'Administration',
+    links: [
+      { label: 'Staff', path: '/admin/staff', icon: mdiAccountKeyOutline },
+      { label: 'Audit log', path: '/admin/audit', icon: mdiHistory },
+    ],
+  },
+];

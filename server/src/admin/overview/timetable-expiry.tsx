@@ -1,0 +1,64 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import type { JSX } from 'preact';
+import { formatServiceDate } from '../../routing/timetable/calendar.ts';
+import type { Feed } from '../../routing/timetable/timetable.ts';
+import { Badge, Notice } from '../components/content.tsx';
+import { Table } from '../components/table.tsx';
+import { formatCount } from '../format-count.ts';
+
+const WARNING_DAYS = 14;
+
+interface FeedExpiry {
+  feedId: string;
+  lastDate: string;
+  remainingDays: number;
+}
+
+export function getFeedExpiry({ id, timeZone, lastServiceDay }: Feed, now: Date): FeedExpiry {
+  const options = { in: tz(timeZone) };
+  const lastDate = parseISO(formatServiceDate(lastServiceDay), options);
+  return {
+    feedId: id,
+    lastDate: format(lastDate, 'd MMM yyyy'),
+    remainingDays: differenceInCalendarDays(lastDate, now, options),
+  };
+}
+
+export function ExpiryNotice({ expiries }: { expiries: FeedExpiry[] }): JSX.Element | null {
+  const dueExpiries = expiries.filter(({ remainingDays }) => remainingDays <= WARNING_DAYS);
+  if (dueExpiries.length === 0) return null;
+  const hasExpired = dueExpiries.some(({ remainingDays }) => remainingDays < 0);
+  return (
+    <Notice tone={hasExpired ? 'danger' : 'warning'}>
+      A new timetable is needed for {dueExpiries.map(({ feedId }) => feedId).join(', ')}. Travellers
+      get no departures or journeys after a timetable’s last day.
+    </Notice>
+  );
+}
+
+export function ExpiryTable({ expiries }: { expiries: FeedExpiry[] }): JSX.Element {
+  return (
+    <Table
+      rows={expiries}
+      columns={[
+        { header: 'Feed', renderCell: ({ feedId }) => <strong>{feedId}</strong> },
+        {
+          header: 'Status',
+          renderCell: ({ remainingDays }) => <ExpiryBadge remainingDays={remainingDays} />,
+        },
+        { header: 'Last day of service', isNumeric: true, renderCell: ({ lastDate }) => lastDate },
+      ]}
+    />
+  );
+}
+
+function ExpiryBadge({ remainingDays }: { remainingDays: number }): JSX.Element {
+  if (remainingDays < 0) return <Badge tone="danger">Expired</Badge>;
+  if (remainingDays === 0) return <Badge tone="danger">Ends today</Badge>;
+  return (
+    <Badge tone={remainingDays <= WARNING_DAYS ? 'warning' : 'success'}>
+      {formatCount(remainingDays, 'day')} left
+    </Badge>
+  );
+}

@@ -1,0 +1,25 @@
+import { createContext } from 'preact';
+import { useContext } from 'preact/hooks';
+
+/** What every page needs from the request and the region. */
+interface PageContextValue {
+  path: string;
+  csrfToken: string;
+  staffEmail: string | undefined;
+  notice: string | undefined;
+  region: { name: string; timeZone: string; currency: string };
+}
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    adminRegion: PageContextValue['region'];
+  }
+}
+
+export const PageContext = createContext<PageContextValue | null>(null);
+
+export function usePageContext(): PageContextValue {
+  const value = useContext(PageContext);
+  if (!value) throw new Error('PageContext is missing: render the page with sendPage');
+  return value;
+}

@@ -1,0 +1,17 @@
+import type { ApiInstance } from '../http/api-instance.ts';
+import type { AppContext } from '../modules/context.ts';
+import { registerAuditPages } from './audit/routes.tsx';
+import { registerDisruptionPages } from './disruptions/routes.tsx';
+import { registerIncidentPages } from './incidents/routes.tsx';
+import { registerOverviewPage } from './overview/routes.tsx';
+import { registerSignInPages } from './sign-in/routes.tsx';
+import { registerStaffPages } from './staff/routes.tsx';
+
+export function registerPages(app: ApiInstance, context: AppContext): void {
+  registerSignInPages(app, context);
+  registerOverviewPage(app, context);
+  registerDisruptionPages(app, context);
+  registerIncidentPages(app, context);
+  registerStaffPages(app, context);
+  registerAuditPages(app, context);
+}

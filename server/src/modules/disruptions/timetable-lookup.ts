@@ -1,0 +1,15 @@
+import type { Line, Station, Timetable } from '../../routing/timetable/timetable.ts';
+
+/** Omits the IDs that have left the timetable. */
+export function findLines(timetable: Timetable, lineIds: string[]): Line[] {
+  return lineIds.flatMap((id) => timetable.lines[timetable.lineIndexById.get(id) ?? -1] ?? []);
+}
+
+/** Omits the IDs that have left the timetable. Several stops can belong to one station. */
+export function findStations(timetable: Timetable, stopIds: string[]): Station[] {
+  return [
+    ...new Set(
+      stopIds.flatMap((id) => timetable.stations[timetable.stationIndexById.get(id) ?? -1] ?? []),
+    ),
+  ];
+}
