@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Planner threads load TypeScript outside Vitest's own transform.
+    execArgv: ['--import', 'tsx'],
     testTimeout: 120_000,
     hookTimeout: 300_000,
     projects: [

@@ -50,7 +50,7 @@ export async function buildApp(context: AppContext): Promise<ApiInstance> {
     registerAuthentication(api, context);
     registerApiRoutes(api, context);
   });
-  await app.register((admin) => registerAdminRoutes(admin, context), { prefix: '/admin' });
+  await app.register((admin) => registerAdminRoutes(admin, context));
   return app;
 }
 

@@ -36,7 +36,11 @@ export type Config = z.infer<typeof configSchema>;
 
 /** Validates the environment. The error names every invalid variable and none of the values. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseVariables(configSchema, environment);
+  const schema = configSchema.refine((config) => !config.PUSH_URL || config.PUSH_IOS_TOPIC, {
+    path: ['PUSH_IOS_TOPIC'],
+    error: 'must be set when PUSH_URL is',
+  });
+  return parseVariables(schema, environment);
 }
 
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {

@@ -1,8 +1,13 @@
 import { createDatabase } from './db/client.ts';
 import { createJobQueue } from './db/job-queue.ts';
+import { createMailGateway } from './gateways/mail-gateway.ts';
 import { createPaymentGateway } from './gateways/payment-client.ts';
+import { createPushGateway } from './gateways/push-gateway.ts';
 import type { AppContext } from './modules/context.ts';
+import { createDisruptionCache } from './modules/disruptions/disruption-cache.ts';
 import { createFareCache } from './modules/fares/fare-cache.ts';
+import { createPlannerPool } from './modules/journeys/planner-pool.ts';
+import { createLiveData } from './realtime/live-data.ts';
 
 type ContextInput = Pick<AppContext, 'config' | 'clock' | 'logger' | 'region'>;
 
@@ -16,8 +21,16 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
     region,
     database,
     jobQueue: createJobQueue(config.DATABASE_URL, logger),
+    planner: createPlannerPool(region, config.PLANNER_THREADS),
+    liveData: createLiveData({ region, database, clock, logger }),
     fares: createFareCache(database),
+    disruptionCache: createDisruptionCache(database, clock),
     gateways: {
+      mail: createMailGateway({ smtpUrl: config.SMTP_URL, from: config.MAIL_FROM }),
+      push:
+        config.PUSH_URL && config.PUSH_IOS_TOPIC
+          ? createPushGateway({ baseUrl: config.PUSH_URL, iosTopic: config.PUSH_IOS_TOPIC })
+          : undefined,
       payments: createPaymentGateway({
         baseUrl: config.PAYMENT_URL,
         apiKey: config.PAYMENT_API_KEY,
@@ -29,5 +42,6 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
 /** Waits for running jobs, then closes every connection. */
 export async function closeContext(context: AppContext): Promise<void> {
   await context.jobQueue.stop();
+  await context.planner.close();
   await context.database.$client.end();
 }

@@ -1,6 +1,7 @@
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { refreshCaches } from '../../src/background-work.ts';
 import { ApiError, sendProblem } from '../../src/http/problem.ts';
 import { isoDateTimeSchema } from '../../src/http/schemas.ts';
 import { createJobWorkers } from '../../src/modules/jobs.ts';
@@ -27,6 +28,9 @@ export function buildConsoleApp(stack: DevelopmentStack): FastifyInstance {
   app.post('/clock', { schema: { body: clockChangeSchema } }, async ({ body }) => {
     if ('time' in body) stack.clock.set(body.time);
     else stack.clock.advance(body.advanceMinutes * 60_000);
+    // Live data would otherwise be stale at the new time until the next poll.
+    await stack.simulators.ingest.pushAll();
+    await refreshCaches(stack.context);
     await enqueueScheduledJobs(stack);
     return { time: stack.clock.now() };
   });
@@ -50,7 +54,9 @@ export function buildConsoleApp(stack: DevelopmentStack): FastifyInstance {
         (scenario.fields ?? []).map((field) => [field.name, field.defaultValue ?? '']),
       );
       try {
-        return { message: await scenario.run({ ...defaults, ...body }) };
+        const message = await scenario.run({ ...defaults, ...body });
+        await refreshCaches(stack.context);
+        return { message };
       } catch (error) {
         throw new ApiError(
           422,

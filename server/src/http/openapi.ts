@@ -14,7 +14,12 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Vialo API', version: '1.0.0' },
-      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          bearerToken: { type: 'http', scheme: 'bearer' },
+          ingestToken: { type: 'http', scheme: 'bearer' },
+        },
+      },
       security: [{ bearerToken: [] }],
     },
     transform: (input) => {

@@ -23,3 +23,7 @@ export const latLonQuerySchema = z.object({
 export const locationSchema = z
   .object({ ...latLonSchema.shape, label: z.string().max(200) })
   .meta({ id: 'JourneyLocation' });
+
+export const localizedTextSchema = z
+  .object({ en: z.string(), fr: z.string() })
+  .meta({ id: 'LocalizedText' });

@@ -4,7 +4,7 @@ import { types } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
 import type { Region } from './region.ts';
 
-export const REGION_FILE_NAME = 'region.bin';
+const REGION_FILE_NAME = 'region.bin';
 
 /** Increment when `Region` changes, so that a server refuses a build that it would misread. */
 const FORMAT_VERSION = 1;

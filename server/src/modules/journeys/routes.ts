@@ -1,11 +1,14 @@
+import type { FastifyReply } from 'fastify';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import type { AppContext } from '../context.ts';
+import { refreshJourney } from './refresh-journey.ts';
 import {
   journeyPageSchema,
   journeyRefreshSchema,
   journeySearchSchema,
   refreshedJourneySchema,
 } from './schemas.ts';
+import { searchJourneysAsJson } from './search-journeys.ts';
 
 export function registerJourneyRoutes(app: ApiInstance, context: AppContext): void {
   app.post(
@@ -19,8 +22,10 @@ export function registerJourneyRoutes(app: ApiInstance, context: AppContext): vo
         response: { 200: journeyPageSchema },
       },
     },
-    () => ({ journeys: [], earlierCursor: null, laterCursor: null, relaxation: null }),
+    async (request, reply) =>
+      sendJsonText(reply, await searchJourneysAsJson(context, request.body)),
   );
+
   app.post(
     '/journeys/refresh',
     {
@@ -32,6 +37,11 @@ export function registerJourneyRoutes(app: ApiInstance, context: AppContext): vo
         response: { 200: refreshedJourneySchema },
       },
     },
-    ({ body }) => ({ journey: body.journey, problem: null }),
+    (request) => refreshJourney(context, request.body.journey),
   );
+}
+
+// Fastify sends a string that has a content type without serializing it again.
+function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json').send(json);
 }

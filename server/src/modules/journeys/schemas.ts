@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { isoDateTimeSchema, latLonSchema, locationSchema } from '../../http/schemas.ts';
+import { PREFERENCE_MODES } from '../../routing/planner/preferences.ts';
+import { WAY_TYPES } from '../../routing/streets/street-graph.ts';
+import { MANEUVERS } from '../../routing/streets/street-path.ts';
+import { LIMITS } from '../region/limits.ts';
+import { CURSOR_PATTERN } from './cursor.ts';
 
 export const preferencesSchema = z
   .object({
     modes: z
-      .array(
-        z
-          .enum(['transit', 'train', 'bike', 'car', 'taxi', 'carpool', 'walk'])
-          .meta({ id: 'PreferenceMode' }),
-      )
-      .max(7),
-    maxWalkMin: z.int().min(5).max(30),
+      .array(z.enum(PREFERENCE_MODES).meta({ id: 'PreferenceMode' }))
+      .max(PREFERENCE_MODES.length),
+    maxWalkMin: z.int().min(LIMITS.minWalkMin).max(LIMITS.maxWalkMin),
     optimize: z.enum(['fastest', 'fewest_changes']),
     stepFree: z.boolean(),
   })
@@ -34,17 +35,8 @@ const legModeSchema = z
 
 const streetDirectionSchema = z
   .object({
-    maneuver: z.enum([
-      'depart',
-      'straight',
-      'slight_left',
-      'left',
-      'sharp_left',
-      'slight_right',
-      'right',
-      'sharp_right',
-      'u_turn',
-    ]),
+    maneuver: z.enum(MANEUVERS),
+    wayType: z.enum(WAY_TYPES),
     streetName: z.string().nullable(),
     distanceMeters: z.int(),
   })
@@ -61,8 +53,6 @@ const transitDetailsSchema = z
     color: z.string().nullable().describe('#RRGGBB'),
     direction: z.string(),
     serviceDate: z.iso.date(),
-    boardPosition: z.int().min(0),
-    alightPosition: z.int().min(0),
     fromStationId: z.string(),
     toStationId: z.string(),
     fromPlatform: z.string().nullable(),
@@ -131,7 +121,7 @@ const legSchema = z
   })
   .meta({ id: 'Leg' });
 
-const journeySchema = z
+export const journeySchema = z
   .object({
     id: z.string(),
     from: locationSchema,
@@ -143,7 +133,7 @@ const journeySchema = z
     legs: z.array(legSchema).min(1).max(32),
     estCostCents: z.int(),
     isCostPartial: z.boolean().describe('Some leg has no known fare'),
-    co2Grams: z.int(),
+    co2Grams: z.int().nullable().describe('null: some mode has no emission factor'),
     directMode: z
       .enum(['walk', 'bike', 'car', 'taxi', 'carpool'])
       .nullable()
@@ -159,7 +149,7 @@ export const journeySearchSchema = z
     dateTime: isoDateTimeSchema.optional().describe('Defaults to now'),
     timeMode: z.enum(['depart_at', 'arrive_by']).default('depart_at'),
     preferences: preferencesSchema.optional(),
-    cursor: z.string().max(100).optional(),
+    cursor: z.string().regex(CURSOR_PATTERN).optional(),
   })
   .meta({ id: 'JourneySearch' });
 
@@ -199,3 +189,9 @@ export const refreshedJourneySchema = z
       .nullable(),
   })
   .meta({ id: 'RefreshedJourney' });
+
+export type Leg = z.infer<typeof legSchema>;
+export type Journey = z.infer<typeof journeySchema>;
+export type JourneySearch = z.infer<typeof journeySearchSchema>;
+export type JourneyPage = z.infer<typeof journeyPageSchema>;
+export type RefreshedJourney = z.infer<typeof refreshedJourneySchema>;

@@ -1,8 +1,10 @@
+import { LIVE_DATA_MAX_AGE_MIN } from '../../realtime/polled-source.ts';
+
 /** Product limits. The server enforces them, and the app reads them from `GET /region`. */
 export const LIMITS = {
   minWalkMin: 5,
   maxWalkMin: 30,
-  liveDataMaxAgeMin: 5,
+  liveDataMaxAgeMin: LIVE_DATA_MAX_AGE_MIN,
   maxFavouriteLabelLength: 40,
   maxTicketQuantity: 10,
   carLeadTimeMin: 15,

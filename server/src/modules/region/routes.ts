@@ -47,7 +47,7 @@ export function registerRegionRoutes(app: ApiInstance, { region, config }: AppCo
       timeZone: region.timeZone,
       currency: region.currency,
       center: region.center,
-      bounds: { south: -90, west: -180, north: 90, east: 180 },
+      bounds: region.bounds,
       attributions: region.attributions,
       services: ['bike', 'car', 'taxi', 'carpool'],
       defaultPreferences: DEFAULT_PREFERENCES,

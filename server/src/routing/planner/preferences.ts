@@ -1,3 +1,5 @@
+import { TRANSIT_MODES, type TransitMode } from '../timetable/timetable.ts';
+
 export const PREFERENCE_MODES = [
   'transit',
   'train',
@@ -24,3 +26,17 @@ export const DEFAULT_PREFERENCES: Preferences = {
   optimize: 'fastest',
   stepFree: false,
 };
+
+export type WalkProfile = 'walk' | 'stepFree';
+
+export function getWalkProfile({ stepFree }: Preferences): WalkProfile {
+  return stepFree ? 'stepFree' : 'walk';
+}
+
+export function getMaxWalkSeconds({ maxWalkMin }: Preferences): number {
+  return maxWalkMin * 60;
+}
+
+export function getTransitModes({ modes }: Preferences): TransitMode[] {
+  return TRANSIT_MODES.filter((mode) => modes.includes(mode === 'train' ? 'train' : 'transit'));
+}

@@ -1,0 +1,74 @@
+import type { StreetPath } from '../../streets/street-path.ts';
+import type { Itinerary, StreetSegment } from '../itinerary.ts';
+import { isNearTerm, type PlanRequest } from '../plan-request.ts';
+import type { Planner } from '../planner.ts';
+import { getTransitModes } from '../preferences.ts';
+import type { Direction } from '../station-network.ts';
+import { isServedBy, type StopConnection } from '../stop-connection.ts';
+import {
+  findDrivingPath,
+  getJourneyEnd,
+  orderEnds,
+  scheduleAtRequestedTime,
+  type SegmentEnds,
+} from '../street-segments.ts';
+
+const WAIT_SECONDS = 5 * 60;
+const MIN_RIDE_METERS = 500;
+const MAX_FEEDER_RIDE_SECONDS = 30 * 60;
+/** Without this limit the taxi, being fastest, would cover nearly the whole journey. */
+const MAX_SECONDS_PAST_NEAREST_STATION = 3 * 60;
+
+export function findDirectTaxi(planner: Planner, request: PlanRequest): Itinerary | null {
+  const path = findDrivingPath(planner, request, request);
+  if (!path || path.distanceMeters < MIN_RIDE_METERS) return null;
+  return scheduleAtRequestedTime(request, [
+    createTaxiSegment(request, path.durationSeconds, () => path),
+  ]);
+}
+
+/** Finds taxi rides between one end of the journey and the nearest stations. A bus stop is no station. */
+export function findTaxiConnections(
+  planner: Planner,
+  request: PlanRequest,
+  direction: Direction,
+): StopConnection[] {
+  const { timetable, streetRouter, stopTargets } = planner;
+  const point = getJourneyEnd(request, direction);
+  const search = streetRouter.searchTargets({
+    point,
+    direction,
+    targets: stopTargets.car,
+    maxDurationSeconds: MAX_FEEDER_RIDE_SECONDS,
+    roadSpeeds: isNearTerm(request) ? request.roadSpeeds : null,
+  });
+  const stationModes = getTransitModes(request.preferences).filter((mode) => mode !== 'bus');
+  const rides = search.reachedTargets.filter(({ targetIndex }) =>
+    isServedBy(timetable, targetIndex, stationModes),
+  );
+  const maxSeconds =
+    Math.min(...rides.map((ride) => ride.durationSeconds)) + MAX_SECONDS_PAST_NEAREST_STATION;
+
+  return rides
+    .filter((ride) => ride.durationSeconds <= maxSeconds)
+    .map(({ targetIndex: stopIndex, durationSeconds }) => {
+      const ends = orderEnds(direction, point, timetable.stops[stopIndex]!);
+      const segment = createTaxiSegment(ends, durationSeconds, () => search.getPath(stopIndex));
+      return { stopIndex, durationSeconds: segment.durationSeconds, getSegments: () => [segment] };
+    });
+}
+
+function createTaxiSegment(
+  { from, to }: SegmentEnds,
+  driveSeconds: number,
+  getPath: () => StreetPath,
+): StreetSegment {
+  return {
+    mode: 'taxi',
+    from,
+    to,
+    waitSeconds: WAIT_SECONDS,
+    durationSeconds: WAIT_SECONDS + driveSeconds,
+    getPath,
+  };
+}

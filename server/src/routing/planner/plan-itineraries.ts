@@ -1,0 +1,64 @@
+import { compact, sortBy } from 'es-toolkit';
+import { isMostlyWalking, isNoBetterThanWalking } from './filters.ts';
+import type { Itinerary } from './itinerary.ts';
+import { findDirectBike, findDockWalks } from './modes/bike.ts';
+import { findDirectCar } from './modes/car.ts';
+import { findDirectCarpool } from './modes/carpool.ts';
+import { findDirectTaxi } from './modes/taxi.ts';
+import { findDirectWalk } from './modes/walk.ts';
+import type { PageCursor, PlanRequest } from './plan-request.ts';
+import type { Planner } from './planner.ts';
+import { getTransitModes } from './preferences.ts';
+import { findTransitOptions, type StreetOptions } from './transit-options.ts';
+
+export interface Plan {
+  /** Direct itineraries first, then those with scheduled legs by departure time. */
+  itineraries: Itinerary[];
+  earlierCursor: PageCursor | null;
+  laterCursor: PageCursor | null;
+}
+
+export function planItineraries(planner: Planner, request: PlanRequest): Plan {
+  const { preferences, cursor, timeMode } = request;
+  const dockWalks = preferences.modes.includes('bike') ? findDockWalks(planner, request) : null;
+  const streetOptions: StreetOptions = {
+    dockWalks,
+    directWalk: findDirectWalk(planner, request),
+    directBike: dockWalks && !cursor ? findDirectBike(planner, request, dockWalks) : null,
+  };
+  const directItineraries = cursor ? [] : listDirectItineraries(planner, request, streetOptions);
+  const page =
+    getTransitModes(preferences).length > 0
+      ? findTransitOptions(planner, request, streetOptions)
+      : null;
+  if (!page) return { itineraries: directItineraries, earlierCursor: null, laterCursor: null };
+
+  const before: PageCursor = { side: 'before', position: page.startPosition };
+  const after: PageCursor = { side: 'after', position: page.endPosition };
+  return {
+    itineraries: [
+      ...directItineraries,
+      ...sortBy(page.itineraries, ['departureTime', 'arrivalTime']),
+    ],
+    earlierCursor: timeMode === 'depart_at' ? before : after,
+    laterCursor: timeMode === 'depart_at' ? after : before,
+  };
+}
+
+function listDirectItineraries(
+  planner: Planner,
+  request: PlanRequest,
+  { directWalk, directBike }: StreetOptions,
+): Itinerary[] {
+  const { modes } = request.preferences;
+  const vehicleItineraries = compact([
+    directBike,
+    modes.includes('taxi') && findDirectTaxi(planner, request),
+    modes.includes('car') && findDirectCar(planner, request),
+    modes.includes('carpool') && findDirectCarpool(planner, request),
+  ]).filter(
+    (itinerary) =>
+      !isMostlyWalking(itinerary) && !(directWalk && isNoBetterThanWalking(itinerary, directWalk)),
+  );
+  return compact([directWalk, ...vehicleItineraries]);
+}

@@ -1,0 +1,113 @@
+import type { StreetProfile } from '../streets/street-graph.ts';
+import type { StreetPath } from '../streets/street-path.ts';
+import type { StreetTargets } from '../streets/street-targets.ts';
+import {
+  createItinerary,
+  scheduleFrom,
+  scheduleUntil,
+  type Itinerary,
+  type NamedPoint,
+  type StreetSegment,
+} from './itinerary.ts';
+import { isNearTerm, type PlanRequest } from './plan-request.ts';
+import type { Planner } from './planner.ts';
+import { getMaxWalkSeconds, getWalkProfile } from './preferences.ts';
+import type { Direction } from './station-network.ts';
+
+export interface SegmentEnds<Point = NamedPoint> {
+  from: Point;
+  to: Point;
+}
+
+export interface TargetWalk {
+  targetIndex: number;
+  walk: StreetSegment;
+}
+
+export function getJourneyEnd(request: PlanRequest, direction: Direction): NamedPoint {
+  return direction === 'forward' ? request.from : request.to;
+}
+
+/** Orders the point nearer to a journey's end and the farther point in the order of travel. */
+export function orderEnds<Point>(
+  direction: Direction,
+  nearer: Point,
+  farther: Point,
+): SegmentEnds<Point> {
+  return direction === 'forward' ? { from: nearer, to: farther } : { from: farther, to: nearer };
+}
+
+/** Finds the walks within the walk limit between one end of the journey and `points`. */
+export function findTargetWalks(
+  planner: Planner,
+  request: PlanRequest,
+  direction: Direction,
+  { points, targets }: { points: NamedPoint[]; targets: StreetTargets },
+): TargetWalk[] {
+  const point = getJourneyEnd(request, direction);
+  const maxDurationSeconds = getMaxWalkSeconds(request.preferences);
+  const search = planner.streetRouter.searchTargets({
+    point,
+    direction,
+    targets,
+    maxDurationSeconds,
+  });
+  return search.reachedTargets.map(({ targetIndex, durationSeconds }) => {
+    const { from, to } = orderEnds(direction, point, points[targetIndex]!);
+    const getPath = (): StreetPath => search.getPath(targetIndex);
+    return { targetIndex, walk: { mode: 'walk', from, to, durationSeconds, getPath } };
+  });
+}
+
+export function findWalk(
+  planner: Planner,
+  { preferences }: PlanRequest,
+  { from, to }: SegmentEnds,
+  maxDurationSeconds = getMaxWalkSeconds(preferences),
+): StreetSegment | null {
+  const profile = getWalkProfile(preferences);
+  const path = planner.streetRouter.findPath({ from, to, profile, maxDurationSeconds });
+  return (
+    path && { mode: 'walk', from, to, durationSeconds: path.durationSeconds, getPath: () => path }
+  );
+}
+
+/** Returns null when either end is outside the street extract. */
+export function findDrivingPath(
+  planner: Planner,
+  request: PlanRequest,
+  { from, to }: SegmentEnds,
+): StreetPath | null {
+  const roadSpeeds = isNearTerm(request) ? request.roadSpeeds : null;
+  return planner.streetRouter.findPath({ from, to, profile: 'car', roadSpeeds });
+}
+
+/** Returns the path of a segment whose duration comes from a precomputed table. */
+export function getKnownPath(
+  planner: Planner,
+  profile: StreetProfile,
+  { from, to }: SegmentEnds,
+): StreetPath {
+  const path = planner.streetRouter.findPath({ from, to, profile });
+  if (!path) throw new Error(`No path with profile=${profile} from "${from.name}" to "${to.name}"`);
+  return path;
+}
+
+export function createKnownWalk(
+  planner: Planner,
+  { preferences }: PlanRequest,
+  ends: SegmentEnds,
+  durationSeconds: number,
+): StreetSegment {
+  const getPath = (): StreetPath => getKnownPath(planner, getWalkProfile(preferences), ends);
+  return { mode: 'walk', ...ends, durationSeconds, getPath };
+}
+
+export function scheduleAtRequestedTime(
+  { timeMode, time }: PlanRequest,
+  segments: StreetSegment[],
+): Itinerary {
+  return createItinerary(
+    timeMode === 'depart_at' ? scheduleFrom(time, segments) : scheduleUntil(time, segments),
+  );
+}
