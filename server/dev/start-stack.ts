@@ -21,6 +21,7 @@ import {
   createFaultSwitches,
   type FaultSwitches,
 } from './simulators/fault-switches.ts';
+import { registerCardLinkRewrite } from './simulators/payments/card-page-routes.tsx';
 import type { Simulator } from './simulators/simulator.ts';
 
 export interface StackOptions {
@@ -88,6 +89,7 @@ export async function startStack(options: StackOptions): Promise<DevelopmentStac
   await refreshCaches(context);
   const app = await buildApp(context);
   addFaultHooks(app, faults, 'api');
+  registerCardLinkRewrite(app);
   await apiPort.serve(app);
 
   async function close(): Promise<void> {

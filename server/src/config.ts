@@ -28,6 +28,8 @@ const configSchema = z.object({
   PUSH_IOS_TOPIC: z.string().optional(),
   PAYMENT_URL: httpUrlSchema,
   PAYMENT_API_KEY: z.string(),
+  PAYMENT_TIMEOUT_MS: z.coerce.number().int().positive().optional(),
+  STATEMENT_ISSUER: z.string().optional(),
   CREDIT_LIMIT_CENTS: z.coerce.number().int().positive().default(15_000),
   INGEST_TOKEN: secretSchema.optional(),
 });

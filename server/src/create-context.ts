@@ -8,6 +8,7 @@ import { createDisruptionCache } from './modules/disruptions/disruption-cache.ts
 import { createFareCache } from './modules/fares/fare-cache.ts';
 import { createPlannerPool } from './modules/journeys/planner-pool.ts';
 import { createLiveData } from './realtime/live-data.ts';
+import { createGeocoder } from './region/geocoding/geocoder.ts';
 
 type ContextInput = Pick<AppContext, 'config' | 'clock' | 'logger' | 'region'>;
 
@@ -21,6 +22,7 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
     region,
     database,
     jobQueue: createJobQueue(config.DATABASE_URL, logger),
+    geocoder: createGeocoder(region.geocoding, region.timetable.stations),
     planner: createPlannerPool(region, config.PLANNER_THREADS),
     liveData: createLiveData({ region, database, clock, logger }),
     fares: createFareCache(database),
@@ -34,6 +36,7 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
       payments: createPaymentGateway({
         baseUrl: config.PAYMENT_URL,
         apiKey: config.PAYMENT_API_KEY,
+        timeoutMs: config.PAYMENT_TIMEOUT_MS,
       }),
     },
   };

@@ -7,6 +7,7 @@ import type { MailGateway } from '../gateways/mail-gateway.ts';
 import type { PaymentGateway } from '../gateways/payment-gateway.ts';
 import type { PushGateway } from '../gateways/push-gateway.ts';
 import type { LiveData } from '../realtime/live-data.ts';
+import type { Geocoder } from '../region/geocoding/geocoder.ts';
 import type { Region } from '../region/region.ts';
 import type { DisruptionCache } from './disruptions/disruption-cache.ts';
 import type { FareCache } from './fares/fare-cache.ts';
@@ -20,6 +21,7 @@ export interface AppContext {
   database: Database;
   jobQueue: JobQueue;
   region: Region;
+  geocoder: Geocoder;
   planner: PlannerPool;
   liveData: LiveData;
   fares: FareCache;

@@ -12,6 +12,7 @@ import { registerJourneyRoutes } from './journeys/routes.ts';
 import { registerLineRoutes } from './lines/routes.ts';
 import { registerNearbyRoutes } from './nearby/routes.ts';
 import { registerPaymentMethodRoutes } from './payment-methods/routes.ts';
+import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerRegionRoutes } from './region/routes.ts';
 import { registerStatementRoutes } from './statements/routes.ts';
 import { registerStopRoutes } from './stops/routes.ts';
@@ -34,6 +35,7 @@ export function registerApiRoutes(app: ApiInstance, context: AppContext): void {
   registerFavouriteRoutes(app, context);
   registerFareRoutes(app, context);
   registerPaymentMethodRoutes(app, context);
+  registerPaymentRoutes(app, context);
   registerTicketRoutes(app, context);
   registerStatementRoutes(app, context);
 }
