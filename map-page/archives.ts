@@ -1,0 +1,57 @@
+import { toByteArray } from 'base64-js';
+import { addProtocol } from 'maplibre-gl';
+import { PMTiles, Protocol } from 'pmtiles';
+import type { RangeResponse } from 'pmtiles';
+
+import type { MapArchiveName } from '@/shared/device/mapHost';
+import type { RangeResult } from '@/shared/map/mapMessages';
+
+import { sendMessage } from './bridge';
+
+export interface BasemapZoomLevels {
+  maxZoom: number;
+  /** The last zoom level that was copied from a ready-made archive, if there was one. */
+  overviewMaxZoom?: number;
+}
+
+const resultHandlers = new Map<number, (result: RangeResult) => void>();
+let nextRequestId = 0;
+
+/** Serves the `pmtiles://` and `overview://` URLs from byte ranges that the app reads. */
+export async function openArchives(): Promise<BasemapZoomLevels> {
+  const basemap = createArchive('basemap');
+  const protocol = new Protocol();
+  protocol.add(basemap);
+  protocol.add(createArchive('cycle-paths'));
+  addProtocol('pmtiles', protocol.tile);
+
+  // After an error MapLibre enlarges the parent tile, which reaches beyond the archive's bounds.
+  const overviewProtocol = new Protocol({ errorOnMissingTile: true });
+  overviewProtocol.add(basemap);
+  addProtocol('overview', overviewProtocol.tile);
+
+  const { maxZoom } = await basemap.getHeader();
+  const { overviewMaxZoom } = (await basemap.getMetadata()) as Partial<BasemapZoomLevels>;
+  return { maxZoom, overviewMaxZoom };
+}
+
+export function handleRangeResult(result: RangeResult): void {
+  resultHandlers.get(result.requestId)?.(result);
+  resultHandlers.delete(result.requestId);
+}
+
+function createArchive(archiveName: MapArchiveName): PMTiles {
+  async function getBytes(offset: number, length: number): Promise<RangeResponse> {
+    const requestId = nextRequestId++;
+    const result = await new Promise<RangeResult>((resolve) => {
+      resultHandlers.set(requestId, resolve);
+      sendMessage({ type: 'rangeRequest', requestId, archiveName, offset, length });
+    });
+    if (result.type === 'rangeError') {
+      throw new Error(`Reading ${archiveName} at offset=${offset} failed: ${result.reason}`);
+    }
+    return { data: new Uint8Array(toByteArray(result.base64)).buffer };
+  }
+
+  return new PMTiles({ getKey: () => archiveName, getBytes });
+}

@@ -1,0 +1,4 @@
+interface Window {
+  /** Injected by react-native-webview. */
+  ReactNativeWebView: { postMessage: (message: string) => void };
+}

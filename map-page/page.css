@@ -1,0 +1,145 @@
+@import './fonts.css';
+
+html,
+body {
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  background: transparent;
+  -webkit-tap-highlight-color: transparent;
+  -webkit-touch-callout: none;
+  -webkit-user-select: none;
+  user-select: none;
+}
+
+#map {
+  position: fixed;
+  inset: 0;
+  overflow: hidden;
+  touch-action: none;
+}
+
+canvas {
+  position: absolute;
+  outline: none;
+}
+
+.marker {
+  position: absolute;
+  top: 0;
+  left: 0;
+  display: grid;
+  place-items: center;
+  min-width: 44px;
+  min-height: 44px;
+  padding: 0;
+  border: 0;
+  background: none;
+  pointer-events: none;
+  will-change: transform;
+}
+
+button.marker {
+  pointer-events: auto;
+  cursor: pointer;
+}
+
+button.marker:active .shape {
+  transform: scale(0.92);
+}
+
+.shape {
+  box-sizing: border-box;
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  gap: 3px;
+  min-width: var(--size);
+  height: var(--size);
+  border: 2px solid white;
+  border-radius: 999px;
+  box-shadow: 0 1px 4px rgb(0 0 0 / 28%);
+  font:
+    600 13px/1 'Inter SemiBold',
+    sans-serif;
+  white-space: nowrap;
+}
+
+.shape svg {
+  width: 1.25em;
+  height: 1.25em;
+  fill: currentColor;
+}
+
+.dot {
+  --size: 12px;
+  border-width: 1.5px;
+}
+
+.pill {
+  --size: 30px;
+}
+
+.pill.has-text {
+  padding: 0 0.6em 0 0.5em;
+}
+
+.pill.poi,
+.pill.vehicle {
+  --size: 26px;
+  font-size: 11px;
+}
+
+.pill.selected {
+  --size: 42px;
+  border-width: 3px;
+  font-size: 17px;
+  box-shadow: 0 3px 10px rgb(0 0 0 / 35%);
+}
+
+.ring {
+  --size: 17px;
+  border: 4px solid var(--text);
+  background: var(--surface);
+  box-shadow: none;
+}
+
+.ring.origin {
+  border-color: var(--brand);
+}
+
+.cluster {
+  --size: 36px;
+  padding: 0 6px;
+  border: 0;
+  background: var(--surface);
+  color: var(--text);
+}
+
+.cluster.compact {
+  --size: 26px;
+  font-size: 12px;
+}
+
+.user {
+  --size: 19px;
+  border-width: 3px;
+  background: var(--brand);
+}
+
+.cluster::before,
+.user::before {
+  content: '';
+  position: absolute;
+  z-index: -1;
+  width: calc(var(--size) + 8px);
+  aspect-ratio: 1;
+  border-radius: 50%;
+  background: var(--brand);
+  opacity: 0.22;
+}
+
+.user::before {
+  width: 44px;
+  opacity: 0.16;
+}

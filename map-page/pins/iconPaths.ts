@@ -1,0 +1,35 @@
+import * as mdi from '@mdi/js';
+
+import type { MapIconName } from '@/shared/map/mapTypes';
+
+export const ICON_PATHS: Record<MapIconName, string> = {
+  'account-group': mdi.mdiAccountGroup,
+  airplane: mdi.mdiAirplane,
+  alert: mdi.mdiAlert,
+  bank: mdi.mdiBank,
+  bike: mdi.mdiBike,
+  bus: mdi.mdiBus,
+  'bus-side': mdi.mdiBusSide,
+  'calendar-star': mdi.mdiCalendarStar,
+  'car-emergency': mdi.mdiCarEmergency,
+  'car-key': mdi.mdiCarKey,
+  'car-multiple': mdi.mdiCarMultiple,
+  'drama-masks': mdi.mdiDramaMasks,
+  ferry: mdi.mdiFerry,
+  'hospital-box': mdi.mdiHospitalBox,
+  'lock-open-variant': mdi.mdiLockOpenVariant,
+  'map-marker': mdi.mdiMapMarker,
+  'minus-circle': mdi.mdiMinusCircle,
+  parking: mdi.mdiParking,
+  school: mdi.mdiSchool,
+  shopping: mdi.mdiShopping,
+  soccer: mdi.mdiSoccer,
+  star: mdi.mdiStar,
+  'subway-variant': mdi.mdiSubwayVariant,
+  taxi: mdi.mdiTaxi,
+  'traffic-cone': mdi.mdiTrafficCone,
+  train: mdi.mdiTrain,
+  'train-car': mdi.mdiTrainCar,
+  tram: mdi.mdiTram,
+  tree: mdi.mdiTree,
+};

@@ -1,0 +1,3 @@
+export { getBounds, getRouteBounds } from './mapBounds';
+export type * from './mapTypes';
+export { MapView } from './MapView';

@@ -1,0 +1,65 @@
+import { captureException } from '@sentry/react-native';
+import { createRef, useLayoutEffect, useState } from 'react';
+
+import { useDeviceServices, type MapWebViewHandle, type MapWebViewProps } from '../device';
+import { createMapConnection } from './mapConnection';
+import type { AppMessage, MapState, PageMessage } from './mapMessages';
+import type { MapPoint, MapViewport } from './mapTypes';
+
+export interface MapEventHandlers {
+  onPinPress?: (pinId: string) => void;
+  onMapPress?: (point: MapPoint) => void;
+  onViewportChange?: (viewport: MapViewport) => void;
+}
+
+interface MapPage {
+  status: 'loading' | 'loaded' | 'failed';
+  /** A terminated WebView cannot be reused on Android, so each reload mounts a new one. */
+  webViewKey: number;
+  webViewProps: MapWebViewProps;
+  reloadPage: () => void;
+}
+
+export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage {
+  const { readRange } = useDeviceServices().mapHost;
+  const [status, setStatus] = useState<MapPage['status']>('loading');
+  const [webViewKey, setWebViewKey] = useState(0);
+  const [{ webViewRef, connection }] = useState(() => {
+    const ref = createRef<MapWebViewHandle>();
+    const sendMessage = (message: AppMessage) => ref.current?.postMessage(JSON.stringify(message));
+    return { webViewRef: ref, connection: createMapConnection(sendMessage, readRange) };
+  });
+
+  useLayoutEffect(() => connection.setState(state), [connection, state]);
+
+  function reloadPage(): void {
+    setStatus('loading');
+    setWebViewKey((key) => key + 1);
+  }
+
+  function handleMessage(json: string): void {
+    const message: PageMessage = JSON.parse(json);
+    connection.handleMessage(message);
+    switch (message.type) {
+      case 'loaded':
+        return setStatus('loaded');
+      case 'failed':
+        captureException(new Error(`The map page failed: ${message.reason}`));
+        return setStatus('failed');
+      case 'pinPress':
+        return handlers.onPinPress?.(message.pinId);
+      case 'mapPress':
+        return handlers.onMapPress?.(message.point);
+      case 'viewportChange':
+        return handlers.onViewportChange?.(message.viewport);
+    }
+  }
+
+  const webViewProps = {
+    ref: webViewRef,
+    onMessage: handleMessage,
+    onProcessTerminated: reloadPage,
+    onLoadError: () => setStatus('failed'),
+  };
+  return { status, webViewKey, webViewProps, reloadPage };
+}
