@@ -1,0 +1,62 @@
+import { and, eq, ne } from 'drizzle-orm';
+import type { Transaction } from '../../db/client.ts';
+import { cardSetups, paymentMethods, payments } from '../../db/schema/payments.ts';
+import { statementLines } from '../../db/schema/statements.ts';
+import { fareCapDays, ticketDevices, tickets } from '../../db/schema/tickets.ts';
+import type { AppContext } from '../context.ts';
+import { refundUnusedTrips } from '../tickets/refund-tickets.ts';
+import {
+  assertNoPendingPayment,
+  createBalanceDueError,
+  getBalance,
+  lockBillingAccount,
+  updateBillingAccount,
+} from './billing-account.ts';
+
+const ANONYMOUS_DESCRIPTION = { en: 'Details deleted', fr: 'Détails supprimés' };
+
+async function erasePersonalData(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await updateBillingAccount(transaction, userId, {
+    defaultPaymentMethodId: null,
+    postpaidConsentAt: null,
+  });
+  await transaction
+    .update(paymentMethods)
+    .set({ removedAt: now })
+    .where(eq(paymentMethods.userId, userId));
+  await transaction
+    .update(payments)
+    .set({ cardToken: '', card: { brand: '', last4: '' } })
+    .where(eq(payments.userId, userId));
+  // The descriptions of rides can contain addresses.
+  await transaction
+    .update(statementLines)
+    .set({ description: ANONYMOUS_DESCRIPTION, note: null })
+    .where(and(eq(statementLines.userId, userId), ne(statementLines.service, 'ticket')));
+  for (const table of [cardSetups, tickets, fareCapDays, ticketDevices]) {
+    await transaction.delete(table).where(eq(table.userId, userId));
+  }
+}
+
+/**
+ * The billing part of account deletion. Statements are kept. A refusal must roll `transaction`
+ * back, because unused trips are credited before the balance is checked.
+ */
+export async function closeBillingAccount(
+  context: AppContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  await lockBillingAccount(transaction, userId);
+  await assertNoPendingPayment(transaction, userId);
+
+  const { balanceCents } = await getBalance(transaction, userId);
+  await refundUnusedTrips(context, transaction, userId);
+  const remaining = await getBalance(transaction, userId);
+  if (remaining.balanceCents > 0) throw createBalanceDueError(balanceCents);
+  await erasePersonalData(transaction, userId, context.clock.now());
+}

@@ -1,0 +1,154 @@
+import {
+  and,
+  eq,
+  exists,
+  gt,
+  inArray,
+  isNull,
+  ne,
+  notExists,
+  sql,
+  type SQL,
+  type SQLWrapper,
+} from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Transaction } from '../../db/client.ts';
+import { billingAccounts, payments } from '../../db/schema/payments.ts';
+import { statementLines, statements } from '../../db/schema/statements.ts';
+import type { AppContext } from '../context.ts';
+import { insertRefunds } from './refunds.ts';
+
+function matchUnsettledLines(userIds: string[]): SQL | undefined {
+  return and(inArray(statementLines.userId, userIds), eq(statementLines.settlement, 'unsettled'));
+}
+
+/** A charge that its credits cancel in full needs no payment. */
+async function settleOffsetLines(transaction: Transaction, userIds: string[]): Promise<void> {
+  const chargeLineId = sql`coalesce(${statementLines.creditedLineId}, ${statementLines.id})`;
+  const offsetChargeLineIds = transaction
+    .select({ chargeLineId })
+    .from(statementLines)
+    .where(matchUnsettledLines(userIds))
+    .groupBy(chargeLineId)
+    .having(sql`sum(${statementLines.amountCents}) = 0`);
+  await transaction
+    .update(statementLines)
+    .set({ settlement: 'settled', isOverdue: false })
+    .where(and(matchUnsettledLines(userIds), inArray(chargeLineId, offsetChargeLineIds)));
+}
+
+/** A credit of a settled charge is refunded against the payment that settled the charge. */
+async function startRefunds(
+  context: AppContext,
+  transaction: Transaction,
+  userIds: string[],
+): Promise<void> {
+  const chargeLines = alias(statementLines, 'charge_lines');
+  const credits = await transaction
+    .select({
+      userId: statementLines.userId,
+      lineId: statementLines.id,
+      amountCents: sql<number>`-${statementLines.amountCents}`,
+      paymentId: payments.id,
+    })
+    .from(statementLines)
+    .innerJoin(chargeLines, eq(chargeLines.id, statementLines.creditedLineId))
+    .innerJoin(payments, eq(payments.id, chargeLines.paymentId))
+    .where(and(matchUnsettledLines(userIds), eq(chargeLines.settlement, 'settled')));
+  if (credits.length === 0) return;
+
+  await transaction
+    .update(statementLines)
+    .set({ settlement: 'refunding' })
+    .where(
+      inArray(
+        statementLines.id,
+        credits.map((credit) => credit.lineId),
+      ),
+    );
+  await insertRefunds(context, transaction, credits);
+}
+
+function selectUnpaidCharges(transaction: Transaction, condition: SQL | undefined): SQLWrapper {
+  return transaction
+    .select({ id: statementLines.id })
+    .from(statementLines)
+    .where(
+      and(
+        condition,
+        ne(statementLines.settlement, 'settled'),
+        isNull(statementLines.creditedLineId),
+      ),
+    );
+}
+
+export async function updateStatementStates(
+  transaction: Transaction,
+  userIds: string[],
+  now: Date,
+): Promise<void> {
+  const isOwned = inArray(statements.userId, userIds);
+  const isOnStatement = and(
+    inArray(statementLines.userId, userIds),
+    eq(statementLines.userId, statements.userId),
+    eq(statementLines.month, statements.month),
+  );
+  const isDeclined = and(
+    isOnStatement,
+    eq(statementLines.isOverdue, true),
+    eq(statementLines.settlement, 'unsettled'),
+  );
+  await transaction
+    .update(statements)
+    .set({
+      state: 'paid',
+      paidAt: now,
+      emailDueAt: sql`case when ${statements.emailDueAt} is not null then ${now}::timestamptz end`,
+    })
+    .where(
+      and(
+        isOwned,
+        inArray(statements.state, ['closed', 'failed']),
+        notExists(selectUnpaidCharges(transaction, isOnStatement)),
+      ),
+    );
+  await transaction
+    .update(statements)
+    .set({ state: 'failed', emailDueAt: now })
+    .where(
+      and(
+        isOwned,
+        eq(statements.state, 'closed'),
+        exists(selectUnpaidCharges(transaction, isDeclined)),
+      ),
+    );
+}
+
+async function cancelObsoleteRetries(transaction: Transaction, userIds: string[]): Promise<void> {
+  const isOverdue = and(
+    eq(statementLines.userId, billingAccounts.userId),
+    eq(statementLines.isOverdue, true),
+  );
+  await transaction
+    .update(billingAccounts)
+    .set({ declineCount: 0, nextRetryAt: null })
+    .where(
+      and(
+        inArray(billingAccounts.userId, userIds),
+        gt(billingAccounts.declineCount, 0),
+        notExists(selectUnpaidCharges(transaction, isOverdue)),
+      ),
+    );
+}
+
+/** Applies the consequences of a new credit or a payment outcome to the locked accounts. */
+export async function updateSettlement(
+  context: AppContext,
+  transaction: Transaction,
+  userIds: string[],
+): Promise<void> {
+  await settleOffsetLines(transaction, userIds);
+  await startRefunds(context, transaction, userIds);
+  await updateStatementStates(transaction, userIds, context.clock.now());
+  await cancelObsoleteRetries(transaction, userIds);
+}

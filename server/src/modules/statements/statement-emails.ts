@@ -1,0 +1,99 @@
+import { addMinutes } from 'date-fns';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { upperFirst } from 'es-toolkit';
+import pMap from 'p-map';
+import { statements } from '../../db/schema/statements.ts';
+import { RecipientRejectedError, type Email } from '../../gateways/mail-gateway.ts';
+import type { AppContext } from '../context.ts';
+import { renderEmail } from '../notifications/email-layout.tsx';
+import { loadStatementDocument } from './statement-document.ts';
+import { getPdfFilename, renderStatementPdf, type StatementDocument } from './statement-pdf.ts';
+
+const BATCH_SIZE = 20;
+const SMTP_CONCURRENCY = 4;
+const LEASE_MINUTES = 5;
+
+function describeOutcome({ statement, formatter }: StatementDocument): string {
+  const { texts, formatMoney, formatCard } = formatter;
+  if (statement.state === 'failed') return texts.declined;
+  if (statement.state !== 'paid') return texts.pending;
+  if (statement.billedCents <= 0 || !statement.card) return texts.nothingDue;
+  return texts.formatCharge(formatMoney(statement.billedCents), formatCard(statement.card));
+}
+
+async function renderStatementEmail(content: StatementDocument): Promise<Email> {
+  const { statement, user, formatter } = content;
+  const { texts, language, formatMoney } = formatter;
+  const month = formatter.formatMonth(statement.month);
+  const email = renderEmail({
+    to: user.email,
+    language,
+    subject:
+      statement.state === 'failed'
+        ? texts.formatDeclinedSubject(month)
+        : texts.formatSubject(month),
+    heading: `${texts.title} · ${upperFirst(month)}`,
+    paragraphs: [describeOutcome(content)],
+    highlight: formatMoney(statement.totalCents),
+    rows: [
+      ...statement.services.map(({ service, totalCents }) => ({
+        label: texts.services[service],
+        value: formatMoney(totalCents),
+      })),
+      { label: texts.alreadyPaid, value: formatMoney(-statement.alreadyPaidCents) },
+      { label: texts.billed, value: formatMoney(statement.billedCents) },
+    ],
+    footnote: texts.footnote,
+  });
+  const pdf = await renderStatementPdf(content);
+  return {
+    ...email,
+    attachments: [
+      { filename: getPdfFilename(statement.month), content: pdf, contentType: 'application/pdf' },
+    ],
+  };
+}
+
+async function emailStatement(
+  context: AppContext,
+  statement: { id: string; userId: string },
+  leaseExpiresAt: Date,
+): Promise<void> {
+  const content = await loadStatementDocument(context, statement);
+  try {
+    if (content.user.email)
+      await context.gateways.mail.sendEmail(await renderStatementEmail(content));
+  } catch (error) {
+    if (!(error instanceof RecipientRejectedError)) throw error;
+    context.logger.warn({ statementId: statement.id }, 'Statement recipient was rejected');
+  }
+  // A decline that was recorded meanwhile has changed `emailDueAt`, and gets its own email.
+  await context.database
+    .update(statements)
+    .set({ emailDueAt: null })
+    .where(and(eq(statements.id, statement.id), eq(statements.emailDueAt, leaseExpiresAt)));
+}
+
+/** Delivers at least once: after a crash or an SMTP error, the lease expires and the email is due again. */
+export async function emailDueStatements(context: AppContext): Promise<void> {
+  for (;;) {
+    const now = context.clock.now();
+    const leaseExpiresAt = addMinutes(now, LEASE_MINUTES);
+    const dueIds = context.database
+      .select({ id: statements.id })
+      .from(statements)
+      .where(lte(statements.emailDueAt, now))
+      .limit(BATCH_SIZE)
+      .for('update', { skipLocked: true });
+    const batch = await context.database
+      .update(statements)
+      .set({ emailDueAt: leaseExpiresAt })
+      .where(inArray(statements.id, dueIds))
+      .returning();
+    if (batch.length === 0) return;
+    await pMap(batch, (statement) => emailStatement(context, statement, leaseExpiresAt), {
+      concurrency: SMTP_CONCURRENCY,
+      stopOnError: false,
+    });
+  }
+}
