@@ -17,7 +17,7 @@ import { searchText } from './text-search.ts';
 import { expandAbbreviation, splitWords } from './text.ts';
 import { isDistinctive } from './vocabulary.ts';
 
-interface Geocoder {
+export interface Geocoder {
   /** Returns the best matches for a possibly unfinished query, favouring those near `focus`. */
   searchLocations: (query: string, focus: LatLon) => NamedLocation[];
   findLocationAt: (point: LatLon) => NamedLocation | null;
