@@ -1,5 +1,15 @@
+import { TripTracker } from '@/features/guide-trip';
+import { TripGuidancePage } from '@/pages/plan/trip-guidance';
+
 import type { AppArea } from './appArea';
 
 export const guidanceArea: AppArea = {
-  screens: [],
+  screens: [
+    {
+      name: 'TripGuidance',
+      component: TripGuidancePage,
+      options: { animation: 'slide_from_bottom' },
+    },
+  ],
+  Effects: TripTracker,
 };

@@ -16,10 +16,16 @@ export { LargeHeader, NavigationHeader, SectionHeader } from './layout/Headers';
 export { ListRow } from './layout/ListRow';
 export { FormScreen, Screen } from './layout/Screen';
 export { useBottomClearance } from './layout/useBottomClearance';
+export { useRefreshControl } from './layout/useRefreshControl';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
-export { MAP_CONTROLS_HEIGHT, MapControls, MapSheet } from './overlays/MapSheet';
+export {
+  MAP_CONTROLS_HEIGHT,
+  MapControls,
+  MapSheet,
+  SHEET_CONTENT_OFFSET,
+} from './overlays/MapSheet';
 export { ModalSheet } from './overlays/ModalSheet';
-export { Badge, DelayBadge } from './primitives/Badge';
+export { Badge, DelayBadge, getDelayTone } from './primitives/Badge';
 export { Icon, IconCircle, LiveIcon, Spinner, type IconName } from './primitives/Icon';
 export { SegmentedProgress } from './primitives/SegmentedProgress';
 export { Span, Text } from './primitives/Text';

@@ -1,1 +1,3 @@
-export type GuidanceRoutes = Record<never, never>;
+export type GuidanceRoutes = {
+  TripGuidance: undefined;
+};

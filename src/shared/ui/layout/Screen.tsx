@@ -1,10 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTheme } from '../theme/theme';
 import { useBottomClearance } from './useBottomClearance';
+import { useRefreshControl } from './useRefreshControl';
 
 /** Leaves room above the keyboard for a field's error and a button below the field. */
 const FOCUSED_FIELD_MARGIN = 120;
@@ -41,23 +41,7 @@ export function Screen({
   onRefresh,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function startRefresh(): void {
-    setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
-  }
-
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={isRefreshing}
-      onRefresh={startRefresh}
-      tintColor={colors['text-secondary']}
-      colors={[colors.brand]}
-      progressBackgroundColor={colors.surface}
-    />
-  );
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>

@@ -10,6 +10,9 @@ import { SHEET_PROPS } from './sheetProps';
 /** The height of `MapControls` below the top safe area inset. */
 export const MAP_CONTROLS_HEIGHT = 60;
 
+/** From the top edge of a `MapSheet` to its first child. */
+export const SHEET_CONTENT_OFFSET = 24;
+
 /** A row of floating buttons at the top of a full-bleed map. */
 export function MapControls({ children }: PropsWithChildren): ReactElement {
   const insets = useSafeAreaInsets();
@@ -26,13 +29,20 @@ export function MapControls({ children }: PropsWithChildren): ReactElement {
 interface MapSheetProps {
   /** The height of the map that the collapsed sheet covers, including `footer`. */
   collapsedHeight: number;
+  /** From the top of the screen to the expanded sheet. Defaults to below `MapControls`. */
+  expandedTop?: number;
   /** Buttons, which the sheet pins to the bottom of the screen in an `ActionBar`. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A permanent sheet over a map. It expands up to `MapControls`. */
-export function MapSheet({ collapsedHeight, footer, children }: MapSheetProps): ReactElement {
+/** A permanent sheet over a map. */
+export function MapSheet({
+  collapsedHeight,
+  expandedTop,
+  footer,
+  children,
+}: MapSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -44,7 +54,7 @@ export function MapSheet({ collapsedHeight, footer, children }: MapSheetProps): 
         animateOnMount={false}
         enableDynamicSizing={false}
         snapPoints={[collapsedHeight, '100%']}
-        topInset={insets.top + MAP_CONTROLS_HEIGHT}
+        topInset={expandedTop ?? insets.top + MAP_CONTROLS_HEIGHT}
       >
         <BottomSheetScrollView>
           <View

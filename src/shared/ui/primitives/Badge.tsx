@@ -33,7 +33,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   );
 }
 
-function getDelayTone(delayMinutes: number): Tone {
+export function getDelayTone(delayMinutes: number): 'success' | 'warning' | 'brand' {
   if (delayMinutes === 0) return 'success';
   return delayMinutes > 0 ? 'warning' : 'brand';
 }

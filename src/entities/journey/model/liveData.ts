@@ -1,0 +1,23 @@
+import type { Journey } from '@/shared/api';
+import { useClockStore, useNow } from '@/shared/clock';
+
+const MAX_LIVE_DATA_AGE_MS = 5 * 60_000;
+
+/** `updatedAt` is a query's `dataUpdatedAt`, which comes from the uncorrected device clock. */
+export function useDataAgeMs(updatedAt: number): number {
+  const now = useNow();
+  const offsetMs = useClockStore((state) => state.offsetMs);
+  return Math.max(0, now.getTime() - offsetMs - updatedAt);
+}
+
+/** Keeps the last known times of an old response, but no longer presents anything as live. */
+export function expireLiveData(journey: Journey, ageMs: number): Journey {
+  if (ageMs <= MAX_LIVE_DATA_AGE_MS) return journey;
+  const legs = journey.legs.map((leg) => ({
+    ...leg,
+    transit: leg.transit && { ...leg.transit, isRealtime: false },
+    bike: leg.bike && { ...leg.bike, bikes: null, docks: null },
+    car: leg.car && { ...leg.car, cars: null },
+  }));
+  return { ...journey, legs };
+}

@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLineLabel } from '@/entities/line/@x/journey';
+import type { Journey, JourneyProblem, Leg, StreetDirection } from '@/shared/api';
+import { joinDetails, useFormatters } from '@/shared/lib';
+
+interface JourneyText {
+  formatTimeRange: (journey: Journey) => string;
+  formatChanges: (journey: Journey) => string;
+  formatCost: (journey: Journey) => string;
+  formatEmissions: (journey: Journey) => string;
+  /** The live counts or waiting time of a bike, car, taxi or carpool leg; otherwise empty. */
+  formatAvailability: (leg: Leg) => string;
+  formatDirection: (direction: StreetDirection) => string;
+  formatProblem: (problem: JourneyProblem, journey: Journey) => string;
+}
+
+export function useJourneyText(): JourneyText {
+  const { t } = useTranslation('plan');
+  const formatters = useFormatters();
+  const getLineLabel = useLineLabel();
+
+  function formatCost({ estCostCents, isCostPartial, legs }: Journey): string {
+    if (estCostCents === 0) return t(isCostPartial ? 'cost.unknown' : 'cost.free');
+    const isMetered = legs.some((leg) => leg.mode === 'taxi' || leg.mode === 'car');
+    const amount = isMetered
+      ? formatters.formatApproximateMoney(estCostCents)
+      : formatters.formatMoney(estCostCents);
+    return isCostPartial ? t('cost.partial', { amount }) : amount;
+  }
+
+  function formatCount(noun: 'bikes' | 'docks' | 'cars' | 'seats', count?: number | null): string {
+    return typeof count === 'number' ? t(`leg.${noun}`, { count }) : '';
+  }
+
+  function formatAvailability({ bike, car, carpool, taxi }: Leg): string {
+    return joinDetails([
+      formatCount('bikes', bike?.bikes),
+      formatCount('docks', bike?.docks),
+      formatCount('cars', car?.cars),
+      formatCount('seats', carpool?.seats),
+      taxi && t('leg.taxiWait', { duration: formatters.formatDuration(taxi.waitMin) }),
+    ]);
+  }
+
+  function formatDirection({ maneuver, streetName }: StreetDirection): string {
+    const action = t(`maneuver.${maneuver}`);
+    if (!streetName) return action;
+    const isTurn = maneuver !== 'depart' && maneuver !== 'straight';
+    return t(isTurn ? 'maneuver.onto' : 'maneuver.along', { action, street: streetName });
+  }
+
+  function formatProblem({ kind, legIndex }: JourneyProblem, journey: Journey): string {
+    const leg = journey.legs[legIndex];
+    if (!leg) throw new RangeError(`legIndex=${legIndex} is outside journey.legs`);
+    return t(`problem.${kind}`, {
+      line: getLineLabel(leg.mode, leg.line),
+      from: leg.fromName,
+      to: leg.toName,
+    });
+  }
+
+  return {
+    formatTimeRange: ({ departAt, arriveAt }) =>
+      `${formatters.formatTime(departAt)} – ${formatters.formatArrivalTime(arriveAt)}`,
+    formatChanges: ({ transfers }) =>
+      transfers === 0 ? t('journey.direct') : t('journey.changes', { count: transfers }),
+    formatCost,
+    formatEmissions: ({ co2Grams }) =>
+      t('journey.emissions', { mass: formatters.formatMass(co2Grams) }),
+    formatAvailability,
+    formatDirection,
+    formatProblem,
+  };
+}

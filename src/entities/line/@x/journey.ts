@@ -1,0 +1,3 @@
+export { getLineFill, getModeIcon } from '../model/modes';
+export { useLineLabel } from '../model/useLineLabel';
+export { LineBadge } from '../ui/LineBadge';

@@ -1,0 +1,1 @@
+export { DEFAULT_PREFERENCES, setPreferences, usePreferencesStore } from './model/preferencesStore';

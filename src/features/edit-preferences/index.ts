@@ -1,0 +1,2 @@
+export { PreferencesChip } from './ui/PreferencesChip';
+export { PreferencesSheet } from './ui/PreferencesSheet';

@@ -1,0 +1,35 @@
+import type { TFunction } from 'i18next';
+
+import { DEFAULT_PREFERENCES } from '@/entities/preferences';
+import type { PreferenceMode, Preferences } from '@/shared/api';
+import { joinDetails } from '@/shared/lib';
+
+import { MODE_OPTIONS } from './modeOptions';
+
+function summarizeModes(t: TFunction<'plan'>, modes: PreferenceMode[]): string {
+  const allowedNames: string[] = [];
+  const excludedNames: string[] = [];
+  for (const { mode } of MODE_OPTIONS) {
+    const names = modes.includes(mode) ? allowedNames : excludedNames;
+    names.push(t(`preferences.mode.${mode}`).toLowerCase());
+  }
+
+  const [allowedName] = allowedNames;
+  const [excludedName] = excludedNames;
+  if (!excludedName) return t('preferences.summary.allModes');
+  if (!allowedName) return t('preferences.summary.walkOnly');
+  if (excludedNames.length === 1) return t('preferences.summary.without', { mode: excludedName });
+  if (allowedNames.length === 1) return t('preferences.summary.only', { mode: allowedName });
+  return t('preferences.summary.modeCount', { modeCount: allowedNames.length });
+}
+
+export function summarizePreferences(t: TFunction<'plan'>, preferences: Preferences): string {
+  const { optimize, modes, maxWalkMin, stepFree } = preferences;
+  return joinDetails([
+    t(`label.${optimize}`),
+    summarizeModes(t, modes),
+    maxWalkMin !== DEFAULT_PREFERENCES.maxWalkMin &&
+      t('preferences.summary.maxWalk', { minutes: maxWalkMin }),
+    stepFree && t('preferences.stepFree').toLowerCase(),
+  ]);
+}

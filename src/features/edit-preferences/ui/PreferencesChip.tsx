@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePreferencesStore } from '@/entities/preferences';
+import { Chip } from '@/shared/ui';
+
+import { summarizePreferences } from '../model/summarizePreferences';
+import { PreferencesSheet } from './PreferencesSheet';
+
+export function PreferencesChip(): ReactElement {
+  const { t } = useTranslation('plan');
+  const preferences = usePreferencesStore((state) => state.preferences);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const summary = summarizePreferences(t, preferences);
+  return (
+    <>
+      <Chip
+        icon="tune-variant"
+        label={summary}
+        aria-label={`${t('preferences.title')}, ${summary}`}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <PreferencesSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '@/shared/lib';
+import { Text, useTheme } from '@/shared/ui';
+
+const MIN_WALK_MINUTES = 5;
+const MAX_WALK_MINUTES = 30;
+
+interface WalkSliderProps {
+  minutes: number;
+  onChange: (minutes: number) => void;
+}
+
+export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement {
+  const { t } = useTranslation('plan');
+  const { colors } = useTheme();
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  return (
+    <View>
+      <View className="flex-row items-center gap-3">
+        <Text role="heading" variant="heading" className="flex-1">
+          {t('preferences.maxWalk')}
+        </Text>
+        <Text weight="semibold" color="brand">
+          {formatDuration(minutes)}
+        </Text>
+      </View>
+      <Slider
+        aria-label={t('preferences.maxWalk')}
+        aria-valuetext={formatSpokenDuration(minutes)}
+        value={minutes}
+        minimumValue={MIN_WALK_MINUTES}
+        maximumValue={MAX_WALK_MINUTES}
+        step={1}
+        tapToSeek
+        onValueChange={onChange}
+        minimumTrackTintColor={colors.brand}
+        maximumTrackTintColor={colors['border-strong']}
+        thumbTintColor={colors.brand}
+        style={{ height: 44 }}
+      />
+      <View aria-hidden className="-mt-1 flex-row justify-between">
+        <Text variant="caption" color="text-secondary">
+          {formatDuration(MIN_WALK_MINUTES)}
+        </Text>
+        <Text variant="caption" color="text-secondary">
+          {formatDuration(MAX_WALK_MINUTES)}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,11 @@
+export { endTrip, startTrip, useActiveTrip, type ActiveTrip } from './model/activeTripStore';
+export { getExpectedArrivalMs } from './model/instruction';
+export { findMinimum, getLegPath } from './model/legPath';
+export { getEffectiveLagMs } from './model/progress';
+export { hasStartedLeg } from './model/routePoint';
+export { findTripProblem } from './model/tripProblem';
+export { useInstructionText } from './model/useInstructionText';
+export { useTripColors } from './model/useTripColors';
+export { ActiveTripBar } from './ui/ActiveTripBar';
+export { StartTripButton } from './ui/StartTripButton';
+export { TripTracker } from './ui/TripTracker';

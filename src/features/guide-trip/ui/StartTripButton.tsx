@@ -1,0 +1,62 @@
+import { isAfter } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Journey } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { triggerHaptic } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, ConfirmDialog } from '@/shared/ui';
+
+import { startTrip, useActiveTrip } from '../model/activeTripStore';
+
+interface StartTripButtonProps {
+  journey: Journey;
+  /** The age of the journey's live times. */
+  ageMs: number;
+  variant: 'primary' | 'secondary';
+}
+
+export function StartTripButton({ journey, ageMs, variant }: StartTripButtonProps): ReactElement {
+  const { t } = useTranslation('guidance');
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const trip = useActiveTrip();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unfinishedJourney = trip?.journey.legs[trip.progress.legIndex] && trip.journey;
+  const isCurrentTrip = unfinishedJourney?.id === journey.id;
+
+  function startGuidance(): void {
+    setIsConfirming(false);
+    triggerHaptic('success');
+    startTrip(journey, { ageMs });
+    navigation.navigate('TripGuidance');
+  }
+
+  function handlePress(): void {
+    if (isCurrentTrip) navigation.navigate('TripGuidance');
+    else if (unfinishedJourney) setIsConfirming(true);
+    else startGuidance();
+  }
+
+  return (
+    <>
+      <Button
+        label={t(isCurrentTrip ? 'resume' : 'start')}
+        icon="navigation"
+        variant={variant}
+        size="small"
+        isDisabled={!isCurrentTrip && isAfter(now, journey.arriveAt)}
+        onPress={handlePress}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('replace.title')}
+        message={t('replace.message')}
+        confirmLabel={t('replace.confirm')}
+        onConfirm={startGuidance}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+export { getEndpointLabel, getOriginCaption, isSameEndpoint } from './model/endpoints';
+export {
+  addRecentSearch,
+  clearRecentSearches,
+  useRecentSearchesStore,
+  type RecentSearch,
+} from './model/recentSearchesStore';
+export { dropPastTime } from './model/travelTime';
+export { TimeChip } from './ui/TimeChip';

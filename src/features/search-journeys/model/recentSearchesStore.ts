@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { JourneyEndpoint, TravelTime } from '@/shared/navigation';
+
+import { isSameEndpoint } from './endpoints';
+
+const MAX_SEARCH_COUNT = 3;
+
+export interface RecentSearch {
+  from: JourneyEndpoint;
+  to: JourneyEndpoint;
+  time?: TravelTime;
+}
+
+interface RecentSearchesState {
+  searches: RecentSearch[];
+}
+
+export const useRecentSearchesStore = create<RecentSearchesState>()(
+  persist((): RecentSearchesState => ({ searches: [] }), {
+    name: 'vialo.recentSearches',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function addRecentSearch(search: RecentSearch): void {
+  useRecentSearchesStore.setState(({ searches }) => {
+    const otherSearches = searches.filter(
+      ({ from, to }) => !isSameEndpoint(from, search.from) || !isSameEndpoint(to, search.to),
+    );
+    return { searches: [search, ...otherSearches].slice(0, MAX_SEARCH_COUNT) };
+  });
+}
+
+export function clearRecentSearches(): void {
+  useRecentSearchesStore.setState({ searches: [] });
+}

@@ -1,0 +1,1 @@
+export { JourneyDetailPage } from './ui/JourneyDetailPage';

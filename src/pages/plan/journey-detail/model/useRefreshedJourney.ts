@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { expireLiveData, useDataAgeMs } from '@/entities/journey';
+import {
+  refreshJourney,
+  usePollingOptions,
+  type Journey,
+  type RefreshedJourney,
+} from '@/shared/api';
+
+interface JourneyRefresh extends RefreshedJourney {
+  ageMs: number;
+  hasRefreshFailed: boolean;
+}
+
+/** Polls the live times of `plannedJourney`, which was received at device time `updatedAt`. */
+export function useRefreshedJourney(
+  plannedJourney: Journey,
+  updatedAt: number | undefined,
+): JourneyRefresh {
+  const { data, dataUpdatedAt, isError } = useQuery({
+    queryKey: ['journeys', 'refresh', plannedJourney],
+    queryFn: ({ signal }) => refreshJourney({ journey: plannedJourney }, { signal }),
+    initialData: { journey: plannedJourney, problem: null },
+    initialDataUpdatedAt: updatedAt,
+    ...usePollingOptions(),
+  });
+  const ageMs = useDataAgeMs(dataUpdatedAt);
+  return {
+    journey: expireLiveData(data.journey, ageMs),
+    problem: data.problem,
+    ageMs,
+    hasRefreshFailed: isError,
+  };
+}

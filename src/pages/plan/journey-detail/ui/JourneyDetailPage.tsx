@@ -1,0 +1,87 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  createJourneyLayers,
+  JourneyTimeline,
+  StaleDataNotice,
+  useJourneyText,
+} from '@/entities/journey';
+import { usePreferencesStore } from '@/entities/preferences';
+import { StartTripButton } from '@/features/guide-trip';
+import { useUserLocation } from '@/shared/device';
+import { getRouteBounds, MapView } from '@/shared/map';
+import type { ScreenProps } from '@/shared/navigation';
+import { IconButton, MAP_CONTROLS_HEIGHT, MapControls, MapSheet, Notice } from '@/shared/ui';
+
+import { useRefreshedJourney } from '../model/useRefreshedJourney';
+import { useShareJourney } from '../model/useShareJourney';
+import { JourneyFacts } from './JourneyFacts';
+import { JourneySummary } from './JourneySummary';
+
+const SHEET_HEIGHT_RATIO = 0.55;
+
+export function JourneyDetailPage({
+  route,
+  navigation,
+}: ScreenProps<'JourneyDetail'>): ReactElement {
+  const { journey: plannedJourney, updatedAt, isFromCurrentPosition = false } = route.params;
+  const { t } = useTranslation(['plan', 'ui']);
+  const insets = useSafeAreaInsets();
+  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const { position } = useUserLocation();
+  const isStepFree = usePreferencesStore((state) => state.preferences.stepFree);
+  const { formatProblem } = useJourneyText();
+  const { journey, problem, ageMs, hasRefreshFailed } = useRefreshedJourney(
+    plannedJourney,
+    updatedAt,
+  );
+  const shareJourney = useShareJourney(journey, isFromCurrentPosition);
+  const layers = useMemo(() => createJourneyLayers(plannedJourney), [plannedJourney]);
+  const bounds = useMemo(() => getRouteBounds(plannedJourney.legs), [plannedJourney]);
+
+  return (
+    <View className="flex-1 bg-background">
+      <MapView
+        {...layers}
+        camera={{ bounds }}
+        padding={{ top: insets.top + MAP_CONTROLS_HEIGHT, bottom: sheetHeight }}
+        userPosition={position}
+      />
+      <MapControls>
+        <IconButton
+          icon="chevron-left"
+          variant="floating"
+          label={t('ui:action.back')}
+          onPress={navigation.goBack}
+        />
+        <View className="flex-row gap-2">
+          <IconButton
+            icon="export-variant"
+            variant="floating"
+            label={t('share.action')}
+            onPress={shareJourney}
+          />
+        </View>
+      </MapControls>
+      <MapSheet collapsedHeight={sheetHeight}>
+        <View className="flex-row flex-wrap items-center gap-3 pb-1">
+          <JourneySummary journey={journey} />
+          <StartTripButton journey={journey} ageMs={ageMs} variant="primary" />
+        </View>
+        {problem && (
+          <Notice
+            tone="danger"
+            title={formatProblem(problem, journey)}
+            action={{ label: t('detail.otherJourneys'), onPress: navigation.goBack }}
+          />
+        )}
+        {hasRefreshFailed && <StaleDataNotice ageMs={ageMs} />}
+        <JourneyTimeline journey={journey} showsAccessibility={isStepFree} />
+        <JourneyFacts journey={journey} />
+      </MapSheet>
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isRide, useJourneyText } from '@/entities/journey';
+import type { Journey } from '@/shared/api';
+import { useFormatters } from '@/shared/lib';
+import { Text } from '@/shared/ui';
+
+function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <View accessible className="grow rounded-control bg-surface-muted px-3 py-2.5">
+      <Text weight="bold">{value}</Text>
+      <Text variant="caption" color="text-secondary">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function JourneyFacts({ journey }: { journey: Journey }): ReactElement {
+  const { t } = useTranslation('plan');
+  const { formatMass, formatDistance } = useFormatters();
+  const { formatCost } = useJourneyText();
+  const walkMeters = journey.legs.reduce(
+    (sum, leg) => sum + (isRide(leg) ? 0 : leg.distanceMeters),
+    0,
+  );
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        <Fact label={t('detail.cost')} value={formatCost(journey)} />
+        <Fact label={t('detail.emissions')} value={formatMass(journey.co2Grams)} />
+        {walkMeters > 0 && <Fact label={t('detail.walking')} value={formatDistance(walkMeters)} />}
+      </View>
+      {journey.isCostPartial && (
+        <Text variant="caption" color="text-secondary">
+          {t('cost.partialHint')}
+        </Text>
+      )}
+      {journey.legs.some((leg) => leg.car) && (
+        <Text variant="caption" color="text-secondary">
+          {t('cost.roundTripHint')}
+        </Text>
+      )}
+    </>
+  );
+}

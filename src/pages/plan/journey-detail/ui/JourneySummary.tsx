@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useJourneyText } from '@/entities/journey';
+import type { Journey } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { joinDetails, useFormatters } from '@/shared/lib';
+import { Text } from '@/shared/ui';
+
+export function JourneySummary({ journey }: { journey: Journey }): ReactElement {
+  const { formatDay, formatDuration, getDayOffset } = useFormatters();
+  const { formatTimeRange, formatChanges, formatCost } = useJourneyText();
+  const now = useNow();
+  return (
+    <View accessible role="heading" className="min-w-40 flex-1">
+      <Text variant="title" isTabular>
+        {formatTimeRange(journey)}
+      </Text>
+      <Text variant="caption" color="text-secondary">
+        {joinDetails([
+          getDayOffset(journey.departAt, now) !== 0 && formatDay(journey.departAt, now),
+          formatDuration(journey.durationMin),
+          journey.directMode === null && formatChanges(journey),
+          formatCost(journey),
+        ])}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { JourneyResultsPage } from './ui/JourneyResultsPage';

@@ -1,0 +1,118 @@
+import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRegionPosition } from '@/entities/location';
+import type { RecentSearch } from '@/features/search-journeys';
+import {
+  getPersistOptions,
+  searchJourneys,
+  usePollingOptions,
+  type Journey,
+  type JourneyPage,
+  type Preferences,
+} from '@/shared/api';
+
+export interface SearchCriteria extends RecentSearch {
+  preferences: Preferences;
+}
+
+type FetchPage = (signal: AbortSignal, cursor?: string) => Promise<JourneyPage>;
+
+export interface AdjacentPages {
+  pages: JourneyPage[];
+  hasMore: boolean;
+  isLoading: boolean;
+  error: Error | null;
+  loadMore: () => void;
+}
+
+export interface JourneyResults {
+  firstPage: UseQueryResult<JourneyPage>;
+  /** True while an endpoint is the current location and the position is unknown. */
+  needsPosition: boolean;
+  journeys: Journey[];
+  earlier: AdjacentPages;
+  later: AdjacentPages;
+}
+
+function useFetchPage({ from, to, time, preferences }: SearchCriteria): FetchPage | null {
+  const { t } = useTranslation('plan');
+  const { position } = useRegionPosition();
+  const currentLocation = position && {
+    lat: position.lat,
+    lon: position.lon,
+    label: t('form.currentLocation'),
+  };
+  const origin = from === 'current' ? currentLocation : from;
+  const destination = to === 'current' ? currentLocation : to;
+  if (!origin || !destination) return null;
+  return (signal, cursor) =>
+    searchJourneys({ from: origin, to: destination, ...time, preferences, cursor }, { signal });
+}
+
+// Separate from the first page's query: an infinite query refetches from its earliest cursor,
+// which would lose the direct journeys and labels that only the page without a cursor has.
+function useAdjacentPages(
+  criteria: SearchCriteria,
+  firstPage: JourneyPage | undefined,
+  cursorName: 'earlierCursor' | 'laterCursor',
+): AdjacentPages {
+  const fetchPage = useFetchPage(criteria);
+  const [startCursor, setStartCursor] = useState<string>();
+  const query = useInfiniteQuery({
+    queryKey: ['journeys', 'adjacent', criteria, startCursor],
+    queryFn:
+      fetchPage && startCursor
+        ? ({ signal, pageParam }) => fetchPage(signal, pageParam)
+        : skipToken,
+    initialPageParam: startCursor,
+    getNextPageParam: (page: JourneyPage) => page[cursorName],
+    ...usePollingOptions(),
+  });
+
+  function loadMore(): void {
+    if (startCursor) void query.fetchNextPage();
+    else setStartCursor(firstPage?.[cursorName] ?? undefined);
+  }
+
+  return {
+    pages: query.data?.pages ?? [],
+    hasMore: query.data ? query.hasNextPage : Boolean(firstPage?.[cursorName]),
+    isLoading: query.isLoading || query.isFetchingNextPage,
+    error: query.isRefetchError ? null : query.error,
+    loadMore,
+  };
+}
+
+function mergePages(pages: JourneyPage[]): Journey[] {
+  const journeysById = new Map<string, Journey>();
+  for (const journey of pages.flatMap((page) => page.journeys)) {
+    if (!journeysById.has(journey.id)) journeysById.set(journey.id, journey);
+  }
+  return [...journeysById.values()];
+}
+
+export function useJourneyResults(criteria: SearchCriteria): JourneyResults {
+  const fetchPage = useFetchPage(criteria);
+  const firstPage = useQuery({
+    // The key omits the current position, so cached results are found offline after it changes.
+    queryKey: ['journeys', 'search', criteria],
+    queryFn: fetchPage ? ({ signal }) => fetchPage(signal) : skipToken,
+    ...usePollingOptions(),
+    ...getPersistOptions('journeys'),
+  });
+  const earlier = useAdjacentPages(criteria, firstPage.data, 'earlierCursor');
+  const later = useAdjacentPages(criteria, firstPage.data, 'laterCursor');
+  const pages = firstPage.data
+    ? [...[...earlier.pages].reverse(), firstPage.data, ...later.pages]
+    : [];
+
+  return {
+    firstPage,
+    needsPosition: fetchPage === null,
+    journeys: mergePages(pages),
+    earlier,
+    later,
+  };
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useJourneyText } from '@/entities/journey';
+import { getModeColor, getModeIcon, useLineLabel } from '@/entities/line';
+import type { Journey } from '@/shared/api';
+import { joinSpoken, useFormatters } from '@/shared/lib';
+import { Card, Icon, Text } from '@/shared/ui';
+
+function DirectTile({ journey, onPress }: { journey: Journey; onPress: () => void }): ReactElement {
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  const { formatCost } = useJourneyText();
+  const getLineLabel = useLineLabel();
+  const mode = journey.directMode ?? 'walk';
+  const cost = formatCost(journey);
+  return (
+    <Card
+      isPadded={false}
+      aria-label={joinSpoken([getLineLabel(mode), formatSpokenDuration(journey.durationMin), cost])}
+      onPress={onPress}
+      className="grow items-center px-1.5 py-2.5"
+    >
+      <Icon name={getModeIcon(mode)} size={24} color={getModeColor(mode)} />
+      <Text weight="semibold" className="min-w-[52px] text-center">
+        {formatDuration(journey.durationMin)}
+      </Text>
+      <Text variant="caption" color="text-secondary" isTabular>
+        {cost}
+      </Text>
+    </Card>
+  );
+}
+
+interface DirectTilesProps {
+  journeys: Journey[];
+  onSelect: (journey: Journey) => void;
+}
+
+/** The tiles share the width, and scroll when they do not fit. */
+export function DirectTiles({ journeys, onSelect }: DirectTilesProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      className="-mx-4 -mb-2 grow-0"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
+      <View className="grow flex-row gap-2 px-4 pb-2 pt-1">
+        {journeys.map((journey) => (
+          <DirectTile key={journey.id} journey={journey} onPress={() => onSelect(journey)} />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getDepartureDelayMinutes, useJourneyText } from '@/entities/journey';
+import type { Leg } from '@/shared/api';
+import { getMinutesUntil, useFormatters } from '@/shared/lib';
+import { getDelayTone, LiveIcon, Span, Text } from '@/shared/ui';
+
+const MAX_COUNTDOWN_MINUTES = 59;
+
+interface FirstBoardingProps {
+  leg: Leg;
+  now: Date;
+}
+
+export function FirstBoarding({ leg, now }: FirstBoardingProps): ReactElement {
+  const { t } = useTranslation('plan');
+  const { formatTime, formatDelay, formatDuration } = useFormatters();
+  const { formatAvailability } = useJourneyText();
+  const delayMinutes = getDepartureDelayMinutes(leg);
+  const time = formatTime(leg.startAt);
+
+  if (delayMinutes === null) {
+    return (
+      <Text variant="caption" color="text-secondary" numberOfLines={1}>
+        {formatAvailability(leg) || `${time} ${leg.fromName}`}
+      </Text>
+    );
+  }
+
+  function formatLiveTime(): string {
+    if (delayMinutes) return `${time} (${formatDelay(delayMinutes)})`;
+    const minutes = getMinutesUntil(leg.startAt, now);
+    const hasCountdown = minutes >= 1 && minutes <= MAX_COUNTDOWN_MINUTES;
+    return hasCountdown ? t('time.in', { duration: formatDuration(minutes) }) : time;
+  }
+
+  const tone = getDelayTone(delayMinutes);
+  return (
+    <View className="flex-row items-center gap-1">
+      <LiveIcon color={tone} />
+      <Text variant="caption" color="text-secondary" numberOfLines={1} className="flex-1">
+        <Span weight="semibold" color={tone}>
+          {formatLiveTime()}
+        </Span>{' '}
+        {leg.fromName}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { expireLiveData, StaleDataNotice, useDataAgeMs } from '@/entities/journey';
+import { getErrorMessage, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { useFormatters } from '@/shared/lib';
+import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
+
+import type { AdjacentPages, JourneyResults } from '../model/useJourneyResults';
+import { DirectTiles } from './DirectTiles';
+import { JourneyCard } from './JourneyCard';
+import { NoJourneys } from './NoJourneys';
+
+function PageButton({
+  direction,
+  pages,
+}: {
+  direction: 'earlier' | 'later';
+  pages: AdjacentPages;
+}): ReactElement {
+  const { t } = useTranslation('plan');
+  if (!pages.hasMore) return <View className="h-3" />;
+  return (
+    <View>
+      <TextButton
+        icon={direction === 'earlier' ? 'chevron-up' : 'chevron-down'}
+        label={t(`results.${direction}`)}
+        isPending={pages.isLoading}
+        onPress={pages.loadMore}
+      />
+      {pages.error && (
+        <View className="items-center pb-3">
+          <FieldError message={getErrorMessage(pages.error)} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface JourneyListProps {
+  results: JourneyResults;
+  onSelect: (journey: Journey) => void;
+  onRelax: (relaxation: PreferenceRelaxation) => void;
+}
+
+export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): ReactElement {
+  const { firstPage, earlier, later } = results;
+  const { formatDay, getDayOffset } = useFormatters();
+  const bottomClearance = useBottomClearance();
+  const refreshControl = useRefreshControl(results.needsPosition ? undefined : firstPage.refetch);
+  const now = useNow();
+  const ageMs = useDataAgeMs(firstPage.dataUpdatedAt);
+  const journeys = results.journeys.map((journey) => expireLiveData(journey, ageMs));
+  const directJourneys = journeys.filter((journey) => journey.directMode !== null);
+  const scheduledJourneys = journeys.filter((journey) => journey.directMode === null);
+  const hasScheduledJourneys = scheduledJourneys.length > 0;
+
+  function renderJourney({ item: journey, index }: { item: Journey; index: number }): ReactElement {
+    const previousDeparture = scheduledJourneys[index - 1]?.departAt ?? now;
+    return (
+      <View className="gap-2 pb-2.5">
+        {getDayOffset(journey.departAt, previousDeparture) !== 0 && (
+          <Text role="heading" variant="heading">
+            {formatDay(journey.departAt, now)}
+          </Text>
+        )}
+        <JourneyCard journey={journey} now={now} onPress={() => onSelect(journey)} />
+      </View>
+    );
+  }
+
+  const header = (
+    <>
+      {(firstPage.isError || results.needsPosition) && (
+        <View className="pb-2 pt-1">
+          <StaleDataNotice ageMs={ageMs} />
+        </View>
+      )}
+      {directJourneys.length > 0 && <DirectTiles journeys={directJourneys} onSelect={onSelect} />}
+      {hasScheduledJourneys && <PageButton direction="earlier" pages={earlier} />}
+    </>
+  );
+
+  return (
+    <FlashList
+      data={scheduledJourneys}
+      keyExtractor={(journey) => journey.id}
+      renderItem={renderJourney}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        hasScheduledJourneys ? <PageButton direction="later" pages={later} /> : null
+      }
+      ListEmptyComponent={
+        <NoJourneys
+          relaxation={firstPage.data?.relaxation ?? null}
+          hasDirectJourneys={directJourneys.length > 0}
+          onRelax={onRelax}
+        />
+      }
+      // Earlier journeys must appear below the button that loaded them, not above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomClearance + 8 }}
+      refreshControl={refreshControl}
+    />
+  );
+}

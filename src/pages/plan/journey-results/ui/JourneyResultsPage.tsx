@@ -1,0 +1,85 @@
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { usePickLocation } from '@/entities/location';
+import { setPreferences, usePreferencesStore } from '@/entities/preferences';
+import { PreferencesChip } from '@/features/edit-preferences';
+import {
+  addRecentSearch,
+  getEndpointLabel,
+  getOriginCaption,
+  TimeChip,
+} from '@/features/search-journeys';
+import type { PreferenceRelaxation } from '@/shared/api';
+import type { ScreenProps } from '@/shared/navigation';
+import { Chip, IconButton, NavigationHeader, Screen } from '@/shared/ui';
+
+import { SearchOutcome } from './SearchOutcome';
+
+export function JourneyResultsPage({
+  route,
+  navigation,
+}: ScreenProps<'JourneyResults'>): ReactElement {
+  const { from = 'current', to, time, excludedModes } = route.params;
+  const { t } = useTranslation('plan');
+  const pickLocation = usePickLocation();
+  const savedPreferences = usePreferencesStore((state) => state.preferences);
+  const modes = savedPreferences.modes.filter((mode) => !excludedModes?.includes(mode));
+  const criteria = { from, to, time, preferences: { ...savedPreferences, modes } };
+
+  useEffect(() => addRecentSearch({ from, to, time }), [from, to, time]);
+
+  function applyRelaxation({ preference, preferences }: PreferenceRelaxation): void {
+    setPreferences({ ...savedPreferences, [preference]: preferences[preference] });
+    if (preference === 'modes') navigation.setParams({ excludedModes: undefined });
+  }
+
+  function pickEndpoint(field: 'from' | 'to'): void {
+    pickLocation({
+      title: t(`form.${field}.title`),
+      onPick: (location) => navigation.setParams({ [field]: location }),
+    });
+  }
+
+  const header = (
+    <NavigationHeader
+      overline={getOriginCaption(t, from)}
+      title={getEndpointLabel(t, to)}
+      trailing={
+        <IconButton
+          icon="swap-vertical"
+          label={t('form.swap')}
+          onPress={() => navigation.setParams({ from: to, to: from })}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+        <View className="flex-row gap-2 px-4 pb-1">
+          <TimeChip time={time} onChange={(nextTime) => navigation.setParams({ time: nextTime })} />
+          {excludedModes && (
+            <Chip
+              icon="car-off"
+              label={t('results.withoutCar')}
+              isSelected
+              onPress={() => navigation.setParams({ excludedModes: undefined })}
+            />
+          )}
+          <PreferencesChip />
+        </View>
+      </ScrollView>
+      {/* The key discards the earlier and later pages of the previous criteria. */}
+      <SearchOutcome
+        key={hashKey([criteria])}
+        criteria={criteria}
+        onRelax={applyRelaxation}
+        onPickEndpoint={pickEndpoint}
+      />
+    </Screen>
+  );
+}

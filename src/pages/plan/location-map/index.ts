@@ -1,0 +1,1 @@
+export { LocationMapPage } from './ui/LocationMapPage';

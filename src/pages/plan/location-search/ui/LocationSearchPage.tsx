@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  addRecentLocation,
+  completeLocationPick,
+  PositionNotice,
+  type RecentLocation,
+} from '@/entities/location';
+import type { JourneyLocation } from '@/shared/api';
+import type { ScreenProps } from '@/shared/navigation';
+import { Chip, FormScreen, IconButton, NavigationHeader, TextField } from '@/shared/ui';
+
+import { MyLocationChip } from './MyLocationChip';
+import { RecentLocations } from './RecentLocations';
+import { SearchResults } from './SearchResults';
+
+const MAX_QUERY_LENGTH = 100;
+
+export function LocationSearchPage({
+  route,
+  navigation,
+}: ScreenProps<'LocationSearch'>): ReactElement {
+  const { title, hasTimetableLinks = false } = route.params;
+  const { t } = useTranslation('plan');
+  const [text, setText] = useState('');
+  const [isPositionRequested, setIsPositionRequested] = useState(false);
+  const query = text.trim();
+
+  function changeText(nextText: string): void {
+    setIsPositionRequested(false);
+    setText(nextText);
+  }
+
+  function openMap(): void {
+    setIsPositionRequested(false);
+    navigation.navigate('LocationMap', { title });
+  }
+
+  function selectLocation(location: RecentLocation): void {
+    navigation.goBack();
+    addRecentLocation(location);
+    completeLocationPick(location);
+  }
+
+  function selectCurrentPosition(location: JourneyLocation): void {
+    navigation.goBack();
+    completeLocationPick(location, true);
+  }
+
+  const header = (
+    <NavigationHeader>
+      <TextField
+        label={title}
+        isLabelHidden
+        placeholder={title}
+        icon="magnify"
+        value={text}
+        onChangeText={changeText}
+        maxLength={MAX_QUERY_LENGTH}
+        autoFocus
+        autoCorrect={false}
+        autoComplete="off"
+        enterKeyHint="search"
+        trailing={
+          text !== '' && (
+            <IconButton
+              icon="close-circle"
+              color="text-secondary"
+              label={t('search.clearText')}
+              onPress={() => changeText('')}
+            />
+          )
+        }
+      />
+    </NavigationHeader>
+  );
+
+  return (
+    <FormScreen header={header}>
+      <View className="flex-row flex-wrap gap-x-2">
+        <MyLocationChip
+          isRequested={isPositionRequested}
+          onRequest={() => setIsPositionRequested(true)}
+          onLocate={selectCurrentPosition}
+        />
+        <Chip icon="map-outline" label={t('search.chooseOnMap')} onPress={openMap} />
+      </View>
+      {isPositionRequested && <PositionNotice />}
+      {query ? (
+        <SearchResults
+          query={query}
+          hasTimetableLinks={hasTimetableLinks}
+          onSelect={selectLocation}
+        />
+      ) : (
+        <RecentLocations onSelect={selectLocation} />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { getEndpointLabel } from '@/features/search-journeys';
+import type { JourneyEndpoint } from '@/shared/navigation';
+import { Icon, Text } from '@/shared/ui';
+
+const FIELD_ICONS = {
+  from: { name: 'circle-slice-8', color: 'brand', size: 20 },
+  to: { name: 'map-marker', color: 'text', size: 20 },
+} as const;
+
+interface EndpointFieldProps {
+  field: 'from' | 'to';
+  endpoint: JourneyEndpoint | null;
+  onPress: () => void;
+}
+
+export function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactElement {
+  const { t } = useTranslation('plan');
+  const text = endpoint ? getEndpointLabel(t, endpoint) : t(`form.${field}.placeholder`);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t(`form.${field}.label`)}, ${text}`}
+      onPress={onPress}
+      className="min-h-[50px] flex-row items-center gap-2.5 py-2 pl-3 active:opacity-60"
+    >
+      <Icon {...FIELD_ICONS[field]} />
+      <Text
+        weight={endpoint ? 'semibold' : 'regular'}
+        color={endpoint ? 'text' : 'text-secondary'}
+        numberOfLines={2}
+        className="flex-1"
+      >
+        {text}
+      </Text>
+    </Pressable>
+  );
+}

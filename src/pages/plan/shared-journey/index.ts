@@ -1,0 +1,1 @@
+export { SharedJourneyPage } from './ui/SharedJourneyPage';

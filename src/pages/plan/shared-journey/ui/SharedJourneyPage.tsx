@@ -1,0 +1,36 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { parseJourneyLink } from '@/entities/journey';
+import { dropPastTime } from '@/features/search-journeys';
+import { getNow } from '@/shared/clock';
+import { useOpenTab, type ScreenProps } from '@/shared/navigation';
+import { EmptyState, Screen } from '@/shared/ui';
+
+/** Validates a shared link and replaces itself with the link's results. */
+export function SharedJourneyPage({
+  route,
+  navigation,
+}: ScreenProps<'SharedJourney'>): ReactElement {
+  const { t } = useTranslation('plan');
+  const openTab = useOpenTab();
+  const link = useMemo(() => parseJourneyLink(route.params), [route.params]);
+
+  useEffect(() => {
+    if (link)
+      navigation.replace('JourneyResults', { ...link, time: dropPastTime(link.time, getNow()) });
+  }, [link, navigation]);
+
+  return (
+    <Screen>
+      {!link && (
+        <EmptyState
+          icon="link-variant-off"
+          title={t('share.invalidTitle')}
+          message={t('share.invalidMessage')}
+          action={{ label: t('share.planJourney'), onPress: () => openTab('Plan') }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { TripGuidancePage } from './ui/TripGuidancePage';

@@ -1,0 +1,84 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createJourneyLayers } from '@/entities/journey';
+import { getLegPath, type ActiveTrip } from '@/features/guide-trip';
+import { useUserLocation } from '@/shared/device';
+import { getBounds, MapView, type MapCamera } from '@/shared/map';
+import { useAppNavigation } from '@/shared/navigation';
+import { IconButton } from '@/shared/ui';
+
+const STREET_ZOOM = 15.5;
+const MIN_FRAMED_METERS = 400;
+/** The camera moves in steps, so that it is not in constant motion. */
+const CAMERA_STEP_METERS = 100;
+
+/** Frames the rest of the current leg, without zooming in beyond street level. */
+function getFollowingCamera({ journey, progress }: ActiveTrip): MapCamera {
+  const leg = journey.legs[progress.legIndex];
+  if (!leg) return { center: journey.to, zoom: STREET_ZOOM };
+  const path = getLegPath(leg);
+  const startMeters = Math.floor(progress.distanceMeters / CAMERA_STEP_METERS) * CAMERA_STEP_METERS;
+  if (path.lengthMeters - startMeters < MIN_FRAMED_METERS) {
+    return { center: path.getPoint((startMeters + path.lengthMeters) / 2), zoom: STREET_ZOOM };
+  }
+  return {
+    bounds: getBounds([
+      path.getPoint(startMeters),
+      ...path.vertices.filter(({ distanceMeters }) => distanceMeters > startMeters),
+    ]),
+  };
+}
+
+interface GuidanceMapProps {
+  trip: ActiveTrip;
+  bannerHeight: number;
+  sheetHeight: number;
+}
+
+export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProps): ReactElement {
+  const { t } = useTranslation('guidance');
+  const navigation = useAppNavigation();
+  const { position } = useUserLocation();
+  const layers = useMemo(() => createJourneyLayers(trip.journey), [trip.journey]);
+  // While the user explores the map, the camera prop keeps its value so that it is not applied.
+  const [pausedCamera, setPausedCamera] = useState<MapCamera | null>(null);
+  const [revision, setRevision] = useState(0);
+  const camera = pausedCamera ?? { ...getFollowingCamera(trip), revision };
+
+  function resumeFollowing(): void {
+    setPausedCamera(null);
+    setRevision(revision + 1);
+  }
+
+  return (
+    <>
+      <MapView
+        {...layers}
+        camera={camera}
+        padding={{ top: bannerHeight, bottom: sheetHeight }}
+        userPosition={position}
+        onViewportChange={({ isUserGesture }) => isUserGesture && setPausedCamera(camera)}
+      />
+      <View className="absolute left-4" style={{ top: bannerHeight + 12 }}>
+        <IconButton
+          icon="chevron-down"
+          variant="floating"
+          label={t('minimize')}
+          onPress={navigation.goBack}
+        />
+      </View>
+      {pausedCamera && (
+        <View className="absolute right-4" style={{ top: bannerHeight + 12 }}>
+          <IconButton
+            icon="crosshairs-gps"
+            variant="floating"
+            label={t('recentre')}
+            onPress={resumeFollowing}
+          />
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { endTrip, type ActiveTrip } from '@/features/guide-trip';
+import { useOpenTab } from '@/shared/navigation';
+import { Button, ConfirmDialog } from '@/shared/ui';
+
+export function TripActions({ trip: { journey, progress } }: { trip: ActiveTrip }): ReactElement {
+  const { t } = useTranslation('guidance');
+  const openTab = useOpenTab();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const remainingLegs = journey.legs.slice(progress.legIndex);
+
+  function finishTrip(): void {
+    setIsConfirming(false);
+    openTab('Plan');
+    endTrip();
+  }
+
+  if (remainingLegs.length === 0) return <Button label={t('done')} onPress={finishTrip} />;
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Button
+        label={t('end.action')}
+        variant="secondary"
+        onPress={() => setIsConfirming(true)}
+        className="grow"
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title={t('end.title')}
+        message={t('end.message')}
+        confirmLabel={t('end.confirm')}
+        cancelLabel={t('end.cancel')}
+        onConfirm={finishTrip}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { StaleDataNotice, useJourneyText } from '@/entities/journey';
+import { findTripProblem, type ActiveTrip } from '@/features/guide-trip';
+import { useIsOffline } from '@/shared/api';
+import { triggerHaptic } from '@/shared/lib';
+import { Notice } from '@/shared/ui';
+
+import { AlternativeOffer } from './AlternativeOffer';
+import { ArrivalSummary } from './ArrivalSummary';
+import { PermissionNotice } from './PermissionNotice';
+import { TripActions } from './TripActions';
+
+function ProblemAlert({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    triggerHaptic('error');
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return <Notice tone="danger" title={message} />;
+}
+
+/** The part of the guidance sheet that is visible while it is collapsed. */
+export function TripPanel({ trip }: { trip: ActiveTrip }): ReactElement {
+  const { formatProblem } = useJourneyText();
+  const isOffline = useIsOffline();
+  const { journey, progress, refreshedAtMs } = trip;
+  const problem = findTripProblem(trip);
+  const isUnderway = progress.legIndex < journey.legs.length;
+
+  if (problem) {
+    return (
+      <>
+        <ProblemAlert message={formatProblem(problem, journey)} />
+        <AlternativeOffer trip={trip} problem={problem} />
+        <TripActions trip={trip} />
+      </>
+    );
+  }
+  return (
+    <>
+      <ArrivalSummary trip={trip} />
+      {isUnderway && isOffline && <StaleDataNotice ageMs={progress.updatedAtMs - refreshedAtMs} />}
+      {isUnderway && <PermissionNotice />}
+      <TripActions trip={trip} />
+    </>
+  );
+}
