@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import Papa from 'papaparse';
-import { BELRIVE, CITY_CENTER, TIME_ZONE } from './definition/geography.ts';
+import { BELRIVE, CITY_CENTER, SEED, TIME_ZONE } from './definition/geography.ts';
 import { createFeeds } from './gtfs/create-feeds.ts';
 import type { Feed } from './gtfs/feed.ts';
 import { createGtfsTables } from './gtfs/gtfs-tables.ts';
@@ -11,7 +11,6 @@ import { convertToOsmElements } from './osm/osm-elements.ts';
 import { createFacilities, createTramTracks } from './osm/transit-facilities.ts';
 import { createRandom } from './random.ts';
 
-const SEED = 1789;
 const OSM_FILE_NAME = 'belrive.osm.pbf';
 
 async function writeFeed(feed: Feed, feedDirectory: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Tags } from '../layout/feature.ts';
 import type { HalfPlane } from '../layout/polygon.ts';
 import { addVector, getUnitVector, rotateLeft, type Point } from '../layout/vector.ts';
 
+export const SEED = 1789;
 export const TIME_ZONE = 'Europe/Paris';
 export const CITY_CENTER = { lat: 47, lon: 2 };
 export const EXTENT = { minX: -14_000, maxX: 22_000, minY: -10_500, maxY: 11_500 };

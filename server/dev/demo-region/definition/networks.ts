@@ -153,7 +153,7 @@ export const BUS_LINES: RoadLine[] = [
     'bus',
     ['Haute Borne', 'Porte Saint-Clair', 'République', 'Rive Sud', 'Bellevue'],
   ],
-  ['14', '5FB4E5', 'bus', ['Oblates', 'Tanneries', 'Rive Sud', 'Manufacture', 'Saint-Clair']],
+  ['14', '5FB4E5', 'bus', ['Oblates', 'Rive Sud', 'Manufacture', 'Saint-Clair']],
   [
     '20',
     '4B4FA6',
