@@ -19,8 +19,8 @@ export function buildStations(
   const stationIndexById = new Map<string, number>();
   groups.forEach((group, stationIndex) => {
     for (const stop of group.stops) {
-      stationIndexById.set(stop.id, stationIndex);
-      if (stop.parent) stationIndexById.set(stop.parent.id, stationIndex);
+      const location = stop.parent ?? stop;
+      for (const id of [location.id, ...location.childIds]) stationIndexById.set(id, stationIndex);
     }
   });
 

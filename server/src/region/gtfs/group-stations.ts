@@ -1,6 +1,7 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 import { getDistanceMeters, type LatLon } from '../../routing/geo.ts';
+import { expandAbbreviation, splitWords } from '../geocoding/text.ts';
 import type { FeedStop } from './read-stops.ts';
 
 /** Stops that travellers see as one location. */
@@ -54,7 +55,7 @@ function listCandidates(stops: FeedStop[], trainStops: Set<FeedStop>): Candidate
     const candidate = candidates.get(location) ?? {
       location,
       stops: [],
-      words: splitWords(location.name),
+      words: splitWords(location.name).map(expandAbbreviation),
       hasTrains: false,
     };
     candidate.stops.push(stop);
@@ -62,16 +63,6 @@ function listCandidates(stops: FeedStop[], trainStops: Set<FeedStop>): Candidate
     candidates.set(location, candidate);
   }
   return [...candidates.values()].sort((a, b) => Number(b.hasTrains) - Number(a.hasTrains));
-}
-
-function splitWords(name: string): string[] {
-  return (
-    name
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .toLowerCase()
-      .match(/[\p{L}\d]+/gu) ?? []
-  );
 }
 
 function containsName(outer: Candidate, inner: Candidate): boolean {

@@ -87,11 +87,14 @@ export async function readRoutes(
   await readTable(source, ROUTES_TABLE, (row) => {
     const gtfsId = row.route_id.getUniqueId(routes);
     const mode = readMode(row.route_type);
+    const agency = agenciesById.get(row.agency_id.getText()) ?? agencies[0];
     routes.set(gtfsId, {
       id: `${source.feedId}:${gtfsId}`,
       shortName: row.route_short_name.getText() || row.route_long_name.getRequiredText(),
       longName: row.route_long_name.getText(),
-      agencyName: (agenciesById.get(row.agency_id.getText()) ?? agencies[0])?.name ?? '',
+      agencyId: agency?.id ?? '',
+      agencyName: agency?.name ?? '',
+      routeType: row.route_type.getInteger(),
       mode: mode === 'bus' && isCoach ? 'coach' : mode,
       color: readColor(row.route_color),
       sortOrder: row.route_sort_order.getOptionalInteger(),

@@ -12,6 +12,7 @@ export interface FeedStop extends LatLon {
   platform: string | null;
   accessibility: Accessibility;
   parent: FeedStop | undefined;
+  childIds: string[];
 }
 
 const STOPS_TABLE = {
@@ -40,6 +41,7 @@ export async function readStops(source: FeedSource): Promise<Map<string, FeedSto
       platform: row.platform_code.getText() || null,
       accessibility: ACCESSIBILITY_VALUES[row.wheelchair_boarding.getOptionalInteger(2)]!,
       parent: undefined,
+      childIds: [],
     };
     // Exporters write 0,0 for an unknown location.
     if (Math.abs(stop.lat) < 1 && Math.abs(stop.lon) < 1) {
@@ -52,6 +54,7 @@ export async function readStops(source: FeedSource): Promise<Map<string, FeedSto
 
   for (const { stop, parentId, lineNumber } of parentLinks) {
     stop.parent = stops.get(parentId);
+    stop.parent?.childIds.push(stop.id);
     if (!stop.parent) {
       source.reportIssue(
         `stops.txt line ${lineNumber}: parent_station="${parentId}" has no valid row in stops.txt; the value is ignored`,

@@ -1,8 +1,9 @@
 import {
   findLiveRow,
   getLiveProfile,
+  listExpectedRuns,
+  RUN_STATUS,
   STOP_STATUS,
-  widenByDeviation,
   type RealtimeSnapshot,
 } from '../timetable/realtime-snapshot.ts';
 import {
@@ -15,7 +16,6 @@ import {
 import {
   getPatternStopIndexes,
   getScheduledProfile,
-  listPatternRuns,
   type TimeRange,
   type TripRun,
 } from '../timetable/trip-runs.ts';
@@ -110,15 +110,11 @@ function listSearchRuns(
   // A scheduled profile is keyed by its offset and a live profile by its negated row.
   const profileIndexes = new Map<number, number>();
   const runs: SearchRun[] = [];
-  for (const run of listPatternRuns(
-    timetable,
-    pattern,
-    widenByDeviation(realtime, getEpochRange(view)),
-  )) {
+  for (const run of listExpectedRuns(timetable, realtime, pattern, getEpochRange(view))) {
     const { tripIndex, serviceDay } = run;
     const row = findLiveRow(realtime, run);
     const isLive = row !== undefined;
-    if (isLive && realtime.cancellations[row]) continue;
+    if (isLive && realtime.runStatuses[row] !== RUN_STATUS.running) continue;
     if (view.isStepFree && ACCESSIBILITY_VALUES[accessibility[tripIndex]!] === 'inaccessible')
       continue;
 

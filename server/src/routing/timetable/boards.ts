@@ -1,14 +1,10 @@
 import { SECONDS_PER_DAY } from './calendar.ts';
-import { widenByDeviation, type RealtimeSnapshot } from './realtime-snapshot.ts';
+import { listPatternPositions, type PatternPosition } from './lookups.ts';
+import { listExpectedRuns, type RealtimeSnapshot } from './realtime-snapshot.ts';
 import type { Ride } from './rides.ts';
 import { getStopCall, type StopCall } from './stop-calls.ts';
 import { CAN_ALIGHT, CAN_BOARD, type Pattern, type Timetable } from './timetable.ts';
-import {
-  getPatternStopIndexes,
-  getTripPattern,
-  listPatternRuns,
-  type TimeRange,
-} from './trip-runs.ts';
+import { getPatternStopIndexes, getTripPattern, type TimeRange } from './trip-runs.ts';
 
 export interface BoardQuery {
   event: 'departure' | 'arrival';
@@ -18,11 +14,6 @@ export interface BoardQuery {
   limit: number;
   includePattern?: (pattern: Pattern, position: number) => boolean;
   includeCall?: (call: StopCall) => boolean;
-}
-
-interface PatternStop {
-  pattern: Pattern;
-  position: number;
 }
 
 /** A busy stop fills its board from the first window; a weekly service needs the last. */
@@ -38,14 +29,17 @@ export function listBoardCalls(
   realtime: RealtimeSnapshot,
   query: BoardQuery,
 ): StopCall[] {
-  const patternStops = listPatternStops(timetable, query);
+  const flag = query.event === 'departure' ? CAN_BOARD : CAN_ALIGHT;
+  const patternPositions = listPatternPositions(timetable, query.stopIndexes, flag).filter(
+    ({ pattern, position }) => query.includePattern?.(pattern, position) ?? true,
+  );
   const calls: StopCall[] = [];
   let fromTime = query.fromTime;
   for (const windowEndSeconds of WINDOW_ENDS_SECONDS) {
     if (calls.length >= query.limit) break;
     const range = { fromTime, toTime: query.fromTime + windowEndSeconds };
-    for (const patternStop of patternStops) {
-      calls.push(...listCallsInRange(timetable, realtime, query, patternStop, range));
+    for (const patternPosition of patternPositions) {
+      calls.push(...listCallsInRange(timetable, realtime, query, patternPosition, range));
     }
     fromTime = range.toTime + 1;
   }
@@ -101,34 +95,18 @@ function findAlightPosition(
   return undefined;
 }
 
-function listPatternStops(timetable: Timetable, query: BoardQuery): PatternStop[] {
-  const { offsets, patternIndexes, positions } = timetable.stopPatterns;
-  const requiredFlag = query.event === 'departure' ? CAN_BOARD : CAN_ALIGHT;
-  const patternStops: PatternStop[] = [];
-  for (const stopIndex of query.stopIndexes) {
-    for (let row = offsets[stopIndex]!; row < offsets[stopIndex + 1]!; row++) {
-      const pattern = timetable.patterns[patternIndexes[row]!]!;
-      const position = positions[row]!;
-      const isServed = timetable.patternStops.flags[pattern.stopOffset + position]! & requiredFlag;
-      if (isServed && (query.includePattern?.(pattern, position) ?? true)) {
-        patternStops.push({ pattern, position });
-      }
-    }
-  }
-  return patternStops;
-}
-
 function listCallsInRange(
   timetable: Timetable,
   realtime: RealtimeSnapshot,
   { event, includeCall }: BoardQuery,
-  { pattern, position }: PatternStop,
+  { pattern, position }: PatternPosition,
   range: TimeRange,
 ): StopCall[] {
-  return listPatternRuns(timetable, pattern, widenByDeviation(realtime, range))
+  return listExpectedRuns(timetable, realtime, pattern, range)
     .map((run) => getStopCall(timetable, realtime, run, position))
     .filter((call) => {
       const time = getExpectedTime(call, event);
-      return time >= range.fromTime && time <= range.toTime && (includeCall?.(call) ?? true);
+      const isInRange = time >= range.fromTime && time <= range.toTime;
+      return isInRange && !call.isDeleted && (includeCall?.(call) ?? true);
     });
 }

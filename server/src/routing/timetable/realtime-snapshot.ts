@@ -1,12 +1,15 @@
 import { findLowerBound } from './binary-search.ts';
-import type { Pattern } from './timetable.ts';
-import type { TimeRange, TripRun } from './trip-runs.ts';
+import type { Pattern, Timetable } from './timetable.ts';
+import { listPatternRuns, type ScheduledRun, type TimeRange, type TripRun } from './trip-runs.ts';
 
+/** A deleted run is a cancelled run that the operator does not want listed. */
+export const RUN_STATUS = { running: 0, cancelled: 1, deleted: 2 } as const;
 export const STOP_STATUS = { noData: 0, predicted: 1, skipped: 2 } as const;
 
 /** The live state of one run. */
 export interface LiveRun extends TripRun {
-  isCancelled: boolean;
+  /** A RUN_STATUS value. */
+  status: number;
   /** Per stop: expected arrival and departure, in seconds after the scheduled start. */
   timeProfile: number[];
   /** Per stop: a STOP_STATUS value. */
@@ -14,7 +17,7 @@ export interface LiveRun extends TripRun {
   /** The platforms that differ from the schedule, by stop position. */
   platformChanges: Map<number, string>;
   /** The largest difference from the schedule, early or late. */
-  maxDeviationSeconds: number;
+  deviationSeconds: number;
 }
 
 /**
@@ -26,14 +29,14 @@ export interface RealtimeSnapshot {
   id: string;
   /** One row per run, sorted by trip and service day. */
   runKeys: Float64Array;
-  cancellations: Uint8Array;
+  runStatuses: Uint8Array;
+  deviationSeconds: Int32Array;
   /** Start of the run in `stopStatuses`; twice that is its start in `timeProfiles`. */
   stopOffsets: Int32Array;
   stopStatuses: Uint8Array;
   timeProfiles: Int32Array;
   /** Keyed by index in `stopStatuses`. */
   platformChanges: Map<number, string>;
-  maxDeviationSeconds: number;
 }
 
 const SERVICE_DAY_LIMIT = 2 ** 22;
@@ -50,17 +53,18 @@ export function createRealtimeSnapshot(liveRuns: LiveRun[]): RealtimeSnapshot {
   const snapshot: RealtimeSnapshot = {
     id: crypto.randomUUID(),
     runKeys: new Float64Array(new SharedArrayBuffer(8 * runs.length)),
-    cancellations: new Uint8Array(new SharedArrayBuffer(runs.length)),
+    deviationSeconds: new Int32Array(new SharedArrayBuffer(4 * runs.length)),
+    runStatuses: new Uint8Array(new SharedArrayBuffer(runs.length)),
     stopOffsets: new Int32Array(new SharedArrayBuffer(4 * (runs.length + 1))),
     stopStatuses: new Uint8Array(new SharedArrayBuffer(stopCount)),
     timeProfiles: new Int32Array(new SharedArrayBuffer(4 * 2 * stopCount)),
     platformChanges: new Map(),
-    maxDeviationSeconds: runs.reduce((max, run) => Math.max(max, run.maxDeviationSeconds), 0),
   };
   runs.forEach((run, row) => {
     const stopOffset = snapshot.stopOffsets[row]!;
     snapshot.runKeys[row] = getRunKey(run);
-    snapshot.cancellations[row] = Number(run.isCancelled);
+    snapshot.runStatuses[row] = run.status;
+    snapshot.deviationSeconds[row] = run.deviationSeconds;
     snapshot.stopOffsets[row + 1] = stopOffset + run.stopStatuses.length;
     snapshot.stopStatuses.set(run.stopStatuses, stopOffset);
     snapshot.timeProfiles.set(run.timeProfile, 2 * stopOffset);
@@ -89,16 +93,28 @@ export function getLiveProfile(snapshot: RealtimeSnapshot, row: number): Int32Ar
   return timeProfiles.subarray(2 * stopOffsets[row]!, 2 * stopOffsets[row + 1]!);
 }
 
-export function hasLiveRuns(snapshot: RealtimeSnapshot, pattern: Pattern): boolean {
+function getPatternDeviations(snapshot: RealtimeSnapshot, pattern: Pattern): Int32Array {
   const { firstTripIndex, tripCount } = pattern;
-  const key = snapshot.runKeys[findFirstRow(snapshot, firstTripIndex * SERVICE_DAY_LIMIT)];
-  return key !== undefined && key < (firstTripIndex + tripCount) * SERVICE_DAY_LIMIT;
+  return snapshot.deviationSeconds.subarray(
+    findFirstRow(snapshot, firstTripIndex * SERVICE_DAY_LIMIT),
+    findFirstRow(snapshot, (firstTripIndex + tripCount) * SERVICE_DAY_LIMIT),
+  );
 }
 
-/** Returns the range of scheduled times whose expected times can lie in `range`. */
-export function widenByDeviation(snapshot: RealtimeSnapshot, range: TimeRange): TimeRange {
-  return {
-    fromTime: range.fromTime - snapshot.maxDeviationSeconds,
-    toTime: range.toTime + snapshot.maxDeviationSeconds,
-  };
+export function hasLiveRuns(snapshot: RealtimeSnapshot, pattern: Pattern): boolean {
+  return getPatternDeviations(snapshot, pattern).length > 0;
+}
+
+/** Lists the runs of `pattern` that may be under way in `range`, allowing for live delays. */
+export function listExpectedRuns(
+  timetable: Timetable,
+  snapshot: RealtimeSnapshot,
+  pattern: Pattern,
+  { fromTime, toTime }: TimeRange,
+): ScheduledRun[] {
+  const marginSeconds = getPatternDeviations(snapshot, pattern).reduce((a, b) => Math.max(a, b), 0);
+  return listPatternRuns(timetable, pattern, {
+    fromTime: fromTime - marginSeconds,
+    toTime: toTime + marginSeconds,
+  });
 }

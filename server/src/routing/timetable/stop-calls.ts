@@ -1,5 +1,10 @@
 import { formatServiceDate } from './calendar.ts';
-import { findLiveRow, STOP_STATUS, type RealtimeSnapshot } from './realtime-snapshot.ts';
+import {
+  findLiveRow,
+  RUN_STATUS,
+  STOP_STATUS,
+  type RealtimeSnapshot,
+} from './realtime-snapshot.ts';
 import { getString } from './string-table.ts';
 import {
   ACCESSIBILITY_VALUES,
@@ -26,6 +31,7 @@ export interface StopCall extends TripRun {
   isRealtime: boolean;
   /** The trip is cancelled or skips this stop. */
   isCancelled: boolean;
+  isDeleted: boolean;
 }
 
 export interface TripDescription {
@@ -72,7 +78,9 @@ export function getStopCall(
   call.expectedDeparture = startTime + realtime.timeProfiles[2 * liveIndex + 1]!;
   call.platform = realtime.platformChanges.get(liveIndex) ?? call.platform;
   call.isPlatformChanged = call.stop.platform !== null && call.platform !== call.stop.platform;
-  call.isCancelled = realtime.cancellations[row] === 1 || status === STOP_STATUS.skipped;
+  call.isCancelled =
+    realtime.runStatuses[row] !== RUN_STATUS.running || status === STOP_STATUS.skipped;
+  call.isDeleted = realtime.runStatuses[row] === RUN_STATUS.deleted;
   call.isRealtime = call.isCancelled || status === STOP_STATUS.predicted;
   return call;
 }
@@ -119,5 +127,6 @@ function getScheduledCall(
     isPlatformChanged: false,
     isRealtime: false,
     isCancelled: false,
+    isDeleted: false,
   };
 }

@@ -51,7 +51,10 @@ export interface Line {
   feedIndex: number;
   shortName: string;
   longName: string;
+  /** Empty in a feed with one agency that has no ID. */
+  agencyId: string;
   agencyName: string;
+  routeType: number;
   mode: TransitMode;
   /** `#RRGGBB`, or null when the feed has none. */
   color: string | null;

@@ -111,3 +111,21 @@ export function listPatternRuns(
   }
   return runs;
 }
+
+/** Lists the trips of `pattern`, on any service day, whose first departure is `seconds`. */
+export function listTripsStartingAt(
+  timetable: Timetable,
+  pattern: Pattern,
+  seconds: number,
+): number[] {
+  const { startSeconds } = timetable.trips;
+  const endIndex = pattern.firstTripIndex + pattern.tripCount;
+  const tripIndexes: number[] = [];
+  let index = findLowerBound(
+    pattern.firstTripIndex,
+    endIndex,
+    (trip) => startSeconds[trip]! >= seconds,
+  );
+  while (index < endIndex && startSeconds[index] === seconds) tripIndexes.push(index++);
+  return tripIndexes;
+}

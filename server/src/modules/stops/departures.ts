@@ -1,0 +1,113 @@
+import { fromUnixTime, getUnixTime } from 'date-fns';
+import {
+  getExpectedTime,
+  listBoardCalls,
+  type BoardQuery,
+} from '../../routing/timetable/boards.ts';
+import { findStation, getPatternLine, listHeadsigns } from '../../routing/timetable/lookups.ts';
+import { EMPTY_REALTIME_SNAPSHOT } from '../../routing/timetable/realtime-snapshot.ts';
+import { describeTrip, getStopCall, type StopCall } from '../../routing/timetable/stop-calls.ts';
+import type { Pattern, Timetable } from '../../routing/timetable/timetable.ts';
+import { getTripPattern } from '../../routing/timetable/trip-runs.ts';
+import type { AppContext } from '../context.ts';
+import type {
+  BoardOptions,
+  BoardSearch,
+  Departure,
+  DepartureFilter,
+  StopBoardList,
+} from './schemas.ts';
+import { getStation } from './stop-detail.ts';
+
+export type BoardContext = Pick<AppContext, 'clock' | 'liveData' | 'region'>;
+
+export function listBoard(
+  context: BoardContext,
+  stopId: string,
+  event: BoardQuery['event'],
+  { dateTime = context.clock.now(), limit, lineId }: BoardOptions,
+): Departure[] {
+  const { timetable } = context.region;
+  return listDepartures(context, {
+    event,
+    stopIndexes: getStation(timetable, stopId).stopIndexes,
+    fromTime: getUnixTime(dateTime),
+    limit,
+    ...createLinePredicates(timetable, lineId ? [{ lineId, direction: null }] : []),
+  });
+}
+
+export function searchBoards(context: BoardContext, { stops, limit }: BoardSearch): StopBoardList {
+  const { timetable } = context.region;
+  const boards = stops.map(({ stopId, lineFilters }) => {
+    const station = findStation(timetable, stopId);
+    const departures = listDepartures(context, {
+      event: 'departure',
+      stopIndexes: station?.stopIndexes ?? [],
+      fromTime: getUnixTime(context.clock.now()),
+      limit,
+      ...createLinePredicates(timetable, lineFilters),
+    });
+    return { stopId, isAvailable: station !== undefined, departures };
+  });
+  return { boards };
+}
+
+export function listDepartures({ region, liveData }: BoardContext, query: BoardQuery): Departure[] {
+  return listBoardCalls(region.timetable, liveData.getRealtimeSnapshot(), query).map((call) =>
+    toDeparture(region.timetable, call, query.event),
+  );
+}
+
+function createLinePredicates(
+  timetable: Timetable,
+  filters: DepartureFilter[],
+): Pick<BoardQuery, 'includePattern' | 'includeCall'> {
+  if (filters.length === 0) return {};
+  const matchesFilter = (pattern: Pattern, hasHeadsign: (direction: string) => boolean): boolean =>
+    filters.some(
+      ({ lineId, direction }) =>
+        lineId === getPatternLine(timetable, pattern).id &&
+        (direction === null || hasHeadsign(direction)),
+    );
+  return {
+    includePattern: (pattern, position) =>
+      matchesFilter(pattern, (direction) =>
+        listHeadsigns(timetable, [{ pattern, position }]).includes(direction),
+      ),
+    includeCall: (call) =>
+      matchesFilter(
+        getTripPattern(timetable, call.tripIndex),
+        (direction) => direction === call.headsign,
+      ),
+  };
+}
+
+function toDeparture(timetable: Timetable, call: StopCall, event: BoardQuery['event']): Departure {
+  const { tripId, serviceDate, tripShortName, line, vehicleAccessibility } = describeTrip(
+    timetable,
+    call,
+  );
+  const scheduledTime = event === 'departure' ? call.scheduledDeparture : call.scheduledArrival;
+  return {
+    id: `${tripId}/${serviceDate}/${call.position}`,
+    stopId: call.stop.id,
+    stopName: call.stop.name,
+    tripId,
+    serviceDate,
+    tripShortName,
+    line: line.shortName,
+    lineId: line.id,
+    mode: line.mode,
+    color: line.color,
+    direction: call.headsign,
+    origin: getStopCall(timetable, EMPTY_REALTIME_SNAPSHOT, call, 0).stop.name,
+    scheduledAt: fromUnixTime(scheduledTime).toISOString(),
+    expectedAt: fromUnixTime(getExpectedTime(call, event)).toISOString(),
+    platform: call.platform,
+    isPlatformChanged: call.isPlatformChanged,
+    isRealtime: call.isRealtime,
+    isCancelled: call.isCancelled,
+    accessibility: vehicleAccessibility,
+  };
+}
