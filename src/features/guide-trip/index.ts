@@ -1,6 +1,6 @@
 export { endTrip, startTrip, useActiveTrip, type ActiveTrip } from './model/activeTripStore';
 export { getExpectedArrivalMs } from './model/instruction';
-export { findMinimum, getLegPath } from './model/legPath';
+export { getLegPath } from './model/legPath';
 export { getEffectiveLagMs } from './model/progress';
 export { hasStartedLeg } from './model/routePoint';
 export { findTripProblem } from './model/tripProblem';

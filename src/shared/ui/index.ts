@@ -25,6 +25,7 @@ export {
   SHEET_CONTENT_OFFSET,
 } from './overlays/MapSheet';
 export { ModalSheet } from './overlays/ModalSheet';
+export { useBackButton } from './overlays/useBackButton';
 export { Badge, DelayBadge, getDelayTone } from './primitives/Badge';
 export { Icon, IconCircle, LiveIcon, Spinner, type IconName } from './primitives/Icon';
 export { SegmentedProgress } from './primitives/SegmentedProgress';

@@ -1,7 +1,7 @@
-import type { Journey } from '@/shared/api';
-import { useClockStore, useNow } from '@/shared/clock';
+import { minutesToMilliseconds } from 'date-fns';
 
-const MAX_LIVE_DATA_AGE_MS = 5 * 60_000;
+import type { Journey, Region } from '@/shared/api';
+import { useClockStore, useNow } from '@/shared/clock';
 
 /** `updatedAt` is a query's `dataUpdatedAt`, which comes from the uncorrected device clock. */
 export function useDataAgeMs(updatedAt: number): number {
@@ -11,8 +11,12 @@ export function useDataAgeMs(updatedAt: number): number {
 }
 
 /** Keeps the last known times of an old response, but no longer presents anything as live. */
-export function expireLiveData(journey: Journey, ageMs: number): Journey {
-  if (ageMs <= MAX_LIVE_DATA_AGE_MS) return journey;
+export function expireLiveData(
+  journey: Journey,
+  ageMs: number,
+  { liveDataMaxAgeMin }: Region['limits'],
+): Journey {
+  if (ageMs <= minutesToMilliseconds(liveDataMaxAgeMin)) return journey;
   const legs = journey.legs.map((leg) => ({
     ...leg,
     transit: leg.transit && { ...leg.transit, isRealtime: false },

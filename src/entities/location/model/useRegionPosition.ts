@@ -14,9 +14,9 @@ function isInsideBounds({ lat, lon }: Position, bounds: Region['bounds']): boole
   return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
 }
 
-export function useRegionPosition(): RegionPosition {
+export function useRegionPosition({ isWatching = false } = {}): RegionPosition {
   const { bounds } = useRegion();
-  const { permission, position, isLocating, requestPermission } = useUserLocation();
+  const { permission, position, isLocating, requestPermission } = useUserLocation({ isWatching });
 
   function getStatus(): RegionPosition['status'] {
     if (isLocating || permission === undefined) return 'locating';

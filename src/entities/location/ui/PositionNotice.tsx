@@ -6,8 +6,13 @@ import { Notice } from '@/shared/ui';
 
 import { useRegionPosition } from '../model/useRegionPosition';
 
+interface PositionNoticeProps {
+  /** What the user can do instead. Defaults to typing a start. */
+  message?: string;
+}
+
 /** Explains why the current location cannot be used. Renders nothing when it can. */
-export function PositionNotice(): ReactElement | null {
+export function PositionNotice({ message }: PositionNoticeProps): ReactElement | null {
   const { t } = useTranslation('plan');
   const region = useRegion();
   const { status, requestPermission } = useRegionPosition();
@@ -25,7 +30,7 @@ export function PositionNotice(): ReactElement | null {
       tone="brand"
       icon={status === 'undetermined' ? 'crosshairs-gps' : 'map-marker-off-outline'}
       title={t(`position.${reason}.title`, { region: region.name })}
-      message={t(`position.${reason}.message`)}
+      message={message ?? t(`position.${reason}.message`)}
       action={needsPermission ? action : undefined}
     />
   );

@@ -4,12 +4,16 @@ import { DEFAULT_PREFERENCES } from '@/entities/preferences';
 import type { PreferenceMode, Preferences } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
 
-import { MODE_OPTIONS } from './modeOptions';
+import type { ModeOption } from './modeOptions';
 
-function summarizeModes(t: TFunction<'plan'>, modes: PreferenceMode[]): string {
+function summarizeModes(
+  t: TFunction<'plan'>,
+  modes: PreferenceMode[],
+  options: ModeOption[],
+): string {
   const allowedNames: string[] = [];
   const excludedNames: string[] = [];
-  for (const { mode } of MODE_OPTIONS) {
+  for (const { mode } of options) {
     const names = modes.includes(mode) ? allowedNames : excludedNames;
     names.push(t(`preferences.mode.${mode}`).toLowerCase());
   }
@@ -23,11 +27,15 @@ function summarizeModes(t: TFunction<'plan'>, modes: PreferenceMode[]): string {
   return t('preferences.summary.modeCount', { modeCount: allowedNames.length });
 }
 
-export function summarizePreferences(t: TFunction<'plan'>, preferences: Preferences): string {
+export function summarizePreferences(
+  t: TFunction<'plan'>,
+  preferences: Preferences,
+  options: ModeOption[],
+): string {
   const { optimize, modes, maxWalkMin, stepFree } = preferences;
   return joinDetails([
     t(`label.${optimize}`),
-    summarizeModes(t, modes),
+    summarizeModes(t, modes, options),
     maxWalkMin !== DEFAULT_PREFERENCES.maxWalkMin &&
       t('preferences.summary.maxWalk', { minutes: maxWalkMin }),
     stepFree && t('preferences.stepFree').toLowerCase(),

@@ -2,16 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePreferencesStore } from '@/entities/preferences';
+import { useRegion } from '@/shared/api';
 import { Chip } from '@/shared/ui';
 
+import { getModeOptions } from '../model/modeOptions';
 import { summarizePreferences } from '../model/summarizePreferences';
 import { PreferencesSheet } from './PreferencesSheet';
 
 export function PreferencesChip(): ReactElement {
   const { t } = useTranslation('plan');
+  const region = useRegion();
   const preferences = usePreferencesStore((state) => state.preferences);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const summary = summarizePreferences(t, preferences);
+  const summary = summarizePreferences(t, preferences, getModeOptions(region));
   return (
     <>
       <Chip

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DEFAULT_PREFERENCES, setPreferences, usePreferencesStore } from '@/entities/preferences';
-import type { PreferenceMode, Preferences } from '@/shared/api';
+import { useRegion, type PreferenceMode, type Preferences } from '@/shared/api';
 import {
   Button,
   Chip,
@@ -14,7 +14,7 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { MODE_OPTIONS } from '../model/modeOptions';
+import { getModeOptions } from '../model/modeOptions';
 import { WalkSlider } from './WalkSlider';
 
 const OPTIMIZE_VALUES = ['fastest', 'fewest_changes'] as const;
@@ -30,6 +30,7 @@ interface PreferencesSheetProps {
 
 export function PreferencesSheet({ isOpen, onClose }: PreferencesSheetProps): ReactElement {
   const { t } = useTranslation('plan');
+  const region = useRegion();
   const savedPreferences = usePreferencesStore((state) => state.preferences);
   const [edits, setEdits] = useState<Partial<Preferences>>({});
   const draft = { ...savedPreferences, ...edits };
@@ -61,7 +62,7 @@ export function PreferencesSheet({ isOpen, onClose }: PreferencesSheetProps): Re
           {t('preferences.modes')}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">
-          {MODE_OPTIONS.map(({ mode, icon }) => (
+          {getModeOptions(region).map(({ mode, icon }) => (
             <Chip
               key={mode}
               icon={icon}

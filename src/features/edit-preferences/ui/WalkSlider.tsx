@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRegion } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
 import { Text, useTheme } from '@/shared/ui';
-
-const MIN_WALK_MINUTES = 5;
-const MAX_WALK_MINUTES = 30;
 
 interface WalkSliderProps {
   minutes: number;
@@ -16,6 +14,7 @@ interface WalkSliderProps {
 
 export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement {
   const { t } = useTranslation('plan');
+  const { minWalkMin, maxWalkMin } = useRegion().limits;
   const { colors } = useTheme();
   const { formatDuration, formatSpokenDuration } = useFormatters();
   return (
@@ -32,8 +31,8 @@ export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement
         aria-label={t('preferences.maxWalk')}
         aria-valuetext={formatSpokenDuration(minutes)}
         value={minutes}
-        minimumValue={MIN_WALK_MINUTES}
-        maximumValue={MAX_WALK_MINUTES}
+        minimumValue={minWalkMin}
+        maximumValue={maxWalkMin}
         step={1}
         tapToSeek
         onValueChange={onChange}
@@ -44,10 +43,10 @@ export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement
       />
       <View aria-hidden className="-mt-1 flex-row justify-between">
         <Text variant="caption" color="text-secondary">
-          {formatDuration(MIN_WALK_MINUTES)}
+          {formatDuration(minWalkMin)}
         </Text>
         <Text variant="caption" color="text-secondary">
-          {formatDuration(MAX_WALK_MINUTES)}
+          {formatDuration(maxWalkMin)}
         </Text>
       </View>
     </View>

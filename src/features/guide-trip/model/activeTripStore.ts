@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { expireLiveData } from '@/entities/journey';
-import type { Journey, RefreshedJourney } from '@/shared/api';
+import type { Journey, RefreshedJourney, Region } from '@/shared/api';
 import { getNow } from '@/shared/clock';
 
 import { getExpectedArrivalMs } from './instruction';
@@ -68,11 +68,11 @@ export function applyRefresh(refreshedJourney: RefreshedJourney): void {
   updateTrip((trip, nowMs) => ({ ...trip, ...refreshedJourney, refreshedAtMs: nowMs }));
 }
 
-export function advanceTrip(fix: PositionFix | null): void {
+export function advanceTrip(fix: PositionFix | null, limits: Region['limits']): void {
   updateTrip((trip, nowMs) => {
     if (nowMs > getExpectedArrivalMs(trip.journey, trip.progress) + EXPIRY_AFTER_ARRIVAL_MS)
       return null;
-    const journey = expireLiveData(trip.journey, nowMs - trip.refreshedAtMs);
+    const journey = expireLiveData(trip.journey, nowMs - trip.refreshedAtMs, limits);
     const progress = advanceProgress(journey.legs, trip.progress, nowMs, fix);
     return {
       ...trip,

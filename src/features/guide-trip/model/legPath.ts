@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array';
+
 import type { LatLon, Leg } from '@/shared/api';
 import { getEpochMs } from '@/shared/lib';
 
@@ -21,21 +23,11 @@ export interface LegPath {
   getPoint: (distanceMeters: number) => LatLon;
 }
 
-export function findMinimum<Item>(
-  items: Item[],
-  getCost: (item: Item) => number,
-): Item | undefined {
-  return items.reduce<Item | undefined>(
-    (best, item) => (best && getCost(best) <= getCost(item) ? best : item),
-    undefined,
-  );
-}
-
 function locateStop(vertices: PathVertex[], stop: LatLon, minDistanceMeters: number): number {
   const projections = projectOntoSegments(vertices, stop).filter(
     ({ distanceMeters }) => distanceMeters >= minDistanceMeters,
   );
-  const closest = findMinimum(
+  const closest = minBy(
     projections,
     ({ offsetMeters, distanceMeters }) => offsetMeters + distanceMeters * PASS_COST_PER_METER,
   );

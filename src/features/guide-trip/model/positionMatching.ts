@@ -1,8 +1,10 @@
+import { minBy } from 'es-toolkit/array';
+
 import type { Leg } from '@/shared/api';
 import type { Position } from '@/shared/device';
 import { getEpochMs } from '@/shared/lib';
 
-import { findMinimum, getLegPath } from './legPath';
+import { getLegPath } from './legPath';
 import { projectOntoSegments } from './polylinePath';
 import type { RoutePoint } from './routePoint';
 
@@ -55,7 +57,7 @@ export function matchPosition(
         }));
     })
     .filter(({ leadMs }) => leadMs <= maxLeadMs);
-  const best = findMinimum(
+  const best = minBy(
     candidates,
     ({ offsetMeters, leadMs }) => offsetMeters + Math.abs(leadMs) * TIME_COST_METERS_PER_MS,
   );

@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 
+import { useRegion } from '@/shared/api';
 import { useClockStore, useIsScreenActive, useNow } from '@/shared/clock';
 import { useUserLocation } from '@/shared/device';
 
@@ -11,6 +12,7 @@ const FIRST_FIX_TIMEOUT_MS = 8000;
 
 /** Advances the active trip on each tick, position and refresh while the app is in the foreground. */
 export function useProgressTracking(refreshedAtMs: number): void {
+  const { limits } = useRegion();
   const isActive = useIsScreenActive();
   const now = useNow(TRACKING_INTERVAL_MS);
   const offsetMs = useClockStore((state) => state.offsetMs);
@@ -29,6 +31,6 @@ export function useProgressTracking(refreshedAtMs: number): void {
       Date.now() - positionUpdatedAt > MAX_FIX_AGE_MS &&
       Date.now() - activatedAtRef.current < FIRST_FIX_TIMEOUT_MS;
     if (!isAwaitingFix)
-      advanceTrip(position && { ...position, timeMs: positionUpdatedAt + offsetMs });
-  }, [isActive, now, offsetMs, permission, position, positionUpdatedAt, refreshedAtMs]);
+      advanceTrip(position && { ...position, timeMs: positionUpdatedAt + offsetMs }, limits);
+  }, [isActive, limits, now, offsetMs, permission, position, positionUpdatedAt, refreshedAtMs]);
 }

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '../layout/ActionBar';
 import { useBottomClearance } from '../layout/useBottomClearance';
 import { SHEET_PROPS } from './sheetProps';
+import { useBackButton } from './useBackButton';
 
 /** The height of `MapControls` below the top safe area inset. */
 export const MAP_CONTROLS_HEIGHT = 60;
@@ -46,11 +47,16 @@ export function MapSheet({
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sheetRef = useRef<BottomSheet>(null);
+  useBackButton(isExpanded, () => sheetRef.current?.collapse());
 
   return (
     <>
       <BottomSheet
         {...SHEET_PROPS}
+        ref={sheetRef}
+        onChange={(index) => setIsExpanded(index > 0)}
         animateOnMount={false}
         enableDynamicSizing={false}
         snapPoints={[collapsedHeight, '100%']}

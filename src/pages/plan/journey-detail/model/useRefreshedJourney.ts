@@ -4,6 +4,7 @@ import { expireLiveData, useDataAgeMs } from '@/entities/journey';
 import {
   refreshJourney,
   usePollingOptions,
+  useRegion,
   type Journey,
   type RefreshedJourney,
 } from '@/shared/api';
@@ -25,9 +26,10 @@ export function useRefreshedJourney(
     initialDataUpdatedAt: updatedAt,
     ...usePollingOptions(),
   });
+  const { limits } = useRegion();
   const ageMs = useDataAgeMs(dataUpdatedAt);
   return {
-    journey: expireLiveData(data.journey, ageMs),
+    journey: expireLiveData(data.journey, ageMs, limits),
     problem: data.problem,
     ageMs,
     hasRefreshFailed: isError,

@@ -1,4 +1,5 @@
 import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -85,14 +86,6 @@ function useAdjacentPages(
   };
 }
 
-function mergePages(pages: JourneyPage[]): Journey[] {
-  const journeysById = new Map<string, Journey>();
-  for (const journey of pages.flatMap((page) => page.journeys)) {
-    if (!journeysById.has(journey.id)) journeysById.set(journey.id, journey);
-  }
-  return [...journeysById.values()];
-}
-
 export function useJourneyResults(criteria: SearchCriteria): JourneyResults {
   const fetchPage = useFetchPage(criteria);
   const firstPage = useQuery({
@@ -108,11 +101,10 @@ export function useJourneyResults(criteria: SearchCriteria): JourneyResults {
     ? [...[...earlier.pages].reverse(), firstPage.data, ...later.pages]
     : [];
 
-  return {
-    firstPage,
-    needsPosition: fetchPage === null,
-    journeys: mergePages(pages),
-    earlier,
-    later,
-  };
+  const journeys = uniqBy(
+    pages.flatMap((page) => page.journeys),
+    (journey) => journey.id,
+  );
+
+  return { firstPage, needsPosition: fetchPage === null, journeys, earlier, later };
 }

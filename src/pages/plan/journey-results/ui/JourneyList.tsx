@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { expireLiveData, StaleDataNotice, useDataAgeMs } from '@/entities/journey';
-import { getErrorMessage, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import { getErrorMessage, useRegion, type Journey, type PreferenceRelaxation } from '@/shared/api';
 import { useNow } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
@@ -51,9 +51,10 @@ export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): R
   const { formatDay, getDayOffset } = useFormatters();
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(results.needsPosition ? undefined : firstPage.refetch);
+  const { limits } = useRegion();
   const now = useNow();
   const ageMs = useDataAgeMs(firstPage.dataUpdatedAt);
-  const journeys = results.journeys.map((journey) => expireLiveData(journey, ageMs));
+  const journeys = results.journeys.map((journey) => expireLiveData(journey, ageMs, limits));
   const directJourneys = journeys.filter((journey) => journey.directMode !== null);
   const scheduledJourneys = journeys.filter((journey) => journey.directMode === null);
   const hasScheduledJourneys = scheduledJourneys.length > 0;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LineBadge, ModeCircle, useLineLabel } from '@/entities/line';
+import { LineBadgeList, ModeCircle, useLineLabel } from '@/entities/line';
 import type { GeocodingResult } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
@@ -22,22 +22,6 @@ const KIND_ICONS: Record<GeocodingResult['kind'], IconName> = {
 
 export function describeResult({ address, locality, name }: GeocodingResult): string {
   return [address, locality !== name && locality].filter(Boolean).join(', ');
-}
-
-function StopLines({ result }: { result: GeocodingResult }): ReactElement {
-  const hiddenCount = result.lines.length - MAX_BADGE_COUNT;
-  return (
-    <View className="flex-row flex-wrap items-center gap-1 pt-1">
-      {result.lines.slice(0, MAX_BADGE_COUNT).map((line) => (
-        <LineBadge key={line.id} mode={line.mode} name={line.shortName} color={line.color} />
-      ))}
-      {hiddenCount > 0 && (
-        <Text variant="caption" weight="semibold" color="text-secondary">
-          +{hiddenCount}
-        </Text>
-      )}
-    </View>
-  );
 }
 
 interface LocationRowProps {
@@ -105,7 +89,11 @@ export function LocationRow({
                   distanceMeters !== null && formatDistance(distanceMeters),
                 ])}
               </Text>
-              {lines.length > 0 && <StopLines result={result} />}
+              {lines.length > 0 && (
+                <View className="pt-1">
+                  <LineBadgeList lines={lines} maxCount={MAX_BADGE_COUNT} />
+                </View>
+              )}
             </>
           }
         />

@@ -1,6 +1,7 @@
+import { minBy } from 'es-toolkit/array';
+
 import { isRide } from '@/entities/journey';
 import {
-  findMinimum,
   getEffectiveLagMs,
   getLegPath,
   hasStartedLeg,
@@ -124,9 +125,7 @@ export function selectAlternative(
       ? candidates.filter((candidate) => startsWithOtherBikeRide(candidate, start.currentLeg))
       : candidates;
   const preferred = feasible.filter((candidate) => !needsNewBooking(candidate, plannedJourney));
-  return findMinimum(preferred.length > 0 ? preferred : feasible, ({ arriveAt }) =>
-    getEpochMs(arriveAt),
-  );
+  return minBy(preferred.length > 0 ? preferred : feasible, ({ arriveAt }) => getEpochMs(arriveAt));
 }
 
 /** The journey to follow, from the start of the leg that the traveller is on. */

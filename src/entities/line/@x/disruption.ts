@@ -1,0 +1,1 @@
+export { useLineLabel } from '../model/useLineLabel';

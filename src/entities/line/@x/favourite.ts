@@ -1,0 +1,2 @@
+export { getModeIcon } from '../model/modes';
+export { LineBadge } from '../ui/LineBadge';
