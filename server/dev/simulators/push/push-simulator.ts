@@ -8,7 +8,9 @@ const MAX_STORED_PUSH_COUNT = 2000;
 
 const notificationSchema = z.object({
   tokens: z.array(z.string()),
-  platform: z.literal([1, 2]).transform((value) => (value === 1 ? 'ios' : 'android')),
+  platform: z
+    .literal([1, 2])
+    .transform((value): DeliveredPush['platform'] => (value === 1 ? 'ios' : 'android')),
   title: z.string().default(''),
   message: z.string().default(''),
   topic: z.string().optional(),

@@ -1,5 +1,5 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
-import type { ComponentChildren, JSX } from 'preact';
+import { createElement, type ComponentChildren, type JSX } from 'preact';
 import { useId } from 'preact/hooks';
 import { useField } from './form.tsx';
 import { Icon } from './icon.tsx';
@@ -35,9 +35,10 @@ export function TextField({ name, label, hint, ...inputAttributes }: TextFieldPr
   const [value] = useField(name).values;
   return (
     <Field name={name} label={label} hint={hint}>
-      {(attributes) => (
-        <input autocomplete="off" {...inputAttributes} {...attributes} value={value} />
-      )}
+      {(attributes) =>
+        // Preact's JSX types accept only a literal `type`, not a union.
+        createElement('input', { autocomplete: 'off', ...inputAttributes, ...attributes, value })
+      }
     </Field>
   );
 }

@@ -3,6 +3,8 @@ import { pushDevices } from '../../db/schema/push-devices.ts';
 import { accessTokens, users } from '../../db/schema/users.ts';
 import type { AppContext } from '../context.ts';
 import { listFavourites } from '../favourites/favourites.ts';
+import { closeBillingAccount } from '../payments/close-billing-account.ts';
+import { exportBillingData } from '../payments/export-billing-data.ts';
 import { getUser, toUserResponse } from './users.ts';
 
 /** Returns what is stored about the user, without the secrets: tokens and ticket seeds. */
@@ -24,12 +26,14 @@ export async function exportAccount(
     user: await toUserResponse(database, await getUser(database, userId)),
     devices,
     favourites: await listFavourites(database, userId),
+    ...(await exportBillingData(database, userId)),
   };
 }
 
 /** Deletes the user and, by cascade, their tokens, push devices and favourites. */
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   await context.database.transaction(async (transaction) => {
+    await closeBillingAccount(context, transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
   });
 }

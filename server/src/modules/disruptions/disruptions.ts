@@ -7,6 +7,7 @@ import {
 } from '../../db/schema/disruptions.ts';
 import type { Language } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/problem.ts';
+import { listStationStops } from '../../routing/timetable/lookups.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
 import type { AppContext } from '../context.ts';
 import { toLineSummary } from '../lines/line-summary.ts';
@@ -47,10 +48,9 @@ export function toDisruptionResponse(
   language: Language,
 ): DisruptionResponse {
   const stations = findStations(timetable, disruption.stopIds);
-  const stopIds = stations.flatMap(({ id, stopIndexes }) => [
-    id,
-    ...stopIndexes.flatMap((index) => timetable.stops[index]?.id ?? []),
-  ]);
+  const stopIds = stations
+    .flatMap((station) => [station, ...listStationStops(timetable, station)])
+    .map(({ id }) => id);
   return {
     ...disruption,
     stopIds: [...new Set([...disruption.stopIds, ...stopIds])],

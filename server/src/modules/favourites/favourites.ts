@@ -3,10 +3,12 @@ import { getOnlyRow, type Queryable } from '../../db/client.ts';
 import { favourites, type FavouriteRow } from '../../db/schema/favourites.ts';
 import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/problem.ts';
+import { findStation, listStationLines } from '../../routing/timetable/lookups.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
 import type { AppContext } from '../context.ts';
-import { findLines, findStations } from '../disruptions/timetable-lookup.ts';
+import { findLines } from '../disruptions/timetable-lookup.ts';
 import { toLineSummary } from '../lines/line-summary.ts';
+import { getStation } from '../stops/stop-detail.ts';
 import type { Favourite, FavouriteUpdate, NewFavourite } from './schemas.ts';
 
 // Each journey and place costs a search whenever the cards refresh.
@@ -31,11 +33,13 @@ export async function saveFavourite(
   userId: string,
   favourite: NewFavourite,
 ): Promise<FavouriteRow> {
-  const { kind, refId, from, to, ...settings } = favourite;
-  validateSettings(kind, settings);
-  validateReference(region.timetable, favourite);
+  const { kind, from, to, label, notify, lineFilters } = favourite;
+  validateSettings(kind, favourite);
+  const refId = resolveReference(region.timetable, favourite);
   const values = {
-    ...settings,
+    label,
+    notify,
+    lineFilters,
     origin: kind === 'journey' ? (from ?? null) : null,
     destination: to,
   };
@@ -111,11 +115,9 @@ export function resolveFavourite(timetable: Timetable, row: FavouriteRow): Favou
     return { ...row, from: null, to: null, lines, isAvailable: lines.length > 0 };
   }
   if (row.kind === 'stop') {
-    const [station] = findStations(timetable, [row.refId]);
+    const station = findStation(timetable, row.refId);
     if (!station) return { ...row, from: null, to: null, lines: [], isAvailable: false };
-    const lines = station.lineIndexes
-      .flatMap((index) => timetable.lines[index] ?? [])
-      .map(toLineSummary);
+    const lines = listStationLines(timetable, station).map(toLineSummary);
     // A filter on a line that no longer serves the stop would hide every departure.
     const lineFilters = row.lineFilters.filter(({ lineId }) =>
       lines.some(({ id }) => id === lineId),
@@ -126,16 +128,16 @@ export function resolveFavourite(timetable: Timetable, row: FavouriteRow): Favou
   return { ...row, from: row.origin, to: row.destination, lines: [], isAvailable: true };
 }
 
-function validateReference(timetable: Timetable, { kind, refId, to }: NewFavourite): void {
-  if (kind === 'stop' && !timetable.stationIndexById.has(refId)) {
-    throw new ApiError(404, 'stop_not_found', `No stop has id="${refId}"`);
-  }
+/** Returns the `refId` to store: all stops of a station are one favourite. */
+function resolveReference(timetable: Timetable, { kind, refId, to }: NewFavourite): string {
+  if (kind === 'stop') return getStation(timetable, refId).id;
   if (kind === 'line' && !timetable.lineIndexById.has(refId)) {
     throw new ApiError(404, 'line_not_found', `No line has id="${refId}"`);
   }
   if ((kind === 'journey' || kind === 'place') && !to) {
     throw new ApiError(400, 'invalid_request', `"to" is required when kind="${kind}"`);
   }
+  return refId;
 }
 
 function validateSettings(kind: Favourite['kind'], { notify, lineFilters }: FavouriteUpdate): void {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { getAuthentication } from '../../http/authentication.ts';
+import { latLonQuerySchema } from '../../http/schemas.ts';
 import type { AppContext } from '../context.ts';
+import { listFavouriteCards } from './favourite-cards.ts';
 import {
   deleteFavourite,
   listFavourites,
@@ -10,6 +12,7 @@ import {
   updateFavourite,
 } from './favourites.ts';
 import {
+  favouriteCardListSchema,
   favouriteListSchema,
   favouriteSchema,
   favouriteUpdateSchema,
@@ -28,6 +31,26 @@ export function registerFavouriteRoutes(app: ApiInstance, context: AppContext): 
     async (request) => {
       const rows = await listFavourites(database, getAuthentication(request).userId);
       return { favourites: rows.map((row) => resolveFavourite(region.timetable, row)) };
+    },
+  );
+
+  app.get(
+    '/favourites/cards',
+    {
+      schema: {
+        operationId: 'listFavouriteCards',
+        description: 'The live content of every favourite',
+        tags,
+        querystring: latLonQuerySchema.partial(),
+        response: { 200: favouriteCardListSchema },
+      },
+    },
+    async (request) => {
+      const { lat, lon } = request.query;
+      const position = lat === undefined || lon === undefined ? null : { lat, lon };
+      return {
+        cards: await listFavouriteCards(context, getAuthentication(request).userId, position),
+      };
     },
   );
 

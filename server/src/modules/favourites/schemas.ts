@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { FAVOURITE_KINDS } from '../../db/schema/favourites.ts';
-import { dateTimeSchema, locationSchema } from '../../http/schemas.ts';
+import { dateTimeSchema, latLonSchema, locationSchema } from '../../http/schemas.ts';
+import { journeySchema } from '../journeys/schemas.ts';
 import { lineSummarySchema } from '../lines/line-summary.ts';
 import { LIMITS } from '../region/limits.ts';
+import { departureFilterSchema, departureSchema } from '../stops/schemas.ts';
 
 const kindSchema = z.enum(FAVOURITE_KINDS).meta({ id: 'FavouriteKind' });
 
@@ -14,18 +16,11 @@ const refIdSchema = z
     'A stop ID, a line ID, or a key chosen by the app; the places "home" and "work" are Home and Work',
   );
 
-const lineFilterSchema = z
-  .object({
-    lineId: z.string().max(500),
-    direction: z.string().max(200).nullable().describe('null: every direction'),
-  })
-  .meta({ id: 'LineFilter' });
-
 const settingsSchema = z.object({
   label: z.string().trim().min(1).max(LIMITS.maxFavouriteLabelLength),
   notify: z.boolean().describe('Lines only: push their disruptions'),
   lineFilters: z
-    .array(lineFilterSchema)
+    .array(departureFilterSchema)
     .max(100)
     .describe('Stops only: the departures to show; empty for all'),
 });
@@ -37,7 +32,7 @@ export const favouriteSchema = z
     refId: refIdSchema,
     label: z.string(),
     notify: z.boolean(),
-    lineFilters: z.array(lineFilterSchema),
+    lineFilters: z.array(departureFilterSchema),
     from: locationSchema
       .nullable()
       .describe('The origin of a journey; null for the current location'),
@@ -64,6 +59,24 @@ export const newFavouriteSchema = z
 
 export const favouriteUpdateSchema = settingsSchema.partial().meta({ id: 'FavouriteUpdate' });
 
+const favouriteCardSchema = z
+  .object({
+    favouriteId: z.string(),
+    status: z.enum(['ready', 'unavailable', 'needs_position', 'at_destination', 'search_failed']),
+    stop: z
+      .object({ id: z.string(), name: z.string(), ...latLonSchema.shape })
+      .nullable()
+      .describe('Where the departures leave from; for a line, its stop nearest to the position'),
+    departures: z.array(departureSchema).describe('Stops and lines: the next two'),
+    journeys: z.array(journeySchema).describe('Journeys and places: the two that arrive first'),
+  })
+  .meta({ id: 'FavouriteCard' });
+
+export const favouriteCardListSchema = z
+  .object({ cards: z.array(favouriteCardSchema) })
+  .meta({ id: 'FavouriteCardList' });
+
+export type FavouriteCard = z.infer<typeof favouriteCardSchema>;
 export type Favourite = z.infer<typeof favouriteSchema>;
 export type NewFavourite = z.infer<typeof newFavouriteSchema>;
 export type FavouriteUpdate = z.infer<typeof favouriteUpdateSchema>;
