@@ -1,6 +1,6 @@
-import polylineCodec from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import type { LatLon } from '../routing/geo.ts';
 
 export function encodePolyline(points: readonly LatLon[]): string {
-  return polylineCodec.encode(points.map(({ lat, lon }) => [lat, lon]));
+  return polyline.encode(points.map(({ lat, lon }) => [lat, lon]));
 }
