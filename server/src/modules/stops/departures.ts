@@ -25,7 +25,7 @@ export function listBoard(
   context: BoardContext,
   stopId: string,
   event: BoardQuery['event'],
-  { dateTime = context.clock.now(), limit, lineId }: BoardOptions,
+  { dateTime = context.clock.now(), limit, lineId, mode }: BoardOptions,
 ): Departure[] {
   const { timetable } = context.region;
   return listDepartures(context, {
@@ -33,7 +33,10 @@ export function listBoard(
     stopIndexes: getStation(timetable, stopId).stopIndexes,
     fromTime: getUnixTime(dateTime),
     limit,
-    ...createLinePredicates(timetable, lineId ? [{ lineId, direction: null }] : []),
+    includePattern: (pattern) => {
+      const line = getPatternLine(timetable, pattern);
+      return (!lineId || line.id === lineId) && (!mode || line.mode === mode);
+    },
   });
 }
 

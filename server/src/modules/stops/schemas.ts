@@ -65,6 +65,7 @@ export const boardQuerySchema = z.object({
   dateTime: dateTimeSchema.optional().describe('Defaults to now. The board covers the next 7 days'),
   limit: z.coerce.number().int().min(1).max(500).default(20),
   lineId: idSchema.optional(),
+  mode: transitModeSchema.optional(),
 });
 
 export const departureBoardSchema = z

@@ -40,36 +40,35 @@ export function splitShape(shape: LatLon[], stops: LatLon[]): LatLon[][] | undef
  */
 function matchSegments(shape: LatLon[], stops: LatLon[]): number[] {
   const segmentCount = shape.length - 1;
-  // Entry s: the least cost of the stops so far, with the latest one on segment s or before it.
+  // By segment, with the latest stop on it: the least cost so far, and that stop's offset.
   const costs = new Float64Array(segmentCount);
-  const bestSegmentsByStop = stops.map((stop) => {
-    const metersPerDegreeLon = getMetersPerDegreeLon(stop.lat);
-    const bestSegments = new Int32Array(segmentCount);
-    let bestCost = Infinity;
-    let bestSegment = 0;
+  const offsetsMeters = new Float64Array(segmentCount);
+  const predecessorsByStop = stops.map((stop) => {
+    const lonScale = getMetersPerDegreeLon(stop.lat);
+    const predecessors = new Int32Array(segmentCount);
+    let earlierCost = Infinity;
+    let earlierSegment = 0;
     for (let segment = 0; segment < segmentCount; segment++) {
-      const projection = projectPoint(
-        stop,
-        shape[segment]!,
-        shape[segment + 1]!,
-        metersPerDegreeLon,
-      );
-      const cost = costs[segment]! + projection.distanceMeters;
-      if (cost < bestCost) {
-        bestCost = cost;
-        bestSegment = segment;
+      const projection = projectPoint(stop, shape[segment]!, shape[segment + 1]!, lonScale);
+      const previousCost = costs[segment]!;
+      const reversalMeters = Math.max(0, offsetsMeters[segment]! - projection.offsetMeters);
+      const sameSegmentCost = previousCost + reversalMeters;
+      predecessors[segment] = sameSegmentCost < earlierCost ? segment : earlierSegment;
+      costs[segment] = Math.min(sameSegmentCost, earlierCost) + projection.distanceMeters;
+      offsetsMeters[segment] = projection.offsetMeters;
+      if (previousCost < earlierCost) {
+        earlierCost = previousCost;
+        earlierSegment = segment;
       }
-      costs[segment] = bestCost;
-      bestSegments[segment] = bestSegment;
     }
-    return bestSegments;
+    return predecessors;
   });
 
-  let maxSegment = segmentCount - 1;
-  return bestSegmentsByStop
-    .reverse()
-    .map((bestSegments) => (maxSegment = bestSegments[maxSegment]!))
-    .reverse();
+  const segments = [costs.indexOf(costs.reduce((a, b) => Math.min(a, b)))];
+  for (const predecessors of predecessorsByStop.slice(1).reverse()) {
+    segments.unshift(predecessors[segments[0]!]!);
+  }
+  return segments;
 }
 
 function projectPoint(
@@ -77,7 +76,7 @@ function projectPoint(
   from: LatLon,
   to: LatLon,
   metersPerDegreeLon: number,
-): { fraction: number; distanceMeters: number } {
+): { fraction: number; offsetMeters: number; distanceMeters: number } {
   const pointX = (point.lon - from.lon) * metersPerDegreeLon;
   const pointY = (point.lat - from.lat) * METERS_PER_DEGREE_LAT;
   const segmentX = (to.lon - from.lon) * metersPerDegreeLon;
@@ -87,7 +86,11 @@ function projectPoint(
     0,
     Math.min(1, (pointX * segmentX + pointY * segmentY) / squaredLength),
   );
-  const offsetX = pointX - fraction * segmentX;
-  const offsetY = pointY - fraction * segmentY;
-  return { fraction, distanceMeters: Math.sqrt(offsetX * offsetX + offsetY * offsetY) };
+  const gapX = pointX - fraction * segmentX;
+  const gapY = pointY - fraction * segmentY;
+  return {
+    fraction,
+    offsetMeters: fraction * Math.sqrt(squaredLength),
+    distanceMeters: Math.sqrt(gapX * gapX + gapY * gapY),
+  };
 }
