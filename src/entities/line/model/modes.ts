@@ -1,9 +1,10 @@
 import tokens from '@vialo/design-tokens/tokens.json';
 
-import type { ColorName, IconName } from '@/shared/ui';
+import type { MapIconName } from '@/shared/map';
+import type { ColorName } from '@/shared/ui';
 
 interface ModeAppearance {
-  icon: IconName;
+  icon: MapIconName;
   /** The icon's colour on a surface. */
   color: ColorName;
   /** The fill of a badge or route whose line has no colour of its own. */
@@ -26,7 +27,7 @@ const MODE_APPEARANCES = {
 
 export type TravelMode = keyof typeof MODE_APPEARANCES;
 
-export function getModeIcon(mode: TravelMode): IconName {
+export function getModeIcon(mode: TravelMode): MapIconName {
   return MODE_APPEARANCES[mode].icon;
 }
 

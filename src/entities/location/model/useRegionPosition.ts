@@ -1,5 +1,6 @@
-import { useRegion, type Region } from '@/shared/api';
+import { useRegion } from '@/shared/api';
 import { useUserLocation, type PermissionState, type Position } from '@/shared/device';
+import { isInsideBounds } from '@/shared/map';
 
 type PositionProblem = Exclude<PermissionState, 'granted'> | 'unavailable' | 'outside';
 
@@ -8,10 +9,6 @@ interface RegionPosition {
   position: Position | null;
   status: 'locating' | 'available' | PositionProblem;
   requestPermission: () => Promise<PermissionState>;
-}
-
-function isInsideBounds({ lat, lon }: Position, bounds: Region['bounds']): boolean {
-  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
 }
 
 export function useRegionPosition({ isWatching = false } = {}): RegionPosition {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { expireLiveData, useDataAgeMs } from '@/entities/journey';
+import { expireLiveData } from '@/entities/journey';
 import {
   refreshJourney,
   usePollingOptions,
@@ -8,6 +8,7 @@ import {
   type Journey,
   type RefreshedJourney,
 } from '@/shared/api';
+import { useDataAgeMs } from '@/shared/clock';
 
 interface JourneyRefresh extends RefreshedJourney {
   ageMs: number;

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { DisruptionNotices } from '@/entities/disruption';
+import { createJourneyFavourite } from '@/entities/favourite';
 import {
   createJourneyLayers,
   JourneyTimeline,
@@ -11,6 +13,7 @@ import {
 } from '@/entities/journey';
 import { usePreferencesStore } from '@/entities/preferences';
 import { StartTripButton } from '@/features/guide-trip';
+import { FavouriteStar } from '@/features/toggle-favourite';
 import { useUserLocation } from '@/shared/device';
 import { getRouteBounds, MapView } from '@/shared/map';
 import type { ScreenProps } from '@/shared/navigation';
@@ -64,6 +67,13 @@ export function JourneyDetailPage({
             label={t('share.action')}
             onPress={shareJourney}
           />
+          <FavouriteStar
+            variant="floating"
+            favourite={createJourneyFavourite(
+              isFromCurrentPosition ? null : journey.from,
+              journey.to,
+            )}
+          />
         </View>
       </MapControls>
       <MapSheet collapsedHeight={sheetHeight}>
@@ -79,6 +89,7 @@ export function JourneyDetailPage({
           />
         )}
         {hasRefreshFailed && <StaleDataNotice ageMs={ageMs} />}
+        <DisruptionNotices target={{ legs: journey.legs }} />
         <JourneyTimeline journey={journey} showsAccessibility={isStepFree} />
         <JourneyFacts journey={journey} />
       </MapSheet>

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SeverityBadge, useTargetDisruptions } from '@/entities/disruption';
 import { isRide, LegBar, useJourneyText } from '@/entities/journey';
 import type { Journey } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
@@ -45,12 +46,17 @@ export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactE
   const { formatTimeRange, formatChanges, formatCost, formatEmissions } = useJourneyText();
   const badges = useJourneyBadges(journey);
   const spokenJourney = useSpokenJourney(journey);
+  const [disruption] = useTargetDisruptions({ legs: journey.legs });
   const firstRide = journey.legs.find(isRide);
 
   return (
     <Card
       isPadded={false}
-      aria-label={joinSpoken([spokenJourney, ...badges.map((badge) => badge.label)])}
+      aria-label={joinSpoken([
+        spokenJourney,
+        ...badges.map((badge) => badge.label),
+        disruption?.title,
+      ])}
       onPress={onPress}
       className="gap-2.5 px-4 py-3.5"
     >
@@ -62,6 +68,7 @@ export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactE
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
+          {disruption && <SeverityBadge severity={disruption.severity} />}
         </View>
         <Duration minutes={journey.durationMin} />
       </View>

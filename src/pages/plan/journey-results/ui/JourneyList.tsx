@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { expireLiveData, StaleDataNotice, useDataAgeMs } from '@/entities/journey';
+import { expireLiveData, StaleDataNotice } from '@/entities/journey';
 import { getErrorMessage, useRegion, type Journey, type PreferenceRelaxation } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useDataAgeMs, useNow } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
 

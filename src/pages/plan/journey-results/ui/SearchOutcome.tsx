@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { useDataAgeMs } from '@/entities/journey';
 import { PositionNotice, useRegionPosition } from '@/entities/location';
 import { useIsOffline, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import { useDataAgeMs } from '@/shared/clock';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ErrorState } from '@/shared/ui';
 

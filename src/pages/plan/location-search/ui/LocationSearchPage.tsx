@@ -8,6 +8,7 @@ import {
   PositionNotice,
   type RecentLocation,
 } from '@/entities/location';
+import { FavouriteLocations } from '@/features/browse-favourites';
 import type { JourneyLocation } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
 import { Chip, FormScreen, IconButton, NavigationHeader, TextField } from '@/shared/ui';
@@ -38,15 +39,14 @@ export function LocationSearchPage({
     navigation.navigate('LocationMap', { title });
   }
 
-  function selectLocation(location: RecentLocation): void {
+  function finishPick(location: JourneyLocation, isCurrentPosition = false): void {
     navigation.goBack();
-    addRecentLocation(location);
-    completeLocationPick(location);
+    completeLocationPick(location, isCurrentPosition);
   }
 
-  function selectCurrentPosition(location: JourneyLocation): void {
-    navigation.goBack();
-    completeLocationPick(location, true);
+  function selectLocation(location: RecentLocation): void {
+    addRecentLocation(location);
+    finishPick(location);
   }
 
   const header = (
@@ -83,11 +83,12 @@ export function LocationSearchPage({
         <MyLocationChip
           isRequested={isPositionRequested}
           onRequest={() => setIsPositionRequested(true)}
-          onLocate={selectCurrentPosition}
+          onLocate={(location) => finishPick(location, true)}
         />
         <Chip icon="map-outline" label={t('search.chooseOnMap')} onPress={openMap} />
       </View>
       {isPositionRequested && <PositionNotice />}
+      <FavouriteLocations query={query} onSelect={finishPick} />
       {query ? (
         <SearchResults
           query={query}

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FavouritesSection } from '@/features/browse-favourites';
 import { ActiveTripBar, useActiveTrip } from '@/features/guide-trip';
 import { LargeHeader, Screen } from '@/shared/ui';
 
@@ -9,11 +11,16 @@ import { SearchForm } from './SearchForm';
 
 export function PlanPage(): ReactElement {
   const { t } = useTranslation('plan');
+  const queryClient = useQueryClient();
   const trip = useActiveTrip();
   return (
-    <Screen header={<LargeHeader title={t('form.title')} />}>
+    <Screen
+      header={<LargeHeader title={t('form.title')} />}
+      onRefresh={() => queryClient.invalidateQueries()}
+    >
       {trip && <ActiveTripBar trip={trip} />}
       <SearchForm />
+      <FavouritesSection />
       <RecentSearches />
     </Screen>
   );

@@ -1,0 +1,48 @@
+import { test } from '../support/fixtures';
+import {
+  approachEnd,
+  getJourneyPath,
+  LOCATIONS,
+  moveTraveller,
+  openJourneyWithChange,
+  startGuidance,
+} from '../support/planning';
+
+test.use({ serverName: 'guidance' });
+
+test('trip guidance', async ({ app, page, simulators, capture }) => {
+  const fixtures = { app, simulators };
+  await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.stadium));
+  await openJourneyWithChange(page);
+  const journey = await startGuidance(page);
+  const ride = journey.legs.find((leg) => leg.transit);
+  const stop = ride?.transit?.intermediateStops[0];
+  if (!ride || !stop) throw new Error(`Journey id=${journey.id} has no intermediate stop`);
+  await app.setDeviceState({ position: { ...journey.from, accuracyMeters: 10 } });
+  await capture('leave');
+
+  await page.getByRole('button', { name: /Turn on trip alerts/ }).click();
+  await moveTraveller(fixtures, ride.from, ride.startAt);
+  await capture('board');
+  await moveTraveller(fixtures, stop, stop.arriveAt);
+  await capture('ride');
+  await approachEnd(fixtures, ride);
+  await capture('get-off', { isMainScreen: true });
+
+  await simulators.runScenario('delay-trip', { tripId: ride.tripId ?? '', minutes: '15' });
+  await app.refetchQueries();
+  await page.getByRole('button', { name: 'Take this route' }).waitFor();
+  await capture('alternative', { isMainScreen: true });
+  const { to, arriveAt } = await startGuidance(page, 'Take this route');
+
+  await app.open('/plan');
+  await capture('plan-bar');
+  await page.getByRole('button', { name: /^Trip in progress/ }).click();
+  await app.setDeviceState({ isOffline: true });
+  await capture('offline');
+
+  await app.setDeviceState({ isOffline: false });
+  await moveTraveller(fixtures, to, arriveAt);
+  await page.getByRole('button', { name: 'Done' }).waitFor();
+  await capture('arrived');
+});

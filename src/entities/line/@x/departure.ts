@@ -1,0 +1,2 @@
+export { useLineLabel } from '../model/useLineLabel';
+export { LineBadge } from '../ui/LineBadge';

@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+
+import { DEFAULT_PREFERENCES, setPreferences } from '@/entities/preferences';
+import { advanceTime, mockApi, mockApiProblem, renderApp } from '@test';
+import { buildTramJourney, toDateTime } from '@test/journeyBuilders';
+
+async function renderDetail(journey = buildTramJourney(), isFromCurrentPosition = false) {
+  const view = await renderApp({
+    route: { name: 'JourneyDetail', params: { journey, isFromCurrentPosition } },
+  });
+  await screen.findByRole('button', { name: 'Start' });
+  return view;
+}
+
+it('draws walks dotted and rides in the colour of their line', async () => {
+  const { device } = await renderDetail();
+
+  expect(device.mapHost.getState()?.routes).toMatchObject([
+    { pattern: 'dotted' },
+    { pattern: 'solid', color: '#007A45' },
+    { pattern: 'dotted' },
+  ]);
+});
+
+it('shows the platform and direction of a train', async () => {
+  await renderDetail(
+    buildTramJourney({ mode: 'train', line: 'TER' }, { fromPlatform: '6', direction: 'Angers' }),
+  );
+
+  expect(screen.getByLabelText('Train TER to Angers')).toBeOnTheScreen();
+  expect(screen.getByText('Platform 6')).toBeOnTheScreen();
+});
+
+it('expands the intermediate stops', async () => {
+  const { user } = await renderDetail();
+
+  await user.press(screen.getByRole('button', { name: '3 stops, 6 minutes', expanded: false }));
+
+  expect(screen.getByText('Médiathèque')).toBeOnTheScreen();
+});
+
+it('expands the street directions', async () => {
+  const { user } = await renderDetail();
+
+  await user.press(screen.getByRole('button', { name: 'Walk, 4 minutes, 300 metres' }));
+
+  expect(screen.getByText('Turn left onto Quai de la Fosse')).toBeOnTheScreen();
+});
+
+it('labels unknown accessibility for a step-free traveller', async () => {
+  setPreferences({ ...DEFAULT_PREFERENCES, stepFree: true });
+
+  await renderDetail();
+
+  expect(screen.getByText('Accessibility unknown')).toBeOnTheScreen();
+});
+
+it('does not say "on time" without live data', async () => {
+  await renderDetail();
+
+  expect(screen.queryByText('on time')).not.toBeOnTheScreen();
+});
+
+it('refreshes the live times after 30 s', async () => {
+  mockApi('refreshJourney', {
+    journey: buildTramJourney({ startAt: toDateTime('08:53') }, { isRealtime: true }),
+    problem: null,
+  });
+  await renderDetail();
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('+3 min')).toBeOnTheScreen();
+});
+
+it('says when a trip of the journey is cancelled', async () => {
+  mockApi('refreshJourney', {
+    journey: buildTramJourney({}, { isCancelled: true }),
+    problem: { kind: 'trip_cancelled', legIndex: 1 },
+  });
+  await renderDetail();
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('Tram 1 from Chantiers Navals is cancelled')).toBeOnTheScreen();
+});
+
+it('keeps the journey and gives its age when a refresh fails', async () => {
+  mockApiProblem('refreshJourney', 503, 'service_unavailable');
+  await renderDetail();
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('Last updated 1 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('Chantiers Navals')).toBeOnTheScreen();
+});
+
+describe('sharing', () => {
+  async function shareJourney(isFromCurrentPosition: boolean) {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    const { user } = await renderDetail(buildTramJourney(), isFromCurrentPosition);
+    await user.press(screen.getByRole('button', { name: 'Share this journey' }));
+    return share.mock.lastCall?.[0].message;
+  }
+
+  it('sends the rides as text, with a link', async () => {
+    const message = await shareJourney(false);
+
+    expect(message).toContain('08:50 Tram 1: Chantiers Navals → Gare Nord');
+    expect(message).toContain('vialo://journey?from=47.21160,-1.55590,12%20rue');
+  });
+
+  it('leaves the current position out of the link', async () => {
+    expect(await shareJourney(true)).toMatch(
+      /vialo:\/\/journey\?to=[^&]+&dateTime=[^&]+&timeMode=arrive_by$/,
+    );
+  });
+});

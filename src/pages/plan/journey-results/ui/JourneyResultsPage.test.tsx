@@ -1,0 +1,203 @@
+import { screen } from '@testing-library/react-native';
+
+import { DEFAULT_PREFERENCES } from '@/entities/preferences';
+import type { ScreenRoutes } from '@/shared/navigation';
+import {
+  advanceTime,
+  mockApi,
+  mockApiNetworkError,
+  mockApiPending,
+  mockApiProblem,
+  renderApp,
+} from '@test';
+import {
+  buildBikeJourney,
+  buildJourney,
+  buildJourneyPage,
+  buildTramJourney,
+  buildTransitLeg,
+  toDateTime,
+} from '@test/journeyBuilders';
+
+const tramJourney = buildTramJourney();
+
+function buildBusJourney(departure: string, arrival: string) {
+  return buildJourney([
+    buildTransitLeg(
+      [
+        ['Commerce', departure, [0, 0]],
+        ['Foch', arrival, [900, 0]],
+      ],
+      { mode: 'bus', line: 'C1' },
+    ),
+  ]);
+}
+
+function renderResults(params: Partial<ScreenRoutes['JourneyResults']> = {}) {
+  return renderApp({
+    route: {
+      name: 'JourneyResults',
+      params: { from: tramJourney.from, to: tramJourney.to, ...params },
+    },
+  });
+}
+
+it('shows a skeleton while searching', async () => {
+  mockApiPending('searchJourneys');
+
+  await renderResults();
+
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('describes a journey with its times, modes, changes, cost, emissions and labels', async () => {
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([{ ...buildTramJourney({}, { isTightChange: true }), labels: ['fastest'] }]),
+  );
+
+  await renderResults();
+
+  expect(
+    await screen.findByRole('button', {
+      name: 'Leave at 08:45, arrive at 09:00, 15 minutes, Walk 4 minutes, Tram 1, Walk 4 minutes, Direct, €1.80, 12 g CO₂, Fastest, Tight change',
+    }),
+  ).toBeOnTheScreen();
+});
+
+it('opens a direct journey from its tile', async () => {
+  mockApi('searchJourneys', buildJourneyPage([buildBikeJourney(), tramJourney]));
+  const { user } = await renderResults();
+
+  await user.press(await screen.findByRole('button', { name: 'Bike, 12 minutes, €1.00' }));
+
+  expect(await screen.findByText('7 bikes · 11 docks')).toBeOnTheScreen();
+});
+
+it.each([
+  [180, 'From €1.80'],
+  [0, 'Fare unknown'],
+])('shows a partial estimate of %d cents as "%s"', async (estCostCents, expected) => {
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([{ ...tramJourney, estCostCents, isCostPartial: true }]),
+  );
+
+  await renderResults();
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it('adds earlier and later journeys without duplicates', async () => {
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([tramJourney], { earlierCursor: 'earlier', laterCursor: 'later' }),
+  );
+  const { user } = await renderResults();
+  await screen.findByText('08:45 – 09:00');
+
+  const later = mockApi(
+    'searchJourneys',
+    buildJourneyPage([tramJourney, buildBusJourney('09:10', '09:20')]),
+  );
+  await user.press(screen.getByRole('button', { name: 'Later' }));
+  await screen.findByText('09:10 – 09:20');
+  const earlier = mockApi('searchJourneys', buildJourneyPage([buildBusJourney('08:20', '08:30')]));
+  await user.press(screen.getByRole('button', { name: 'Earlier' }));
+  await screen.findByText('08:20 – 08:30');
+
+  expect(screen.getAllByRole('button', { name: /^Leave at/ })).toHaveLength(3);
+  expect([earlier.requests[0]?.body, later.requests[0]?.body]).toMatchObject([
+    { cursor: 'earlier' },
+    { cursor: 'later' },
+  ]);
+});
+
+it('names the day of a journey that leaves tomorrow', async () => {
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([{ ...tramJourney, departAt: '2027-03-17T05:10:00+01:00' }]),
+  );
+
+  await renderResults();
+
+  expect(await screen.findByRole('heading', { name: 'Tomorrow' })).toBeOnTheScreen();
+});
+
+describe('with live times', () => {
+  const delayedJourney = buildTramJourney(
+    {},
+    { isRealtime: true, scheduledStartAt: toDateTime('08:48') },
+  );
+
+  it('shows a new delay after the next poll', async () => {
+    mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+    await renderResults();
+    await screen.findByText('08:50 Chantiers Navals');
+    mockApi('searchJourneys', buildJourneyPage([delayedJourney]));
+
+    await advanceTime(30_000);
+
+    expect(await screen.findByText('08:50 (+2 min)')).toBeOnTheScreen();
+  });
+
+  it('stops presenting them as live after 5 min without an update', async () => {
+    mockApi('searchJourneys', buildJourneyPage([delayedJourney]));
+    await renderResults();
+    await screen.findByText('08:50 (+2 min)');
+    mockApiNetworkError('searchJourneys');
+
+    jest.setSystemTime(Date.now() + 5 * 60_000);
+    await advanceTime(10_000);
+
+    expect(await screen.findByText('08:50 Chantiers Navals')).toBeOnTheScreen();
+  });
+});
+
+it('offers to relax the preference that leaves no result', async () => {
+  const preferences = { ...DEFAULT_PREFERENCES, maxWalkMin: 25 };
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([], { relaxation: { preference: 'maxWalkMin', preferences } }),
+  );
+  const { user } = await renderResults();
+  const relaxButton = await screen.findByRole('button', { name: 'Walk up to 25 min' });
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+
+  await user.press(relaxButton);
+
+  expect(await screen.findByText('08:45 – 09:00')).toBeOnTheScreen();
+  expect(requests[0]?.body).toMatchObject({ preferences });
+});
+
+it('excludes modes from one search without changing the preferences', async () => {
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+
+  await renderResults({ excludedModes: ['car', 'taxi', 'carpool'] });
+  await screen.findByText('08:45 – 09:00');
+
+  expect(requests[0]?.body).toMatchObject({
+    preferences: { modes: ['transit', 'train', 'bike', 'walk'] },
+  });
+  expect(screen.getByText('Fastest · all modes')).toBeOnTheScreen();
+});
+
+it('retries a failed search', async () => {
+  mockApiProblem('searchJourneys', 503, 'service_unavailable');
+  const { user } = await renderResults();
+  await screen.findByText('Service unavailable, try again');
+  mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('08:45 – 09:00')).toBeOnTheScreen();
+});
+
+it('asks for a start when the current location is unavailable', async () => {
+  await renderApp({
+    route: { name: 'JourneyResults', params: { to: tramJourney.to } },
+    locationPermission: 'denied',
+  });
+
+  expect(await screen.findByRole('button', { name: 'Choose a start' })).toBeOnTheScreen();
+});

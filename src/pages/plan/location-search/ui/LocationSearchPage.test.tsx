@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+
+import { mockApi, mockApiProblem, renderApp } from '@test';
+import { buildGeocodingResult } from '@test/journeyBuilders';
+
+const busLine = {
+  id: 'naolib:C2',
+  shortName: 'C2',
+  longName: 'Le Cardo – Gare Sud',
+  mode: 'bus',
+  color: null,
+} as const;
+
+async function openSearch(options?: Parameters<typeof renderApp>[0]) {
+  const { user } = await renderApp(options);
+  await user.press(screen.getByRole('button', { name: /^To,/ }));
+  return { user, input: await screen.findByLabelText('Destination') };
+}
+
+it('describes a stop with its lines and distance, and links to its departures', async () => {
+  mockApi('searchLocations', {
+    results: [
+      buildGeocodingResult({
+        kind: 'stop',
+        name: 'Gare Sud',
+        address: null,
+        modes: ['bus'],
+        lines: [busLine],
+      }),
+    ],
+  });
+  const { user, input } = await openSearch();
+
+  await user.paste(input, 'gare');
+
+  expect(
+    await screen.findByRole('button', { name: 'Gare Sud, Stop, Nantes, Bus C2, 2.1 kilometres' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Departures from Gare Sud' })).toBeOnTheScreen();
+});
+
+it('finds a line by its mode and name', async () => {
+  mockApi('searchLocations', { results: [] });
+  mockApi('listLines', { lines: [busLine] });
+  const { user, input } = await openSearch();
+
+  await user.paste(input, 'bus c2');
+
+  expect(
+    await screen.findByRole('button', { name: 'Bus C2, Le Cardo – Gare Sud' }),
+  ).toBeOnTheScreen();
+});
+
+it('lists a picked location as recent until the list is cleared', async () => {
+  mockApi('searchLocations', { results: [buildGeocodingResult()] });
+  const { user, input } = await openSearch();
+  await user.paste(input, 'musee');
+  await user.press(await screen.findByRole('button', { name: /^Musée d’arts/ }));
+
+  await user.press(screen.getByRole('button', { name: /^To,/ }));
+  expect(screen.getByText('10 rue Georges Clemenceau, Nantes')).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Clear' }));
+  expect(screen.queryByText('10 rue Georges Clemenceau, Nantes')).not.toBeOnTheScreen();
+});
+
+it('says when nothing matches', async () => {
+  mockApi('searchLocations', { results: [] });
+  const { user, input } = await openSearch();
+
+  await user.paste(input, ' xyz ');
+
+  expect(await screen.findByText('Nothing found for “xyz”')).toBeOnTheScreen();
+});
+
+it('keeps the text and retries after a failure', async () => {
+  mockApiProblem('searchLocations', 503, 'service_unavailable');
+  const { user, input } = await openSearch();
+  await user.paste(input, 'musee');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  mockApi('searchLocations', { results: [buildGeocodingResult()] });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: /^Musée d’arts/ })).toBeOnTheScreen();
+  expect(input).toHaveDisplayValue('musee');
+});
+
+it('asks for the location permission, then picks the current location', async () => {
+  const { user } = await openSearch({ locationPermission: 'undetermined' });
+
+  await user.press(screen.getByRole('button', { name: 'My location' }));
+
+  expect(await screen.findByRole('button', { name: 'To, Current location' })).toBeOnTheScreen();
+});
+
+it('links to the system settings when location is blocked', async () => {
+  const { user } = await openSearch({ locationPermission: 'blocked' });
+
+  await user.press(screen.getByRole('button', { name: 'My location' }));
+
+  expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});

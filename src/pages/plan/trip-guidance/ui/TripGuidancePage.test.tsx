@@ -1,0 +1,177 @@
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime, mockApi, renderApp, setDeviceState } from '@test';
+import {
+  buildBikeJourney,
+  buildJourney,
+  buildJourneyPage,
+  buildStreetLeg,
+  buildTramJourney,
+  buildTransitLeg,
+  toDateTime,
+  toEpochMs,
+  toLatLon,
+  type Offset,
+} from '@test/journeyBuilders';
+
+const ORIGIN: Offset = [0, -300];
+const DESTINATION: Offset = [1800, 300];
+
+const busJourney = buildJourney([
+  buildTransitLeg(
+    [
+      ['Graslin', '08:55', ORIGIN],
+      ['Foch', '09:08', DESTINATION],
+    ],
+    { mode: 'bus', line: 'C1' },
+  ),
+]);
+const taxiJourney = buildJourney([
+  buildStreetLeg(['Graslin', '08:46', ORIGIN], ['Foch', '08:55', DESTINATION], {
+    mode: 'taxi',
+    bookable: 'taxi',
+    costCents: 1200,
+  }),
+]);
+
+function toPosition(offset: Offset) {
+  return { ...toLatLon(offset), accuracyMeters: 10 };
+}
+
+async function startGuidance(
+  journey = buildTramJourney(),
+  options?: Parameters<typeof renderApp>[0],
+) {
+  const { user, device } = await renderApp({
+    route: { name: 'JourneyDetail', params: { journey } },
+    position: toPosition(ORIGIN),
+    pushPermission: 'granted',
+    ...options,
+  });
+  const replaceSchedule = jest.spyOn(device.localNotifications, 'replaceSchedule');
+  replaceSchedule.mockClear();
+  await user.press(await screen.findByRole('button', { name: 'Start' }));
+  await screen.findByRole('button', { name: 'End' });
+  return { user, getSchedule: () => replaceSchedule.mock.lastCall?.[0] };
+}
+
+async function moveTo(time: string, offset?: Offset) {
+  jest.setSystemTime(toEpochMs(time));
+  if (offset) setDeviceState({ position: toPosition(offset) });
+  await advanceTime(5000);
+}
+
+it('shows one instruction at a time as the position advances', async () => {
+  await startGuidance();
+  expect(screen.getByText('Leave in 3 min')).toBeOnTheScreen();
+
+  await moveTo('08:46', [0, -220]);
+  expect(screen.getByText('Turn left onto Quai de la Fosse in 120 m')).toBeOnTheScreen();
+
+  await moveTo('08:49', [0, 0]);
+  expect(screen.getByText('Board Tram 1')).toBeOnTheScreen();
+
+  await moveTo('08:51', [300, 0]);
+  expect(screen.getByText('3 stops left')).toBeOnTheScreen();
+
+  await moveTo('08:55', [1500, 0]);
+  expect(screen.getByText('Get off at the next stop')).toBeOnTheScreen();
+
+  await moveTo('09:00', DESTINATION);
+  expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
+});
+
+it('follows the timetable without the location permission', async () => {
+  await startGuidance(buildTramJourney(), { locationPermission: 'denied' });
+
+  await moveTo('08:53');
+
+  expect(screen.getByText('2 stops left')).toBeOnTheScreen();
+  expect(screen.getByText('Following the timetable')).toBeOnTheScreen();
+});
+
+it('schedules the reminders once notifications are allowed', async () => {
+  const { user, getSchedule } = await startGuidance(buildTramJourney(), {
+    pushPermission: 'undetermined',
+  });
+  expect(getSchedule()).toBeUndefined();
+
+  await user.press(await screen.findByRole('button', { name: /Turn on trip alerts/ }));
+  await advanceTime(0);
+
+  expect(getSchedule()).toMatchObject([
+    {
+      title: 'Almost time to leave',
+      body: 'Leave at about 08:45 for Tram 1 from Chantiers Navals.',
+    },
+    { title: 'Your stop should be next' },
+  ]);
+});
+
+it('reschedules the alighting reminder with live times', async () => {
+  const { getSchedule } = await startGuidance(busJourney);
+  const legs = busJourney.legs.map((leg) => ({ ...leg, endAt: toDateTime('09:14:30') }));
+  mockApi('refreshJourney', {
+    journey: { ...busJourney, legs, arriveAt: toDateTime('09:14:30') },
+    problem: null,
+  });
+
+  await advanceTime(30_000);
+  await screen.findByText('Arrive 09:15');
+
+  expect(Math.round((getSchedule()?.at(-1)?.delaySeconds ?? 0) / 60)).toBe(30);
+});
+
+it('cancels the reminders when the user ends the trip', async () => {
+  const { user, getSchedule } = await startGuidance();
+
+  await user.press(screen.getByRole('button', { name: 'End' }));
+  await user.press(screen.getByRole('button', { name: 'End trip' }));
+
+  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  expect(getSchedule()).toEqual([]);
+});
+
+it('replaces a cancelled trip with a scheduled alternative rather than a faster taxi', async () => {
+  mockApi('refreshJourney', {
+    journey: buildTramJourney(),
+    problem: { kind: 'trip_cancelled', legIndex: 1 },
+  });
+  mockApi('searchJourneys', buildJourneyPage([taxiJourney, busJourney]));
+  const { user } = await startGuidance();
+  await screen.findByText('Tram 1 from Chantiers Navals is cancelled');
+  mockApi('refreshJourney', { journey: busJourney, problem: null });
+
+  await user.press(await screen.findByRole('button', { name: 'Take this route' }));
+
+  expect(await screen.findByText('Board Bus C1')).toBeOnTheScreen();
+  expect(screen.getByText('Arrive 09:08')).toBeOnTheScreen();
+});
+
+it('replans from the position of a traveller who missed the departure', async () => {
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([busJourney]));
+  await startGuidance();
+
+  await moveTo('08:52', [0, -200]);
+
+  expect(screen.getByText('You’ll miss Tram 1 at Chantiers Navals')).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Take this route' });
+  expect(requests[0]?.body).toMatchObject({ from: toLatLon([0, -200]) });
+});
+
+it('redirects a cyclist to another station when the docks fill up', async () => {
+  mockApi('searchJourneys', buildJourneyPage([taxiJourney, buildBikeJourney('Foch')]));
+  const { user } = await startGuidance(buildBikeJourney());
+  await moveTo('08:45', [900, -100]);
+  mockApi('refreshJourney', {
+    journey: buildBikeJourney(),
+    problem: { kind: 'no_docks', legIndex: 0 },
+  });
+  await advanceTime(30_000);
+  await screen.findByText('No free docks at Jardin des Plantes');
+  mockApi('refreshJourney', { journey: buildBikeJourney('Foch'), problem: null });
+
+  await user.press(await screen.findByRole('button', { name: 'Take this route' }));
+
+  expect(await screen.findByText('Ride to Foch')).toBeOnTheScreen();
+});
