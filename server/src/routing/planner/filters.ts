@@ -18,12 +18,15 @@ const CHANGE_VALUES = {
   fastest: { minSeconds: 5 * 60, maxSeconds: 15 * 60 },
   fewest_changes: { minSeconds: 20 * 60, maxSeconds: 90 * 60 },
 };
+const MIN_SAVING_OVER_WALK_SECONDS = 2 * 60;
 const ACCEPTABLE_WAIT_SECONDS = 20 * 60;
 /** The share of the straight-line distance above which one ride defines an itinerary. */
 const MAIN_RIDE_SHARE = 0.7;
 
 export function isNoBetterThanWalking(itinerary: Itinerary, directWalk: Itinerary): boolean {
-  return getDurationSeconds(itinerary) >= getDurationSeconds(directWalk);
+  return (
+    getDurationSeconds(directWalk) - getDurationSeconds(itinerary) < MIN_SAVING_OVER_WALK_SECONDS
+  );
 }
 
 /** True when walking past a one-stop ride is as fast as taking it. */

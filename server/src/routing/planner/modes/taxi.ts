@@ -14,6 +14,8 @@ import {
 } from '../street-segments.ts';
 
 const WAIT_SECONDS = 5 * 60;
+/** Time between the drop-off and the departure, to find the platform. */
+const BOARDING_SECONDS = 5 * 60;
 const MIN_RIDE_METERS = 500;
 const MAX_FEEDER_RIDE_SECONDS = 30 * 60;
 /** Without this limit the taxi, being fastest, would cover nearly the whole journey. */
@@ -54,7 +56,12 @@ export function findTaxiConnections(
     .map(({ targetIndex: stopIndex, durationSeconds }) => {
       const ends = orderEnds(direction, point, timetable.stops[stopIndex]!);
       const segment = createTaxiSegment(ends, durationSeconds, () => search.getPath(stopIndex));
-      return { stopIndex, durationSeconds: segment.durationSeconds, getSegments: () => [segment] };
+      const marginSeconds = direction === 'forward' ? BOARDING_SECONDS : 0;
+      return {
+        stopIndex,
+        durationSeconds: segment.durationSeconds + marginSeconds,
+        getSegments: () => [segment],
+      };
     });
 }
 
