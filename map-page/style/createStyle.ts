@@ -10,7 +10,7 @@ import {
   getCyclePathLayers,
   getRouteLineLayers,
   getRouteStopLayers,
-  getTrafficLayer,
+  getTrafficLayers,
 } from './overlayLayers';
 import { getPalette } from './palette';
 
@@ -43,9 +43,9 @@ export function createStyle(state: MapState, zoomLevels: BasemapZoomLevels): Sty
       { id: 'background', type: 'background', paint: { 'background-color': palette.land } },
       ...basemapSourceIds.flatMap((source) => getBasemapLayers(source, palette)),
       ...(state.showsCyclePaths ? getCyclePathLayers(palette) : []),
-      getTrafficLayer(),
+      ...getTrafficLayers(),
       ...getLocalLabelLayers('basemap', palette),
-      ...getRouteLineLayers(palette),
+      ...getRouteLineLayers(),
       ...basemapSourceIds.map((source) => getTownLabelLayer(source, palette)),
       ...getRouteStopLayers(palette),
     ],

@@ -1,14 +1,14 @@
 import { decode } from '@googlemaps/polyline-codec';
-import tokens from '@vialo/design-tokens/tokens.json';
 import type { Feature, FeatureCollection, GeoJsonProperties, Position } from 'geojson';
 
+import { addAlpha, getContrastRatio } from '@/shared/lib/color';
 import type { MapState } from '@/shared/map/mapMessages';
-import type { MapRoute, MapTrafficLevel } from '@/shared/map/mapTypes';
+import type { MapRoute } from '@/shared/map/mapTypes';
 
 import { getPalette } from './palette';
 import type { Palette } from './palette';
 
-const TRAFFIC_SORT_KEYS: Record<MapTrafficLevel, number> = { fluid: 0, slow: 1, jammed: 2 };
+const MIN_ROUTE_CONTRAST_RATIO = 2;
 
 export function getRouteFeatures({ routes, colorScheme }: MapState): FeatureCollection {
   const palette = getPalette(colorScheme);
@@ -18,10 +18,7 @@ export function getRouteFeatures({ routes, colorScheme }: MapState): FeatureColl
 
 export function getTrafficFeatures({ traffic }: MapState): FeatureCollection {
   const features = traffic.map(({ geometry, level }) =>
-    createLine(decodePositions(geometry), {
-      color: tokens.traffic[level],
-      sortKey: TRAFFIC_SORT_KEYS[level],
-    }),
+    createLine(decodePositions(geometry), { level }),
   );
   return { type: 'FeatureCollection', features };
 }
@@ -32,10 +29,16 @@ function createRouteFeatures(route: MapRoute, palette: Palette): Feature[] {
   const positions = decodePositions(route.geometry);
   const ends = hasRingEnds ? [...positions.slice(0, 1), ...positions.slice(-1)] : [];
   return [
-    createLine(positions, { role: pattern, color }),
+    createLine(positions, { role: pattern, color, casingColor: getCasingColor(color, palette) }),
     ...stops.map(({ lat, lon, name }) => createPoint([lon, lat], { role: 'stop', color, name })),
     ...ends.map((position) => createPoint(position, { role: 'end', color })),
   ];
+}
+
+/** A line whose colour is close to that of the map gets a contrasting outline. */
+function getCasingColor(color: string, palette: Palette): string {
+  const isVisible = getContrastRatio(color, palette.surface) >= MIN_ROUTE_CONTRAST_RATIO;
+  return isVisible ? palette.surface : addAlpha(palette['text-secondary'], 0.7);
 }
 
 function decodePositions(geometry: string): Position[] {

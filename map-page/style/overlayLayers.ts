@@ -1,4 +1,7 @@
+import tokens from '@vialo/design-tokens/tokens.json';
 import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
+
+import type { MapTrafficLevel } from '@/shared/map/mapTypes';
 
 import { matchProperty, scaleByZoom } from './expressions';
 import { createLabelLayer, SEMIBOLD_FONT } from './labelLayers';
@@ -23,20 +26,21 @@ export function getCyclePathLayers(palette: Palette): LayerSpecification[] {
   return [createLayer('lane', { 'line-dasharray': [2, 2.5] }), createLayer('track', {})];
 }
 
-export function getTrafficLayer(): LayerSpecification {
-  return {
-    id: 'traffic',
-    type: 'line',
+export function getTrafficLayers(): LayerSpecification[] {
+  const createLayer = (level: MapTrafficLevel, scale: number) => ({
+    ...ROUND_LINE,
+    id: `traffic-${level}`,
     source: 'traffic',
-    layout: { ...ROUND_LINE.layout, 'line-sort-key': ['get', 'sortKey'] },
+    filter: matchProperty('level', level),
     paint: {
-      'line-color': ['get', 'color'],
-      'line-width': scaleByZoom({ 8: 1.5, 12: 2.4, 15: 4, 19: 14 }),
+      'line-color': tokens.traffic[level],
+      'line-width': scaleByZoom({ 8: scale, 12: 1.8 * scale, 15: 3 * scale, 19: 10 * scale }),
     },
-  };
+  });
+  return [createLayer('fluid', 1), createLayer('slow', 1.45), createLayer('jammed', 2)];
 }
 
-export function getRouteLineLayers(palette: Palette): LayerSpecification[] {
+export function getRouteLineLayers(): LayerSpecification[] {
   const createLayer = (id: string, role: string, paint: LineLayerSpecification['paint']) => ({
     ...ROUND_LINE,
     id,
@@ -55,7 +59,10 @@ export function getRouteLineLayers(palette: Palette): LayerSpecification[] {
       'line-width': 3,
       'line-dasharray': [2, 2.5],
     }),
-    createLayer('route-casing', 'solid', { 'line-color': palette.surface, 'line-width': 9 }),
+    createLayer('route-casing', 'solid', {
+      'line-color': ['get', 'casingColor'],
+      'line-width': 8.5,
+    }),
     createLayer('route-solid', 'solid', { 'line-color': ['get', 'color'], 'line-width': 6 }),
   ];
 }

@@ -1,3 +1,5 @@
-export { getBounds, getRouteBounds } from './mapBounds';
+export { getDistanceMeters, METERS_PER_DEGREE } from './distance';
+export { getBounds, getRouteBounds, isInsideBounds } from './mapBounds';
+export { MapCard, type MapCardHandlers } from './MapCard';
 export type * from './mapTypes';
 export { MapView } from './MapView';

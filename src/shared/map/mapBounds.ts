@@ -20,3 +20,7 @@ export function getRouteBounds(routes: Pick<MapRoute, 'geometry'>[]): MapBounds 
     routes.flatMap((route) => decode(route.geometry).map(([lat, lon]) => ({ lat, lon }))),
   );
 }
+
+export function isInsideBounds({ lat, lon }: MapPoint, bounds: MapBounds): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lon >= bounds.west && lon <= bounds.east;
+}

@@ -48,8 +48,10 @@ export type MapIconName =
   | 'airplane'
   | 'alert'
   | 'bank'
+  | 'bed'
   | 'bike'
   | 'bus'
+  | 'bus-alert'
   | 'bus-side'
   | 'calendar-star'
   | 'car-emergency'
@@ -57,6 +59,7 @@ export type MapIconName =
   | 'car-multiple'
   | 'drama-masks'
   | 'ferry'
+  | 'hands-pray'
   | 'hospital-box'
   | 'lock-open-variant'
   | 'map-marker'
@@ -64,6 +67,7 @@ export type MapIconName =
   | 'parking'
   | 'school'
   | 'shopping'
+  | 'silverware-fork-knife'
   | 'soccer'
   | 'star'
   | 'subway-variant'
@@ -72,7 +76,8 @@ export type MapIconName =
   | 'train'
   | 'train-car'
   | 'tram'
-  | 'tree';
+  | 'tree'
+  | 'walk';
 
 export type MapPinKind =
   | 'origin'

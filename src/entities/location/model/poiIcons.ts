@@ -1,7 +1,7 @@
 import type { PoiCategory } from '@/shared/api';
 import type { MapIconName } from '@/shared/map';
 
-export const POI_ICONS: Record<PointOfInterest['category'], MapIconName> = {
+export const POI_ICONS: Record<PoiCategory, MapIconName> = {
   culture: 'drama-masks',
   attraction: 'star',
   park: 'tree',

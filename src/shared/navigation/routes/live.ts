@@ -1,7 +1,10 @@
+import type { TransitMode } from '../../api';
+
 export type LiveRoutes = {
   Nearby: undefined;
   Traffic: undefined;
-  StopDetail: { stopId: string };
+  /** At a railway station, `mode` replaces trains as the first filter of the board. */
+  StopDetail: { stopId: string; mode?: TransitMode };
   /** `headsign` selects the direction that is shown first. */
   LineDetail: { lineId: string; headsign?: string };
 };

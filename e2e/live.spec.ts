@@ -1,0 +1,72 @@
+import type { DepartureBoard } from '@/shared/api';
+
+import { expect, test } from './support/fixtures';
+import { waitForMap } from './support/mapFrame';
+
+const STATION_ID = 'trains:gare-de-belrive';
+
+test('a train that is 4 minutes late shows its platform and "+4 min" @acceptance-4', async ({
+  page,
+  app,
+  simulators,
+}) => {
+  const { departures } = await app.callApi<DepartureBoard>(
+    'GET',
+    `/stops/${STATION_ID}/departures?mode=train`,
+  );
+  const { tripId = '', platform = '' } = departures[1] ?? {};
+  await simulators.runScenario('delay-trip', { tripId, minutes: '4' });
+
+  await app.open(`/stops/${STATION_ID}`);
+
+  const row = page.getByRole('button', { name: `4 minutes late, Platform ${platform}` }).first();
+  await expect(row.getByText('+4 min', { exact: true })).toBeVisible();
+  await expect(row.getByText(String(platform), { exact: true })).toBeVisible();
+  await simulators.runScenario('reset-trips');
+});
+
+test('with location denied, Nearby centres on the city centre and asks for permission @acceptance-12', async ({
+  page,
+  app,
+}) => {
+  const university = { lat: 47.02712, lon: 2.00589, accuracyMeters: 10 };
+  await app.open('/', { locationPermission: 'denied', position: university });
+
+  await app.openTab('Nearby');
+
+  const map = await waitForMap(page);
+  await expect(map.getByRole('button', { name: /République/ }).first()).toBeInViewport();
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await expect(map.getByRole('button', { name: /Université/ }).first()).toBeInViewport();
+});
+
+test('a cluster splits into its pins, and a pin opens its live counts', async ({ page, app }) => {
+  await app.open('/nearby', { locationPermission: 'denied' });
+  const map = await waitForMap(page);
+  const bikePin = map.getByRole('button', { name: 'République, Bike station' });
+  const clusters = map.getByRole('button', { name: 'places, zoom in' });
+  await expect(clusters.first()).toBeVisible();
+  await expect(bikePin).toHaveCount(0);
+
+  await clusters.first().click();
+  await bikePin.click();
+
+  await expect(page.getByRole('heading', { name: 'République' })).toBeVisible();
+  await expect(page.getByText(/^\d+ bikes? · \d+ docks?$/)).toBeVisible();
+});
+
+test('markup in feed text reaches the map as text', async ({ page, app }) => {
+  const road = '"></button><img src="data:,"></script>';
+  await page.route(/\/traffic$/, async (route) => {
+    const traffic = await (await route.fetch()).json();
+    const incident = { ...traffic.incidents[0], road, lat: 47, lon: 2 };
+    await route.fulfill({ json: { ...traffic, incidents: [incident] } });
+  });
+  await app.open('/traffic');
+
+  const map = await waitForMap(page);
+  await map.getByRole('button', { name: road }).click();
+
+  await expect(page.getByText(road)).toBeVisible();
+  await expect(map.locator('img')).toHaveCount(0);
+});

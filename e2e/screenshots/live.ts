@@ -1,0 +1,137 @@
+import type { Page } from '@playwright/test';
+
+import type { DepartureBoard } from '@/shared/api';
+
+import { test } from '../support/fixtures';
+import { waitForMap } from '../support/mapFrame';
+
+const STATION_PATH = '/stops/trains:gare-de-belrive';
+const STOP_PATH = '/stops/belrive:republique';
+const SCREENS = [
+  { name: 'stop', path: STOP_PATH, apiPath: '/stops/' },
+  { name: 'line', path: '/lines/belrive:1', apiPath: '/lines/' },
+  { name: 'nearby', path: '/nearby', apiPath: '/nearby' },
+  { name: 'traffic', path: '/traffic', apiPath: '/traffic' },
+];
+const CARDS = [
+  { name: 'bike-station', row: /Bike station/ },
+  { name: 'stop', row: /Tram stop/ },
+  { name: 'car-park', row: /Car park/ },
+  { name: 'car-station', row: /Shared car station/ },
+  { name: 'point-of-interest', row: /Culture|Public service|Attraction/ },
+];
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).first();
+}
+
+test('stop and line', async ({ page, app, simulators, capture }) => {
+  const { departures } = await app.callApi<DepartureBoard>(
+    'GET',
+    `${STATION_PATH}/departures?mode=train`,
+  );
+  const [lateTripId = '', cancelledTripId = '', movedTripId = ''] = departures
+    .map(({ tripId }) => tripId)
+    .slice(1);
+  await simulators.runScenario('delay-trip', { tripId: lateTripId, minutes: '4' });
+  await simulators.runScenario('cancel-trip', { tripId: cancelledTripId });
+  await simulators.runScenario('change-platform', { tripId: movedTripId });
+  await app.open(STATION_PATH);
+  await page.getByText('+4 min').first().waitFor();
+  await capture('station', { isMainScreen: true });
+  await page.getByRole('tab', { name: 'Arrivals' }).click();
+  await getButton(page, /, from /).waitFor();
+  await capture('station-arrivals');
+  await simulators.runScenario('reset-trips');
+
+  await app.open('/stops/coaches:chenevert-mairie');
+  await getButton(page, /Scheduled/).waitFor();
+  await capture('stop-scheduled');
+
+  await app.open(STOP_PATH);
+  await getButton(page, /^Tram 1, to/).waitFor();
+  await capture('stop', { isMainScreen: true });
+  await app.setDeviceState({ isOffline: true });
+  await capture('stop-offline');
+  await app.setDeviceState({ isOffline: false });
+
+  await getButton(page, /^Tram 1, to/).click();
+  await waitForMap(page);
+  await capture('line', { isMainScreen: true });
+});
+
+test('nearby', async ({ page, app, capture }) => {
+  await app.open('/nearby');
+  await waitForMap(page);
+  await capture('nearby', { isMainScreen: true });
+
+  await page.getByRole('switch', { name: 'Cycle paths' }).click();
+  await page.getByRole('checkbox', { name: 'Points of interest' }).dispatchEvent('click');
+  for (const { name, row } of CARDS) {
+    // The row may be below the edge of the collapsed sheet.
+    await getButton(page, row).dispatchEvent('click');
+    await capture(`nearby-${name}`, { isMainScreen: name === 'stop' });
+    await getButton(page, 'Close').click();
+  }
+
+  await page.getByRole('switch', { name: 'Cycle paths' }).click();
+  for (const name of ['nearby-district', 'nearby-city']) {
+    await (await waitForMap(page)).locator('canvas').press('-');
+    await capture(name);
+  }
+
+  await app.open('/nearby', { locationPermission: 'denied' });
+  await waitForMap(page);
+  await capture('nearby-location-denied');
+  await app.open('/nearby', {
+    locationPermission: 'granted',
+    position: { lat: 40, lon: 2, accuracyMeters: 10 },
+  });
+  await waitForMap(page);
+  await capture('nearby-outside-region');
+  await app.setDeviceState({ isOffline: true });
+  await capture('nearby-offline');
+  await app.open('/nearby', {
+    isOffline: false,
+    position: { lat: 46.93, lon: 1.92, accuracyMeters: 10 },
+  });
+  await waitForMap(page);
+  await capture('nearby-empty');
+});
+
+test('traffic', async ({ page, app, capture }) => {
+  await app.open('/traffic');
+  await waitForMap(page);
+  await capture('traffic');
+  await getButton(page, /incidents?$/).click();
+  await capture('traffic-list');
+  await getButton(page, /, since /).click();
+  await capture('traffic-incident', { isMainScreen: true });
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Show the whole region').click();
+  await capture('traffic-region');
+
+  await page.route(/\/traffic$/, (route) =>
+    route.fulfill({ json: { updatedAt: null, segments: [], incidents: [] } }),
+  );
+  await app.refetchQueries();
+  await getButton(page, '0 incidents').click();
+  await capture('traffic-empty');
+});
+
+test('loading, failed and missing', async ({ page, app, simulators, capture }) => {
+  for (const { name, path, apiPath } of SCREENS) {
+    await simulators.setFault('api', { mode: 'delay', delayMs: 14_000, match: `GET ${apiPath}` });
+    await app.open(path);
+    await capture(`${name}-loading`);
+    await simulators.setFault('api', { mode: 'fail', match: `GET ${apiPath}` });
+    await app.open(path);
+    await getButton(page, 'Try again').waitFor();
+    await capture(`${name}-error`);
+  }
+  for (const name of ['stop', 'line']) {
+    await app.open(`/${name}s/removed`);
+    await page.getByText('not found').waitFor();
+    await capture(`${name}-removed`);
+  }
+});

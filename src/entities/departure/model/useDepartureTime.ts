@@ -1,0 +1,21 @@
+import type { Departure } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { getMinutesUntil, useFormatters } from '@/shared/lib';
+
+const MAX_COUNTDOWN_MINUTES = 59;
+
+interface DepartureTime {
+  /** Null from one hour, where a clock time is easier to read. */
+  minutesToGo: number | null;
+  /** Such as "Tomorrow", when a clock time alone would be ambiguous. */
+  day: string | null;
+}
+
+export function useDepartureTime({ expectedAt }: Departure): DepartureTime {
+  const now = useNow();
+  const { formatDay } = useFormatters();
+  const minutesToGo = Math.max(0, getMinutesUntil(expectedAt, now));
+  if (minutesToGo <= MAX_COUNTDOWN_MINUTES) return { minutesToGo, day: null };
+  const day = formatDay(expectedAt, now);
+  return { minutesToGo: null, day: day === formatDay(now, now) ? null : day };
+}

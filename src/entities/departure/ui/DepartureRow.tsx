@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LineBadge } from '@/entities/line/@x/departure';
+import type { Departure } from '@/shared/api';
+import { useFormatters } from '@/shared/lib';
+import { Badge, DelayBadge, Text } from '@/shared/ui';
+
+import { getLiveDelayMinutes } from '../model/departureDelay';
+import { DepartureCountdown } from './DepartureCountdown';
+import { DeparturePressable } from './DeparturePressable';
+
+interface DepartureRowProps {
+  departure: Departure;
+  /** Omits "on time" and a bus platform, for a card that shows only what is unusual. */
+  isCompact?: boolean;
+}
+
+export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps): ReactElement {
+  const { departure } = props;
+  return (
+    <DeparturePressable departure={departure}>
+      <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
+      <View className="flex-1">
+        <Text
+          weight={props.isCompact ? 'regular' : 'semibold'}
+          color={departure.isCancelled ? 'text-secondary' : 'text'}
+          className={departure.isCancelled ? 'line-through' : ''}
+        >
+          {departure.direction}
+        </Text>
+        <DepartureDetails {...props} />
+      </View>
+      <DepartureCountdown departure={departure} />
+    </DeparturePressable>
+  );
+});
+
+function DepartureDetails({ departure, isCompact }: DepartureRowProps): ReactElement {
+  const { t } = useTranslation('live');
+  const { formatTime } = useFormatters();
+  const { platform, isCancelled, isRealtime, isPlatformChanged } = departure;
+  const delayMinutes = getLiveDelayMinutes(departure);
+  const isOffSchedule = delayMinutes !== null && delayMinutes !== 0;
+  const showsPlatform = !isCancelled && (!isCompact || departure.mode === 'train');
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1.5">
+      {isCancelled && <Badge label={t('departure.cancelled')} tone="danger" />}
+      {delayMinutes !== null && (isOffSchedule || !isCompact) && (
+        <DelayBadge delayMinutes={delayMinutes} />
+      )}
+      {isOffSchedule && (
+        <Text variant="caption" color="text-secondary" isTabular className="line-through">
+          {formatTime(departure.scheduledAt)}
+        </Text>
+      )}
+      {!isRealtime && !isCancelled && !isCompact && (
+        <Text variant="caption" color="text-secondary">
+          {t('departure.scheduled')}
+        </Text>
+      )}
+      {platform !== null && showsPlatform && (
+        <Badge
+          label={t('departure.platformName', { platform })}
+          tone={isPlatformChanged ? 'warning' : 'neutral'}
+          icon={isPlatformChanged ? 'swap-horizontal' : undefined}
+        />
+      )}
+    </View>
+  );
+}

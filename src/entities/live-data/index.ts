@@ -1,0 +1,3 @@
+export { useLastUpdatedText } from './model/useLastUpdatedText';
+export { LiveStatus } from './ui/LiveStatus';
+export { RefreshErrorNotice } from './ui/RefreshErrorNotice';

@@ -1,0 +1,1 @@
+export { PlanFromButton, PlanToButton } from './ui/PlanButtons';

@@ -1,0 +1,1 @@
+export { LineDetailPage } from './ui/LineDetailPage';

@@ -1,0 +1,57 @@
+import { useMemo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getLineFill, getModeIcon } from '@/entities/line';
+import { useLastUpdatedText } from '@/entities/live-data';
+import { useRegionPosition } from '@/entities/location';
+import type { LineDetail, LineDirection } from '@/shared/api';
+import { getRouteBounds, MapView, type MapPin, type MapRoute } from '@/shared/map';
+import { MAP_CONTROLS_HEIGHT } from '@/shared/ui';
+
+interface LineMapProps {
+  line: LineDetail;
+  direction: LineDirection;
+  coveredHeight: number;
+}
+
+export function LineMap({ line, direction, coveredHeight }: LineMapProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { position } = useRegionPosition();
+  const getLastUpdatedText = useLastUpdatedText();
+  const color = getLineFill(line.mode, line.color);
+  const routes = useMemo(() => createRoutes(direction, color), [direction, color]);
+  const bounds = useMemo(() => getRouteBounds(routes), [routes]);
+  const pins = direction.vehicles
+    .filter(({ updatedAt }) => getLastUpdatedText(updatedAt) === null)
+    .map(({ id, lat, lon }): MapPin => ({
+      id,
+      lat,
+      lon,
+      color,
+      kind: 'vehicle',
+      icon: getModeIcon(line.mode),
+    }));
+
+  return (
+    <MapView
+      camera={{ bounds }}
+      padding={{ top: insets.top + MAP_CONTROLS_HEIGHT, bottom: coveredHeight }}
+      routes={routes}
+      pins={pins}
+      userPosition={position}
+    />
+  );
+}
+
+function createRoutes({ geometries, stops }: LineDirection, color: string): MapRoute[] {
+  const mainRoute = {
+    hasRingEnds: true,
+    stops: stops.map(({ lat, lon, name }) => ({ lat, lon, name })),
+  };
+  return geometries.map((geometry, index) => ({
+    geometry,
+    color,
+    pattern: 'solid',
+    ...(index === 0 && mainRoute),
+  }));
+}

@@ -1,0 +1,103 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DisruptionNotices } from '@/entities/disruption';
+import { getLineFill, LineBadge, useLineLabel } from '@/entities/line';
+import { RefreshErrorNotice } from '@/entities/live-data';
+import { FavouriteStar } from '@/features/toggle-favourite';
+import { LineAlertButton } from '@/features/toggle-line-alerts';
+import type { LineDetail } from '@/shared/api';
+import { joinDetails } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
+import { IconButton, MapControls, MapSheet, SegmentedControl, Text } from '@/shared/ui';
+
+import { findDirectionByHeadsign } from '../model/directions';
+import { LineMap } from './LineMap';
+import { LineStops } from './LineStops';
+
+const SHEET_HEIGHT_RATIO = 0.54;
+
+interface LineOverviewProps {
+  line: LineDetail;
+  headsign: string | undefined;
+  query: UseQueryResult<LineDetail, unknown>;
+}
+
+export function LineOverview({ line, headsign, query }: LineOverviewProps): ReactElement | null {
+  const { t } = useTranslation('live');
+  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const { directions } = line;
+  const [directionId, setDirectionId] = useState(
+    () => findDirectionByHeadsign(directions, headsign)?.id,
+  );
+  const direction = directions.find(({ id }) => id === directionId) ?? directions[0];
+  if (!direction) return null;
+
+  return (
+    <View className="flex-1">
+      <LineMap line={line} direction={direction} coveredHeight={sheetHeight} />
+      <LineControls line={line} />
+      <MapSheet collapsedHeight={sheetHeight}>
+        <LineHeading line={line} />
+        {directions.length > 1 && (
+          <SegmentedControl
+            options={directions.map((option) => ({
+              value: String(option.id),
+              label: t('departure.to', { direction: option.headsign }),
+            }))}
+            value={String(direction.id)}
+            onChange={(value) => setDirectionId(Number(value))}
+          />
+        )}
+        <DisruptionNotices target={{ lineId: line.id }} />
+        <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
+        <LineStops
+          stops={direction.stops}
+          color={getLineFill(line.mode, line.color)}
+          dataUpdatedAt={query.dataUpdatedAt}
+          mode={line.mode}
+        />
+      </MapSheet>
+    </View>
+  );
+}
+
+function LineControls({ line }: { line: LineDetail }): ReactElement {
+  const { t } = useTranslation('ui');
+  const navigation = useAppNavigation();
+  const getLineLabel = useLineLabel();
+  const label = getLineLabel(line.mode, line.shortName);
+  return (
+    <MapControls>
+      <IconButton
+        variant="floating"
+        icon="chevron-left"
+        label={t('action.back')}
+        onPress={navigation.goBack}
+      />
+      <View className="flex-row gap-2">
+        <LineAlertButton line={line} />
+        <FavouriteStar variant="floating" favourite={{ kind: 'line', refId: line.id, label }} />
+      </View>
+    </MapControls>
+  );
+}
+
+function LineHeading({ line }: { line: LineDetail }): ReactElement {
+  const getLineLabel = useLineLabel();
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row items-center gap-2.5">
+        <LineBadge mode={line.mode} name={line.shortName} color={line.color} />
+        <Text role="heading" variant="title" className="flex-1">
+          {getLineLabel(line.mode, line.shortName)}
+        </Text>
+      </View>
+      <Text variant="caption" color="text-secondary">
+        {joinDetails([line.longName, line.agencyName])}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import type { NearbyKind } from '@/shared/api';
+
+interface LayersState {
+  kinds: NearbyKind[];
+  showsCyclePaths: boolean;
+}
+
+const DEFAULT_LAYERS: LayersState = {
+  kinds: ['stop', 'bike_station', 'car_park', 'park_and_ride', 'car_station'],
+  showsCyclePaths: false,
+};
+
+export const useLayersStore = create<LayersState>()(
+  persist(() => DEFAULT_LAYERS, {
+    name: 'vialo.nearbyLayers',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function toggleKind(kind: NearbyKind): void {
+  useLayersStore.setState(({ kinds }) => ({
+    kinds: kinds.includes(kind) ? kinds.filter((other) => other !== kind) : [...kinds, kind],
+  }));
+}
+
+export function resetKinds(): void {
+  useLayersStore.setState({ kinds: DEFAULT_LAYERS.kinds });
+}
+
+export function toggleCyclePaths(): void {
+  useLayersStore.setState(({ showsCyclePaths }) => ({ showsCyclePaths: !showsCyclePaths }));
+}

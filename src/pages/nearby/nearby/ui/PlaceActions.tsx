@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PlanFromButton, PlanToButton } from '@/features/plan-from-place';
+import type { NearbyPlace } from '@/shared/api';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, type Action } from '@/shared/ui';
+
+/** Returns the action that is particular to the kind of place, if it has one. */
+function useMainAction(place: NearbyPlace): Action | null {
+  const { t } = useTranslation('live');
+  const navigation = useAppNavigation();
+  switch (place.kind) {
+    case 'stop':
+      return {
+        label: t('nearby.allDepartures'),
+        onPress: () => navigation.navigate('StopDetail', { stopId: place.id }),
+      };
+    default:
+      return null;
+  }
+}
+
+export function PlaceActions({ place }: { place: NearbyPlace }): ReactElement {
+  const mainAction = useMainAction(place);
+  return mainAction ? (
+    <>
+      <PlanToButton place={place} variant="secondary" />
+      <Button {...mainAction} className="grow basis-28" />
+    </>
+  ) : (
+    <>
+      <PlanFromButton place={place} variant="secondary" />
+      <PlanToButton place={place} />
+    </>
+  );
+}

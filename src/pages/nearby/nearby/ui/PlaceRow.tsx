@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LineBadgeList } from '@/entities/line';
+import type { NearbyPlace } from '@/shared/api';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { IconCircle, ListRow } from '@/shared/ui';
+
+import { getPlaceIcon } from '../model/places';
+import { describeCounts, describeKind, getSpokenPlace } from '../model/placeText';
+
+const MAX_BADGE_COUNT = 3;
+
+interface PlaceRowProps {
+  place: NearbyPlace;
+  distanceMeters: number;
+  lastUpdatedText: string | null;
+  onPress: () => void;
+}
+
+export function PlaceRow({
+  place,
+  distanceMeters,
+  lastUpdatedText,
+  onPress,
+}: PlaceRowProps): ReactElement {
+  const { t } = useTranslation('live');
+  const { formatDistance, formatSpokenDistance } = useFormatters();
+  const subtitle =
+    place.kind === 'stop' ? (
+      <LineBadgeList lines={place.lines} maxCount={MAX_BADGE_COUNT} />
+    ) : (
+      joinDetails([describeCounts(place, t) ?? describeKind(place, t), lastUpdatedText])
+    );
+
+  return (
+    <ListRow
+      isInset={false}
+      leading={<IconCircle {...getPlaceIcon(place)} />}
+      title={place.name}
+      subtitle={subtitle}
+      value={formatDistance(distanceMeters)}
+      aria-label={joinSpoken([
+        getSpokenPlace(place, t),
+        lastUpdatedText,
+        formatSpokenDistance(distanceMeters),
+      ])}
+      onPress={onPress}
+    />
+  );
+}

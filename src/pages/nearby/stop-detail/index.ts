@@ -1,0 +1,1 @@
+export { StopDetailPage } from './ui/StopDetailPage';

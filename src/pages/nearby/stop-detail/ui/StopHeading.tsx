@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LiveStatus } from '@/entities/live-data';
+import { useRegionPosition } from '@/entities/location';
+import type { StopDetail } from '@/shared/api';
+import { useClockStore } from '@/shared/clock';
+import { joinDetails, useFormatters } from '@/shared/lib';
+import { getDistanceMeters } from '@/shared/map';
+import { Icon, Text } from '@/shared/ui';
+
+import type { Board } from '../model/useBoard';
+
+interface StopHeadingProps extends Pick<Board, 'query'> {
+  stop: StopDetail;
+}
+
+export function StopHeading({ stop, query }: StopHeadingProps): ReactElement {
+  const { t } = useTranslation('live');
+  const { formatDistance } = useFormatters();
+  const { position } = useRegionPosition();
+  const clockOffsetMs = useClockStore((state) => state.offsetMs);
+  const hasLiveData = query.data?.some((departure) => departure.isRealtime);
+  const details = joinDetails([
+    stop.accessibility === 'unknown'
+      ? t(`stop.kind.${stop.modes[0] ?? 'bus'}`)
+      : t(`stop.accessibility.${stop.accessibility}`),
+    position && formatDistance(getDistanceMeters(position, stop)),
+  ]);
+
+  return (
+    <View className="gap-0.5">
+      <Text role="heading" variant="display">
+        {stop.name}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        {stop.accessibility === 'accessible' && (
+          <Icon name="wheelchair-accessibility" size={14} color="text-secondary" />
+        )}
+        <Text variant="caption" color="text-secondary" className="mr-1.5">
+          {details}
+        </Text>
+        {hasLiveData && <LiveStatus updatedAt={query.dataUpdatedAt + clockOffsetMs} />}
+      </View>
+    </View>
+  );
+}

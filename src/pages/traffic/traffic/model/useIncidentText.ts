@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Incident } from '@/shared/api';
+import { getNow } from '@/shared/clock';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+
+interface IncidentText {
+  title: string;
+  subtitle: string;
+  end: string | null;
+  delay: string | null;
+  spokenLabel: string;
+}
+
+export function useIncidentText({ type, road, startAt, endAt, delayMin }: Incident): IncidentText {
+  const { t } = useTranslation('live');
+  const { formatDate, formatTime, formatDelay, formatSpokenDuration } = useFormatters();
+
+  function formatInstant(instant: string): string {
+    const isToday = formatDate(instant) === formatDate(getNow());
+    return isToday ? formatTime(instant) : `${formatDate(instant)}, ${formatTime(instant)}`;
+  }
+
+  const title = t(`traffic.type.${type}`);
+  const start = t('traffic.since', { time: formatInstant(startAt) });
+  const spokenDelay = delayMin
+    ? t('traffic.spokenDelay', { duration: formatSpokenDuration(delayMin) })
+    : null;
+  return {
+    title,
+    subtitle: joinDetails([road, start]),
+    end: endAt && t('traffic.until', { time: formatInstant(endAt) }),
+    delay: delayMin ? formatDelay(delayMin) : null,
+    spokenLabel: joinSpoken([title, road, start, spokenDelay]),
+  };
+}
