@@ -1,13 +1,11 @@
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { latLonQuerySchema } from '../../http/schemas.ts';
-import { createGeocoder } from '../../region/geocoding/geocoder.ts';
 import type { AppContext } from '../context.ts';
 import { toGeocodingResult } from './geocoding-result.ts';
 import { reverseResponseSchema, searchQuerySchema, searchResponseSchema } from './schemas.ts';
 
-export function registerGeocodingRoutes(app: ApiInstance, { region }: AppContext): void {
+export function registerGeocodingRoutes(app: ApiInstance, { region, geocoder }: AppContext): void {
   const { timetable } = region;
-  const geocoder = createGeocoder(region.geocoding, timetable.stations);
 
   app.get(
     '/geocoding/search',

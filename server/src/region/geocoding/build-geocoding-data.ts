@@ -17,10 +17,10 @@ const IMPORTANCE_BY_PLACE_TYPE = new Map([
   ['suburb', 0.5],
   ['quarter', 0.45],
   ['island', 0.45],
-  ['neighbourhood', 0.3],
+  ['neighbourhood', 0.2],
   ['hamlet', 0.25],
 ]);
-const POI_IMPORTANCE = { base: 0.05, landmark: 0.4, wikipedia: 0.25 };
+const POI_IMPORTANCE = { base: 0.05, landmark: 0.4, wikipedia: 0.3 };
 const ALIAS_KEYS = [
   'alt_name',
   'short_name',

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import { getDistanceMeters } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import { createPointIndex } from '../../routing/streets/spatial-index.ts';
@@ -42,8 +43,8 @@ const MAX_WORD_COUNT = 14;
 const MAX_ADDRESS_STREET_COUNT = 30;
 const POSTCODE_PATTERN = /^\d{5}$/;
 
-const IMPORTANCE_WEIGHT = 1;
-const PENALTY_PER_DISTANCE_DOUBLING = 0.14;
+const PENALTY_PER_DISTANCE_DOUBLING = 0.15;
+const MAX_LOCAL_DOUBLINGS = 3;
 const DISTANCE_SCALE_METERS = 1500;
 const EXACT_ADDRESS_BONUS = 0.4;
 const CLOSEST_ADDRESS_BONUS = 0.01;
@@ -103,10 +104,15 @@ function searchWords(context: SearchContext, words: readonly string[]): NamedLoc
     return leadingWords.some(isNameWord) ? searchWords(context, leadingWords) : [];
   }
   const minScore = matches[0]!.score - MAX_SCORE_GAP;
-  const locationsById = new Map(
-    matches.filter(({ score }) => score >= minScore).map(({ location }) => [location.id, location]),
-  );
-  return [...locationsById.values()].slice(0, MAX_RESULT_COUNT);
+  const locations = matches
+    .filter(({ score }) => score >= minScore)
+    .map(({ location }) => location);
+  return uniqBy(locations, getDisplayKey).slice(0, MAX_RESULT_COUNT);
+}
+
+/** Two results with one key would look the same in a list. Stops differ by their lines. */
+function getDisplayKey({ id, kind, name, locality, address }: NamedLocation): string {
+  return kind === 'stop' ? id : [kind, name, locality, address].join('|');
 }
 
 function isNameWord(word: string): boolean {
@@ -118,18 +124,24 @@ function matchNames(
   words: readonly string[],
 ): Match[] {
   const matches: Match[] = [];
-  searchText(textIndex, words).forEach((textScore, locationIndex) => {
+  searchText(textIndex, words).forEach(({ score, alias }, locationIndex) => {
     const location = locations[locationIndex]!;
-    matches.push({ location, locationIndex, score: textScore + getPriorScore(location, focus) });
+    matches.push({
+      // Travellers know the stops of a grouped station by their own names.
+      location:
+        alias !== null && location.kind === 'stop' ? { ...location, name: alias } : location,
+      locationIndex,
+      score: score + getPriorScore(location, focus),
+    });
   });
   return matches;
 }
 
-/** Distance counts against a shop or a bus stop far more than against a city or its station. */
+/** Beyond the metropolis, distance counts against a bus stop but hardly against a main station. */
 function getPriorScore(location: NamedLocation, focus: LatLon): number {
   const doublings = Math.log2(1 + getDistanceMeters(location, focus) / DISTANCE_SCALE_METERS);
-  const distancePenalty = PENALTY_PER_DISTANCE_DOUBLING * doublings * (1.15 - location.importance);
-  return IMPORTANCE_WEIGHT * location.importance - distancePenalty;
+  const waivedDoublings = Math.max(0, doublings - MAX_LOCAL_DOUBLINGS) * location.importance;
+  return location.importance - PENALTY_PER_DISTANCE_DOUBLING * (doublings - waivedDoublings);
 }
 
 function matchAddresses(context: SearchContext, words: readonly string[]): Match[] {

@@ -5,11 +5,11 @@ import type { NamedLocation } from './geocoding-data.ts';
 
 const IMPORTANCE_BY_MODE: Record<TransitMode, number> = {
   train: 0.75,
-  metro: 0.7,
-  tram: 0.65,
-  ferry: 0.55,
-  bus: 0.5,
-  coach: 0.4,
+  metro: 0.65,
+  tram: 0.6,
+  ferry: 0.5,
+  bus: 0.42,
+  coach: 0.35,
 };
 const IMPORTANCE_PER_LINE_DOUBLING = 0.05;
 const LOCALITY_RADIUS_METERS = 150;
@@ -27,8 +27,8 @@ export function toStationLocation(station: Station, streetData: StreetData): Nam
     lat,
     lon,
     importance: Math.min(1, modeImportance + lineImportance),
+    aliases: station.aliases,
     // Rail feeds name a station after its town alone.
-    aliases: isRailwayStation ? [...station.aliases, `Gare de ${name}`] : station.aliases,
-    keywords: isRailwayStation ? `railway ${modes.join(' ')}` : `stop arret ${modes.join(' ')}`,
+    keywords: [isRailwayStation ? 'gare railway station' : 'arret stop', ...modes].join(' '),
   };
 }

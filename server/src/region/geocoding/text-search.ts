@@ -1,10 +1,17 @@
-import { matchWord } from './text-index.ts';
-import type { IndexEntry, Term, TermMatches, TextIndex } from './text-index.ts';
+import { minBy, sumBy } from 'es-toolkit';
+import type { IndexEntry, Term, TextIndex } from './text-index.ts';
 import { expandAbbreviation } from './text.ts';
 import { getWordWeight, isDistinctive, isStopWord } from './vocabulary.ts';
+import { matchWord } from './word-matching.ts';
+import type { WordMatches } from './word-matching.ts';
 
-interface QueryWord {
-  matches: TermMatches;
+interface TextMatch {
+  score: number;
+  /** The alias that matched, when the location's own name did not. */
+  alias: string | null;
+}
+
+interface QueryWord extends WordMatches {
   weight: number;
   isRequired: boolean;
 }
@@ -16,18 +23,33 @@ const COVERAGE_WEIGHT = 0.6;
 const SAME_START_BONUS = 0.2;
 const ALIAS_PENALTY = 0.1;
 const KEYWORD_QUALITY = 0.95;
+// The user cannot see keywords, so a short prefix of one would give inexplicable results.
+const MIN_KEYWORD_MATCH = 0.88;
 const CONTEXT_QUALITY = 0.85;
 const UNFINISHED_WORD_WEIGHT = 0.4;
 
 /** Scores every location whose text matches `words`. The result is keyed by location index. */
-export function searchText(index: TextIndex, words: readonly string[]): Map<number, number> {
-  const scores = new Map<number, number>();
+export function searchText(index: TextIndex, words: readonly string[]): Map<number, TextMatch> {
+  const matches = new Map<number, TextMatch>();
   const queryWords = parseQueryWords(index, words);
-  for (const entry of findCandidates(queryWords)) {
-    const score = scoreEntry(entry, queryWords);
-    if (score > (scores.get(entry.locationIndex) ?? 0)) scores.set(entry.locationIndex, score);
+  for (const entries of findCandidateLists(queryWords)) {
+    for (const entry of entries) {
+      const score = scoreEntry(entry, queryWords);
+      if (score > 0) recordMatch(matches, entry, score);
+    }
   }
-  return scores;
+  return matches;
+}
+
+function recordMatch(
+  matches: Map<number, TextMatch>,
+  { locationIndex, alias }: IndexEntry,
+  score: number,
+): void {
+  const match = matches.get(locationIndex) ?? { score, alias };
+  if (alias === null || (match.alias !== null && score > match.score)) match.alias = alias;
+  match.score = Math.max(match.score, score);
+  matches.set(locationIndex, match);
 }
 
 /** People misremember "rue" for "avenue" and "de" for "du", so only distinctive words must match. */
@@ -36,8 +58,10 @@ function parseQueryWords(index: TextIndex, words: readonly string[]): QueryWord[
   const hasDistinctiveWord = fullWords.some(isDistinctive);
   return fullWords.map((fullWord, position) => {
     const isLastWord = position === words.length - 1;
+    const { terms, qualities } = matchWord(index, words[position]!, isLastWord);
     return {
-      matches: matchWord(index, words[position]!, isLastWord),
+      terms,
+      qualities,
       weight: isLastWord && isStopWord(fullWord) ? UNFINISHED_WORD_WEIGHT : getWordWeight(fullWord),
       isRequired: isDistinctive(fullWord) || !hasDistinctiveWord,
     };
@@ -45,18 +69,13 @@ function parseQueryWords(index: TextIndex, words: readonly string[]): QueryWord[
 }
 
 /** Returns the entries of the required word that has the fewest. */
-function findCandidates(queryWords: readonly QueryWord[]): IndexEntry[] {
-  let rarestTerms: Term[] = [];
-  let minEntryCount = Infinity;
-  for (const { matches, isRequired } of queryWords) {
-    const terms = [...matches.keys()];
-    const entryCount = terms.reduce((sum, term) => sum + term.entries.length, 0);
-    if (isRequired && entryCount < minEntryCount) {
-      rarestTerms = terms;
-      minEntryCount = entryCount;
-    }
-  }
-  return rarestTerms.flatMap((term) => term.entries);
+function findCandidateLists(queryWords: readonly QueryWord[]): IndexEntry[][] {
+  const requiredWords = queryWords.filter((word) => word.isRequired);
+  const listsByWord = requiredWords.map(({ terms }) => [
+    ...terms.map((term) => term.entries),
+    ...(requiredWords.length > 1 ? terms.map((term) => term.contextEntries) : []),
+  ]);
+  return minBy(listsByWord, (lists) => sumBy(lists, (entries) => entries.length)) ?? [];
 }
 
 /** Returns 0 when the entry does not match. */
@@ -70,10 +89,11 @@ function scoreEntry(entry: IndexEntry, queryWords: readonly QueryWord[]): number
   let bonus = entry.isAlias ? -ALIAS_PENALTY : 0;
 
   for (const word of queryWords) {
-    const position = findBestPosition(nameTerms, word.matches, usedPositionBits);
-    const nameQuality = position === -1 ? 0 : word.matches.get(nameTerms[position]!)!;
-    const keywordQuality = KEYWORD_QUALITY * getBestQuality(entry.keywordTerms, word.matches);
-    const contextQuality = CONTEXT_QUALITY * getBestQuality(entry.contextTerms, word.matches);
+    const position = findBestPosition(nameTerms, word, usedPositionBits);
+    const nameQuality = position === -1 ? 0 : word.qualities[nameTerms[position]!.termIndex]!;
+    const keywordMatch = getBestQuality(entry.keywordTerms, word);
+    const keywordQuality = keywordMatch >= MIN_KEYWORD_MATCH ? KEYWORD_QUALITY * keywordMatch : 0;
+    const contextQuality = CONTEXT_QUALITY * getBestQuality(entry.contextTerms, word);
     const quality = Math.max(nameQuality, keywordQuality, contextQuality);
     if (quality === 0 && word.isRequired) return 0;
     if (position !== -1 && nameQuality === quality) {
@@ -86,19 +106,19 @@ function scoreEntry(entry: IndexEntry, queryWords: readonly QueryWord[]): number
     weightedQuality += word.weight * quality;
   }
   if (!hasOwnMatch) return 0;
-  const coverage = Math.min(1, coveredWeight / entry.nameWeight);
+  const coverage = Math.min(1, coveredWeight / (entry.nameWeight || 1));
   return (QUALITY_WEIGHT * weightedQuality) / queryWeight + COVERAGE_WEIGHT * coverage + bonus;
 }
 
 function findBestPosition(
   terms: readonly Term[],
-  matches: TermMatches,
+  { qualities }: WordMatches,
   usedPositionBits: number,
 ): number {
   let bestPosition = -1;
   let bestQuality = 0;
   for (let position = 0; position < terms.length; position++) {
-    const quality = usedPositionBits & (1 << position) ? 0 : (matches.get(terms[position]!) ?? 0);
+    const quality = usedPositionBits & (1 << position) ? 0 : qualities[terms[position]!.termIndex]!;
     if (quality > bestQuality) {
       bestPosition = position;
       bestQuality = quality;
@@ -107,7 +127,7 @@ function findBestPosition(
   return bestPosition;
 }
 
-function getBestQuality(terms: readonly Term[], matches: TermMatches): number {
+function getBestQuality(terms: readonly Term[], matches: WordMatches): number {
   const position = findBestPosition(terms, matches, 0);
-  return position === -1 ? 0 : matches.get(terms[position]!)!;
+  return position === -1 ? 0 : matches.qualities[terms[position]!.termIndex]!;
 }

@@ -11,6 +11,7 @@ const STREET_TYPES = new Set(
 // Each group includes the OSM tag value, which is a keyword of its points of interest.
 const SYNONYM_GROUPS = [
   ['station', 'gare'],
+  ['railway', 'sncf'],
   ['aerodrome', 'airport', 'aeroport'],
   ['hospital', 'hopital', 'chu'],
   ['museum', 'musee'],
@@ -31,6 +32,29 @@ const SYNONYM_GROUPS = [
   ['pool', 'piscine'],
 ];
 
+const NUMBER_WORDS = {
+  2: 'deux',
+  3: 'trois',
+  4: 'quatre',
+  5: 'cinq',
+  6: 'six',
+  7: 'sept',
+  8: 'huit',
+  9: 'neuf',
+  10: 'dix',
+  11: 'onze',
+  14: 'quatorze',
+  20: 'vingt',
+  50: 'cinquante',
+  100: 'cent',
+};
+
+const SYNONYMS_BY_WORD = new Map(
+  [...SYNONYM_GROUPS, ...Object.entries(NUMBER_WORDS)].flatMap((group) =>
+    group.map((word) => [word, group]),
+  ),
+);
+
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
@@ -47,5 +71,5 @@ export function getWordWeight(word: string): number {
 }
 
 export function getSynonyms(word: string): readonly string[] {
-  return SYNONYM_GROUPS.find((group) => group.includes(word)) ?? [];
+  return SYNONYMS_BY_WORD.get(word) ?? [];
 }

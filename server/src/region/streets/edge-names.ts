@@ -1,7 +1,7 @@
 import { getBearingDegrees, interpolatePoint } from '../../routing/geo.ts';
 import { getEdgePoints, getPointAt } from '../../routing/streets/edge-geometry.ts';
 import type { StreetLink } from '../../routing/streets/edge-geometry.ts';
-import { createPointLinker } from '../../routing/streets/point-linker.ts';
+import { createLinkFinder } from '../../routing/streets/link-finder.ts';
 import type { Network, StreetGraph } from '../../routing/streets/street-graph.ts';
 import type { OsmTags } from '../osm/osm-extract.ts';
 import { getSpeedLimitKph, isAffirmative, isOneOf } from '../osm/way-tags.ts';
@@ -15,7 +15,7 @@ export function buildEdgeNames({
   network,
   edges,
 }: SourceNetwork): Pick<StreetGraph, 'names' | 'edgeNameIndexes'> {
-  const linker = createPointLinker(network);
+  const findLinks = createLinkFinder(network);
   const namedStreets = Uint8Array.from(edges, ({ way }) => (isNamedStreet(way.tags) ? 1 : 0));
 
   function findParallelStreetName(edge: number): string | undefined {
@@ -23,9 +23,9 @@ export function buildEdgeNames({
     const middleIndex = points.length >> 1;
     const midpoint = interpolatePoint(points[middleIndex - 1]!, points[middleIndex]!, 0.5);
     const bearing = getBearingDegrees(points[0]!, points.at(-1)!);
-    const street = linker
-      .findLinks(midpoint, namedStreets, MAX_SIDEPATH_OFFSET_METERS)
-      .find((link) => isParallel(network, link, bearing));
+    const street = findLinks(midpoint, namedStreets, MAX_SIDEPATH_OFFSET_METERS).find((link) =>
+      isParallel(network, link, bearing),
+    );
     return street && edges[street.edge]!.way.tags.name;
   }
 

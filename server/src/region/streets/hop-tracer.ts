@@ -14,7 +14,7 @@ import { createSearchBuffers } from '../../routing/streets/search-state.ts';
 import type { Search, SearchBuffers } from '../../routing/streets/search-state.ts';
 import { getArcPath } from '../../routing/streets/search-tree.ts';
 import type { Arrival } from '../../routing/streets/search-tree.ts';
-import type { Weights } from '../../routing/streets/street-graph.ts';
+import type { Network, Weights } from '../../routing/streets/street-graph.ts';
 import type { OsmExtract } from '../osm/osm-extract.ts';
 import { buildNetwork } from './build-network.ts';
 import { buildWeights } from './build-weights.ts';
@@ -23,6 +23,8 @@ import type { ProfileRules } from './profiles/profile-rules.ts';
 export interface TraceSettings {
   rules: ProfileRules;
   linkRadiusMeters: number;
+  /** Track ends only where the extract cuts it, so a partial hop must follow it that far. */
+  isTrack: boolean;
 }
 
 export type HopTracer = (from: LatLon, to: LatLon) => LatLon[];
@@ -30,6 +32,7 @@ export type HopTracer = (from: LatLon, to: LatLon) => LatLon[];
 interface TraceContext {
   buffers: SearchBuffers;
   weights: Weights;
+  isTrack: boolean;
 }
 
 /** A stop with all nearby edges, since the nearest may be the opposite carriageway or track. */
@@ -48,7 +51,11 @@ const MIN_SPEED_METERS_PER_SECOND = 4;
 export function createHopTracer(osm: OsmExtract, settings: TraceSettings): HopTracer {
   const source = buildNetwork(osm, [settings.rules]);
   const weights = buildWeights(source, settings.rules);
-  const context = { buffers: createSearchBuffers(source.network), weights };
+  const context = {
+    buffers: createSearchBuffers(source.network),
+    weights,
+    isTrack: settings.isTrack,
+  };
   const linker = createPointLinker(source.network);
   const linkStop = (point: LatLon): HopEnd => ({
     point,
@@ -83,7 +90,7 @@ function traceWholeHop(
  * a distant city leaves town on its tracks. The points are in travel order.
  */
 function tracePartialHop(
-  { buffers, weights }: TraceContext,
+  { buffers, weights, isTrack }: TraceContext,
   end: HopEnd,
   otherEnd: LatLon,
   isReverse: boolean,
@@ -95,6 +102,7 @@ function tracePartialHop(
   let exit: StreetLink | null = null;
   for (let label = 0; label < buffers.labelCount; label++) {
     const arc = labelArcs[label]!;
+    if (isTrack && !isDeadEnd(network, arc)) continue;
     const vertex = getEdgePoints(network, arc >> 1).at(arc & 1 ? 0 : -1)!;
     const score =
       labelDistances[label]! + getDistanceMeters(vertex, otherEnd) * STRAIGHT_LINE_PENALTY;
@@ -105,6 +113,11 @@ function tracePartialHop(
   }
   const arrival = exit && findArrival(search, exit);
   return arrival ? getPoints(search, arrival) : [end.point];
+}
+
+function isDeadEnd({ arcHeads, arcOffsets }: Network, arc: number): boolean {
+  const vertex = arcHeads[arc]!;
+  return arcOffsets[vertex + 1]! - arcOffsets[vertex]! === 1;
 }
 
 function getPoints(search: Search, arrival: Arrival): LatLon[] {

@@ -5,15 +5,15 @@ import type { HopTracer, TraceSettings } from './hop-tracer.ts';
 import { busRules } from './profiles/motor-rules.ts';
 import { createTrackRules } from './profiles/track-rules.ts';
 
-const ROAD_SETTINGS: TraceSettings = { rules: busRules, linkRadiusMeters: 50 };
+const ROAD_SETTINGS: TraceSettings = { rules: busRules, linkRadiusMeters: 50, isTrack: false };
 
 // A feed often places a railway or metro station at its entrance, away from the tracks.
 const SETTINGS_BY_MODE = {
   bus: ROAD_SETTINGS,
   coach: ROAD_SETTINGS,
-  tram: { rules: createTrackRules(['tram', 'light_rail', 'rail']), linkRadiusMeters: 60 },
-  metro: { rules: createTrackRules(['subway', 'light_rail', 'monorail']), linkRadiusMeters: 150 },
-  train: { rules: createTrackRules(['rail', 'light_rail', 'narrow_gauge']), linkRadiusMeters: 200 },
+  tram: createTrackSettings(['tram', 'light_rail', 'rail'], 60),
+  metro: createTrackSettings(['subway', 'light_rail', 'monorail'], 150),
+  train: createTrackSettings(['rail', 'light_rail', 'narrow_gauge'], 200),
   ferry: null,
 } satisfies Record<string, TraceSettings | null>;
 
@@ -38,6 +38,10 @@ export function createShapeTracer(osm: OsmExtract | null): ShapeTracer {
     const points = stops.map(({ lat, lon }) => ({ lat, lon }));
     return points.slice(1).map((to, index) => traceHop(points[index]!, to));
   };
+}
+
+function createTrackSettings(railwayTypes: string[], linkRadiusMeters: number): TraceSettings {
+  return { rules: createTrackRules(railwayTypes), linkRadiusMeters, isTrack: true };
 }
 
 function cacheHops(traceHop: HopTracer): HopTracer {

@@ -1,16 +1,8 @@
 import { getDistanceMeters } from '../geo.ts';
-import type { LatLon } from '../geo.ts';
-import type { StreetLink } from './edge-geometry.ts';
 import type { CrossingCounter } from './segment-set.ts';
 import { WALK_SPEED_METERS_PER_SECOND } from './street-graph.ts';
 import type { StreetPath } from './street-path.ts';
-
-export interface LinkedPoint extends LatLon {
-  /** Null when the profile has no usable edge near the point. */
-  link: StreetLink | null;
-  /** True when no walkable edge is near the point, whatever the profile. */
-  isOutsideExtract: boolean;
-}
+import type { LinkedPoint } from './street-targets.ts';
 
 const DETOUR_FACTOR = 1.3;
 // Points this close share a pavement, so a path by way of the street's centre line would be longer.

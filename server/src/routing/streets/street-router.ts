@@ -5,14 +5,13 @@ import { getArcPathPoints, joinPaths } from './edge-geometry.ts';
 import type { StreetLink } from './edge-geometry.ts';
 import { findArrival } from './arrivals.ts';
 import { runSearch } from './graph-search.ts';
-import { createPointLinker } from './point-linker.ts';
+import { createLinkFinder } from './link-finder.ts';
 import type { RoadSpeeds } from './road-speeds.ts';
 import { createSearchBuffers } from './search-state.ts';
 import type { Search, SearchBuffers } from './search-state.ts';
 import { getArcPath } from './search-tree.ts';
 import type { Arrival, SearchTree } from './search-tree.ts';
 import { createCrossingCounter } from './segment-set.ts';
-import type { CrossingCounter } from './segment-set.ts';
 import { createSpatialIndex } from './spatial-index.ts';
 import { findStraightWalk } from './straight-walk.ts';
 import type { StreetGraph, StreetProfile, Weights } from './street-graph.ts';
@@ -59,13 +58,12 @@ export interface StreetRouter {
 
 interface RouterContext extends LinkContext {
   buffers: SearchBuffers;
-  countRiverCrossings: CrossingCounter;
 }
 
 export function createStreetRouter(graph: StreetGraph): StreetRouter {
   const context: RouterContext = {
     graph,
-    linker: createPointLinker(graph.network),
+    findLinks: createLinkFinder(graph.network),
     buffers: createSearchBuffers(graph.network),
     countRiverCrossings: createCrossingCounter(graph.rivers),
   };

@@ -1,8 +1,17 @@
 import type { LatLon } from '../geo.ts';
-import type { PointLinker } from './point-linker.ts';
+import type { StreetLink } from './edge-geometry.ts';
+import type { LinkFinder } from './link-finder.ts';
+import type { CrossingCounter } from './segment-set.ts';
 import { buildSpatialIndexData } from './spatial-index.ts';
-import type { LinkedPoint } from './straight-walk.ts';
 import type { StreetGraph, StreetProfile } from './street-graph.ts';
+
+export interface LinkedPoint extends LatLon {
+  profile: StreetProfile;
+  /** Null when the profile has no usable edge near the point. */
+  link: StreetLink | null;
+  /** True when no walkable edge is near the point, whatever the profile. */
+  isOutsideExtract: boolean;
+}
 
 /** Points linked once for one profile, so that any number of searches can reach them. */
 export interface StreetTargets {
@@ -13,9 +22,11 @@ export interface StreetTargets {
 
 export interface LinkContext {
   graph: StreetGraph;
-  linker: PointLinker;
+  findLinks: LinkFinder;
+  countRiverCrossings: CrossingCounter;
 }
 
+const INITIAL_RADIUS_METERS = 25;
 // An endpoint may be in the middle of a park. A stop or station is beside a street, so one that is
 // far from every edge is outside the extract.
 const ENDPOINT_RADIUS_METERS = 200;
@@ -31,7 +42,9 @@ export function linkEndpoint(
   point: LatLon | LinkedPoint,
   profile: StreetProfile,
 ): LinkedPoint {
-  return 'link' in point ? point : linkPoint(context, point, profile, false);
+  return 'link' in point && point.profile === profile
+    ? point
+    : linkPoint(context, point, profile, false);
 }
 
 export function linkTargets(
@@ -47,19 +60,34 @@ export function linkTargets(
 }
 
 function linkPoint(
-  { graph, linker }: LinkContext,
+  context: LinkContext,
   { lat, lon }: LatLon,
   profile: StreetProfile,
   isTarget: boolean,
 ): LinkedPoint {
   const point = { lat, lon };
   const walkRadius = isTarget ? TARGET_RADIUS_METERS : ENDPOINT_RADIUS_METERS;
-  const walkLink = linker.findNearestLink(point, graph.weights.walk.linkableEdges, walkRadius);
+  const walkLink = findNearestLink(context, point, 'walk', walkRadius);
   if (!walkLink || profile === 'walk') {
-    return { lat, lon, link: walkLink, isOutsideExtract: !walkLink };
+    return { lat, lon, profile, link: walkLink, isOutsideExtract: !walkLink };
   }
   const stepFreeRadius = isTarget ? walkLink.offsetMeters + STEP_FREE_TOLERANCE_METERS : walkRadius;
   const radius = profile === 'stepFree' ? stepFreeRadius : VEHICLE_RADIUS_METERS;
-  const link = linker.findNearestLink(point, graph.weights[profile].linkableEdges, radius);
-  return { lat, lon, link, isOutsideExtract: false };
+  const link = findNearestLink(context, point, profile, radius);
+  return { lat, lon, profile, link, isOutsideExtract: false };
+}
+
+function findNearestLink(
+  { graph, findLinks, countRiverCrossings }: LinkContext,
+  point: LatLon,
+  profile: StreetProfile,
+  maxRadiusMeters: number,
+): StreetLink | null {
+  const { linkableEdges } = graph.weights[profile];
+  // Most points are beside a street, so a small radius saves projecting onto distant edges.
+  for (let radiusMeters = INITIAL_RADIUS_METERS; ; radiusMeters *= 2) {
+    const links = findLinks(point, linkableEdges, Math.min(radiusMeters, maxRadiusMeters));
+    const sameBankLink = links.find((link) => countRiverCrossings(point, link) % 2 === 0);
+    if (sameBankLink || radiusMeters >= maxRadiusMeters) return sameBankLink ?? null;
+  }
 }

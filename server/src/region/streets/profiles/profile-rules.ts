@@ -30,7 +30,6 @@ const FORBIDDEN_VALUES = [
   'no',
   'private',
   'permit',
-  'restricted',
   'residents',
   'delivery',
   'agricultural',
@@ -46,7 +45,7 @@ export function getAccess(tags: OsmTags, keys: readonly string[]): Access | unde
   const key = keys.find((candidate) => tags[candidate] !== undefined);
   if (key === undefined) return undefined;
   if (isOneOf(tags[key], FORBIDDEN_VALUES)) return 'forbidden';
-  return isOneOf(tags[key], ['destination', 'customers']) ? 'destination' : 'allowed';
+  return isOneOf(tags[key], ['destination', 'customers', 'restricted']) ? 'destination' : 'allowed';
 }
 
 /** Tests for a road that is closed to pedestrians and cyclists unless a tag admits them. */
