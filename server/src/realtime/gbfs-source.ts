@@ -47,7 +47,7 @@ export function defineGbfsSource(
   async function fetchCachedFile(url: string, signal: AbortSignal): Promise<unknown> {
     const cachedFile = cachedFiles.get(url);
     if (cachedFile && cachedFile.expiresAt > clock.now()) return cachedFile.content;
-    const content = await (await fetchSource(url, signal)).json();
+    const content: unknown = await (await fetchSource(url, signal)).json();
     const ttlSeconds = Math.min(ttlSchema.safeParse(content).data?.ttl ?? 0, MAX_TTL_SECONDS);
     cachedFiles.set(url, { content, expiresAt: addSeconds(clock.now(), ttlSeconds) });
     return content;

@@ -24,6 +24,7 @@ describe('GET /nearby', () => {
       'stop République',
       'bike_station République',
       'car_station République',
+      'poi Square Edmond Aubry',
       'car_park Parking République',
       'poi Hôtel de Ville',
     ]);

@@ -55,7 +55,7 @@ export function InboxCard({ stack }: StackProps): JSX.Element {
             </div>
             {code && (
               <button
-                class="button tone-brand code"
+                class="button button-tinted code"
                 data-copy={code}
                 aria-label={`Copy the code ${code}`}
                 title="Copy"

@@ -74,7 +74,7 @@ export function ScenarioCard({
                 <input name={field.name} value={field.defaultValue} />
               </label>
             ))}
-            <button class="button tone-brand" aria-label={`Run: ${label}`}>
+            <button class="button button-tinted" aria-label={`Run: ${label}`}>
               Run
             </button>
           </form>

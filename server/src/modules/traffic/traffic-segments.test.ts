@@ -1,4 +1,4 @@
-import polyline from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import { describe, expect, it } from 'vitest';
 import { createTrafficSegments } from './traffic-segments.ts';
 
