@@ -35,6 +35,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: environment.APP_ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -42,6 +43,7 @@ const config: ExpoConfig = {
     googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     // A backup would restore cached tickets on a phone that does not hold their seeds.
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       backgroundColor: brandColor,

@@ -20,9 +20,9 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs'],
     moduleNameMapper: {
       '\\.(css|html|pmtiles)$': '<rootDir>/test/emptyModule.ts',
-      // MSW withholds its Node build from the `react-native` export condition.
-      '^msw/node$': require.resolve('msw/node'),
-      '^msw$': require.resolve('msw'),
+      // Tests need the CommonJS builds for Node, which the `react-native` export condition hides.
+      '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+      '^msw$': '<rootDir>/node_modules/msw/lib/core/index.js',
       '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },

@@ -1,6 +1,7 @@
 import { queryClient } from '@/app/entrypoint/queryClient';
 
 import { useFakeDeviceStore, type FakeDeviceState } from './fakeDeviceStore';
+import { getScheduledNotifications } from './fakeLocalNotifications';
 import { fireDisruptionPush } from './fakePush';
 
 /** Changes the fake device and makes the app read it again, as a return to the foreground does. */
@@ -21,6 +22,7 @@ export async function openFakeSystemSettings(): Promise<void> {
 
 export const deviceControls = {
   fireDisruptionPush,
+  getScheduledNotifications,
   refetchQueries,
   setDeviceState,
 };

@@ -67,6 +67,10 @@ export const fakePush: PushGateway = {
     useFakePushStore.setState({ registeredToken: pushToken.token });
   },
 
+  async unregister() {
+    useFakePushStore.setState({ notification: null, registeredToken: null });
+  },
+
   onMessage(handler) {
     handlers.add(handler);
     const { launchNotification } = useFakePushStore.getState();

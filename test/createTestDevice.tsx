@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DateTimePickerProps, DeviceServices } from '@/shared/device';
 
 import { openFakeSystemSettings } from '../dev/deviceControls';
+import { fakeLocalNotifications } from '../dev/fakeLocalNotifications';
 import { fakeLocation } from '../dev/fakeLocation';
 import { fakeNetwork } from '../dev/fakeNetwork';
 import { fakePush } from '../dev/fakePush';
@@ -38,6 +39,7 @@ export function createTestDevice() {
       shareFile: jest.fn().mockResolvedValue(undefined),
       deleteSharedFiles: jest.fn(),
     },
+    localNotifications: { ...fakeLocalNotifications, replaceSchedule: jest.fn(async () => {}) },
     location: fakeLocation,
     mapHost: createFakeMapHost(),
     network: fakeNetwork,

@@ -1,5 +1,6 @@
 import type { DeviceServices, FileSharing, SecureStorage } from '@/shared/device';
 
+import { fakeLocalNotifications } from '../fakeLocalNotifications';
 import { fakeMapHost } from '../fakeMapHost';
 import { fakeNetwork } from '../fakeNetwork';
 import { webCrypto } from '../webCrypto';
@@ -32,6 +33,7 @@ export const previewDeviceServices: Partial<DeviceServices> = {
   crypto: webCrypto,
   DateTimePicker: DateTimeInput,
   fileSharing,
+  localNotifications: fakeLocalNotifications,
   mapHost: fakeMapHost,
   network: fakeNetwork,
   SafeAreaProvider: PhoneSafeAreaProvider,

@@ -5,9 +5,8 @@ import type { Page } from '@playwright/test';
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
-// Rendering has no completion event; a map redraws its tiles in software.
+// Layout and modal transitions have no completion event.
 const RENDER_DELAY_MS = 400;
-const MAP_RENDER_DELAY_MS = 2_500;
 
 export interface CaptureOptions {
   /** Also captures the screen in French, at the normal width and at 320 pt. */
@@ -15,8 +14,10 @@ export interface CaptureOptions {
 }
 
 async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
-  const hasMap = (await page.locator('iframe:visible').count()) > 0;
-  await page.waitForTimeout(hasMap ? MAP_RENDER_DELAY_MS : RENDER_DELAY_MS);
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  for (const mapFrame of await page.locator('iframe[title="Map"]:visible').all()) {
+    await mapFrame.contentFrame().locator('#map[aria-busy="false"]').waitFor();
+  }
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
 }
 

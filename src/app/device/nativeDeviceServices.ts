@@ -6,6 +6,7 @@ import type { DeviceServices } from '@/shared/device';
 import { crypto } from './crypto';
 import { DateTimePicker } from './DateTimePicker';
 import { fileSharing } from './fileSharing';
+import { localNotifications } from './localNotifications';
 import { location } from './location';
 import { mapHost } from './mapHost';
 import { network } from './network';
@@ -16,6 +17,7 @@ export const nativeDeviceServices: Omit<DeviceServices, 'push'> = {
   crypto,
   DateTimePicker,
   fileSharing,
+  localNotifications,
   location,
   mapHost,
   network,

@@ -56,6 +56,11 @@ export const pushGateway: PushGateway = {
 
   register: registerPushToken,
 
+  async unregister() {
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
   onMessage(handler) {
     function handleResponse({ notification }: Notifications.NotificationResponse): void {
       // Otherwise the next subscription would receive the same tap again.

@@ -7,7 +7,7 @@ import { navigationRef } from '../navigation/navigationRef';
 
 const STALE_TIME_MS = 10_000;
 
-// Only mutations open sign-in: a background refresh must never cover a ticket under inspection.
+// Only user actions open sign-in: background work must never cover a ticket under inspection.
 function openSignInAfterUnauthorized(error: Error): void {
   const isUnauthorized = error instanceof ApiError && error.status === 401;
   if (!isUnauthorized || navigationRef.getCurrentRoute()?.name === 'SignIn') return;
@@ -20,7 +20,11 @@ function openSignInAfterUnauthorized(error: Error): void {
  * user, and a failed query shows its error and "Try again" within the request timeout.
  */
 export const queryClient = new QueryClient({
-  mutationCache: new MutationCache({ onError: openSignInAfterUnauthorized }),
+  mutationCache: new MutationCache({
+    onError(error, _variables, _result, mutation) {
+      if (!mutation.meta?.isBackground) openSignInAfterUnauthorized(error);
+    },
+  }),
   defaultOptions: {
     queries: {
       networkMode: 'always',

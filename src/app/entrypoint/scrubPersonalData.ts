@@ -9,8 +9,8 @@ const SENSITIVE_TEXT_PATTERNS = [
   // Query strings hold typed addresses and positions.
   /\?[^\s"']*=[^\s"']*/g,
   /"\w*(token|seed)"\s*:\s*"[^"]*"/gi,
-  // Three decimals locate a person within about 100 m; the colon excludes timestamps.
-  /(?<![\d:.])-?\d{1,3}\.\d{3,}/g,
+  // Three decimals locate a person within about 100 m; the lookbehind excludes timestamps.
+  /(?<![\d.]|\d:)-?\d{1,3}\.\d{3,}/g,
 ];
 
 function scrubValue(key: string, value: unknown): unknown {

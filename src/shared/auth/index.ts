@@ -6,5 +6,10 @@ export {
   useIsSignedIn,
   useSessionStore,
 } from './sessionStore';
-export { prepareSignOut, useClearAccountData, useSignOutHandler } from './signOutHandlers';
+export {
+  prepareSignOut,
+  uploadPendingData,
+  useClearAccountData,
+  useSignOutHandler,
+} from './signOutHandlers';
 export { takePendingAction, useRequireSignIn } from './useRequireSignIn';

@@ -5,8 +5,10 @@ import { useDeviceServices } from '../device';
 import { clearSession, useSessionStore } from './sessionStore';
 
 interface SignOutHandler {
-  /** Runs while the token is valid. A rejection warns the user, who may still sign out. */
-  prepare?: () => Promise<unknown>;
+  /** Sends unsent data before sign-out and before deletion. A rejection is shown to the user. */
+  upload?: () => Promise<unknown>;
+  /** Frees what the server reserves for this device. Runs on sign-out, after every upload. */
+  release?: () => Promise<unknown>;
   /** Removes the account's data from the device on sign-out, deletion and account change. */
   clear?: (accountId: string) => Promise<unknown> | void;
 }
@@ -20,9 +22,13 @@ export function useSignOutHandler(handler: SignOutHandler): void {
   }, [handler]);
 }
 
-/** Runs every `prepare` handler and rejects with the first failure. */
+export async function uploadPendingData(): Promise<void> {
+  await Promise.all([...handlers].map((handler) => handler.upload?.()));
+}
+
 export async function prepareSignOut(): Promise<void> {
-  await Promise.all([...handlers].map((handler) => handler.prepare?.()));
+  await uploadPendingData();
+  await Promise.all([...handlers].map((handler) => handler.release?.()));
 }
 
 function isAccountQuery(query: Query): boolean {

@@ -1,5 +1,6 @@
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
 
+import type { LocalNotifications } from './localNotifications';
 import type { LocationService } from './location';
 import type { MapHost } from './mapHost';
 import type { PushGateway } from './pushGateway';
@@ -46,6 +47,7 @@ export interface DeviceServices {
   crypto: CryptoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   fileSharing: FileSharing;
+  localNotifications: LocalNotifications;
   location: LocationService;
   mapHost: MapHost;
   network: NetworkMonitor;

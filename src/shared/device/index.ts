@@ -6,8 +6,8 @@ export type {
   FileSharing,
   NetworkMonitor,
   SecureStorage,
-  SharedFile,
 } from './deviceServices';
+export type { LocalNotification, LocalNotifications } from './localNotifications';
 export type { LocationService, Position } from './location';
 export type * from './mapHost';
 export type { PermissionState } from './permissionState';

@@ -20,6 +20,8 @@ export interface PushGateway {
   getToken(): Promise<PushToken>;
   /** Subscribes `token` to the notifications of the signed-in account. */
   register(token: PushToken): Promise<void>;
+  /** Invalidates the native token, so pushes stop even if the API could not be told. */
+  unregister(): Promise<void>;
   /** Also delivers the tap that launched the app. Returns the function that unsubscribes. */
   onMessage(handler: (message: PushMessage) => void): () => void;
 }

@@ -12,7 +12,7 @@ export interface Permission {
 }
 
 /** Reads a permission without prompting, and again whenever the app returns to the foreground. */
-export function usePermission(serviceName: 'location' | 'push'): Permission {
+export function usePermission(serviceName: 'localNotifications' | 'location' | 'push'): Permission {
   const deviceServices = useDeviceServices();
   const queryClient = useQueryClient();
   const { data: permission } = useQuery({
@@ -20,7 +20,7 @@ export function usePermission(serviceName: 'location' | 'push'): Permission {
     queryFn: () =>
       serviceName === 'push'
         ? deviceServices.push.permissionState()
-        : deviceServices.location.getPermissionState(),
+        : deviceServices[serviceName].getPermissionState(),
     staleTime: 0,
     meta: { isAccountIndependent: true },
   });
@@ -32,6 +32,8 @@ export function usePermission(serviceName: 'location' | 'push'): Permission {
     }
     const nextPermission = await deviceServices[serviceName].requestPermission();
     queryClient.setQueryData(['device', 'permission', serviceName], nextPermission);
+    // Local and push notifications share one system permission.
+    void queryClient.invalidateQueries({ queryKey: ['device', 'permission'] });
     return nextPermission;
   }, [deviceServices, permission, queryClient, serviceName]);
 

@@ -11,6 +11,8 @@ const POSITION_MAX_AGE_MS = 30_000;
 
 interface UserLocation extends Permission {
   position: Position | null;
+  /** Device time of the last fix, in epoch milliseconds. */
+  positionUpdatedAt: number;
   /** True until the permission and, if it is granted, the first fix or its failure are known. */
   isLocating: boolean;
 }
@@ -23,7 +25,7 @@ export function useUserLocation({ isWatching = false } = {}): UserLocation {
   const isGranted = permission === 'granted';
   const isEnabled = useIsScreenActive() && isGranted;
 
-  const { data, isPending, isError } = useQuery({
+  const { data, dataUpdatedAt, isPending, isError } = useQuery({
     queryKey: POSITION_QUERY_KEY,
     queryFn: () => location.getPosition(),
     enabled: isEnabled,
@@ -43,6 +45,7 @@ export function useUserLocation({ isWatching = false } = {}): UserLocation {
     permission,
     requestPermission,
     position: isGranted && !isError ? (data ?? null) : null,
+    positionUpdatedAt: dataUpdatedAt,
     isLocating: permission === undefined || (isGranted && isPending),
   };
 }

@@ -1,3 +1,5 @@
+import type { Favourite } from '../../api';
+
 /** The kind of action that sign-in interrupts; it selects the explanation that is shown. */
 export type SignInReason = 'account' | 'booking' | 'expired' | 'favourite' | 'ticket';
 
@@ -9,6 +11,6 @@ export type AccountRoutes = {
   DataCredits: undefined;
   DeleteAccount: undefined;
   Favourites: undefined;
-  EditFavourite: { favouriteId: string };
+  EditFavourite: { favourite: Favourite };
   DisruptionDetail: { disruptionId: string };
 };

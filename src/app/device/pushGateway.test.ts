@@ -1,0 +1,70 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { pushGateway } from './pushGateway';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { LOW: 4, HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const nativeNotifications = jest.mocked(Notifications);
+const content = { title: 'Tram 1', body: 'Track works', data: { disruptionId: 'track-works' } };
+const notification = { request: { content } };
+
+beforeEach(() => jest.clearAllMocks());
+
+it('returns the native token with its platform', async () => {
+  expect(await pushGateway.getToken()).toEqual({ platform: Platform.OS, token: 'native-token' });
+});
+
+it('creates the loud and the silent channel on Android only', async () => {
+  await pushGateway.getToken();
+
+  const androidCalls = [
+    ['default', { importance: 6 }],
+    ['quiet', { importance: 4 }],
+  ];
+  expect(nativeNotifications.setNotificationChannelAsync.mock.calls).toMatchObject(
+    Platform.select({ android: androidCalls, ios: [] }),
+  );
+});
+
+it('reports a refusal that only the system settings can change', async () => {
+  nativeNotifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    canAskAgain: false,
+  });
+
+  expect(await pushGateway.permissionState()).toBe('blocked');
+});
+
+it('distinguishes a foreground arrival from a tap', () => {
+  const handler = jest.fn();
+  pushGateway.onMessage(handler);
+
+  nativeNotifications.addNotificationReceivedListener.mock.lastCall[0](notification);
+  nativeNotifications.addNotificationResponseReceivedListener.mock.lastCall[0]({ notification });
+
+  expect(handler.mock.calls).toEqual([
+    [{ ...content, isOpened: false }],
+    [{ ...content, isOpened: true }],
+  ]);
+});
+
+it('delivers and clears the tap that launched the app', () => {
+  nativeNotifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
+  const handler = jest.fn();
+
+  pushGateway.onMessage(handler);
+
+  expect(handler.mock.calls).toEqual([[{ ...content, isOpened: true }]]);
+  expect(nativeNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+});

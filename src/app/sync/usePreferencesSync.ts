@@ -1,0 +1,66 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { useAccount, useSaveAccount } from '@/entities/account';
+import { DEFAULT_PREFERENCES, setPreferences, usePreferencesStore } from '@/entities/preferences';
+import { useIsOffline, type Preferences } from '@/shared/api';
+import { useIsSignedIn, useSignOutHandler } from '@/shared/auth';
+
+interface SyncState {
+  /** The last value that phone and server shared. It tells which side has changed since. */
+  syncedPreferences: Preferences | null;
+}
+
+const useSyncStore = create<SyncState>()(
+  persist((): SyncState => ({ syncedPreferences: null }), {
+    name: 'vialo.syncedPreferences',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+function isSamePreferences(first: Preferences, second: Preferences | null): boolean {
+  return hashKey([first]) === hashKey([second]);
+}
+
+function resetPreferences(): void {
+  useSyncStore.setState({ syncedPreferences: null });
+  setPreferences(DEFAULT_PREFERENCES);
+}
+
+/** Uploads edits made on this phone, also those made offline, and otherwise follows the account. */
+export function usePreferencesSync(): void {
+  const { data: account, dataUpdatedAt } = useAccount();
+  const { mutate } = useSaveAccount({ isBackground: true });
+  const { preferences } = usePreferencesStore();
+  const { syncedPreferences } = useSyncStore();
+  const isSignedIn = useIsSignedIn();
+  const isOffline = useIsOffline();
+  const accountPreferences = account?.preferences;
+
+  useSignOutHandler({ clear: resetPreferences });
+
+  // `dataUpdatedAt` retries a failed upload after each refresh of the account.
+  useEffect(() => {
+    if (!accountPreferences || !isSignedIn) return;
+    const hasLocalEdit =
+      syncedPreferences !== null && !isSamePreferences(preferences, syncedPreferences);
+
+    if (hasLocalEdit && !isSamePreferences(preferences, accountPreferences)) {
+      if (!isOffline) mutate({ preferences });
+    } else if (!isSamePreferences(accountPreferences, syncedPreferences)) {
+      useSyncStore.setState({ syncedPreferences: accountPreferences });
+      setPreferences(accountPreferences);
+    }
+  }, [
+    accountPreferences,
+    dataUpdatedAt,
+    isOffline,
+    isSignedIn,
+    mutate,
+    preferences,
+    syncedPreferences,
+  ]);
+}

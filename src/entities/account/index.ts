@@ -1,0 +1,2 @@
+export { useAccount, useSaveAccount } from './model/useAccount';
+export { SessionExpiredNotice } from './ui/SessionExpiredNotice';

@@ -1,0 +1,24 @@
+import { isAfter } from 'date-fns';
+import { useTranslation } from 'react-i18next';
+
+import type { Disruption } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { useFormatters } from '@/shared/lib';
+
+/** Returns the next boundary of the disruption's period, such as "Until 18:00". */
+export function usePeriodText({ startAt, endAt }: Disruption): string {
+  const { t } = useTranslation('account');
+  const { formatDate, formatTime } = useFormatters();
+  const now = useNow(30_000);
+
+  function formatBoundary(boundary: 'from' | 'until', instant: string): string {
+    const date = formatDate(instant);
+    const time = formatTime(instant);
+    return date === formatDate(now)
+      ? t(`disruption.${boundary}Time`, { time })
+      : t(`disruption.${boundary}Date`, { date, time });
+  }
+
+  if (startAt && isAfter(startAt, now)) return formatBoundary('from', startAt);
+  return endAt ? formatBoundary('until', endAt) : t('disruption.openEnded');
+}

@@ -1,0 +1,30 @@
+import { useMutationState, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  getPersistOptions,
+  useListFavourites,
+  type Favourite,
+  type FavouriteList,
+} from '@/shared/api';
+import { useIsSignedIn } from '@/shared/auth';
+
+import { applyFavouriteChange, type FavouriteChange } from './favouriteChange';
+import { MUTATION_KEY } from './useChangeFavourite';
+
+/**
+ * Returns the favourites with all unconfirmed changes applied. The cache holds confirmed data
+ * only, so a failed change rolls back by leaving the pending state, and is never persisted.
+ */
+export function useFavourites(): { favourites: Favourite[]; query: UseQueryResult<FavouriteList> } {
+  const query = useListFavourites({
+    query: { enabled: useIsSignedIn(), ...getPersistOptions('favourites', 1) },
+  });
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as FavouriteChange,
+  });
+  return {
+    favourites: pendingChanges.reduce(applyFavouriteChange, query.data?.favourites ?? []),
+    query,
+  };
+}

@@ -1,0 +1,2 @@
+export { FavouriteLocations } from './ui/FavouriteLocations';
+export { FavouritesSection } from './ui/FavouritesSection';

@@ -1,0 +1,2 @@
+export { LineAlertButton } from './ui/LineAlertButton';
+export { LineAlertRow } from './ui/LineAlertRow';

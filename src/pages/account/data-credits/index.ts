@@ -1,0 +1,1 @@
+export { DataCreditsPage } from './ui/DataCreditsPage';

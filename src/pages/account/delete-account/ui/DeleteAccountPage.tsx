@@ -1,0 +1,87 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deleteAccount } from '@/shared/api';
+import { uploadPendingData, useClearAccountData, useRequireSignIn } from '@/shared/auth';
+import { useOpenTab } from '@/shared/navigation';
+import {
+  ActionBar,
+  Button,
+  ConfirmDialog,
+  IconCircle,
+  ListCard,
+  ListRow,
+  NavigationHeader,
+  Screen,
+  showToast,
+  Text,
+} from '@/shared/ui';
+
+import { RefusalNotice } from './RefusalNotice';
+
+const CONSEQUENCES = [
+  { key: 'erased', icon: 'account-remove-outline', color: 'danger' },
+  { key: 'refunded', icon: 'cash-refund', color: 'success' },
+  { key: 'kept', icon: 'file-document-outline', color: 'text-secondary' },
+] as const;
+
+export function DeleteAccountPage(): ReactElement {
+  const { t } = useTranslation('account');
+  const clearAccountData = useClearAccountData();
+  const openTab = useOpenTab();
+  const requireSignIn = useRequireSignIn();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const { mutate, error, isPending } = useMutation({
+    async mutationFn() {
+      // Trips that were validated offline must reach the server, or they would be refunded.
+      await uploadPendingData();
+      await deleteAccount();
+      await clearAccountData();
+    },
+    onSuccess() {
+      openTab('Account');
+      showToast({ tone: 'success', message: t('deletion.done') });
+    },
+    onSettled: () => setIsConfirming(false),
+  });
+
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t('deletion.action')}
+        variant="danger"
+        onPress={() => requireSignIn('account', () => setIsConfirming(true))}
+      />
+    </ActionBar>
+  );
+  return (
+    <Screen header={<NavigationHeader title={t('deletion.title')} />} footer={footer}>
+      {error && <RefusalNotice error={error} />}
+      <Text role="heading" variant="display">
+        {t('deletion.heading')}
+      </Text>
+      <ListCard>
+        {CONSEQUENCES.map(({ key, icon, color }) => (
+          <ListRow
+            key={key}
+            leading={<IconCircle name={icon} color={color} />}
+            title={t(`deletion.${key}Title`)}
+            subtitle={t(`deletion.${key}Message`)}
+          />
+        ))}
+      </ListCard>
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('deletion.confirmTitle')}
+        message={t('deletion.confirmMessage')}
+        confirmLabel={t('deletion.confirm')}
+        isDestructive
+        isPending={isPending}
+        onConfirm={mutate}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+}

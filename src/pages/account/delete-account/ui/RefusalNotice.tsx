@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ApiError, getErrorMessage, hasErrorCode } from '@/shared/api';
+import { useFormatters } from '@/shared/lib';
+import { useOpenTab } from '@/shared/navigation';
+import { Notice, type Action } from '@/shared/ui';
+
+/** Says why the deletion was refused, and links to the screen that resolves it. */
+export function RefusalNotice({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation('account');
+  const { formatMoney } = useFormatters();
+  const openTab = useOpenTab();
+
+  function describeRefusal(): { message: string; action?: Action } {
+    if (error instanceof ApiError && error.code === 'balance_due') {
+      const amount = formatMoney(Number(error.parameters.balanceCents));
+      return {
+        message: t('deletion.blockers.balance_due', { amount }),
+        action: { label: t('deletion.openAccount'), onPress: () => openTab('Account') },
+      };
+    }
+    if (hasErrorCode(error, 'session_in_progress')) {
+      return {
+        message: t('deletion.blockers.session_in_progress'),
+        action: { label: t('deletion.openWallet'), onPress: () => openTab('Wallet') },
+      };
+    }
+    const isPaymentPending = hasErrorCode(error, 'payment_in_progress');
+    return {
+      message: isPaymentPending
+        ? t('deletion.blockers.payment_in_progress')
+        : getErrorMessage(error),
+    };
+  }
+
+  return <Notice tone="danger" title={t('deletion.refused')} {...describeRefusal()} />;
+}

@@ -1,0 +1,1 @@
+export { DisruptionDetailPage } from './ui/DisruptionDetailPage';

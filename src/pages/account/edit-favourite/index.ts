@@ -1,0 +1,1 @@
+export { EditFavouritePage } from './ui/EditFavouritePage';

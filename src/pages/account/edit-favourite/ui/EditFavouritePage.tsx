@@ -1,0 +1,101 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useChangeFavourite } from '@/entities/favourite';
+import { DiscardGuard } from '@/features/confirm-discard';
+import { useRegion } from '@/shared/api';
+import type { ScreenProps } from '@/shared/navigation';
+import {
+  ActionBar,
+  Button,
+  FormScreen,
+  Icon,
+  ListCard,
+  ListRow,
+  NavigationHeader,
+  Notice,
+  TextField,
+} from '@/shared/ui';
+
+import { AddressField } from './AddressField';
+import { LineFilterField } from './LineFilterField';
+
+export function EditFavouritePage({
+  navigation,
+  route,
+}: ScreenProps<'EditFavourite'>): ReactElement {
+  const { favourite } = route.params;
+  const { t } = useTranslation(['account', 'common']);
+  const maxLength = useRegion().limits.maxFavouriteLabelLength;
+  const { changeFavourite, isPending } = useChangeFavourite();
+  const [name, setName] = useState(favourite.label);
+  const [lineFilters, setLineFilters] = useState(favourite.lineFilters);
+  const [to, setTo] = useState(favourite.to);
+  const [isFinished, setIsFinished] = useState(false);
+  const label = name.trim();
+  const hasChanges =
+    label !== favourite.label || lineFilters !== favourite.lineFilters || to !== favourite.to;
+
+  // An effect, because the discard guard must render as clean before the screen is removed.
+  useEffect(() => {
+    if (isFinished) navigation.goBack();
+  }, [isFinished, navigation]);
+
+  function saveFavourite(): void {
+    const { kind, refId } = favourite;
+    // An update cannot change the address, but saving under the same key replaces it.
+    changeFavourite(
+      kind === 'place'
+        ? { type: 'save', favourite: { kind, refId, label, to } }
+        : { type: 'update', favourite, update: { label, lineFilters } },
+      () => setIsFinished(true),
+    );
+  }
+
+  function removeFavourite(): void {
+    changeFavourite({ type: 'remove', favourite }, () => setIsFinished(true));
+  }
+
+  const footer = (
+    <ActionBar>
+      <Button
+        label={t('common:actions.save')}
+        isDisabled={!hasChanges || label === ''}
+        isPending={isPending}
+        onPress={saveFavourite}
+      />
+    </ActionBar>
+  );
+  return (
+    <FormScreen header={<NavigationHeader title={t('editFavourite.title')} />} footer={footer}>
+      {!favourite.isAvailable && <Notice tone="warning" title={t('favourites.unavailable')} />}
+      <TextField
+        label={t('editFavourite.name')}
+        hint={t('editFavourite.nameLength', { length: name.length, maxLength })}
+        error={label === '' ? t('editFavourite.nameRequired') : null}
+        value={name}
+        onChangeText={setName}
+        maxLength={maxLength}
+        enterKeyHint="done"
+      />
+      {favourite.kind === 'place' && to && <AddressField location={to} onChange={setTo} />}
+      {favourite.kind === 'stop' && favourite.isAvailable && (
+        <LineFilterField
+          stopId={favourite.refId}
+          lineFilters={lineFilters}
+          onChange={setLineFilters}
+        />
+      )}
+      <ListCard>
+        <ListRow
+          leading={<Icon name="trash-can-outline" size={22} color="danger" />}
+          title={t('favourites.remove')}
+          isDestructive
+          isDisabled={isPending}
+          onPress={removeFavourite}
+        />
+      </ListCard>
+      <DiscardGuard hasUnsavedInput={hasChanges && !isFinished} />
+    </FormScreen>
+  );
+}

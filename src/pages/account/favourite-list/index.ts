@@ -1,0 +1,1 @@
+export { FavouriteListPage } from './ui/FavouriteListPage';

@@ -1,0 +1,167 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { setPreferences } from '@/entities/preferences';
+import {
+  advanceTime,
+  mockApi,
+  mockApiNetworkError,
+  mockApiProblem,
+  renderApp,
+  testUser,
+} from '@test';
+import { buildStopFavourite, commerceStop } from '@test/accountBuilders';
+
+const SIGN_IN_ROUTE = { name: 'SignIn', params: { reason: 'account' } } as const;
+const STOP_ROUTE = { name: 'StopDetail', params: { stopId: commerceStop.id } } as const;
+const GRANT = { token: 'new-token', user: testUser, isNewAccount: false };
+
+async function submitEmail(email = testUser.email) {
+  fireEvent.changeText(await screen.findByLabelText('Email address'), email);
+  fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
+}
+
+async function submitCode(code = '481209') {
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+}
+
+beforeEach(() => {
+  mockApi('requestSignInCode', { expiresInSeconds: 600 });
+  mockApi('createAccessToken', GRANT);
+  mockApi('getStop', commerceStop);
+});
+
+it('keeps the token in secure storage only', async () => {
+  const { device } = await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail();
+  await submitCode();
+  await screen.findByRole('heading', { name: 'Where to?' });
+  await advanceTime(2_000);
+
+  expect([...device.secureStorage.items.values()]).toContain('new-token');
+  const plainItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(plainItems)).not.toContain('new-token');
+});
+
+it("sends the digits of a pasted code, the trimmed email and the guest's preferences", async () => {
+  const { requests } = mockApi('createAccessToken', GRANT);
+  setPreferences({ ...testUser.preferences, stepFree: true });
+  await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail(' camille@example.org ');
+  await submitCode(' 481 209\n');
+  await screen.findByRole('heading', { name: 'Where to?' });
+
+  expect(requests).toMatchObject([
+    { body: { email: 'camille@example.org', code: '481209', preferences: { stepFree: true } } },
+  ]);
+});
+
+it('refuses a malformed email without a request', async () => {
+  const { requests } = mockApi('requestSignInCode', { expiresInSeconds: 600 });
+  await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail('camille.example.org');
+
+  expect(await screen.findByText(/Enter an email address like/)).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it('keeps the email when the mail server is down', async () => {
+  mockApiProblem('requestSignInCode', 503, 'email_unavailable');
+  await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail();
+
+  expect(await screen.findByText(/We can’t send emails right now/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email address')).toHaveDisplayValue(testUser.email);
+});
+
+it('clears an incorrect code and shows the remaining attempts', async () => {
+  mockApiProblem('createAccessToken', 422, 'code_incorrect', { attemptsLeft: 4 });
+  await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail();
+  await submitCode();
+
+  expect(await screen.findByText('That code isn’t right. Attempts left: 4.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('keeps the code after a network error', async () => {
+  mockApiNetworkError('createAccessToken');
+  await renderApp({ route: SIGN_IN_ROUTE });
+
+  await submitEmail();
+  await submitCode();
+
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('481209');
+});
+
+it('offers a new code after 30 seconds', async () => {
+  const { user } = await renderApp({ route: SIGN_IN_ROUTE });
+  await submitEmail();
+  await screen.findByText('Send a new code in 0:30');
+
+  await advanceTime(30_000);
+  await user.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+});
+
+it('resumes the action that a guest started', async () => {
+  const { requests } = mockApi('saveFavourite', buildStopFavourite());
+  const { user } = await renderApp({ route: STOP_ROUTE });
+
+  await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
+  await submitEmail();
+  await submitCode();
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { refId: commerceStop.id } }]));
+  expect(screen.getByRole('heading', { name: 'Commerce' })).toBeOnTheScreen();
+});
+
+it('resumes an action that was refused with 401', async () => {
+  mockApiProblem('saveFavourite', 401, 'unauthenticated');
+  const { user } = await renderApp({ route: STOP_ROUTE, isSignedIn: true });
+
+  await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
+  await screen.findByRole('heading', { name: 'Sign in again' });
+  const { requests } = mockApi('saveFavourite', buildStopFavourite());
+  await submitEmail();
+  await submitCode();
+
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ headers: { authorization: 'Bearer new-token' } }]),
+  );
+});
+
+it('abandons the action when the guest leaves sign-in', async () => {
+  const { requests } = mockApi('saveFavourite', buildStopFavourite());
+  const { user } = await renderApp({ route: STOP_ROUTE });
+
+  await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it("removes the expired account's data when another account signs in", async () => {
+  mockApi('listFavourites', { favourites: [buildStopFavourite({ label: 'Gym' })] });
+  mockApiProblem('listFavouriteCards', 401, 'unauthenticated');
+  const { user } = await renderApp({ isSignedIn: true });
+  const signInButton = await screen.findByRole('button', { name: /Sign in again/ });
+  expect(screen.getByText('Gym')).toBeOnTheScreen();
+
+  mockApi('createAccessToken', { ...GRANT, user: { ...testUser, id: 'another-user' } });
+  mockApiProblem('listFavourites', 500, 'internal_error');
+  await user.press(signInButton);
+  await submitEmail('another@example.org');
+  await submitCode();
+  await screen.findByRole('heading', { name: 'Where to?' });
+
+  expect(screen.queryByText('Gym')).not.toBeOnTheScreen();
+});
