@@ -1,3 +1,4 @@
+import { memoize, minBy } from 'es-toolkit';
 import { getDistanceMeters, interpolatePoint } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import { buildSpatialIndexData } from '../../routing/streets/spatial-index.ts';
@@ -47,9 +48,10 @@ export function buildStreets(
 
 function groupByStreet(osm: OsmExtract, findLocality: LocalityFinder): StreetGroup[] {
   const groups = new Map<string, StreetGroup>();
+  const getKey = memoize(getNameKey);
   function getGroup(name: string, point: LatLon): StreetGroup {
     const locality = findLocality(point);
-    const id = `street:${getNameKey(locality ?? '')}:${getNameKey(name)}`;
+    const id = `street:${getKey(locality ?? '')}:${getKey(name)}`;
     const group = groups.get(id) ?? {
       id,
       name,
@@ -115,9 +117,7 @@ function toStreet({ id, name, locality, samples, addressesByKey }: StreetGroup):
   // The centroid of a curved street is not on it.
   const points = samples.length > 0 ? samples : [...addressesByKey.values()];
   const centroid = getCentroid(points);
-  const { lat, lon } = points.reduce((nearest, point) =>
-    getDistanceMeters(point, centroid) < getDistanceMeters(nearest, centroid) ? point : nearest,
-  );
+  const { lat, lon } = minBy(points, (point) => getDistanceMeters(point, centroid))!;
   const size = Math.min(1, (samples.length + addressesByKey.size) / POINT_COUNT_AT_MAX_IMPORTANCE);
   // A name that only addresses carry is often a misspelling of a mapped street.
   const importance =

@@ -27,6 +27,7 @@ const { osm, points } = parseOsmMap(
       b: { 'addr:housenumber': '12B' },
       c: { 'addr:housenumber': '20' },
       G: { 'addr:housenumber': '3', 'addr:street': 'rue du 14 juillet' },
+      H: { 'addr:housenumber': '5-7', 'addr:street': 'Rue du 14 Juillet' },
       m: { tourism: 'museum', name: 'Musée d’arts' },
       N: { place: 'city', name: 'Nantes' },
       R: { place: 'town', name: 'Rezé' },
@@ -77,6 +78,7 @@ describe('search', () => {
     ['"gare de" before a station', 'gare de rennes', 'Rennes'],
     ['a postcode, town and country', '12 rue Crébillon, 44000 Nantes, France', '12 Rue Crébillon'],
     ['the house number last', 'rue crebillon 20', '20 Rue Crébillon'],
+    ['a compound house number', '5-7 rue du 14 juillet', '5-7 Rue du 14 Juillet'],
     ['a number in the street name', '3 rue du 14 juillet', '3 Rue du 14 Juillet'],
   ])('tolerates %s', (_, query, expected) => {
     expect(searchNames(query)[0]).toBe(expected);

@@ -13,10 +13,11 @@ import type { GeocodingData, NamedLocation } from './geocoding-data.ts';
 import { findAddressQueries } from './house-numbers.ts';
 import { toStationLocation } from './station-locations.ts';
 import { buildTextIndex } from './text-index.ts';
-import type { TextIndex } from './text-index.ts';
 import { searchText } from './text-search.ts';
 import { expandAbbreviation, splitWords } from './text.ts';
 import { isDistinctive } from './vocabulary.ts';
+import { createWordMatcher } from './word-matching.ts';
+import type { WordMatcher } from './word-matching.ts';
 
 export interface Geocoder {
   /** Returns the best matches for a possibly unfinished query, favouring those near `focus`. */
@@ -28,7 +29,7 @@ interface SearchContext {
   data: GeocodingData;
   /** Streets come first, so a street's index here is its index in `data.streets`. */
   locations: NamedLocation[];
-  textIndex: TextIndex;
+  matchWord: WordMatcher;
   focus: LatLon;
 }
 
@@ -71,7 +72,8 @@ export function createGeocoder(data: GeocodingData, stations: readonly Station[]
   return {
     searchLocations(query, focus) {
       const words = splitWords(query).filter((word) => !POSTCODE_PATTERN.test(word));
-      return searchWords({ data, locations, textIndex, focus }, words.slice(0, MAX_WORD_COUNT));
+      const context = { data, locations, matchWord: createWordMatcher(textIndex), focus };
+      return searchWords(context, words.slice(0, MAX_WORD_COUNT));
     },
     findLocationAt: (point) =>
       findNearestAddress(data, point, REVERSE_RADIUS_METERS.address) ??
@@ -120,11 +122,11 @@ function isNameWord(word: string): boolean {
 }
 
 function matchNames(
-  { locations, textIndex, focus }: SearchContext,
+  { locations, matchWord, focus }: SearchContext,
   words: readonly string[],
 ): Match[] {
   const matches: Match[] = [];
-  searchText(textIndex, words).forEach(({ score, alias }, locationIndex) => {
+  searchText(matchWord, words).forEach(({ score, alias }, locationIndex) => {
     const location = locations[locationIndex]!;
     matches.push({
       // Travellers know the stops of a grouped station by their own names.

@@ -1,4 +1,5 @@
-import { splitWords } from './text.ts';
+import { expandAbbreviation, splitWords } from './text.ts';
+import { isStreetType } from './vocabulary.ts';
 
 /** A query read as a house number and the words that name its street. */
 interface AddressQuery {
@@ -7,7 +8,8 @@ interface AddressQuery {
 }
 
 const NUMBER_PATTERN = /^\d{1,4}([a-z]|bis|ter|quater)?$/;
-const SUFFIX_PATTERN = /^([a-hqt]|bis|ter|quater)$/;
+const SUFFIX_PATTERN = /^(bis|ter|quater)$/;
+const POSSIBLE_SUFFIX_PATTERN = /^([a-z\d]{1,3}|\d+)$/;
 
 /** Returns a key that is equal for "12B", "12bis" and "12 BIS". */
 export function getHouseNumberKey(houseNumber: string): string {
@@ -22,13 +24,21 @@ export function findAddressQueries(words: readonly string[]): AddressQuery[] {
   const positions = [...words.keys()].filter((position) => NUMBER_PATTERN.test(words[position]!));
   return positions
     .filter((_, index) => index === 0 || index === positions.length - 1)
-    .map((position) => {
-      const end = position + (SUFFIX_PATTERN.test(words[position + 1] ?? '') ? 2 : 1);
-      return {
-        houseNumberKey: getHouseNumberKey(words.slice(position, end).join(' ')),
-        streetWords: [...words.slice(0, position), ...words.slice(end)],
-      };
-    });
+    .flatMap((start) =>
+      listHouseNumberEnds(words, start).map((end) => ({
+        houseNumberKey: getHouseNumberKey(words.slice(start, end).join(' ')),
+        streetWords: [...words.slice(0, start), ...words.slice(end)],
+      })),
+    );
+}
+
+/** The word after a number may complete it, as in "12 b" and "12-14", or begin the street name. */
+function listHouseNumberEnds(words: readonly string[], start: number): number[] {
+  const nextWord = words[start + 1] ?? '';
+  if (SUFFIX_PATTERN.test(nextWord)) return [start + 2];
+  const isAmbiguous =
+    POSSIBLE_SUFFIX_PATTERN.test(nextWord) && !isStreetType(expandAbbreviation(nextWord));
+  return isAmbiguous ? [start + 2, start + 1] : [start + 1];
 }
 
 /** Returns the index of the house number with that key or else of the closest, or -1 if none. */

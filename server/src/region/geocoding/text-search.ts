@@ -1,9 +1,8 @@
 import { minBy, sumBy } from 'es-toolkit';
-import type { IndexEntry, Term, TextIndex } from './text-index.ts';
+import type { IndexEntry, Term } from './text-index.ts';
 import { expandAbbreviation } from './text.ts';
 import { getWordWeight, isDistinctive, isStopWord } from './vocabulary.ts';
-import { matchWord } from './word-matching.ts';
-import type { WordMatches } from './word-matching.ts';
+import type { WordMatcher, WordMatches } from './word-matching.ts';
 
 interface TextMatch {
   score: number;
@@ -29,9 +28,12 @@ const CONTEXT_QUALITY = 0.85;
 const UNFINISHED_WORD_WEIGHT = 0.4;
 
 /** Scores every location whose text matches `words`. The result is keyed by location index. */
-export function searchText(index: TextIndex, words: readonly string[]): Map<number, TextMatch> {
+export function searchText(
+  matchWord: WordMatcher,
+  words: readonly string[],
+): Map<number, TextMatch> {
   const matches = new Map<number, TextMatch>();
-  const queryWords = parseQueryWords(index, words);
+  const queryWords = parseQueryWords(matchWord, words);
   for (const entries of findCandidateLists(queryWords)) {
     for (const entry of entries) {
       const score = scoreEntry(entry, queryWords);
@@ -53,12 +55,12 @@ function recordMatch(
 }
 
 /** People misremember "rue" for "avenue" and "de" for "du", so only distinctive words must match. */
-function parseQueryWords(index: TextIndex, words: readonly string[]): QueryWord[] {
+function parseQueryWords(matchWord: WordMatcher, words: readonly string[]): QueryWord[] {
   const fullWords = words.map(expandAbbreviation);
   const hasDistinctiveWord = fullWords.some(isDistinctive);
   return fullWords.map((fullWord, position) => {
     const isLastWord = position === words.length - 1;
-    const { terms, qualities } = matchWord(index, words[position]!, isLastWord);
+    const { terms, qualities } = matchWord(words[position]!, isLastWord);
     return {
       terms,
       qualities,

@@ -59,6 +59,10 @@ export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
+export function isStreetType(word: string): boolean {
+  return STREET_TYPES.has(word);
+}
+
 /** Tests whether `word` can tell one location from another. */
 export function isDistinctive(word: string): boolean {
   return !STOP_WORDS.has(word) && !STREET_TYPES.has(word);

@@ -1,4 +1,4 @@
-import { compact, range } from 'es-toolkit';
+import { compact, memoize, range } from 'es-toolkit';
 import type { Term, TextIndex } from './text-index.ts';
 import { expandAbbreviation } from './text.ts';
 import { getSynonyms, isStopWord } from './vocabulary.ts';
@@ -10,11 +10,20 @@ export interface WordMatches {
   qualities: Float32Array;
 }
 
+export type WordMatcher = (word: string, isLastWord: boolean) => WordMatches;
+
 const QUALITY = { exact: 1, synonym: 0.9, minPrefix: 0.7, maxPrefix: 0.95, typo: 0.6 };
 const MIN_LENGTH = { transposition: 4, oneEdit: 5, twoEdits: 8 };
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz'.split('');
 
-export function matchWord(index: TextIndex, word: string, isLastWord: boolean): WordMatches {
+/** Creates the matcher for one query, whose several readings share most of their words. */
+export function createWordMatcher(index: TextIndex): WordMatcher {
+  const matchInnerWord = memoize((word: string) => matchWord(index, word, false));
+  const matchLastWord = memoize((word: string) => matchWord(index, word, true));
+  return (word, isLastWord) => (isLastWord ? matchLastWord(word) : matchInnerWord(word));
+}
+
+function matchWord(index: TextIndex, word: string, isLastWord: boolean): WordMatches {
   const terms: Term[] = [];
   const qualities = new Float32Array(index.termCount);
   function addMatch(term: Term | undefined, quality: number): void {

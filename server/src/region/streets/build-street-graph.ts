@@ -8,7 +8,7 @@ import { getSpeedLimitKph, isAffirmative, isRoundabout } from '../osm/way-tags.t
 import { buildNetwork } from './build-network.ts';
 import type { SourceNetwork } from './build-network.ts';
 import { buildWeights } from './build-weights.ts';
-import { findLargeComponents } from './components.ts';
+import { findLargeComponents, labelWeakComponents } from './components.ts';
 import { buildEdgeNames } from './edge-names.ts';
 import { computePotentials } from './landmarks.ts';
 import { bikeRules } from './profiles/bike-rules.ts';
@@ -29,6 +29,7 @@ export function buildStreetGraph(osm: OsmExtract | null): StreetGraph {
       bike: buildProfile(source, bikeRules),
       car: buildProfile(source, carRules),
     },
+    edgeComponents: labelWeakComponents(network),
     edgeWayIds: Float64Array.from(edges, ({ way }) => way.id),
     edgeWayTypes: Uint8Array.from(edges, ({ way }) => WAY_TYPES.indexOf(getWayType(way.tags))),
     ...buildEdgeNames(source),

@@ -1,12 +1,14 @@
 import type { Network, Weights } from '../../routing/streets/street-graph.ts';
 
+type Passability = Pick<Weights, 'arcCosts' | 'turns'>;
+
 const MIN_COMPONENT_EDGE_COUNT = 100;
 
 /**
  * Returns the edges of each large strongly connected component. A point linked elsewhere, such as a
  * courtyard or a one-way street that leaves the extract, could reach nothing.
  */
-export function findLargeComponents(network: Network, weights: Weights): number[][] {
+export function findLargeComponents(network: Network, weights: Passability): number[][] {
   const visitedArcs = new Uint8Array(network.arcHeads.length);
   const components: number[][] = [];
   // Kosaraju's algorithm. It runs on arcs, not vertices, because a turn restriction can make a trap.
@@ -21,13 +23,23 @@ export function findLargeComponents(network: Network, weights: Weights): number[
   return components.filter((edges) => edges.length >= minEdgeCount);
 }
 
-function canTurn({ arcCosts, turns }: Weights, fromArc: number, toArc: number): boolean {
+/** Numbers the large components that result when every edge is usable in both directions. */
+export function labelWeakComponents(network: Network): Int32Array {
+  const weights = { arcCosts: new Float32Array(network.arcHeads.length), turns: null };
+  const labels = new Int32Array(network.edgeLengthsMeters.length).fill(-1);
+  findLargeComponents(network, weights).forEach((edges, componentIndex) => {
+    for (const edge of edges) labels[edge] = componentIndex;
+  });
+  return labels;
+}
+
+function canTurn({ arcCosts, turns }: Passability, fromArc: number, toArc: number): boolean {
   if (arcCosts[fromArc] === Infinity || arcCosts[toArc] === Infinity) return false;
   const restrictions = turns?.forwardRestrictions.get(toArc);
   return !restrictions?.some((arcs) => arcs.length === 1 && arcs[0] === fromArc);
 }
 
-function getPostorder(network: Network, weights: Weights): number[] {
+function getPostorder(network: Network, weights: Passability): number[] {
   const { arcOffsets, outgoingArcs, arcHeads } = network;
   const visitedArcs = new Uint8Array(arcHeads.length);
   const nextOffsets = arcHeads.map((vertex) => arcOffsets[vertex]!);
@@ -54,7 +66,7 @@ function getPostorder(network: Network, weights: Weights): number[] {
 /** Marks and returns the unvisited arcs from which `root` can be reached. */
 function visitPredecessors(
   network: Network,
-  weights: Weights,
+  weights: Passability,
   root: number,
   visitedArcs: Uint8Array,
 ): number[] {

@@ -9,7 +9,7 @@ import {
 import type { StreetLink } from '../../routing/streets/edge-geometry.ts';
 import { findArrival } from '../../routing/streets/arrivals.ts';
 import { runSearch } from '../../routing/streets/graph-search.ts';
-import { createPointLinker } from '../../routing/streets/point-linker.ts';
+import { createLinkFinder } from '../../routing/streets/link-finder.ts';
 import { createSearchBuffers } from '../../routing/streets/search-state.ts';
 import type { Search, SearchBuffers } from '../../routing/streets/search-state.ts';
 import { getArcPath } from '../../routing/streets/search-tree.ts';
@@ -56,10 +56,10 @@ export function createHopTracer(osm: OsmExtract, settings: TraceSettings): HopTr
     weights,
     isTrack: settings.isTrack,
   };
-  const linker = createPointLinker(source.network);
+  const findLinks = createLinkFinder(source.network);
   const linkStop = (point: LatLon): HopEnd => ({
     point,
-    links: linker.findLinks(point, weights.linkableEdges, settings.linkRadiusMeters),
+    links: findLinks(point, weights.linkableEdges, settings.linkRadiusMeters),
   });
 
   return (fromPoint, toPoint) => {

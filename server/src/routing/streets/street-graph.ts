@@ -66,6 +66,8 @@ export interface TurnRules {
 export interface StreetGraph {
   network: Network;
   weights: Record<StreetProfile, Weights>;
+  /** Per edge. No path joins two edges with different values, in any profile. */
+  edgeComponents: Int32Array;
   edgeWayIds: Float64Array;
   /** Per edge: an index into `WAY_TYPES`. */
   edgeWayTypes: Uint8Array;

@@ -58,6 +58,15 @@ describe('linking', () => {
     expect(formatGeometry([router.linkPoint(points.x, 'car')])).toBe('B');
   });
 
+  it('skips a nearer street on the other bank of a river', () => {
+    const { router, points, formatGeometry } = parseStreetMap('ARx    C\nBS     D', {
+      ways: { AB: STREET, CD: STREET, RS: { waterway: 'river' } },
+    });
+    const link = router.linkPoint({ ...points.x, lat: points.x.lat - 1e-6 }, 'walk');
+
+    expect(formatGeometry([link])).toBe('C');
+  });
+
   it('keeps a second large component', () => {
     const { findRoute } = parseStreetMap(drawing, { ways: { ...streets, Fx: STREET, xG: STREET } });
 

@@ -87,6 +87,8 @@ function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
     : null;
   if (straightWalk) return straightWalk.durationSeconds <= maxDurationSeconds ? straightWalk : null;
   if (!from.link || !to.link) return null;
+  const { edgeComponents } = context.graph;
+  if (edgeComponents[from.link.edge] !== edgeComponents[to.link.edge]) return null;
 
   const search = runSearch(context.buffers, {
     weights: getWeights(context.graph, profile, query.roadSpeeds),
