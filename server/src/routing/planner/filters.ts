@@ -20,6 +20,7 @@ const CHANGE_VALUES = {
 };
 const MIN_SAVING_OVER_WALK_SECONDS = 2 * 60;
 const ACCEPTABLE_WAIT_SECONDS = 20 * 60;
+const OVERNIGHT_WAIT_SECONDS = 3 * 3600;
 /** The share of the straight-line distance above which one ride defines an itinerary. */
 const MAIN_RIDE_SHARE = 0.7;
 
@@ -88,6 +89,10 @@ export function hasNeedlessWait(
   return excessWaitSeconds > 0 && savedSeconds < excessWaitSeconds;
 }
 
+export function hasOvernightWait(itinerary: Itinerary): boolean {
+  return getLongestWaitSeconds(itinerary) >= OVERNIGHT_WAIT_SECONDS;
+}
+
 /** True when `rival` takes the same main vehicle with less effort. */
 export function isNearDuplicate(
   request: PlanRequest,
@@ -120,7 +125,8 @@ function getLongestWaitSeconds({ legs }: Itinerary): number {
   );
 }
 
-function getEffortSeconds({ preferences }: PlanRequest, itinerary: Itinerary): number {
+/** The duration, with changes and walking counted for more than their time. */
+export function getEffortSeconds({ preferences }: PlanRequest, itinerary: Itinerary): number {
   const changeSeconds = itinerary.changeCount * CHANGE_VALUES[preferences.optimize].minSeconds;
   return getDurationSeconds(itinerary) + changeSeconds + getModeSeconds(itinerary, 'walk') / 2;
 }

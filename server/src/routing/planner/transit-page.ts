@@ -1,7 +1,9 @@
 import { minBy, sortBy } from 'es-toolkit';
 import {
+  getEffortSeconds,
   hasNeedlessChange,
   hasNeedlessWait,
+  hasOvernightWait,
   hasPointlessRide,
   isFarSlower,
   isNearDuplicate,
@@ -99,7 +101,10 @@ function selectCandidates(
 ): Itinerary[] {
   // Whoever asks for the fastest journey is always shown the earliest arrival or latest departure.
   const isRequired = (itinerary: Itinerary): boolean =>
-    itinerary === best && !request.cursor && request.preferences.optimize === 'fastest';
+    itinerary === best &&
+    !request.cursor &&
+    request.preferences.optimize === 'fastest' &&
+    !hasOvernightWait(itinerary);
   const isInferior = (itinerary: Itinerary, rival: Itinerary): boolean =>
     hasNeedlessChange(request, itinerary, rival) ||
     isFarSlower(request, itinerary, rival) ||
@@ -116,12 +121,12 @@ function selectCandidates(
   return sortBy(distinct, [(itinerary) => getStartPosition(request.timeMode, itinerary)]);
 }
 
-/** The itinerary that ends soonest and, among those, has the fewest changes. */
-export function findBest(
-  { timeMode }: PlanRequest,
-  itineraries: Itinerary[],
-): Itinerary | undefined {
-  return minBy(sortBy(itineraries, ['changeCount']), (itinerary) =>
-    getEndPosition(timeMode, itinerary),
+/** The itinerary that ends soonest and, among those, takes the least effort. */
+export function findBest(request: PlanRequest, itineraries: Itinerary[]): Itinerary | undefined {
+  const getEnd = (itinerary: Itinerary): number => getEndPosition(request.timeMode, itinerary);
+  const soonestEnd = Math.min(...itineraries.map(getEnd));
+  return minBy(
+    itineraries.filter((itinerary) => getEnd(itinerary) === soonestEnd),
+    (itinerary) => getEffortSeconds(request, itinerary),
   );
 }
