@@ -50,6 +50,24 @@ it('pushes an alert once, however often it is polled', async () => {
   expect(simulators.push.listPushes(pushToken)).toMatchObject([{ data: { disruptionId: id } }]);
 });
 
+it.each([
+  [1, 1],
+  [120, 2],
+])(
+  'when the same text returns under a new entity ID after %i minutes, the push count is %i',
+  async (minuteCount, expectedCount) => {
+    const { pushToken } = await createSubscriber(testApp);
+    await pollAndDeliver();
+    await runScenario('reset-trips');
+
+    clock.advance(minuteCount * 60_000);
+    await runScenario('publish-feed-alert', { line: 'belrive:1', title });
+    await pollAndDeliver();
+
+    expect(simulators.push.listPushes(pushToken)).toHaveLength(expectedCount);
+  },
+);
+
 it('shows an alert that has left its feed as ended when it was last seen', async () => {
   await pollAndDeliver();
   const { id } = await findListed();

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { getOnlyRow, type Database, type Queryable } from '../../db/client.ts';
+import { getOnlyRow, type Database, type Queryable, type Transaction } from '../../db/client.ts';
 import { pushDevices } from '../../db/schema/push-devices.ts';
 import { users, type User } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/problem.ts';
@@ -24,9 +24,14 @@ export async function findOrCreateUser(
 }
 
 export async function getUser(database: Queryable, userId: string): Promise<User> {
-  const [user] = await database.select().from(users).where(eq(users.id, userId));
-  if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted');
-  return user;
+  return requireUser(await database.select().from(users).where(eq(users.id, userId)));
+}
+
+/** Serialises the user's concurrent transactions, and delays the deletion of the account. */
+export async function lockUser(transaction: Transaction, userId: string): Promise<void> {
+  requireUser(
+    await transaction.select().from(users).where(eq(users.id, userId)).for('no key update'),
+  );
 }
 
 export async function updateUser(
@@ -47,4 +52,9 @@ export async function updateUser(
 
 export async function toUserResponse(database: Queryable, user: User): Promise<UserResponse> {
   return { ...user, ...(await getBillingProfile(database, user.id)) };
+}
+
+function requireUser([user]: User[]): User {
+  if (!user) throw new ApiError(401, 'unauthenticated', 'The account was deleted');
+  return user;
 }

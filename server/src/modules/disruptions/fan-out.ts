@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
-import { enqueueJob, type Queue } from '../../db/job-queue.ts';
+import type { Transaction } from '../../db/client.ts';
+import { enqueueJob, enqueueJobs, type Queue } from '../../db/job-queue.ts';
 import { disruptions } from '../../db/schema/disruptions.ts';
 import type { AppContext } from '../context.ts';
 import { pushBatchQueue } from '../notifications/push-queue.ts';
@@ -13,6 +14,20 @@ export const fanOutQueue: Queue<{ disruptionId: string }> = {
   name: 'fan-out-disruption',
   payloadSchema: z.object({ disruptionId: z.string() }),
 };
+
+/** Pushes the disruptions to their subscribers, if and when the transaction commits. */
+export async function enqueueFanOuts(
+  { jobQueue }: AppContext,
+  transaction: Transaction,
+  disruptionIds: string[],
+): Promise<void> {
+  await transaction
+    .update(disruptions)
+    .set({ isPushPending: true })
+    .where(inArray(disruptions.id, disruptionIds));
+  const payloads = disruptionIds.map((disruptionId) => ({ disruptionId }));
+  await enqueueJobs(jobQueue, transaction, fanOutQueue, payloads);
+}
 
 /** Enqueues all push batches of a disruption in one transaction. A repeated run enqueues none. */
 export async function fanOutDisruption(context: AppContext, disruptionId: string): Promise<void> {

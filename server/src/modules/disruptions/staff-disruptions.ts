@@ -1,12 +1,11 @@
 import { min } from 'date-fns';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.ts';
-import { enqueueJob } from '../../db/job-queue.ts';
 import { disruptions, type Disruption, type DisruptionRow } from '../../db/schema/disruptions.ts';
 import type { AppContext } from '../context.ts';
 import { recordAuditEntry } from '../staff/audit-log.ts';
 import { hasEnded } from './active-period.ts';
-import { fanOutQueue } from './fan-out.ts';
+import { enqueueFanOuts } from './fan-out.ts';
 
 export type DisruptionDraft = Omit<Disruption, 'source'>;
 
@@ -28,11 +27,7 @@ export async function saveDisruption(
     const result = await writeDraft(transaction, draft, context.clock.now());
     if (result === 'already_ended') return result;
     if (result === 'published' || shouldNotifyAgain) {
-      await transaction
-        .update(disruptions)
-        .set({ isPushPending: true })
-        .where(eq(disruptions.id, draft.id));
-      await enqueueJob(context.jobQueue, transaction, fanOutQueue, { disruptionId: draft.id });
+      await enqueueFanOuts(context, transaction, [draft.id]);
     }
     const action = result === 'published' ? 'Published a disruption' : 'Edited a disruption';
     await recordAuditEntry(context, transaction, { staffEmail, action, detail: draft.title.en });

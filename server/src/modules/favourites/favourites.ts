@@ -1,10 +1,10 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable } from '../../db/client.ts';
 import { favourites, type FavouriteRow } from '../../db/schema/favourites.ts';
-import { users } from '../../db/schema/users.ts';
 import { ApiError } from '../../http/problem.ts';
 import { findStation, listStationLines } from '../../routing/timetable/lookups.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
+import { lockUser } from '../account/users.ts';
 import type { AppContext } from '../context.ts';
 import { findLines } from '../disruptions/timetable-lookup.ts';
 import { toLineSummary } from '../lines/line-summary.ts';
@@ -45,11 +45,7 @@ export async function saveFavourite(
   };
   return database.transaction(async (transaction) => {
     // The row lock keeps concurrent requests within the limit.
-    await transaction
-      .select({ id: users.id })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    await lockUser(transaction, userId);
     const rows = await transaction
       .insert(favourites)
       .values({ ...values, userId, kind, refId, createdAt: clock.now() })
