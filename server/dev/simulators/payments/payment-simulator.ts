@@ -1,3 +1,4 @@
+import formbody from '@fastify/formbody';
 import type { Scenario, Simulator, SimulatorSetup } from '../simulator.ts';
 import { registerApiRoutes, SIMULATOR_API_KEY } from './api-routes.ts';
 import { registerCardPageRoutes } from './card-page-routes.tsx';
@@ -46,7 +47,8 @@ export function createPaymentSimulator(
       PAYMENT_API_KEY: SIMULATOR_API_KEY,
     },
     scenarios: createScenarios(store),
-    registerRoutes(app) {
+    async registerRoutes(app) {
+      await app.register(formbody);
       registerApiRoutes(app, store);
       registerCardPageRoutes(app, store);
     },

@@ -10,7 +10,7 @@ export interface FareCache {
   refresh(): Promise<void>;
 }
 
-async function loadFareTable(database: Database): Promise<FareTable> {
+export async function loadFareTable(database: Database): Promise<FareTable> {
   return {
     products: await database
       .select()

@@ -16,13 +16,20 @@ export function findTariff(table: FareTable, service: string): Tariff | undefine
   return table.tariffs.find((tariff) => tariff.service === service);
 }
 
+export function findEmissionFactor(
+  table: FareTable,
+  mode: EmissionFactor['mode'],
+): EmissionFactor | undefined {
+  return table.emissionFactors.find((factor) => factor.mode === mode);
+}
+
 /** Returns null when the operator has configured no emission factor for `mode`. */
 export function getCo2Grams(
   table: FareTable,
   mode: EmissionFactor['mode'],
   distanceMeters: number,
 ): number | null {
-  const factor = table.emissionFactors.find((candidate) => candidate.mode === mode);
+  const factor = findEmissionFactor(table, mode);
   return factor ? Math.round((factor.gramsPerKm * distanceMeters) / 1000) : null;
 }
 

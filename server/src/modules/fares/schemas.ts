@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import { EMISSION_MODES, TARIFF_SERVICES } from '../../db/schema/fares.ts';
-
-export const localizedTextSchema = z
-  .object({ en: z.string(), fr: z.string() })
-  .meta({ id: 'LocalizedText' });
+import { localizedTextSchema } from '../../http/schemas.ts';
 
 export const productSchema = z
   .object({

@@ -19,17 +19,15 @@ export async function insertRefunds(
   newRefunds: NewRefund[],
 ): Promise<void> {
   const now = context.clock.now();
-  await transaction
-    .insert(refunds)
-    .values(
-      newRefunds.map((refund): Refund => ({
-        ...refund,
-        id: createGatewayId('ref'),
-        state: 'pending',
-        createdAt: now,
-        leaseExpiresAt: now,
-      })),
-    );
+  await transaction.insert(refunds).values(
+    newRefunds.map((refund): Refund => ({
+      ...refund,
+      id: createGatewayId('ref'),
+      state: 'pending',
+      createdAt: now,
+      leaseExpiresAt: now,
+    })),
+  );
   const userIds = [...new Set(newRefunds.map((refund) => refund.userId))];
   await enqueueJobs(
     context.jobQueue,
@@ -124,5 +122,4 @@ export async function resolveFailedRefund(
   if (refund?.state !== 'failed')
     throw new ApiError(404, 'refund_not_found', `No failed refund has id="${refundId}"`);
   await changeRefundState(context, refund, resolution);
-  await reconcileRefunds(context, refund.userId);
 }

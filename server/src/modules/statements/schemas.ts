@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { BILLED_SERVICES, statementLines, STATEMENT_STATES } from '../../db/schema/statements.ts';
-import { dateTimeSchema } from '../../http/schemas.ts';
-import { localizedTextSchema } from '../fares/schemas.ts';
+import { dateTimeSchema, localizedTextSchema } from '../../http/schemas.ts';
 import { cardSummarySchema } from '../payment-methods/schemas.ts';
 
-export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
+export const monthSchema = z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/);
 const serviceSchema = z.enum(BILLED_SERVICES).meta({ id: 'BilledService' });
 
 const statementLineSchema = z

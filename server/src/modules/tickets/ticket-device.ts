@@ -1,11 +1,11 @@
 import { and, eq, gte } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.ts';
-import { revokedTicketDevices, ticketDevices, tickets } from '../../db/schema/tickets.ts';
+import { revokedTicketDevices, ticketDevices } from '../../db/schema/tickets.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { AppContext } from '../context.ts';
 import { lockBillingAccount } from '../payments/billing-account.ts';
 import { getMonth } from '../statements/months.ts';
-import { matchUsableTickets } from './ticket-records.ts';
+import { countUsableTickets } from './ticket-records.ts';
 
 export const MONTHLY_MOVE_LIMIT = 3;
 
@@ -70,10 +70,7 @@ export async function tryBindDevice(
 ): Promise<boolean> {
   const binding = await getDeviceBinding(transaction, device.userId);
   if (binding.deviceId === device.deviceId) return true;
-  if (
-    binding.deviceId &&
-    (await transaction.$count(tickets, matchUsableTickets(device.userId, now))) > 0
-  )
+  if (binding.deviceId && (await countUsableTickets(transaction, device.userId, now)) > 0)
     return false;
   await replaceDevice(transaction, binding, device.deviceId, now);
   return true;

@@ -39,3 +39,11 @@ export async function getTicketRecord(
   if (!ticket) throw new ApiError(404, 'ticket_not_found', `No ticket has id="${ticketId}"`);
   return ticket;
 }
+
+export async function countUsableTickets(
+  queryable: Queryable,
+  userId: string,
+  now: Date,
+): Promise<number> {
+  return queryable.$count(tickets, matchUsableTickets(userId, now));
+}
