@@ -4,7 +4,7 @@ import {
   type Station,
   type Timetable,
 } from '../../routing/timetable/timetable.ts';
-import type { FeedPattern } from './group-patterns.ts';
+import { listTrainStops, type FeedPattern } from './group-patterns.ts';
 import { groupStations } from './group-stations.ts';
 import type { FeedStop } from './read-stops.ts';
 
@@ -14,8 +14,7 @@ export function buildStations(
   lines: Line[],
   patterns: FeedPattern[],
 ): Pick<Timetable, 'stops' | 'stations' | 'stationIndexById'> {
-  const trainPatterns = patterns.filter((pattern) => pattern.route.mode === 'train');
-  const groups = groupStations(feedStops, new Set(trainPatterns.flatMap(({ stops }) => stops)));
+  const groups = groupStations(feedStops, listTrainStops(patterns));
   const stationIndexById = new Map<string, number>();
   groups.forEach((group, stationIndex) => {
     for (const stop of group.stops) {

@@ -13,22 +13,29 @@ export interface Footpath {
 }
 
 interface Edge extends Footpath {
-  minChangeSeconds?: number;
+  minChangeSeconds: number;
 }
 
 /** Walking speed along the straight line, which allows for detours. */
 const STRAIGHT_LINE_METERS_PER_SECOND = 1;
 
+/** To cross the station and be on the platform before the doors close. */
+const TRAIN_BOARDING_SECONDS = 4 * 60;
+
 export function buildTransfers(
   stops: FeedStop[],
   footpaths: Footpath[],
   rules: TransferRule[],
+  trainStops: Set<FeedStop>,
 ): Pick<Timetable, 'outgoingTransfers' | 'incomingTransfers'> {
   const edges = new Map<number, Edge>();
   const getKey = (from: number, to: number): number => from * stops.length + to;
   const sameStopPaths = stops.map((_, stopIndex) => createFootpath(stopIndex, stopIndex, 0));
   for (const path of [...sameStopPaths, ...footpaths]) {
-    edges.set(getKey(path.fromStopIndex, path.toStopIndex), path);
+    const { fromStopIndex: from, toStopIndex: to } = path;
+    const entersTrainStation = trainStops.has(stops[to]!) && !trainStops.has(stops[from]!);
+    const minChangeSeconds = entersTrainStation ? path.walkSeconds + TRAIN_BOARDING_SECONDS : 0;
+    edges.set(getKey(from, to), { ...path, minChangeSeconds });
   }
 
   for (const { from, to, rule } of expandRules(stops, rules)) {
@@ -97,6 +104,6 @@ function packEdges(
     stopIndexes: Int32Array.from(sortedEntries, (edge) => edge[otherEnd]),
     walkSeconds: Int32Array.from(sortedEntries, (edge) => edge.walkSeconds),
     stepFreeSeconds: Int32Array.from(sortedEntries, (edge) => edge.stepFreeSeconds ?? UNREACHABLE),
-    minChangeSeconds: Int32Array.from(sortedEntries, (edge) => edge.minChangeSeconds ?? 0),
+    minChangeSeconds: Int32Array.from(sortedEntries, (edge) => edge.minChangeSeconds),
   };
 }

@@ -68,6 +68,10 @@ export function groupPatterns(
   return servedPatterns;
 }
 
+export function listTrainStops(patterns: FeedPattern[]): Set<FeedStop> {
+  return new Set(patterns.flatMap(({ route, stops }) => (route.mode === 'train' ? stops : [])));
+}
+
 function createPattern(
   { route, directionId, shapeId }: FeedTrip,
   stopTimes: StopTime[],

@@ -4,6 +4,7 @@ import { buildPatterns, buildTrips } from './build-patterns.ts';
 import { buildShapes, type TraceShape } from './build-shapes.ts';
 import { buildStations } from './build-stations.ts';
 import { buildTransfers, type Footpath } from './build-transfers.ts';
+import { listTrainStops } from './group-patterns.ts';
 import { wrapError } from './gtfs-error.ts';
 import { SequencePool, TextPool, type Pools } from './pools.ts';
 import { readFeed, type FeedConfig, type FeedData, type FeedReport } from './read-feed.ts';
@@ -64,7 +65,12 @@ function buildTimetable(feeds: FeedData[], pools: Pools, options: ImportOptions)
     lines,
     ...buildStations(stops, stopIndexById, lines, patterns),
     ...buildPatterns(patterns, stopIndexById, lineIndexById),
-    ...buildTransfers(stops, options.computeFootpaths(stops), transferRules),
+    ...buildTransfers(
+      stops,
+      options.computeFootpaths(stops),
+      transferRules,
+      listTrainStops(patterns),
+    ),
     trips: buildTrips(patterns, services),
     timeProfiles: pools.timeProfiles.toArray(),
     stopLabels: pools.stopLabels.toArray(),

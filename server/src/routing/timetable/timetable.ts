@@ -114,7 +114,7 @@ export interface Transfers {
   walkSeconds: Int32Array;
   /** UNREACHABLE when every path has stairs. */
   stepFreeSeconds: Int32Array;
-  /** `min_transfer_time` of transfers.txt, or 0. */
+  /** `min_transfer_time` of transfers.txt, the time to reach a train, or 0. */
   minChangeSeconds: Int32Array;
 }
 
