@@ -15,6 +15,8 @@ it.each([
   ['paris', 'stop', /Paris Montparnasse/],
   ['comerce', 'stop', /^Commerce$/],
   ['airport', 'stop', /^Aéroport$/],
+  ['aeroport nantes', 'stop', /^Aéroport$/],
+  ['rue lafayette', 'street', /^Rue La Fayette$/],
   ['neustrie bouguenais', 'stop', /^Neustrie$/],
   ['st etienne de montluc', 'town', /^Saint-Étienne-de-Montluc$/],
   ['12 crebilon nantes', 'address', /^12 Rue Crébillon$/],

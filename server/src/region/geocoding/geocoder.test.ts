@@ -94,6 +94,10 @@ describe('search', () => {
     expect(searchNames('22 rue crebillon')).toEqual(['20 Rue Crébillon', 'Rue Crébillon']);
   });
 
+  it('does not read the number in a street name as a house number', () => {
+    expect(searchNames('rue du 14 juillet')).toEqual(['Rue du 14 Juillet']);
+  });
+
   it('ranks the nearer of two streets with one name first', () => {
     expect(searchLocalities('rue de la paix', points.I)).toEqual(['Nantes', 'Rezé']);
     expect(searchLocalities('rue de la paix', points.L)).toEqual(['Rezé', 'Nantes']);

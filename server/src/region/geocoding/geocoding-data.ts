@@ -10,6 +10,8 @@ export interface NamedLocation extends LatLon {
   name: string;
   /** The town that contains the location. */
   locality: string | null;
+  /** Where `locality` is unknown: the city that a query may add, as in "aéroport Nantes". */
+  nearbyCity?: string;
   /** From 0 to 1: how likely the location is to be a destination. */
   importance: number;
   aliases?: string[];
@@ -31,6 +33,7 @@ export interface StreetPoints {
 
 export interface GeocodingData {
   streets: NamedLocation[];
+  /** Most important first. */
   towns: NamedLocation[];
   pointsOfInterest: NamedLocation[];
   addresses: StreetPoints & { houseNumbers: string[] };

@@ -1,5 +1,5 @@
 import { expandAbbreviation, splitWords } from './text.ts';
-import { isStreetType } from './vocabulary.ts';
+import { isStopWord, isStreetType } from './vocabulary.ts';
 
 /** A query read as a house number and the words that name its street. */
 interface AddressQuery {
@@ -21,7 +21,9 @@ export function getHouseNumberKey(houseNumber: string): string {
 
 /** Reads the first and the last number of `words` as the house number; a street name may have one. */
 export function findAddressQueries(words: readonly string[]): AddressQuery[] {
-  const positions = [...words.keys()].filter((position) => NUMBER_PATTERN.test(words[position]!));
+  const positions = [...words.keys()].filter(
+    (position) => NUMBER_PATTERN.test(words[position]!) && !isStopWord(words[position - 1] ?? ''),
+  );
   return positions
     .filter((_, index) => index === 0 || index === positions.length - 1)
     .flatMap((start) =>

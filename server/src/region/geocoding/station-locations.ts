@@ -1,7 +1,7 @@
+import { getDistanceMeters } from '../../routing/geo.ts';
 import type { Station, TransitMode } from '../../routing/timetable/timetable.ts';
 import { findNearestStreet } from './addresses.ts';
-import type { StreetData } from './addresses.ts';
-import type { NamedLocation } from './geocoding-data.ts';
+import type { GeocodingData, NamedLocation } from './geocoding-data.ts';
 
 const IMPORTANCE_BY_MODE: Record<TransitMode, number> = {
   train: 0.75,
@@ -12,10 +12,12 @@ const IMPORTANCE_BY_MODE: Record<TransitMode, number> = {
   coach: 0.35,
 };
 const IMPORTANCE_PER_LINE_DOUBLING = 0.05;
+const METROPOLIS_RADIUS_METERS = 20_000;
 const LOCALITY_RADIUS_METERS = 150;
 
-export function toStationLocation(station: Station, streetData: StreetData): NamedLocation {
+export function toStationLocation(station: Station, data: GeocodingData): NamedLocation {
   const { id, name, lat, lon, modes, lineIndexes } = station;
+  const [city] = data.towns;
   const isRailwayStation = modes.includes('train');
   const modeImportance = Math.max(0, ...modes.map((mode) => IMPORTANCE_BY_MODE[mode]));
   const lineImportance = IMPORTANCE_PER_LINE_DOUBLING * Math.log2(lineIndexes.length || 1);
@@ -23,7 +25,9 @@ export function toStationLocation(station: Station, streetData: StreetData): Nam
     id,
     kind: 'stop',
     name,
-    locality: findNearestStreet(streetData, station, LOCALITY_RADIUS_METERS)?.locality ?? null,
+    locality: findNearestStreet(data, station, LOCALITY_RADIUS_METERS)?.locality ?? null,
+    nearbyCity:
+      city && getDistanceMeters(city, station) <= METROPOLIS_RADIUS_METERS ? city.name : undefined,
     lat,
     lon,
     importance: Math.min(1, modeImportance + lineImportance),

@@ -37,8 +37,8 @@ export function buildTextIndex(locations: readonly NamedLocation[]): TextIndex {
   const getTerms = memoize((text: string) => splitWords(text).map(expandAbbreviation).map(getTerm));
 
   for (const [locationIndex, location] of locations.entries()) {
-    const { name, aliases = [], keywords = '', locality, address = '' } = location;
-    const contextTerms = [...getTerms(locality ?? ''), ...getTerms(address)];
+    const { name, aliases = [], keywords = '', locality, nearbyCity = '', address = '' } = location;
+    const contextTerms = [...getTerms(locality ?? nearbyCity), ...getTerms(address)];
     for (const text of [name, ...aliases]) {
       addEntry({
         locationIndex,
@@ -70,7 +70,9 @@ function addEntry(entry: IndexEntry): void {
 }
 
 function joinCompounds(text: string): string[] {
+  // A name such as "La Fayette" is often written as one word.
   return text
+    .replace(/\b(La|Le) /g, '$1-')
     .split(' ')
     .filter((word) => /.['’.-]./.test(word))
     .map((compound) => splitWords(compound).join(''));

@@ -88,7 +88,7 @@ function scoreEntry(entry: IndexEntry, queryWords: readonly QueryWord[]): number
   let weightedQuality = 0;
   let coveredWeight = 0;
   let hasOwnMatch = false;
-  let bonus = entry.isAlias ? -ALIAS_PENALTY : 0;
+  let bonus = entry.alias === null ? 0 : -ALIAS_PENALTY;
 
   for (const word of queryWords) {
     const position = findBestPosition(nameTerms, word, usedPositionBits);

@@ -39,5 +39,5 @@ export function expandAbbreviation(word: string): string {
 
 /** Returns a key that is equal for all spellings of one name. */
 export function getNameKey(name: string): string {
-  return splitWords(name).map(expandAbbreviation).join('-');
+  return splitWords(name).map(expandAbbreviation).join('');
 }

@@ -4,7 +4,7 @@ import type { OsmFeature } from './features.ts';
 import type { OsmExtract } from './osm-extract.ts';
 import { isAffirmative, isOneOf } from './way-tags.ts';
 
-export interface Facility extends LatLon {
+interface Facility extends LatLon {
   id: string;
   name: string;
   capacity: number | null;
@@ -14,7 +14,7 @@ export interface CarParkFacility extends Facility {
   isParkAndRide: boolean;
 }
 
-export interface Facilities {
+interface Facilities {
   bikeStations: Facility[];
   carStations: Facility[];
   carParks: CarParkFacility[];

@@ -1,9 +1,9 @@
 import { getDistanceMeters } from '../geo.ts';
 import type { LatLon } from '../geo.ts';
+import { findArrival } from './arrivals.ts';
 import { buildSteps } from './directions.ts';
 import { getArcPathPoints, joinPaths } from './edge-geometry.ts';
 import type { StreetLink } from './edge-geometry.ts';
-import { findArrival } from './arrivals.ts';
 import { runSearch } from './graph-search.ts';
 import { createLinkFinder } from './link-finder.ts';
 import type { RoadSpeeds } from './road-speeds.ts';
@@ -44,7 +44,7 @@ export interface ReachedTarget {
 }
 
 /** The result of a bounded search. It stays valid while the router runs other searches. */
-export interface TargetSearch {
+interface TargetSearch {
   reachedTargets: ReachedTarget[];
   getPath: (targetIndex: number) => StreetPath;
 }
