@@ -214,4 +214,8 @@ input[autocomplete='one-time-code'] {
   .choice-group .choice {
     flex: 1 1 auto;
   }
+
+  .choice-group .choice:not(:has(small)) {
+    flex-basis: 40%;
+  }
 }

@@ -1,9 +1,12 @@
-let hasUnsavedText = document.querySelector('[data-unsaved]') !== null;
+let hasUnsavedText =
+  document.querySelector('[data-unsaved], form:has(textarea) .field-error') !== null;
 
 document.querySelector('[aria-invalid="true"]')?.focus();
 
 document.addEventListener('input', ({ target }) => {
   if (target.name && target.form?.querySelector('textarea')) hasUnsavedText = true;
+  target.closest('.field')?.querySelector('.field-error')?.remove();
+  target.ariaInvalid = null;
 });
 
 document.addEventListener('submit', (event) => {

@@ -114,7 +114,7 @@ a {
 
 /* A popover on narrow screens, and always visible on wide ones. */
 .sidebar {
-  inset: 0 auto 0 0;
+  inset: 0 0 0 auto;
   flex-direction: column;
   width: 16rem;
   max-width: 85vw;
@@ -243,6 +243,7 @@ form {
   }
 
   .sidebar {
+    inset: 0 auto 0 0;
     display: flex;
   }
 

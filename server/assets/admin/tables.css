@@ -93,4 +93,17 @@ td::before {
   td + td:not([data-header=''])::before {
     content: attr(data-header);
   }
+
+  /* A badge in the second column needs no label, and fits beside the row's heading. */
+  tr:has(> :nth-child(2) > div > .badge:only-child) {
+    grid-template-columns: 1fr auto;
+
+    > :nth-child(2)::before {
+      display: none;
+    }
+
+    > :nth-child(n + 3) {
+      grid-column: span 2;
+    }
+  }
 }

@@ -4,7 +4,7 @@ import { favourites } from '../../src/db/schema/favourites.ts';
 import { pushDevices } from '../../src/db/schema/push-devices.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { createSubscriber } from '../support/disruptions.ts';
-import { signInTraveller } from '../support/sign-in.ts';
+import { signInStaff, signInTraveller } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
 
 const testApp = await createTestApp();
@@ -58,6 +58,17 @@ it('ignores the fields that a user cannot set', async () => {
   });
 
   expect(response.json()).toMatchObject({ email: traveller.email, postpaidEnabled: false });
+});
+
+it('shows markup in a display name as text to staff', async () => {
+  const traveller = await signInTraveller(context);
+  const staff = await signInStaff(app, context);
+  await patchAccount(traveller, { displayName: '<img src=x>' });
+
+  const { body } = await staff.get(`/admin/travellers/${traveller.userId}`);
+
+  expect(body).toContain('&lt;img src=x>');
+  expect(body).not.toContain('<img src=x');
 });
 
 it('exports the data of the user alone, without tokens', async () => {

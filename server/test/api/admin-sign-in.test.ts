@@ -6,7 +6,7 @@ import { createAdminClient, generateEmail } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
 
 const { app, context, clock, simulators, faults } = await createTestApp({
-  environment: { PUBLIC_URL: 'https://vialo.example' },
+  environment: { PUBLIC_URL: 'https://vialo.example', LOG_LEVEL: 'silent' },
 });
 
 let client;

@@ -4,10 +4,14 @@ import { listDisruptions } from '../../modules/disruptions/disruptions.ts';
 import { Card, Statistics } from '../components/content.tsx';
 import { Page } from '../components/page.tsx';
 import { NewDisruptionButton } from '../disruptions/list-page.tsx';
-import { formatCount } from '../format-count.ts';
 import { sendPage } from '../responses.tsx';
 import { SourceTable } from './source-table.tsx';
-import { ExpiryNotice, ExpiryTable, getFeedExpiry } from './timetable-expiry.tsx';
+import {
+  ExpiryNotice,
+  ExpiryTable,
+  formatRemainingDays,
+  getFeedExpiry,
+} from './timetable-expiry.tsx';
 
 export function registerOverviewPage(app: ApiInstance, context: AppContext): void {
   const { liveData, region, clock } = context;
@@ -21,7 +25,7 @@ export function registerOverviewPage(app: ApiInstance, context: AppContext): voi
       { label: 'Live sources', value: `${healthyCount} / ${sources.length}`, hint: 'up to date' },
       {
         label: 'Timetables',
-        value: formatCount(remainingDays, 'day'),
+        value: formatRemainingDays(remainingDays),
         hint: 'until the first ends',
       },
       { label: 'Disruptions', value: listDisruptions(context).length, hint: 'current or upcoming' },

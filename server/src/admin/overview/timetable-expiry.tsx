@@ -25,6 +25,10 @@ export function getFeedExpiry({ id, timeZone, lastServiceDay }: Feed, now: Date)
   };
 }
 
+export function formatRemainingDays(remainingDays: number): string {
+  return remainingDays > 365 ? '1+ year' : formatCount(remainingDays, 'day');
+}
+
 export function ExpiryNotice({ expiries }: { expiries: FeedExpiry[] }): JSX.Element | null {
   const dueExpiries = expiries.filter(({ remainingDays }) => remainingDays <= WARNING_DAYS);
   if (dueExpiries.length === 0) return null;
@@ -58,7 +62,7 @@ function ExpiryBadge({ remainingDays }: { remainingDays: number }): JSX.Element 
   if (remainingDays === 0) return <Badge tone="danger">Ends today</Badge>;
   return (
     <Badge tone={remainingDays <= WARNING_DAYS ? 'warning' : 'success'}>
-      {formatCount(remainingDays, 'day')} left
+      {formatRemainingDays(remainingDays)} left
     </Badge>
   );
 }

@@ -8,7 +8,7 @@ import type { FormState } from '../form-state.ts';
 export function EmailPage({ form }: { form: FormState }): JSX.Element {
   return (
     <StandalonePage title="Staff sign-in" icon={mdiAccountKeyOutline}>
-      <p class="secondary">We’ll email you a 6-digit code. There is no password.</p>
+      <p class="secondary">We’ll email you a 6-digit code.</p>
       <Form action="/admin/sign-in" state={form}>
         <HiddenField name="next" />
         <TextField name="email" label="Work email" type="email" autocomplete="email" autofocus />

@@ -39,7 +39,7 @@ export async function fanOutDisruption(context: AppContext, disruptionId: string
       .set({ isPushPending: false })
       .where(and(hasId, disruptions.isPushPending))
       .returning();
-    if (!disruption) return;
+    if (!disruption || !context.gateways.push) return;
 
     const lines = findLines(region.timetable, disruption.lineIds);
     const message = createDisruptionPush(disruption, lines, region.timeZone, clock.now());
