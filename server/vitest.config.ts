@@ -8,7 +8,7 @@ export default defineConfig({
     hookTimeout: 300_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{src,dev}/**/*.test.{ts,tsx}'] } },
-      { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
+      { extends: true, test: { name: 'api', isolate: false, include: ['test/api/**/*.test.ts'] } },
       {
         extends: true,
         test: { name: 'reference', include: ['test/reference/**/*.test.ts'], testTimeout: 300_000 },

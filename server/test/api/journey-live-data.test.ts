@@ -74,7 +74,12 @@ describe('POST /journeys/refresh', () => {
   });
 
   it('reports a first station that has run out of bikes', async () => {
-    const bikeJourney = journeys.find(({ directMode }) => directMode === 'bike');
+    const bikeSearch = {
+      from: DEMO_LOCATIONS.southBank,
+      to: DEMO_LOCATIONS.university,
+      preferences: { modes: ['bike'] },
+    };
+    const [bikeJourney] = (await requestJourneys(testApp.app, bikeSearch)).journeys;
     await runScenario(testApp, 'set-bike-count', {
       station: bikeJourney.legs[1].fromName,
       count: '0',

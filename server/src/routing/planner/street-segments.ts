@@ -1,6 +1,7 @@
-import type { StreetProfile } from '../streets/street-graph.ts';
+import { getDistanceMeters, type LatLon } from '../geo.ts';
+import { WALK_SPEED_METERS_PER_SECOND } from '../streets/street-graph.ts';
 import type { StreetPath } from '../streets/street-path.ts';
-import type { StreetTargets } from '../streets/street-targets.ts';
+import type { LinkedPoint, StreetTargets } from '../streets/street-targets.ts';
 import {
   createItinerary,
   scheduleFrom,
@@ -82,25 +83,22 @@ export function findDrivingPath(
   return planner.streetRouter.findPath({ from, to, profile: 'car', roadSpeeds });
 }
 
-/** Returns the path of a segment whose duration comes from a precomputed table. */
-export function getKnownPath(
-  planner: Planner,
-  profile: StreetProfile,
-  { from, to }: SegmentEnds,
-): StreetPath {
-  const path = planner.streetRouter.findPath({ from, to, profile });
-  if (!path) throw new Error(`No path with profile=${profile} from "${from.name}" to "${to.name}"`);
-  return path;
+/**
+ * Returns the path of a segment whose duration comes from a precomputed table. `ends` are the
+ * linked points that the table was computed with.
+ */
+export function getKnownPath(planner: Planner, { from, to }: SegmentEnds<LinkedPoint>): StreetPath {
+  // transfers.txt can declare a change between stops that no street joins.
+  return (
+    planner.streetRouter.findPath({ from, to, profile: from.profile }) ??
+    createStraightPath(from, to)
+  );
 }
 
-export function createKnownWalk(
-  planner: Planner,
-  { preferences }: PlanRequest,
-  ends: SegmentEnds,
-  durationSeconds: number,
-): StreetSegment {
-  const getPath = (): StreetPath => getKnownPath(planner, getWalkProfile(preferences), ends);
-  return { mode: 'walk', ...ends, durationSeconds, getPath };
+function createStraightPath(from: LatLon, to: LatLon): StreetPath {
+  const distanceMeters = Math.round(getDistanceMeters(from, to));
+  const durationSeconds = Math.round(distanceMeters / WALK_SPEED_METERS_PER_SECOND);
+  return { durationSeconds, distanceMeters, geometry: [from, to], steps: [], isApproximate: true };
 }
 
 export function scheduleAtRequestedTime(

@@ -111,14 +111,15 @@ function selectCandidates(
     hasNeedlessWait(request, itinerary, rival);
 
   const competitive = found.filter(
-    (itinerary) => isRequired(itinerary) || !rivals.some((rival) => isInferior(itinerary, rival)),
+    (itinerary) => !rivals.some((rival) => isInferior(itinerary, rival)),
   );
   const distinct = competitive.filter(
-    (itinerary) =>
-      isRequired(itinerary) ||
-      !competitive.some((rival) => isNearDuplicate(request, itinerary, rival)),
+    (itinerary) => !competitive.some((rival) => isNearDuplicate(request, itinerary, rival)),
   );
-  return sortBy(distinct, [(itinerary) => getStartPosition(request.timeMode, itinerary)]);
+  const selected = found.filter(
+    (itinerary) => isRequired(itinerary) || distinct.includes(itinerary),
+  );
+  return sortBy(selected, [(itinerary) => getStartPosition(request.timeMode, itinerary)]);
 }
 
 /** The itinerary that ends soonest and, among those, takes the least effort. */

@@ -1,10 +1,16 @@
 import type { TransitPath } from '../raptor/transit-query.ts';
-import { createItinerary, scheduleFrom, type Itinerary, type PlannedLeg } from './itinerary.ts';
+import {
+  createItinerary,
+  scheduleFrom,
+  type Itinerary,
+  type PlannedLeg,
+  type StreetSegment,
+} from './itinerary.ts';
 import { toSearchAxis, type PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
-import { getMaxWalkSeconds, getTransitModes } from './preferences.ts';
+import { getMaxWalkSeconds, getTransitModes, getWalkProfile } from './preferences.ts';
 import type { StopConnections } from './stop-connection.ts';
-import { createKnownWalk } from './street-segments.ts';
+import { getKnownPath } from './street-segments.ts';
 
 const MIN_CHANGE_SECONDS = 120;
 
@@ -72,10 +78,10 @@ function toItinerary(
     const nextRide = path.rides[index + 1];
     const segments = nextRide
       ? [
-          createKnownWalk(
+          createChangeWalk(
             planner,
             request,
-            { from: to, to: stops[nextRide.fromStopIndex]! },
+            [ride.toStopIndex, nextRide.fromStopIndex],
             path.transferWalkSeconds[index]!,
           ),
         ]
@@ -83,4 +89,22 @@ function toItinerary(
     legs.push(...scheduleFrom(ride.arrivalTime, segments));
   });
   return createItinerary(legs);
+}
+
+function createChangeWalk(
+  planner: Planner,
+  { preferences }: PlanRequest,
+  [fromStopIndex, toStopIndex]: [number, number],
+  durationSeconds: number,
+): StreetSegment {
+  const { stops } = planner.timetable;
+  const { points } = planner.stopTargets[getWalkProfile(preferences)];
+  return {
+    mode: 'walk',
+    from: stops[fromStopIndex]!,
+    to: stops[toStopIndex]!,
+    durationSeconds,
+    getPath: () =>
+      getKnownPath(planner, { from: points[fromStopIndex]!, to: points[toStopIndex]! }),
+  };
 }

@@ -1,4 +1,5 @@
 import { getDistanceMeters } from '../../geo.ts';
+import type { ReachedTarget } from '../../streets/street-router.ts';
 import type { Itinerary, NamedPoint, SharingStation, StreetSegment } from '../itinerary.ts';
 import type { PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
@@ -6,7 +7,6 @@ import { getTransitModes, getWalkProfile } from '../preferences.ts';
 import type { Direction } from '../station-network.ts';
 import { isServedBy, type StopConnection } from '../stop-connection.ts';
 import {
-  createKnownWalk,
   getKnownPath,
   orderEnds,
   scheduleAtRequestedTime,
@@ -21,6 +21,14 @@ const STRAIGHT_LINE_METERS_PER_SECOND = 3.2;
 
 /** The walk between each end of the journey and its dock. */
 export type DockWalks = Record<Direction, TargetWalk | undefined>;
+
+/** From one end of the journey: a walk to a dock, a ride to a second dock, and a walk to a stop. */
+interface BikeFeeder {
+  dockWalk: TargetWalk;
+  ride: ReachedTarget;
+  stopWalk: ReachedTarget;
+  durationSeconds: number;
+}
 
 export function findDockWalks(planner: Planner, request: PlanRequest): DockWalks {
   const findDockWalk = (direction: Direction): TargetWalk | undefined =>
@@ -59,50 +67,68 @@ export function findBikeConnections(
 ): StopConnection[] {
   const { bikeStations, preferences } = request;
   const network = planner.getBikeNetwork(bikeStations);
-  const connectionsByStop = new Map<number, StopConnection>();
+  const feedersByStop = new Map<number, BikeFeeder>();
 
-  for (const reached of network.getStationsInBikeRange(dockWalk.targetIndex, direction)) {
-    const station = bikeStations[reached.targetIndex]!;
-    const ends = orderEnds(direction, bikeStations[dockWalk.targetIndex]!, station);
-    if (!isUsefulRide(request, ends.from, ends.to)) continue;
-    const ride: StreetSegment = {
-      mode: 'bike',
-      from: ends.from,
-      to: ends.to,
-      durationSeconds: reached.durationSeconds + UNLOCK_AND_DOCK_SECONDS,
-      getPath: () => getKnownPath(planner, 'bike', ends),
-    };
-
+  for (const ride of network.getStationsInBikeRange(dockWalk.targetIndex, direction)) {
+    const { from, to } = orderEnds(direction, dockWalk.targetIndex, ride.targetIndex);
+    if (!isUsefulRide(request, bikeStations[from]!, bikeStations[to]!)) continue;
+    const dockedSeconds =
+      dockWalk.walk.durationSeconds + ride.durationSeconds + UNLOCK_AND_DOCK_SECONDS;
     for (const stopWalk of network.getStopsInWalkRange(
-      reached.targetIndex,
+      ride.targetIndex,
       getWalkProfile(preferences),
     )) {
-      const stopIndex = stopWalk.targetIndex;
-      const durationSeconds =
-        dockWalk.walk.durationSeconds + ride.durationSeconds + stopWalk.durationSeconds;
-      if (durationSeconds >= (connectionsByStop.get(stopIndex)?.durationSeconds ?? Infinity))
-        continue;
-      const getSegments = (): StreetSegment[] => {
-        const walkEnds = orderEnds<NamedPoint>(
-          direction,
-          station,
-          planner.timetable.stops[stopIndex]!,
-        );
-        const segments = [
-          dockWalk.walk,
-          ride,
-          createKnownWalk(planner, request, walkEnds, stopWalk.durationSeconds),
-        ];
-        return direction === 'forward' ? segments : segments.reverse();
-      };
-      connectionsByStop.set(stopIndex, { stopIndex, durationSeconds, getSegments });
+      const durationSeconds = dockedSeconds + stopWalk.durationSeconds;
+      if (
+        durationSeconds < (feedersByStop.get(stopWalk.targetIndex)?.durationSeconds ?? Infinity)
+      ) {
+        feedersByStop.set(stopWalk.targetIndex, { dockWalk, ride, stopWalk, durationSeconds });
+      }
     }
   }
 
   const modes = getTransitModes(preferences);
-  return [...connectionsByStop.values()].filter(({ stopIndex }) =>
-    isServedBy(planner.timetable, stopIndex, modes),
-  );
+  return [...feedersByStop]
+    .filter(([stopIndex]) => isServedBy(planner.timetable, stopIndex, modes))
+    .map(([stopIndex, feeder]) => ({
+      stopIndex,
+      durationSeconds: feeder.durationSeconds,
+      getSegments: () => createFeederSegments(planner, request, direction, feeder),
+    }));
+}
+
+function createFeederSegments(
+  planner: Planner,
+  { bikeStations, preferences }: PlanRequest,
+  direction: Direction,
+  { dockWalk, ride, stopWalk }: BikeFeeder,
+): StreetSegment[] {
+  const profile = getWalkProfile(preferences);
+  const network = planner.getBikeNetwork(bikeStations);
+  const bikePoints = network.getTargets('bike').points;
+  const stationPoint = network.getTargets(profile).points[ride.targetIndex]!;
+  const stopPoint = planner.stopTargets[profile].points[stopWalk.targetIndex]!;
+  const station = bikeStations[ride.targetIndex]!;
+  const segments: StreetSegment[] = [
+    dockWalk.walk,
+    {
+      mode: 'bike',
+      ...orderEnds(direction, bikeStations[dockWalk.targetIndex]!, station),
+      durationSeconds: ride.durationSeconds + UNLOCK_AND_DOCK_SECONDS,
+      getPath: () =>
+        getKnownPath(
+          planner,
+          orderEnds(direction, bikePoints[dockWalk.targetIndex]!, bikePoints[ride.targetIndex]!),
+        ),
+    },
+    {
+      mode: 'walk',
+      ...orderEnds<NamedPoint>(direction, station, planner.timetable.stops[stopWalk.targetIndex]!),
+      durationSeconds: stopWalk.durationSeconds,
+      getPath: () => getKnownPath(planner, orderEnds(direction, stationPoint, stopPoint)),
+    },
+  ];
+  return direction === 'forward' ? segments : segments.reverse();
 }
 
 function isUsefulRide(request: PlanRequest, from: SharingStation, to: SharingStation): boolean {
