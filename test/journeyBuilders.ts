@@ -81,14 +81,12 @@ export function buildTransitLeg(
     isCancelled: false,
     isTightChange: false,
     accessibility: 'unknown',
-    intermediateStops: calls
-      .slice(1, -1)
-      .map(([name, time, offset]) => ({
-        id: `naolib:${name}`,
-        name,
-        ...toLatLon(offset),
-        arriveAt: toDateTime(time),
-      })),
+    intermediateStops: calls.slice(1, -1).map(([name, time, offset]) => ({
+      id: `naolib:${name}`,
+      name,
+      ...toLatLon(offset),
+      arriveAt: toDateTime(time),
+    })),
     nextDepartures: [],
     productId: 'single',
     ...transitOverrides,
@@ -137,8 +135,18 @@ export function buildTramJourney(
       ['Chantiers Navals', '08:49', [0, 0]],
       {
         directions: [
-          { maneuver: 'depart', streetName: 'Rue Crébillon', distanceMeters: 200 },
-          { maneuver: 'left', streetName: 'Quai de la Fosse', distanceMeters: 100 },
+          {
+            maneuver: 'depart',
+            wayType: 'street',
+            streetName: 'Rue Crébillon',
+            distanceMeters: 200,
+          },
+          {
+            maneuver: 'left',
+            wayType: 'street',
+            streetName: 'Quai de la Fosse',
+            distanceMeters: 100,
+          },
         ],
       },
     ),

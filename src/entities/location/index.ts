@@ -5,5 +5,6 @@ export {
   useRecentLocationsStore,
   type RecentLocation,
 } from './model/recentLocationsStore';
+export { POI_ICONS } from './model/poiIcons';
 export { useRegionPosition } from './model/useRegionPosition';
 export { PositionNotice } from './ui/PositionNotice';

@@ -30,7 +30,7 @@ export { Badge, DelayBadge, getDelayTone } from './primitives/Badge';
 export { Icon, IconCircle, LiveIcon, Spinner, type IconName } from './primitives/Icon';
 export { SegmentedProgress } from './primitives/SegmentedProgress';
 export { Span, Text } from './primitives/Text';
-export { useTheme, type ColorName } from './theme/theme';
+export { useTheme, type ColorName, type Theme } from './theme/theme';
 export { ThemeProvider } from './theme/ThemeProvider';
 export type { Tone } from './theme/tones';
 export { useAppFonts } from './theme/useAppFonts';

@@ -8,6 +8,7 @@ interface JourneyText {
   formatTimeRange: (journey: Journey) => string;
   formatChanges: (journey: Journey) => string;
   formatCost: (journey: Journey) => string;
+  /** Empty when the emissions are unknown. */
   formatEmissions: (journey: Journey) => string;
   /** The live counts or waiting time of a bike, car, taxi or carpool leg; otherwise empty. */
   formatAvailability: (leg: Leg) => string;
@@ -43,11 +44,12 @@ export function useJourneyText(): JourneyText {
     ]);
   }
 
-  function formatDirection({ maneuver, streetName }: StreetDirection): string {
+  function formatDirection({ maneuver, streetName, wayType }: StreetDirection): string {
     const action = t(`maneuver.${maneuver}`);
-    if (!streetName) return action;
-    const isTurn = maneuver !== 'depart' && maneuver !== 'straight';
-    return t(isTurn ? 'maneuver.onto' : 'maneuver.along', { action, street: streetName });
+    const street = streetName ?? (wayType === 'street' ? null : t(`wayType.${wayType}`));
+    if (!street) return action;
+    const isTurn = maneuver !== 'depart' && maneuver !== 'continue';
+    return t(isTurn ? 'maneuver.onto' : 'maneuver.along', { action, street });
   }
 
   function formatProblem({ kind, legIndex }: JourneyProblem, journey: Journey): string {
@@ -67,7 +69,7 @@ export function useJourneyText(): JourneyText {
       transfers === 0 ? t('journey.direct') : t('journey.changes', { count: transfers }),
     formatCost,
     formatEmissions: ({ co2Grams }) =>
-      t('journey.emissions', { mass: formatters.formatMass(co2Grams) }),
+      co2Grams === null ? '' : t('journey.emissions', { mass: formatters.formatMass(co2Grams) }),
     formatAvailability,
     formatDirection,
     formatProblem,

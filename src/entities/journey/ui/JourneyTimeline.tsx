@@ -6,10 +6,18 @@ import type { Journey, Leg } from '@/shared/api';
 import { getMinutesUntil, useFormatters } from '@/shared/lib';
 import { Badge, Text, useTheme } from '@/shared/ui';
 
-import { getLegFill, isRide } from '../model/legs';
+import { getLegStroke, isRide } from '../model/legs';
 import { RideRow } from './RideRow';
 import { StreetLegDetails } from './StreetLegDetails';
 import { TimelineRow } from './TimelineRow';
+
+const MIN_WALK_METERS = 25;
+
+/** A journey from or to a stop has a walk of a few metres at that end, which would repeat its name. */
+function dropNegligibleWalks(legs: Leg[]): Leg[] {
+  if (legs.length === 1) return legs;
+  return legs.filter((leg) => isRide(leg) || leg.distanceMeters >= MIN_WALK_METERS);
+}
 
 interface ConnectionRowProps {
   /** The ride that ends here. Undefined at the origin. */
@@ -21,7 +29,7 @@ interface ConnectionRowProps {
 
 function ConnectionRow({ previousRide, leg, nextRide }: ConnectionRowProps): ReactElement {
   const { t } = useTranslation('plan');
-  const { colors } = useTheme();
+  const theme = useTheme();
   const { formatTime, formatArrivalTime, formatDuration } = useFormatters();
   const walk = isRide(leg) ? undefined : leg;
   const platform = previousRide?.transit?.toPlatform;
@@ -33,7 +41,7 @@ function ConnectionRow({ previousRide, leg, nextRide }: ConnectionRowProps): Rea
       time={previousRide ? formatArrivalTime(previousRide.endAt) : formatTime(leg.startAt)}
       title={previousRide?.toName ?? leg.fromName}
       badge={platform ? <Badge label={t('leg.platform', { platform })} /> : null}
-      ringColor={previousRide ? getLegFill(previousRide) : colors['text-secondary']}
+      ringColor={previousRide ? getLegStroke(previousRide, theme) : theme.colors['text-secondary']}
       rail="dotted"
     >
       {walk && <StreetLegDetails leg={walk} />}
@@ -61,7 +69,7 @@ export function JourneyTimeline({
 }: JourneyTimelineProps): ReactElement {
   const { colors } = useTheme();
   const { formatArrivalTime } = useFormatters();
-  const { legs } = journey;
+  const legs = dropNegligibleWalks(journey.legs);
 
   return (
     <View>

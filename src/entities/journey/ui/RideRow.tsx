@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { LineBadge, useLineLabel } from '@/entities/line/@x/journey';
 import type { Leg } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
-import { Badge, DelayBadge, getDelayTone, Text } from '@/shared/ui';
+import { Badge, DelayBadge, getDelayTone, Text, useTheme } from '@/shared/ui';
 
-import { getDepartureDelayMinutes, getLegFill } from '../model/legs';
+import { getDepartureDelayMinutes, getLegStroke } from '../model/legs';
 import { useJourneyText } from '../model/useJourneyText';
 import { StreetLegDetails } from './StreetLegDetails';
 import { TimelineRow } from './TimelineRow';
@@ -36,6 +36,7 @@ interface RideRowProps {
 export function RideRow({ leg, showsAccessibility, children }: RideRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const { formatTime } = useFormatters();
+  const theme = useTheme();
   const { transit } = leg;
   const delayMinutes = transit?.isCancelled ? null : getDepartureDelayMinutes(leg);
   const badge = transit?.isCancelled ? (
@@ -51,7 +52,7 @@ export function RideRow({ leg, showsAccessibility, children }: RideRowProps): Re
       scheduledTime={transit && delayMinutes ? formatTime(transit.scheduledStartAt) : undefined}
       title={leg.fromName}
       badge={badge}
-      ringColor={getLegFill(leg)}
+      ringColor={getLegStroke(leg, theme)}
       rail="solid"
     >
       {transit ? (

@@ -1,3 +1,3 @@
-export { getLineFill, getModeIcon } from '../model/modes';
+export { getLineFill, getModeColor, getModeIcon } from '../model/modes';
 export { useLineLabel } from '../model/useLineLabel';
 export { LineBadge } from '../ui/LineBadge';

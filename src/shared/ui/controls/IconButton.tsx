@@ -6,7 +6,7 @@ import { useTheme, type ColorProps } from '../theme/theme';
 
 const VARIANT_CLASSES = {
   plain: '',
-  floating: 'bg-surface',
+  floating: 'border border-border bg-surface',
   surface: 'bg-surface',
   tonal: 'bg-brand-subtle',
 };

@@ -6,9 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DisruptionNotices } from '@/entities/disruption';
 import { createJourneyFavourite } from '@/entities/favourite';
 import {
-  createJourneyLayers,
   JourneyTimeline,
   StaleDataNotice,
+  useJourneyLayers,
   useJourneyText,
 } from '@/entities/journey';
 import { usePreferencesStore } from '@/entities/preferences';
@@ -42,7 +42,7 @@ export function JourneyDetailPage({
     updatedAt,
   );
   const shareJourney = useShareJourney(journey, isFromCurrentPosition);
-  const layers = useMemo(() => createJourneyLayers(plannedJourney), [plannedJourney]);
+  const layers = useJourneyLayers(plannedJourney);
   const bounds = useMemo(() => getRouteBounds(plannedJourney.legs), [plannedJourney]);
 
   return (

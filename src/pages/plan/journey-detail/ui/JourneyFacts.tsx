@@ -30,7 +30,9 @@ export function JourneyFacts({ journey }: { journey: Journey }): ReactElement {
     <>
       <View className="flex-row flex-wrap gap-2">
         <Fact label={t('detail.cost')} value={formatCost(journey)} />
-        <Fact label={t('detail.emissions')} value={formatMass(journey.co2Grams)} />
+        {journey.co2Grams !== null && (
+          <Fact label={t('detail.emissions')} value={formatMass(journey.co2Grams)} />
+        )}
         {walkMeters > 0 && <Fact label={t('detail.walking')} value={formatDistance(walkMeters)} />}
       </View>
       {journey.isCostPartial && (

@@ -47,6 +47,7 @@ export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactE
   const badges = useJourneyBadges(journey);
   const spokenJourney = useSpokenJourney(journey);
   const [disruption] = useTargetDisruptions({ legs: journey.legs });
+  const headerBadge = journey.labels.length > 0 ? badges[0] : undefined;
   const firstRide = journey.legs.find(isRide);
 
   return (
@@ -58,31 +59,32 @@ export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactE
         disruption?.title,
       ])}
       onPress={onPress}
-      className="gap-2.5 px-4 py-3.5"
+      className="gap-2 px-4 py-3"
     >
       <View className="flex-row items-start gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <Text variant="heading" isTabular className="pr-0.5">
             {formatTimeRange(journey)}
           </Text>
-          {badges.map((badge) => (
-            <Badge key={badge.label} {...badge} />
-          ))}
-          {disruption && <SeverityBadge severity={disruption.severity} />}
+          {headerBadge && <Badge {...headerBadge} />}
         </View>
         <Duration minutes={journey.durationMin} />
       </View>
       <LegBar legs={journey.legs} />
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1 gap-0.5">
-          {firstRide && <FirstBoarding leg={firstRide} now={now} />}
-          <Text variant="caption" color="text-secondary">
-            {joinDetails([formatChanges(journey), formatEmissions(journey)])}
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">{firstRide && <FirstBoarding leg={firstRide} now={now} />}</View>
+          <Text weight="semibold" isTabular className="max-w-[45%] text-right">
+            {formatCost(journey)}
           </Text>
         </View>
-        <Text weight="semibold" isTabular className="max-w-[45%] self-end text-right">
-          {formatCost(journey)}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+          <Text variant="caption" color="text-secondary" className="shrink grow">
+            {joinDetails([formatChanges(journey), formatEmissions(journey)])}
+          </Text>
+          {badges.map((badge) => badge !== headerBadge && <Badge key={badge.label} {...badge} />)}
+          {disruption && <SeverityBadge severity={disruption.severity} />}
+        </View>
       </View>
     </Card>
   );

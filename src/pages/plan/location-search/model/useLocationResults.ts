@@ -1,10 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
-import { useDebounce } from 'use-debounce';
 
 import { useRegionPosition } from '@/entities/location';
 import { useSearchLocations, type GeocodingResult } from '@/shared/api';
-
-const DEBOUNCE_MS = 150;
 
 // About 10 m: GPS noise below that would otherwise change the query key.
 function roundCoordinate(degrees: number): number {
@@ -13,16 +10,14 @@ function roundCoordinate(degrees: number): number {
 
 export function useLocationResults(query: string): UseQueryResult<GeocodingResult[], unknown> {
   const { position } = useRegionPosition();
-  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
   const bias = position && {
     lat: roundCoordinate(position.lat),
     lon: roundCoordinate(position.lon),
   };
   return useSearchLocations(
-    { query: debouncedQuery, ...bias },
+    { query, ...bias },
     {
       query: {
-        enabled: debouncedQuery !== '',
         placeholderData: keepPreviousData,
         select: (response) => response.results,
       },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LineBadgeList, ModeCircle, useLineLabel } from '@/entities/line';
+import { POI_ICONS } from '@/entities/location';
 import type { GeocodingResult } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
@@ -69,7 +70,10 @@ export function LocationRow({
             mainMode ? (
               <ModeCircle mode={mainMode} />
             ) : (
-              <IconCircle name={KIND_ICONS[kind]} color="text-secondary" />
+              <IconCircle
+                name={result.category ? POI_ICONS[result.category] : KIND_ICONS[kind]}
+                color="text-secondary"
+              />
             )
           }
           title={

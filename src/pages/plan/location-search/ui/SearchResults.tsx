@@ -1,20 +1,33 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import { partition } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 
 import { LineBadge, useLineLabel } from '@/entities/line';
 import type { RecentLocation } from '@/entities/location';
-import type { GeocodingResult, LineSummary } from '@/shared/api';
+import { useListLines, type GeocodingResult, type LineSummary } from '@/shared/api';
 import { joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { EmptyState, ErrorState, ListCard, ListRow, ListSkeleton } from '@/shared/ui';
 
+import { getFoldedWords } from '../model/textMatching';
 import { useLocationResults } from '../model/useLocationResults';
-import { useMatchingLines } from '../model/useMatchingLines';
 import { describeResult, LocationRow } from './LocationRow';
 
-function LineResults({ lines }: { lines: LineSummary[] }): ReactElement {
+const DEBOUNCE_MS = 150;
+const MAX_LINE_COUNT = 3;
+
+function isNamedByQuery(line: LineSummary, query: string): boolean {
+  const queryWords = getFoldedWords(query);
+  return getFoldedWords(line.shortName).every((word) => queryWords.includes(word));
+}
+
+function LineResults({ lines }: { lines: LineSummary[] }): ReactElement | null {
   const navigation = useAppNavigation();
   const getLineLabel = useLineLabel();
+  if (lines.length === 0) return null;
+
   return (
     <ListCard>
       {lines.map((line) => (
@@ -44,8 +57,20 @@ export function SearchResults({
   onSelect,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('plan');
-  const { data: results, error, refetch, isFetching } = useLocationResults(query);
-  const lines = useMatchingLines(query, hasTimetableLinks);
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
+  const { data: results, error, refetch, isFetching } = useLocationResults(debouncedQuery);
+  const { data: lines = [] } = useListLines(
+    { query: debouncedQuery, limit: MAX_LINE_COUNT },
+    {
+      query: {
+        enabled: hasTimetableLinks,
+        placeholderData: keepPreviousData,
+        select: (response) => response.lines,
+      },
+    },
+  );
+  // A line that matches only by its terminus is less relevant than the terminus itself.
+  const [namedLines, otherLines] = partition(lines, (line) => isNamedByQuery(line, debouncedQuery));
 
   function selectResult(result: GeocodingResult): void {
     const { id, lat, lon, name } = result;
@@ -70,7 +95,7 @@ export function SearchResults({
   }
   return (
     <>
-      {lines.length > 0 && <LineResults lines={lines} />}
+      <LineResults lines={namedLines} />
       {results.length > 0 && (
         <ListCard>
           {results.map((result) => (
@@ -84,6 +109,7 @@ export function SearchResults({
           ))}
         </ListCard>
       )}
+      <LineResults lines={otherLines} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { getNow } from '@/shared/clock';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation';
 import { EmptyState, Screen } from '@/shared/ui';
 
-/** Validates a shared link and replaces itself with the link's results. */
+/** Validates a shared link and opens its results in the Plan tab. */
 export function SharedJourneyPage({
   route,
   navigation,
@@ -17,8 +17,12 @@ export function SharedJourneyPage({
   const link = useMemo(() => parseJourneyLink(route.params), [route.params]);
 
   useEffect(() => {
-    if (link)
-      navigation.replace('JourneyResults', { ...link, time: dropPastTime(link.time, getNow()) });
+    if (!link) return;
+    const params = { ...link, time: dropPastTime(link.time, getNow()) };
+    navigation.popTo('Tabs', {
+      screen: 'PlanTab',
+      params: { screen: 'JourneyResults', params, initial: false },
+    });
   }, [link, navigation]);
 
   return (

@@ -1,8 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createJourneyLayers } from '@/entities/journey';
+import { useJourneyLayers } from '@/entities/journey';
 import { getLegPath, type ActiveTrip } from '@/features/guide-trip';
 import { useUserLocation } from '@/shared/device';
 import { getBounds, MapView, type MapCamera } from '@/shared/map';
@@ -41,7 +41,7 @@ export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProp
   const { t } = useTranslation('guidance');
   const navigation = useAppNavigation();
   const { position } = useUserLocation();
-  const layers = useMemo(() => createJourneyLayers(trip.journey), [trip.journey]);
+  const layers = useJourneyLayers(trip.journey);
   // While the user explores the map, the camera prop keeps its value so that it is not applied.
   const [pausedCamera, setPausedCamera] = useState<MapCamera | null>(null);
   const [revision, setRevision] = useState(0);

@@ -162,16 +162,20 @@ export const plan = {
   },
   maneuver: {
     depart: 'Set off',
-    straight: 'Continue',
+    continue: 'Continue',
     slight_left: 'Bear left',
     left: 'Turn left',
-    sharp_left: 'Turn sharp left',
     slight_right: 'Bear right',
     right: 'Turn right',
-    sharp_right: 'Turn sharp right',
     u_turn: 'Turn back',
     onto: '{{action}} onto {{street}}',
     along: '{{action}} along {{street}}',
+  },
+  wayType: {
+    footpath: 'the footpath',
+    cycle_path: 'the cycle path',
+    stairs: 'the stairs',
+    roundabout: 'the roundabout',
   },
   problem: {
     trip_cancelled: '{{line}} from {{from}} is cancelled',

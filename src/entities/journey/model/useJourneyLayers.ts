@@ -1,9 +1,12 @@
+import { useMemo } from 'react';
+
 import type { Journey, Leg } from '@/shared/api';
 import type { MapPin, MapRoute } from '@/shared/map';
+import { useTheme, type Theme } from '@/shared/ui';
 
-import { getLegFill, isRide } from './legs';
+import { getLegStroke, isRide } from './legs';
 
-function createLegRoute(leg: Leg): MapRoute {
+function createLegRoute(leg: Leg, theme: Theme): MapRoute {
   if (!isRide(leg)) {
     return { geometry: leg.geometry, pattern: leg.isApproximate ? 'approximate' : 'dotted' };
   }
@@ -11,19 +14,21 @@ function createLegRoute(leg: Leg): MapRoute {
     geometry: leg.geometry,
     pattern: 'solid',
     // Taxi yellow has too little contrast on the light map, so a taxi uses the default colour.
-    color: leg.mode === 'taxi' ? undefined : getLegFill(leg),
+    color: leg.mode === 'taxi' ? undefined : getLegStroke(leg, theme),
     hasRingEnds: true,
     stops: leg.transit?.intermediateStops.map(({ lat, lon, name }) => ({ lat, lon, name })),
   };
 }
 
 /** The `MapView` props that draw a journey. */
-export function createJourneyLayers({ legs, from, to }: Journey): {
+export function useJourneyLayers({ legs, from, to }: Journey): {
   routes: MapRoute[];
   pins: MapPin[];
 } {
+  const theme = useTheme();
+  const routes = useMemo(() => legs.map((leg) => createLegRoute(leg, theme)), [legs, theme]);
   return {
-    routes: legs.map(createLegRoute),
+    routes,
     pins: [
       { id: 'origin', kind: 'origin', lat: from.lat, lon: from.lon },
       { id: 'destination', kind: 'destination', lat: to.lat, lon: to.lon },
