@@ -25,12 +25,15 @@ const OPENABLE_BARRIERS = [
 const MAX_URBAN_LIMIT_KPH = 50;
 const URBAN_SPEED_RATIO = 0.75;
 const OPEN_ROAD_SPEED_RATIO = 0.9;
-const TRAFFIC_SIGNAL_DELAY_SECONDS = 12;
+const TRAFFIC_SIGNAL_DELAY_SECONDS = 8;
 const RESTRICTED_ACCESS_COST_FACTOR = 3;
 const ROAD_COST_FACTORS = new Map([
-  ['tertiary', 1.05],
-  ['unclassified', 1.2],
-  ['residential', 1.3],
+  // A long way round by a ring road must save more than a minute or two.
+  ['trunk', 1.2],
+  ['secondary', 1.1],
+  ['tertiary', 1.25],
+  ['unclassified', 1.4],
+  ['residential', 1.5],
   ['living_street', 1.5],
   ['service', 1.5],
 ]);
