@@ -95,7 +95,13 @@ export function mockApiNetworkError(operationId: OperationId): ApiMock {
   return mockOperation(operationId, () => HttpResponse.error());
 }
 
-/** Never answers, for loading states and for the client's timeout. */
+const pendingResolvers: ((response: Response) => void)[] = [];
+
+export function closePendingRequests(): void {
+  pendingResolvers.splice(0).forEach((resolve) => resolve(HttpResponse.error()));
+}
+
+/** Does not answer during the test, for loading states. */
 export function mockApiPending(operationId: OperationId): ApiMock {
-  return mockOperation(operationId, () => new Promise(() => {}));
+  return mockOperation(operationId, () => new Promise((resolve) => pendingResolvers.push(resolve)));
 }

@@ -5,13 +5,14 @@ import { act, configure, render, screen, userEvent, waitFor } from '@testing-lib
 import { App } from '@/app/entrypoint/App';
 import { queryClient } from '@/app/entrypoint/queryClient';
 import { navigationRef } from '@/app/navigation/navigationRef';
+import { httpClient } from '@/shared/api';
 import { saveSession } from '@/shared/auth';
 import { TAB_NAMES, type ScreenRoutes } from '@/shared/navigation';
 
 import { deviceControls } from '../dev/deviceControls';
 import { useFakeDeviceStore, type FakeDeviceState } from '../dev/fakeDeviceStore';
 import { createTestDevice } from './createTestDevice';
-import { API_URL, apiServer, mockApi } from './mockApi';
+import { API_URL, apiServer, closePendingRequests, mockApi } from './mockApi';
 import { resetStores } from './resettableZustand';
 import { TEST_NOW, testRegion } from './testRegion';
 import { TEST_TOKEN, testUser } from './testUser';
@@ -28,12 +29,29 @@ interface RenderOptions extends Partial<FakeDeviceState> {
 }
 
 let device = createTestDevice();
+let endTest = () => {};
+
+/** Withholds the responses that arrive after the returned function is called. */
+function isolateResponses(): () => void {
+  let hasEnded = false;
+  const neverSettled = new Promise<never>(() => {});
+  const interceptorId = httpClient.interceptors.response.use(
+    (response) => (hasEnded ? neverSettled : response),
+    (error) => (hasEnded ? neverSettled : Promise.reject(error)),
+  );
+  return () => {
+    hasEnded = true;
+    httpClient.interceptors.response.eject(interceptorId);
+    closePendingRequests();
+  };
+}
 
 // Counted in fake time, so the outcome does not depend on the machine's load.
 configure({ asyncUtilTimeout: 5_000 });
 
 beforeAll(() => apiServer.listen());
 afterAll(() => apiServer.close());
+afterEach(() => endTest());
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: TEST_NOW, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
@@ -41,6 +59,7 @@ beforeEach(async () => {
   queryClient.clear();
   await AsyncStorage.clear();
   device = createTestDevice();
+  endTest = isolateResponses();
   apiServer.resetHandlers();
   mockApi('getRegion', testRegion);
   mockApi('getAccount', testUser);

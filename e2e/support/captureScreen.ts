@@ -38,8 +38,8 @@ export async function captureScreen(
   { isMainScreen }: CaptureOptions = {},
 ): Promise<void> {
   await saveScreenshot(page, name, 'light');
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.evaluate(() => window.previewControls.setSettings({ theme: 'dark' }));
   await saveScreenshot(page, name, 'dark');
-  await page.emulateMedia({ colorScheme: 'light' });
+  await page.evaluate(() => window.previewControls.setSettings({ theme: 'system' }));
   if (isMainScreen) await captureFrenchVariants(page, name);
 }

@@ -10,6 +10,7 @@ import {
   renderApp,
   restartApp,
   setNetworkConnected,
+  testRegion,
   testUser,
 } from '@test';
 import { buildDisruption } from '@test/accountBuilders';
@@ -32,6 +33,7 @@ describe('connectivity', () => {
     await restartApp({ route: { name: 'Account' } });
     await screen.findByText('Can’t reach Vialo.');
 
+    mockApi('getRegion', testRegion);
     mockApi('getLiveness', { status: 'ok' });
     await advanceTime(5_000);
 

@@ -2,6 +2,7 @@ import { NavigationContainer, type InitialState } from '@react-navigation/native
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useState, type ReactElement } from 'react';
 
+import { useRefetchAfterSignOut } from '@/shared/auth';
 import { useNavigationTheme } from '@/shared/ui';
 
 import { areas } from '../areas';
@@ -14,6 +15,7 @@ import { RootNavigator } from './RootNavigator';
 export function AppNavigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
+  useRefetchAfterSignOut();
 
   function handleReady(): void {
     setIsReady(true);

@@ -28,6 +28,14 @@ function measureServerTime(response: AxiosResponse | undefined, sentAtMs: number
   recordServerTime({ serverTimeMs, sentAtMs, receivedAtMs: Date.now() });
 }
 
+/**
+ * Only a request that was sent in the opposite state changes it. Otherwise one failing route among
+ * working ones would toggle the state, and each toggle would refetch them all.
+ */
+function recordReachability(isApiReachable: boolean, wasApiReachable: boolean): void {
+  if (isApiReachable !== wasApiReachable) useConnectivityStore.setState({ isApiReachable });
+}
+
 /** The orval mutator: every generated function sends its request through it. */
 export async function sendRequest<Data>(
   config: AxiosRequestConfig,
@@ -41,17 +49,18 @@ export async function sendRequest<Data>(
     ...options?.headers,
   };
   const sentAtMs = Date.now();
+  const wasApiReachable = useConnectivityStore.getState().isApiReachable;
   try {
     const response = await httpClient.request<Data>({ ...config, ...options, headers });
     measureServerTime(response, sentAtMs);
-    useConnectivityStore.setState({ isApiReachable: true });
+    recordReachability(true, wasApiReachable);
     return response.data;
   } catch (error) {
     if (!isAxiosError(error) || error.code === 'ERR_CANCELED') throw error;
     const apiError = createApiError(error);
     measureServerTime(error.response, sentAtMs);
     if (apiError.code !== 'timeout') {
-      useConnectivityStore.setState({ isApiReachable: apiError.code !== 'network_error' });
+      recordReachability(apiError.code !== 'network_error', wasApiReachable);
     }
     // A late 401 for a previous token must not expire the session that replaced it.
     const isCurrentToken = token !== null && token === useSessionStore.getState().token;

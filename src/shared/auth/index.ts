@@ -10,6 +10,7 @@ export {
   prepareSignOut,
   uploadPendingData,
   useClearAccountData,
+  useRefetchAfterSignOut,
   useSignOutHandler,
 } from './signOutHandlers';
 export { takePendingAction, useRequireSignIn } from './useRequireSignIn';

@@ -1,8 +1,8 @@
-import { useQueryClient, type Query } from '@tanstack/react-query';
+import { useQueryClient, type QueryCache } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useDeviceServices } from '../device';
-import { clearSession, useSessionStore } from './sessionStore';
+import { clearSession, useAccountId, useSessionStore } from './sessionStore';
 
 interface SignOutHandler {
   /** Sends unsent data before sign-out and before deletion. A rejection is shown to the user. */
@@ -31,8 +31,24 @@ export async function prepareSignOut(): Promise<void> {
   await Promise.all([...handlers].map((handler) => handler.release?.()));
 }
 
-function isAccountQuery(query: Query): boolean {
-  return !query.meta?.isAccountIndependent;
+function clearAccountQueries(queryCache: QueryCache): void {
+  for (const query of queryCache.findAll({
+    predicate: ({ meta }) => !meta?.isAccountIndependent,
+  })) {
+    // Only a reset reaches the screens that show the query; a removal leaves their data in place.
+    if (query.getObserversCount() > 0) query.reset();
+    else queryCache.remove(query);
+  }
+}
+
+/** Refetches in an effect, by which time the queries that need a token have been disabled. */
+export function useRefetchAfterSignOut(): void {
+  const queryClient = useQueryClient();
+  const accountId = useAccountId();
+  useEffect(() => {
+    if (!accountId)
+      void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+  }, [accountId, queryClient]);
 }
 
 /** Returns a function that removes the session and all personal data from the device. */
@@ -44,10 +60,7 @@ export function useClearAccountData(): () => Promise<void> {
     if (!accountId) return;
     const registeredHandlers = [...handlers];
     await clearSession(secureStorage);
-    queryClient.removeQueries({
-      predicate: (query) => isAccountQuery(query) && query.getObserversCount() === 0,
-    });
-    void queryClient.resetQueries({ predicate: isAccountQuery });
+    clearAccountQueries(queryClient.getQueryCache());
     await Promise.all(registeredHandlers.map((handler) => handler.clear?.(accountId)));
   }, [queryClient, secureStorage]);
 }

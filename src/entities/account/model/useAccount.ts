@@ -16,7 +16,9 @@ import {
 import { useIsSignedIn, useSessionStore } from '@/shared/auth';
 
 export function useAccount(): UseQueryResult<User> {
-  return useGetAccount({ query: { enabled: useIsSignedIn(), ...getPersistOptions('account', 1) } });
+  return useGetAccount<User>({
+    query: { enabled: useIsSignedIn(), ...getPersistOptions('account', 1) },
+  });
 }
 
 export function useSaveAccount({ isBackground = false } = {}): UseMutationResult<

@@ -15,7 +15,7 @@ import { selectDisruptions, type DisruptionTarget } from './selectDisruptions';
 
 /** All current and upcoming disruptions, the most severe first. Every screen shares this query. */
 export function useDisruptions(): UseQueryResult<DisruptionList> {
-  return useListDisruptions(
+  return useListDisruptions<DisruptionList>(
     { language: useLanguage() },
     { query: { ...usePollingOptions(), ...getPersistOptions('disruptions', 1) } },
   );
