@@ -1,7 +1,8 @@
+import { eq } from 'drizzle-orm';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { runQueuedJobs } from '../../dev/run-jobs.ts';
-import { updateUser } from '../../src/modules/account/users.ts';
+import { users } from '../../src/db/schema/users.ts';
 import { createCustomer, runMonthClose, signInOnOtherPhone } from '../support/customer.ts';
 import { signInStaff } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
@@ -59,7 +60,7 @@ describe('CSV export', () => {
     ['@home\nwork', "'@home\nwork"],
   ])('keeps the name %j as text', async (displayName, expectedCell) => {
     const { userId } = await createMarchBuyer();
-    await updateUser(context.database, userId, { displayName });
+    await context.database.update(users).set({ displayName }).where(eq(users.id, userId));
 
     const rows = await downloadRows('2027-03/statements.csv');
 

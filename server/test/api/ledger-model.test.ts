@@ -130,4 +130,11 @@ it("keeps statements equal to their lines, and the gateway's net charges equal t
   );
 
   await fc.assert(property, { seed: 20270401, numRuns: 15, endOnFailure: true });
+
+  // The invariants hold trivially unless the run reached each outcome.
+  for (const records of [store.payments, store.refunds]) {
+    expect(new Set([...records.values()].map(({ status }) => status))).toEqual(
+      new Set(['succeeded', 'failed']),
+    );
+  }
 });

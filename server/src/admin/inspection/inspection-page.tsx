@@ -100,7 +100,7 @@ export function InspectionPage({ inspection }: { inspection?: Inspection }): JSX
           <TextField
             name="payload"
             label="Ticket code"
-            hint="A handheld scanner types the code here and sends it."
+            hint="A handheld scanner types the code here."
           />
           <Actions>
             <Button variant="secondary">Check ticket</Button>

@@ -54,6 +54,10 @@ export const statementDetailSchema = z
     alreadyPaidCents: z.int().describe('Charged to a card, net of refunds, before the close'),
     billedCents: z.int().describe('totalCents minus alreadyPaidCents'),
     card: cardSummarySchema.nullable().describe('The card of the last successful payment'),
+    chargedCents: z
+      .int()
+      .nullable()
+      .describe('The charge that paid the closed statement; it can include lines of other months'),
     vatTotals: z.array(vatTotalSchema),
     lines: z.array(statementLineSchema).describe('Oldest first'),
   })

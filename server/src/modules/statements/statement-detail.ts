@@ -4,7 +4,7 @@ import type { Queryable } from '../../db/client.ts';
 import { payments } from '../../db/schema/payments.ts';
 import { OUTSTANDING_SETTLEMENTS, statementLines, statements } from '../../db/schema/statements.ts';
 import { ApiError } from '../../http/problem.ts';
-import type { CardSummary } from '../payment-methods/schemas.ts';
+import type { Payment } from '../payments/payment.ts';
 import type { StatementDetail } from './schemas.ts';
 import { getServiceTotals } from './statement-list.ts';
 import type { StatementLine } from './write-line.ts';
@@ -24,18 +24,18 @@ function getVatTotals(lines: StatementLine[]): StatementDetail['vatTotals'] {
   );
 }
 
-async function findLastPaymentCard(
+async function findLastPayment(
   queryable: Queryable,
   lines: StatementLine[],
-): Promise<CardSummary | null> {
+): Promise<Payment | undefined> {
   const paymentIds = uniq(compact(lines.map((line) => line.paymentId)));
   const [payment] = await queryable
-    .select({ card: payments.card })
+    .select()
     .from(payments)
     .where(and(inArray(payments.id, paymentIds), eq(payments.state, 'succeeded')))
     .orderBy(desc(payments.createdAt))
     .limit(1);
-  return payment?.card ?? null;
+  return payment;
 }
 
 export async function getStatementDetail(
@@ -59,13 +59,17 @@ export async function getStatementDetail(
   const billedCents =
     statement.billedCents ??
     sumLines(lines.filter((line) => OUTSTANDING_SETTLEMENTS.includes(line.settlement))).totalCents;
+  const payment = await findLastPayment(queryable, lines);
+  const isPaidAfterClose =
+    payment?.resolvedAt && statement.closedAt && payment.resolvedAt >= statement.closedAt;
   return {
     ...statement,
     totalCents: totals.totalCents,
     vatCents: totals.vatCents,
     billedCents,
     alreadyPaidCents: totals.totalCents - billedCents,
-    card: await findLastPaymentCard(queryable, lines),
+    card: payment?.card ?? null,
+    chargedCents: isPaidAfterClose ? payment.amountCents : null,
     services: getServiceTotals(lines),
     vatTotals: getVatTotals(lines),
     lines,

@@ -17,14 +17,18 @@ function describeOutcome({ statement, formatter }: StatementDocument): string {
   const { texts, formatMoney, formatCard } = formatter;
   if (statement.state === 'failed') return texts.declined;
   if (statement.state !== 'paid') return texts.pending;
-  if (statement.billedCents <= 0 || !statement.card) return texts.nothingDue;
-  return texts.formatCharge(formatMoney(statement.billedCents), formatCard(statement.card));
+  if (!statement.chargedCents || !statement.card) return texts.nothingDue;
+  return texts.formatCharge(formatMoney(statement.chargedCents), formatCard(statement.card));
 }
 
 async function renderStatementEmail(content: StatementDocument): Promise<Email> {
   const { statement, user, formatter } = content;
   const { texts, language, formatMoney } = formatter;
   const month = formatter.formatMonth(statement.month);
+  const settlementRows = [
+    { label: texts.alreadyPaid, value: formatMoney(statement.alreadyPaidCents) },
+    { label: texts.billed, value: formatMoney(statement.billedCents) },
+  ];
   const email = renderEmail({
     to: user.email,
     language,
@@ -32,7 +36,7 @@ async function renderStatementEmail(content: StatementDocument): Promise<Email> 
       statement.state === 'failed'
         ? texts.formatDeclinedSubject(month)
         : texts.formatSubject(month),
-    heading: `${texts.title} · ${upperFirst(month)}`,
+    heading: upperFirst(month),
     paragraphs: [describeOutcome(content)],
     highlight: formatMoney(statement.totalCents),
     rows: [
@@ -40,8 +44,7 @@ async function renderStatementEmail(content: StatementDocument): Promise<Email> 
         label: texts.services[service],
         value: formatMoney(totalCents),
       })),
-      { label: texts.alreadyPaid, value: formatMoney(-statement.alreadyPaidCents) },
-      { label: texts.billed, value: formatMoney(statement.billedCents) },
+      ...(statement.alreadyPaidCents === 0 ? [] : settlementRows),
     ],
     footnote: texts.footnote,
   });

@@ -149,6 +149,7 @@ function drawService(
   for (const line of statement.lines.filter((candidate) => candidate.service === service)) {
     const top = reserveHeight(document, 48);
     applyStyle(document, STYLES.secondary).text(formatDay(line.createdAt), MARGIN, top);
+    document.y = top;
     drawRow(
       document,
       STYLES.body,
@@ -167,9 +168,9 @@ function drawTotals(document: Document, { statement, formatter }: StatementDocum
   document.y += 18;
   reserveHeight(document, 90 + 17 * statement.vatTotals.length);
   drawRow(document, STYLES.heading, [texts.total, formatMoney(statement.totalCents)], indent);
-  for (const { vatPercent, totalCents, vatCents } of statement.vatTotals) {
+  for (const { vatPercent, vatCents } of statement.vatTotals) {
     document.y += 4;
-    const label = texts.formatVat(formatPercent(vatPercent), formatMoney(totalCents - vatCents));
+    const label = texts.formatVat(formatPercent(vatPercent));
     drawRow(document, STYLES.secondary, [label, formatMoney(vatCents)], indent);
   }
   document.y += 14;

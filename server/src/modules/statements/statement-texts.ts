@@ -27,7 +27,7 @@ const en = {
   declined:
     'Your card was declined. Open Vialo and choose “Pay now”, or add another card, to buy and book again. The tickets that you already have still work.',
   formatPaidOn: (date: string): string => `Paid on ${date}`,
-  formatVat: (rate: string, base: string): string => `VAT at ${rate} on ${base}`,
+  formatVat: (rate: string): string => `VAT at ${rate}, rounded per line`,
   formatSubject: (month: string): string => `Your Vialo statement for ${month}`,
   formatDeclinedSubject: (month: string): string =>
     `Payment declined: your Vialo statement for ${month}`,
@@ -64,7 +64,7 @@ const fr: StatementTexts = {
   declined:
     'Votre carte a été refusée. Ouvrez Vialo et choisissez « Payer maintenant », ou ajoutez une autre carte, pour acheter et réserver à nouveau. Les titres que vous avez déjà restent valables.',
   formatPaidOn: (date) => `Payé le ${date}`,
-  formatVat: (rate, base) => `TVA à ${rate} sur ${base} HT`,
+  formatVat: (rate) => `TVA à ${rate}, arrondie par ligne`,
   formatSubject: (month) => `Votre relevé Vialo pour ${month}`,
   formatDeclinedSubject: (month) => `Paiement refusé : votre relevé Vialo pour ${month}`,
   formatCharge: (amount, card) =>
