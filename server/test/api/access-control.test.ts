@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { describe, expect, it } from 'vitest';
 import openApiDocument from '../../openapi.json' with { type: 'json' };
 import { SESSION_COOKIE } from '../../src/admin/staff-authentication.ts';
@@ -38,13 +38,16 @@ const PUBLIC_ROUTES = [
 
 // Collects the routes as they are registered, so that one which OpenAPI hides is checked too.
 const registrations = [];
-subscribe('fastify.initialization', ({ fastify }) => {
+function collectRoutes({ fastify }) {
   fastify.addHook('onRoute', ({ method, url }) => {
     for (const name of [method].flat()) registrations.push({ fastify, route: `${name} ${url}` });
   });
-});
+}
 
+subscribe('fastify.initialization', collectRoutes);
 const { app, context } = await createTestApp();
+unsubscribe('fastify.initialization', collectRoutes);
+
 const traveller = await signInTraveller(context);
 const staff = await signInStaff(app, context);
 

@@ -50,26 +50,6 @@ export function TextAreaField(props: FieldProps): JSX.Element {
   );
 }
 
-export function SelectField({
-  choices,
-  ...props
-}: FieldProps & { choices: Choice[] }): JSX.Element {
-  const { values } = useField(props.name);
-  return (
-    <Field {...props}>
-      {(attributes) => (
-        <select {...attributes}>
-          {choices.map(({ value, label }) => (
-            <option value={value} selected={values.includes(value)}>
-              {label}
-            </option>
-          ))}
-        </select>
-      )}
-    </Field>
-  );
-}
-
 /** Checked when its value in the form state is `'on'`. */
 export function CheckboxField({ name, label, hint }: FieldProps): JSX.Element {
   return <ChoiceInput type="checkbox" name={name} choice={{ value: 'on', label, hint }} />;
