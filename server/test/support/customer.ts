@@ -20,8 +20,6 @@ interface CustomerOptions {
   language?: Language;
 }
 
-export type Customer = Awaited<ReturnType<typeof createCustomer>>;
-
 /** A signed-in traveller with one method for each request that the app sends. */
 export async function createCustomer(testApp: TestApp, options: CustomerOptions = {}) {
   const { app, context, clock, simulators } = testApp;

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Product } from './fare-table.ts';
 
-export interface FareRide {
+interface FareRide {
   feedId: string;
   boardAt: Date;
   distanceMeters: number;
@@ -13,7 +13,7 @@ interface RideFare {
   costCents: number;
 }
 
-export interface TransitFare {
+interface TransitFare {
   totalCents: number;
   isPartial: boolean;
   /** One entry per ride; null when no product covers the ride. */

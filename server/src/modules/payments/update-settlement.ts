@@ -5,6 +5,7 @@ import {
   gt,
   inArray,
   isNull,
+  lt,
   ne,
   notExists,
   sql,
@@ -12,6 +13,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { compact } from 'es-toolkit';
 import type { Transaction } from '../../db/client.ts';
 import { billingAccounts, payments } from '../../db/schema/payments.ts';
 import { statementLines, statements } from '../../db/schema/statements.ts';
@@ -43,6 +45,16 @@ async function startRefunds(
   transaction: Transaction,
   userIds: string[],
 ): Promise<void> {
+  // The close makes the table statistics stale. Without explicit charge line IDs, the query planner
+  // then joins by scanning every settled line.
+  const isUnsettledCredit = and(matchUnsettledLines(userIds), lt(statementLines.amountCents, 0));
+  const candidates = await transaction
+    .select({ chargeLineId: statementLines.creditedLineId })
+    .from(statementLines)
+    .where(isUnsettledCredit);
+  const chargeLineIds = compact(candidates.map((credit) => credit.chargeLineId));
+  if (chargeLineIds.length === 0) return;
+
   const chargeLines = alias(statementLines, 'charge_lines');
   const credits = await transaction
     .select({
@@ -54,7 +66,13 @@ async function startRefunds(
     .from(statementLines)
     .innerJoin(chargeLines, eq(chargeLines.id, statementLines.creditedLineId))
     .innerJoin(payments, eq(payments.id, chargeLines.paymentId))
-    .where(and(matchUnsettledLines(userIds), eq(chargeLines.settlement, 'settled')));
+    .where(
+      and(
+        isUnsettledCredit,
+        inArray(chargeLines.id, chargeLineIds),
+        eq(chargeLines.settlement, 'settled'),
+      ),
+    );
   if (credits.length === 0) return;
 
   await transaction

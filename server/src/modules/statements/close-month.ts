@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns';
-import { and, eq, inArray, lte, min, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, min, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.ts';
 import { enqueueJob } from '../../db/job-queue.ts';
 import { billingAccounts } from '../../db/schema/payments.ts';
@@ -64,15 +64,8 @@ async function closeStatements(
 }
 
 /** Closes one batch of statements and claims their lines. */
-function closeBatch(context: AppContext, month: string): Promise<Payment[]> {
+function closeBatch(context: AppContext, month: string, userIds: string[]): Promise<Payment[]> {
   return context.database.transaction(async (transaction) => {
-    const batch = await transaction
-      .select({ userId: statements.userId })
-      .from(statements)
-      .where(and(eq(statements.state, 'open'), eq(statements.month, month)))
-      .orderBy(statements.id)
-      .limit(BATCH_SIZE);
-    const userIds = batch.map((statement) => statement.userId);
     const accounts = await closeStatements(transaction, userIds, month, context.clock.now());
     const claimed = await claimLines(context, transaction, accounts, {
       purpose: 'statement',
@@ -81,6 +74,29 @@ function closeBatch(context: AppContext, month: string): Promise<Payment[]> {
     await updateStatementStates(transaction, userIds, context.clock.now());
     return claimed;
   });
+}
+
+async function closeOpenStatements(context: AppContext, month: string): Promise<void> {
+  // The cursor keeps each batch from scanning past the statements that are already closed.
+  let afterId: string | undefined;
+  for (;;) {
+    const batch = await context.database
+      .select({ id: statements.id, userId: statements.userId })
+      .from(statements)
+      .where(
+        and(
+          eq(statements.state, 'open'),
+          eq(statements.month, month),
+          afterId ? gt(statements.id, afterId) : undefined,
+        ),
+      )
+      .orderBy(statements.id)
+      .limit(BATCH_SIZE);
+    if (batch.length === 0) return;
+    const userIds = batch.map((statement) => statement.userId);
+    await executePayments(context, await closeBatch(context, month, userIds));
+    afterId = batch.at(-1)?.id;
+  }
 }
 
 async function findOldestOpenMonth(
@@ -115,7 +131,7 @@ export async function closeMonth(context: AppContext, lastMonth: string): Promis
   for (;;) {
     const month = await findOldestOpenMonth(context.database, lastMonth);
     if (!month) break;
-    await executePayments(context, await closeBatch(context, month));
+    await closeOpenStatements(context, month);
   }
   await enqueueJob(context.jobQueue, context.database, statementEmailQueue, {});
 }

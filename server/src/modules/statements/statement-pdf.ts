@@ -1,13 +1,11 @@
 import { buffer } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import tokens from '@vialo/design-tokens/tokens.json' with { type: 'json' };
 import { compact, sumBy, upperFirst } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import type { User } from '../../db/schema/users.ts';
+import { getFont, type FontWeight, type PdfDocument } from './pdf-fonts.ts';
 import type { ServiceTotal, StatementDetail } from './schemas.ts';
 import type { StatementFormatter } from './statement-formatter.ts';
-
-type Document = PDFKit.PDFDocument;
 
 export interface StatementDocument {
   statement: StatementDetail;
@@ -18,7 +16,7 @@ export interface StatementDocument {
 }
 
 interface TextStyle {
-  font: string;
+  weight: FontWeight;
   size: number;
   color: string;
 }
@@ -39,12 +37,8 @@ const DATE_WIDTH = 60;
 const AMOUNT_WIDTH = 90;
 const CARD_PADDING = 20;
 
-function createStyle(weight: string, size: number, color = colors.text): TextStyle {
-  return {
-    font: fileURLToPath(new URL(`../../../assets/fonts/Inter-${weight}.ttf`, import.meta.url)),
-    size,
-    color,
-  };
+function createStyle(weight: FontWeight, size: number, color = colors.text): TextStyle {
+  return { weight, size, color };
 }
 
 const STYLES = {
@@ -56,18 +50,18 @@ const STYLES = {
   caption: createStyle('Regular', 8, colors['text-secondary']),
 };
 
-function applyStyle(document: Document, style: TextStyle): Document {
-  return document.font(style.font).fontSize(style.size).fillColor(style.color);
+function applyStyle(document: PdfDocument, style: TextStyle): PdfDocument {
+  return document.font(getFont(style.weight)).fontSize(style.size).fillColor(style.color);
 }
 
 /** Starts a new page unless `height` fits, and returns the top coordinate of the reserved area. */
-function reserveHeight(document: Document, height: number): number {
+function reserveHeight(document: PdfDocument, height: number): number {
   if (document.y + height > document.page.maxY()) document.addPage();
   return document.y;
 }
 
 function drawRow(
-  document: Document,
+  document: PdfDocument,
   style: TextStyle,
   [label, amount]: [string, string],
   indent = 0,
@@ -78,7 +72,7 @@ function drawRow(
     .text(label, MARGIN + indent, top, { width: CONTENT_WIDTH - indent - AMOUNT_WIDTH });
 }
 
-function drawSeparator(document: Document): void {
+function drawSeparator(document: PdfDocument): void {
   const top = document.y + 7;
   document
     .moveTo(MARGIN, top)
@@ -88,7 +82,7 @@ function drawSeparator(document: Document): void {
   document.y = top + 7;
 }
 
-function drawHeader(document: Document, { user, issuer }: StatementDocument): void {
+function drawHeader(document: PdfDocument, { user, issuer }: StatementDocument): void {
   const columnWidth = CONTENT_WIDTH / 2;
   applyStyle(document, STYLES.brand).text('Vialo', MARGIN, MARGIN);
   applyStyle(document, STYLES.caption).text(issuer, { width: columnWidth - CARD_PADDING });
@@ -102,7 +96,7 @@ function drawHeader(document: Document, { user, issuer }: StatementDocument): vo
   document.y = Math.max(document.y, issuerBottom) + 24;
 }
 
-function drawServiceBar(document: Document, services: ServiceTotal[], top: number): void {
+function drawServiceBar(document: PdfDocument, services: ServiceTotal[], top: number): void {
   const [height, gap] = [6, 3];
   const segments = services.filter(({ totalCents }) => totalCents > 0);
   const flexibleWidth = CONTENT_WIDTH - 2 * CARD_PADDING - segments.length * (height + gap) + gap;
@@ -115,7 +109,7 @@ function drawServiceBar(document: Document, services: ServiceTotal[], top: numbe
   }
 }
 
-function drawSummary(document: Document, { statement, formatter }: StatementDocument): void {
+function drawSummary(document: PdfDocument, { statement, formatter }: StatementDocument): void {
   const { texts, formatMoney, formatMonth, formatDay, formatCard } = formatter;
   const { paidAt, card, state } = statement;
   const status = paidAt
@@ -137,7 +131,7 @@ function drawSummary(document: Document, { statement, formatter }: StatementDocu
 }
 
 function drawService(
-  document: Document,
+  document: PdfDocument,
   { statement, formatter }: StatementDocument,
   { service, totalCents }: ServiceTotal,
 ): void {
@@ -162,7 +156,7 @@ function drawService(
   }
 }
 
-function drawTotals(document: Document, { statement, formatter }: StatementDocument): void {
+function drawTotals(document: PdfDocument, { statement, formatter }: StatementDocument): void {
   const { texts, formatMoney, formatPercent } = formatter;
   const indent = CONTENT_WIDTH * 0.42;
   document.y += 18;
@@ -184,7 +178,7 @@ function drawTotals(document: Document, { statement, formatter }: StatementDocum
   drawRow(document, STYLES.heading, [texts.billed, formatMoney(statement.billedCents)], indent);
 }
 
-function drawFooters(document: Document, { statement, formatter }: StatementDocument): void {
+function drawFooters(document: PdfDocument, { statement, formatter }: StatementDocument): void {
   const pageCount = document.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
     document.switchToPage(pageIndex);
@@ -207,7 +201,6 @@ export function renderStatementPdf(content: StatementDocument): Promise<Buffer> 
   const document = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
-    font: STYLES.body.font,
     bufferPages: true,
     lang: formatter.texts.locale,
     info: {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 const VERSION = 'v1';
 const TIME_STEP_SECONDS = 10;
 
-export interface QrClaims {
+interface QrClaims {
   ticketId: string;
   validationId: string;
   validatedAt: Date;

@@ -9,7 +9,7 @@ import { countUsableTickets } from './ticket-records.ts';
 
 export const MONTHLY_MOVE_LIMIT = 3;
 
-export type DeviceBinding = typeof ticketDevices.$inferSelect;
+type DeviceBinding = typeof ticketDevices.$inferSelect;
 
 export interface UserDevice {
   userId: string;
