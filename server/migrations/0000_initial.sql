@@ -126,6 +126,24 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reports_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"line_id" uuid,
+	"session_id" uuid,
+	"reason" text,
+	"message" text DEFAULT '' NOT NULL,
+	"held_cents" integer,
+	"answer" text,
+	"charged_cents" integer,
+	"credited_cents" integer,
+	"created_at" timestamp with time zone NOT NULL,
+	"resolved_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "car_parks" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -157,6 +175,45 @@ CREATE TABLE "road_speeds" (
 	"speed_kph" real NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "road_speeds_way_id_direction_pk" PRIMARY KEY("way_id","direction")
+);
+--> statement-breakpoint
+CREATE TABLE "mobility_sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"service" text NOT NULL,
+	"state" text DEFAULT 'requested' NOT NULL,
+	"end_reason" text,
+	"is_pending" boolean DEFAULT true NOT NULL,
+	"language" text NOT NULL,
+	"from" jsonb NOT NULL,
+	"to" jsonb,
+	"geometry" text,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone,
+	"vehicle" jsonb,
+	"seat_count" integer NOT NULL,
+	"distance_meters" integer,
+	"tracking" jsonb,
+	"licence_declared_at" timestamp with time zone,
+	"payment_method_id" uuid,
+	"price_cents" integer NOT NULL,
+	"is_estimate" boolean NOT NULL,
+	"per_km_cents" integer,
+	"cancellation_fee_cents" integer NOT NULL,
+	"cancel_requested_at" timestamp with time zone,
+	"accepted_fee_cents" integer DEFAULT 0 NOT NULL,
+	"partner_amount_cents" integer,
+	"amount_cents" integer,
+	"line_id" uuid,
+	"report_id" uuid,
+	"partner_ref" text,
+	"partner_leg_id" text,
+	"recheck_until" timestamp with time zone,
+	"next_sync_at" timestamp with time zone,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "mobility_sessions_partner_ref_unique" UNIQUE("service","partner_ref")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -319,6 +376,9 @@ CREATE TABLE "users" (
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_access_token_id_access_tokens_id_fk" FOREIGN KEY ("access_token_id") REFERENCES "public"."access_tokens"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_line_id_statement_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."statement_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mobility_sessions" ADD CONSTRAINT "mobility_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_sessions" ADD CONSTRAINT "staff_sessions_staff_member_id_staff_members_id_fk" FOREIGN KEY ("staff_member_id") REFERENCES "public"."staff_members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_line_id_statement_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."statement_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -339,7 +399,14 @@ CREATE INDEX "payment_methods_removed_at_index" ON "payment_methods" USING btree
 CREATE INDEX "payments_user_id_state_created_at_index" ON "payments" USING btree ("user_id","state","created_at");--> statement-breakpoint
 CREATE INDEX "payments_lease_expires_at_index" ON "payments" USING btree ("lease_expires_at") WHERE "payments"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "push_devices_user_index" ON "push_devices" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reports_open_line_index" ON "reports" USING btree ("line_id") WHERE "reports"."state" = 'open';--> statement-breakpoint
+CREATE INDEX "reports_queue_index" ON "reports" USING btree ("state","sequence");--> statement-breakpoint
+CREATE INDEX "reports_user_index" ON "reports" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "incidents_end_index" ON "incidents" USING btree ("end_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "mobility_sessions_one_bike_index" ON "mobility_sessions" USING btree ("user_id") WHERE "mobility_sessions"."service" = 'bike' and "mobility_sessions"."state" in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
+CREATE INDEX "mobility_sessions_partner_leg_index" ON "mobility_sessions" USING btree ("service","partner_leg_id");--> statement-breakpoint
+CREATE INDEX "mobility_sessions_user_index" ON "mobility_sessions" USING btree ("user_id","amount_cents");--> statement-breakpoint
+CREATE INDEX "mobility_sessions_next_sync_index" ON "mobility_sessions" USING btree ("service","next_sync_at") WHERE "mobility_sessions"."next_sync_at" is not null;--> statement-breakpoint
 CREATE INDEX "staff_sessions_staff_member_index" ON "staff_sessions" USING btree ("staff_member_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "refunds_line_id_index" ON "refunds" USING btree ("line_id") WHERE "refunds"."state" <> 'retried';--> statement-breakpoint
 CREATE INDEX "refunds_state_lease_expires_at_index" ON "refunds" USING btree ("state","lease_expires_at");--> statement-breakpoint
