@@ -1,9 +1,17 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
+import { MOBILITY_SERVICES, type MobilityService } from './gateways/partner-gateway.ts';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 const secretSchema = z.string().min(32, 'must have at least 32 characters');
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const PARTNER_VARIABLE_PREFIXES = {
+  bike: 'BIKE_PARTNER',
+  car: 'CAR_PARTNER',
+  taxi: 'TAXI_PARTNER',
+  carpool: 'CARPOOL_PARTNER',
+} as const;
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -32,17 +40,61 @@ const configSchema = z.object({
   STATEMENT_ISSUER: z.string().optional(),
   CREDIT_LIMIT_CENTS: z.coerce.number().int().positive().default(15_000),
   INGEST_TOKEN: secretSchema.optional(),
+  BIKE_PARTNER_URL: httpUrlSchema.optional(),
+  BIKE_PARTNER_API_KEY: z.string().optional(),
+  BIKE_PARTNER_CALLBACK_TOKEN: secretSchema.optional(),
+  CAR_PARTNER_URL: httpUrlSchema.optional(),
+  CAR_PARTNER_API_KEY: z.string().optional(),
+  CAR_PARTNER_CALLBACK_TOKEN: secretSchema.optional(),
+  TAXI_PARTNER_URL: httpUrlSchema.optional(),
+  TAXI_PARTNER_API_KEY: z.string().optional(),
+  TAXI_PARTNER_CALLBACK_TOKEN: secretSchema.optional(),
+  CARPOOL_PARTNER_URL: httpUrlSchema.optional(),
+  CARPOOL_PARTNER_API_KEY: z.string().optional(),
+  CARPOOL_PARTNER_CALLBACK_TOKEN: secretSchema.optional(),
+  PARTNER_MAAS_ID: z.string().default('vialo'),
+  // The app gives up on a request after 15 s.
+  PARTNER_TIMEOUT_MS: z.coerce.number().int().positive().max(14_000).default(12_000),
+  CARPOOL_SEARCH_TIMEOUT_MS: z.coerce.number().int().positive().default(280),
 });
 
 export type Config = z.infer<typeof configSchema>;
 
 /** Validates the environment. The error names every invalid variable and none of the values. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const schema = configSchema.refine((config) => !config.PUSH_URL || config.PUSH_IOS_TOPIC, {
-    path: ['PUSH_IOS_TOPIC'],
-    error: 'must be set when PUSH_URL is',
-  });
+  const schema = configSchema
+    .refine((config) => !config.PUSH_URL || config.PUSH_IOS_TOPIC, {
+      path: ['PUSH_IOS_TOPIC'],
+      error: 'must be set when PUSH_URL is',
+    })
+    .superRefine(checkPartnerVariables);
   return parseVariables(schema, environment);
+}
+
+function checkPartnerVariables(config: Config, context: z.RefinementCtx): void {
+  for (const service of MOBILITY_SERVICES) {
+    const prefix = PARTNER_VARIABLE_PREFIXES[service];
+    for (const name of [`${prefix}_API_KEY`, `${prefix}_CALLBACK_TOKEN`] as const) {
+      if (config[`${prefix}_URL`] && !config[name])
+        context.addIssue({
+          code: 'custom',
+          path: [name],
+          message: `must be set when ${prefix}_URL is`,
+        });
+    }
+  }
+}
+
+/** Returns null when `service` has no partner. */
+export function getPartnerConfig(
+  config: Config,
+  service: MobilityService,
+): { baseUrl: string; apiKey: string; callbackToken: string } | null {
+  const prefix = PARTNER_VARIABLE_PREFIXES[service];
+  const baseUrl = config[`${prefix}_URL`];
+  const apiKey = config[`${prefix}_API_KEY`];
+  const callbackToken = config[`${prefix}_CALLBACK_TOKEN`];
+  return baseUrl && apiKey && callbackToken ? { baseUrl, apiKey, callbackToken } : null;
 }
 
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {

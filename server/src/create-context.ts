@@ -1,6 +1,9 @@
+import { getPartnerConfig, type Config } from './config.ts';
 import { createDatabase } from './db/client.ts';
 import { createJobQueue } from './db/job-queue.ts';
 import { createMailGateway } from './gateways/mail-gateway.ts';
+import { createPartnerGateway } from './gateways/partner-client.ts';
+import { MOBILITY_SERVICES, type PartnerGateways } from './gateways/partner-gateway.ts';
 import { createPaymentGateway } from './gateways/payment-client.ts';
 import { createPushGateway } from './gateways/push-gateway.ts';
 import type { AppContext } from './modules/context.ts';
@@ -33,6 +36,7 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
         config.PUSH_URL && config.PUSH_IOS_TOPIC
           ? createPushGateway({ baseUrl: config.PUSH_URL, iosTopic: config.PUSH_IOS_TOPIC })
           : undefined,
+      partners: createPartnerGateways(config, region.currency),
       payments: createPaymentGateway({
         baseUrl: config.PAYMENT_URL,
         apiKey: config.PAYMENT_API_KEY,
@@ -40,6 +44,21 @@ export function createContext({ config, clock, logger, region }: ContextInput): 
       }),
     },
   };
+}
+
+function createPartnerGateways(config: Config, currency: string): PartnerGateways {
+  const gateways: PartnerGateways = {};
+  for (const service of MOBILITY_SERVICES) {
+    const partnerConfig = getPartnerConfig(config, service);
+    if (!partnerConfig) continue;
+    gateways[service] = createPartnerGateway({
+      ...partnerConfig,
+      maasId: config.PARTNER_MAAS_ID,
+      callbackUrl: `${config.PUBLIC_URL}/partners/${service}`,
+      currency,
+    });
+  }
+  return gateways;
 }
 
 /** Waits for running jobs, then closes every connection. */

@@ -4,6 +4,7 @@ import type { Config } from '../config.ts';
 import type { Database } from '../db/client.ts';
 import type { JobQueue } from '../db/job-queue.ts';
 import type { MailGateway } from '../gateways/mail-gateway.ts';
+import type { PartnerGateways } from '../gateways/partner-gateway.ts';
 import type { PaymentGateway } from '../gateways/payment-gateway.ts';
 import type { PushGateway } from '../gateways/push-gateway.ts';
 import type { LiveData } from '../realtime/live-data.ts';
@@ -30,5 +31,6 @@ export interface AppContext {
     mail: MailGateway;
     push: PushGateway | undefined;
     payments: PaymentGateway;
+    partners: PartnerGateways;
   };
 }

@@ -11,9 +11,12 @@ import { registerIngestRoutes } from './ingest/routes.ts';
 import { registerJourneyRoutes } from './journeys/routes.ts';
 import { registerLineRoutes } from './lines/routes.ts';
 import { registerNearbyRoutes } from './nearby/routes.ts';
+import { registerOfferRoutes } from './offers/routes.ts';
 import { registerPaymentMethodRoutes } from './payment-methods/routes.ts';
 import { registerPaymentRoutes } from './payments/routes.ts';
 import { registerRegionRoutes } from './region/routes.ts';
+import { registerReportRoutes } from './reports/routes.ts';
+import { registerSessionRoutes } from './sessions/routes.ts';
 import { registerStatementRoutes } from './statements/routes.ts';
 import { registerStopRoutes } from './stops/routes.ts';
 import { registerTicketRoutes } from './tickets/routes.ts';
@@ -37,5 +40,8 @@ export function registerApiRoutes(app: ApiInstance, context: AppContext): void {
   registerPaymentMethodRoutes(app, context);
   registerPaymentRoutes(app, context);
   registerTicketRoutes(app, context);
+  registerOfferRoutes(app, context);
+  registerSessionRoutes(app, context);
   registerStatementRoutes(app, context);
+  registerReportRoutes(app, context);
 }

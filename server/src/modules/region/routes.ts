@@ -5,6 +5,8 @@ import { attributionSchema } from '../../region/region-config.ts';
 import type { AppContext } from '../context.ts';
 import { DEFAULT_PREFERENCES } from '../../routing/planner/preferences.ts';
 import { preferencesSchema } from '../journeys/schemas.ts';
+import { listPartnerServices } from '../offers/partners.ts';
+import { mobilityServiceSchema } from '../offers/schemas.ts';
 import { LIMITS } from './limits.ts';
 
 const regionSchema = z
@@ -17,9 +19,7 @@ const regionSchema = z
       .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
       .describe('The area with streets or stops. A position outside it is outside the region'),
     attributions: z.array(attributionSchema),
-    services: z
-      .array(z.enum(['bike', 'car', 'taxi', 'carpool']))
-      .describe('The services that have a partner'),
+    services: z.array(mobilityServiceSchema).describe('The services that have a partner'),
     defaultPreferences: preferencesSchema,
     limits: z.object({
       minWalkMin: z.int(),
@@ -35,7 +35,10 @@ const regionSchema = z
   })
   .meta({ id: 'Region' });
 
-export function registerRegionRoutes(app: ApiInstance, { region, config }: AppContext): void {
+export function registerRegionRoutes(
+  app: ApiInstance,
+  { region, config, gateways }: AppContext,
+): void {
   app.get(
     '/region',
     {
@@ -49,7 +52,7 @@ export function registerRegionRoutes(app: ApiInstance, { region, config }: AppCo
       center: region.center,
       bounds: region.bounds,
       attributions: region.attributions,
-      services: ['bike', 'car', 'taxi', 'carpool'],
+      services: listPartnerServices({ gateways }),
       defaultPreferences: DEFAULT_PREFERENCES,
       limits: { ...LIMITS, creditLimitCents: config.CREDIT_LIMIT_CENTS },
     }),

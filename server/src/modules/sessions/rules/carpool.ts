@@ -1,0 +1,20 @@
+import { ApiError } from '../../../http/problem.ts';
+import type { ServiceRules } from './service-rules.ts';
+
+export const carpoolRules: ServiceRules = {
+  actions: { requested: ['cancel'], confirmed: ['cancel'] },
+
+  getPlanningQuery: ({ from, to, startAt, seatCount }) => ({ from, to, startAt, seatCount }),
+
+  assertBookable({ startAt }, _body, now) {
+    if (startAt < now)
+      throw new ApiError(409, 'offer_unavailable', `startAt=${startAt.toISOString()} has passed`);
+  },
+
+  isExpired: ({ state, startAt }, now) => state === 'requested' && startAt <= now,
+
+  describeRide: ({ to }) =>
+    to?.label
+      ? { en: `Carpool to ${to.label}`, fr: `Covoiturage vers ${to.label}` }
+      : { en: 'Carpool', fr: 'Covoiturage' },
+};

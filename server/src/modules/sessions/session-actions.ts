@@ -1,0 +1,145 @@
+import type { MobilitySession } from '../../db/schema/sessions.ts';
+import { hasPartnerStatus, type PartnerClient } from '../../gateways/partner-gateway.ts';
+import { ApiError } from '../../http/problem.ts';
+import type { AppContext } from '../context.ts';
+import { createPartnerClient, requirePartnerResult } from '../offers/partners.ts';
+import { authorizeSpending } from '../payments/authorize-spending.ts';
+import { transitionSession } from './apply-transition.ts';
+import { assertCarDuration } from './rules/car.ts';
+import type { SessionAction } from './schemas.ts';
+import { getPartnerIds, getSession, type SessionKey } from './session-records.ts';
+import {
+  followBooking,
+  isActive,
+  listActions,
+  recordReportedReturn,
+  type Transition,
+} from './state-machine.ts';
+import { refreshSession, syncSession } from './sync-session.ts';
+
+const EXTENSION_REFUSAL_STATUSES = [400, 409];
+
+function assertAllowed(session: MobilitySession, action: SessionAction): void {
+  if (listActions(session).includes(action)) return;
+  const { service, state } = session;
+  const detail = `action="${action}" is not allowed for service="${service}" in state="${state}"`;
+  throw new ApiError(409, 'action_not_allowed', detail, { state });
+}
+
+/** Reads the booking first, so that a retry after a lost response finds its action already done. */
+async function runAction(
+  context: AppContext,
+  key: SessionKey,
+  performAction: (session: MobilitySession, partner: PartnerClient) => Promise<MobilitySession>,
+): Promise<MobilitySession> {
+  const session = await getSession(context.database, key);
+  return requirePartnerResult(context, async () => {
+    const partner = createPartnerClient(context, session);
+    return performAction(await syncSession(context, session, partner), partner);
+  });
+}
+
+export function pickUpCar(context: AppContext, key: SessionKey): Promise<MobilitySession> {
+  return runAction(context, key, async (session, partner) => {
+    if (session.state === 'in_progress') return session;
+    assertAllowed(session, 'pick_up');
+    const now = context.clock.now();
+    if (now < session.startAt) {
+      const startAt = session.startAt.toISOString();
+      throw new ApiError(409, 'pick_up_too_early', `The booking has startAt=${startAt}`, {
+        startAt,
+      });
+    }
+    await partner.sendLegEvent(getPartnerIds(session).legId, 'SET_IN_USE', now);
+    return syncSession(context, session, partner);
+  });
+}
+
+export function extendCarBooking(
+  context: AppContext,
+  key: SessionKey,
+  endAt: Date,
+): Promise<MobilitySession> {
+  return runAction(context, key, async (session, partner) => {
+    assertAllowed(session, 'extend');
+    if (session.endAt?.getTime() === endAt.getTime()) return session;
+    if (endAt <= context.clock.now() || (session.endAt && endAt < session.endAt)) {
+      const detail = `endAt=${endAt.toISOString()} is in the past or before the booking's end`;
+      throw new ApiError(422, 'car_end_too_early', detail);
+    }
+    assertCarDuration(session.startAt, endAt);
+    await context.database.transaction((transaction) =>
+      authorizeSpending(context, transaction, key.userId, {
+        payWith: session.paymentMethodId ? 'card' : undefined,
+      }),
+    );
+    try {
+      await partner.sendLegEvent(getPartnerIds(session).legId, 'TIME_EXTEND', endAt);
+    } catch (error) {
+      if (!hasPartnerStatus(error, EXTENSION_REFUSAL_STATUSES)) throw error;
+      throw new ApiError(
+        409,
+        'extension_unavailable',
+        `The car is not free until endAt=${endAt.toISOString()}`,
+      );
+    }
+    return syncSession(context, session, partner);
+  });
+}
+
+export function returnCar(context: AppContext, key: SessionKey): Promise<MobilitySession> {
+  return runAction(context, key, async (session, partner) => {
+    if (session.state === 'completed') return session;
+    assertAllowed(session, 'return');
+    await partner.sendLegEvent(getPartnerIds(session).legId, 'FINISH', context.clock.now());
+    return syncSession(context, session, partner);
+  });
+}
+
+function recordCancelRequest(
+  session: MobilitySession,
+  acceptedFeeCents: number,
+  now: Date,
+): Transition | null {
+  if (session.state === 'cancelled') return null;
+  assertAllowed(session, 'cancel');
+  const feeCents = session.cancellationFeeCents;
+  if (feeCents > acceptedFeeCents) {
+    const detail = `feeCents=${feeCents} exceeds acceptedFeeCents=${acceptedFeeCents}`;
+    throw new ApiError(409, 'cancellation_fee_changed', detail, { feeCents });
+  }
+  return { changes: { cancelRequestedAt: now, acceptedFeeCents: feeCents, nextSyncAt: now } };
+}
+
+export function cancelSession(
+  context: AppContext,
+  key: SessionKey,
+  acceptedFeeCents: number,
+): Promise<MobilitySession> {
+  const { clock } = context;
+  return runAction(context, key, async (synced, partner) => {
+    const session = await transitionSession(context, synced, (current) =>
+      recordCancelRequest(current, acceptedFeeCents, clock.now()),
+    );
+    if (session.state === 'cancelled') return session;
+    const booking = await partner.cancelBooking(getPartnerIds(session).bookingId, 'END_USER');
+    return transitionSession(context, session, (current) =>
+      isActive(current) ? followBooking(current, { booking }, clock.now()) : null,
+    );
+  });
+}
+
+/** Works while the partner is down, which is a likely reason for a dock that reports nothing. */
+export async function reportBikeReturn(
+  context: AppContext,
+  key: SessionKey,
+  message: string,
+): Promise<MobilitySession> {
+  const reportedAt = context.clock.now();
+  const session = await refreshSession(context, await getSession(context.database, key));
+  return transitionSession(context, session, (current) => {
+    if (current.state === 'completed') return null;
+    assertAllowed(current, 'report_return');
+    return recordReportedReturn(message, reportedAt);
+  });
+}
