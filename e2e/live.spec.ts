@@ -1,4 +1,4 @@
-import type { DepartureBoard } from '@/shared/api';
+import type { DepartureBoard, Nearby } from '@/shared/api';
 
 import { expect, test } from './support/fixtures';
 import { waitForMap } from './support/mapFrame';
@@ -41,14 +41,20 @@ test('with location denied, Nearby centres on the city centre and asks for permi
 });
 
 test('a cluster splits into its pins, and a pin opens its live counts', async ({ page, app }) => {
+  // Only the places of one square are kept, so that the map has a single cluster.
+  await page.route(/\/nearby\?.*kinds=/, async (route) => {
+    const nearby: Nearby = await (await route.fetch()).json();
+    const places = nearby.places.filter(({ name }) => name.endsWith('République'));
+    await route.fulfill({ json: { ...nearby, places } });
+  });
   await app.open('/nearby', { locationPermission: 'denied' });
   const map = await waitForMap(page);
   const bikePin = map.getByRole('button', { name: 'République, Bike station' });
-  const clusters = map.getByRole('button', { name: 'places, zoom in' });
-  await expect(clusters.first()).toBeVisible();
+  const cluster = map.getByRole('button', { name: 'places, zoom in' }).first();
+  await expect(cluster).toBeVisible();
   await expect(bikePin).toHaveCount(0);
 
-  await clusters.first().click();
+  await cluster.click();
   await bikePin.click();
 
   await expect(page.getByRole('heading', { name: 'République' })).toBeVisible();

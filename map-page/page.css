@@ -19,6 +19,18 @@ body {
   touch-action: none;
 }
 
+/* Keeps the status bar legible above labels and pins. */
+#map::after {
+  content: '';
+  position: absolute;
+  inset: 0 0 auto;
+  z-index: 10;
+  height: 84px;
+  background: linear-gradient(var(--land) 45%, transparent);
+  opacity: 0.85;
+  pointer-events: none;
+}
+
 canvas {
   position: absolute;
   outline: none;
@@ -114,11 +126,6 @@ button.marker:active .shape {
   border: 0;
   background: var(--surface);
   color: var(--text);
-}
-
-.cluster.compact {
-  --size: 26px;
-  font-size: 12px;
 }
 
 .user {

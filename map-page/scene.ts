@@ -45,7 +45,7 @@ export async function createScene(
     if (hasChanged('camera')) camera.applyTarget();
     else if (hasChanged('padding', 'selectedPinId')) camera.keepContentVisible();
 
-    if (hasChanged('pins', 'isClustered', 'selectedPinId')) markerLayer.indexPins();
+    if (hasChanged('pins', 'isClustered')) markerLayer.indexPins();
     markerLayer.renderMarkers();
   }
 

@@ -79,7 +79,9 @@ test('nearby', async ({ page, app, capture }) => {
     await (await waitForMap(page)).locator('canvas').press('-');
     await capture(name);
   }
+});
 
+test('nearby without a usable position', async ({ page, app, capture }) => {
   await app.open('/nearby', { locationPermission: 'denied' });
   await waitForMap(page);
   await capture('nearby-location-denied');

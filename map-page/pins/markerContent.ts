@@ -19,7 +19,8 @@ export function getPinContent(pin: MapPin, size: 'dot' | 'pill' | 'selected'): M
   const { kind, label } = pin;
   if (kind === 'origin' || kind === 'destination') return { className: `ring ${kind}`, label };
   const { icon, fillColor } = getPinAppearance(pin);
-  if (size === 'dot') return { className: 'dot', label, fillColor };
+  // Incidents matter most when zoomed out, so they keep their icon.
+  if (size === 'dot' && kind !== 'incident') return { className: 'dot', label, fillColor };
   const className = size === 'selected' ? 'pill selected' : `pill ${kind}`;
   return { className, label, icon, fillColor, text: pin.text ?? pin.count?.toString() };
 }

@@ -7,8 +7,8 @@ import { sendMessage } from '../bridge';
 import { getPinContent } from './markerContent';
 import { createMarkerSet } from './markerSet';
 import type { MarkerSpecification } from './markerSet';
-import { createClusterQuery, MIN_PILL_ZOOM } from './pinClusters';
-import type { ClusterQuery, PinCluster } from './pinClusters';
+import { createClusterQuery, MIN_PILL_ZOOM, placePin } from './pinClusters';
+import type { ClusterQuery, PinCluster, PlacedPin } from './pinClusters';
 
 interface MarkerLayer {
   indexPins: () => void;
@@ -29,25 +29,28 @@ export function createMarkerLayer(
 
   function createClusterMarker(cluster: PinCluster): MarkerSpecification {
     const text = String(cluster.pinCount);
-    const className = map.getZoom() < MIN_PILL_ZOOM ? 'cluster' : 'cluster compact';
     return {
       key: `cluster:${cluster.lat},${cluster.lon}`,
       point: cluster,
-      content: { className, text, label: `${text} ${getState().clusterLabel}` },
+      content: { className: 'cluster', text, label: `${text} ${getState().clusterLabel}` },
       zIndex: Z_INDEXES.cluster,
       onPress: () => zoomToPoint(cluster, cluster.expansionZoom + 0.3),
     };
   }
 
   function renderMarkers(): void {
-    const { pins: allPins, selectedPinId, isClustered, userPosition } = getState();
-    const { pins, clusters } = queryPins(getRenderedBox(map), map.getZoom());
+    const { pins, selectedPinId, isClustered, userPosition } = getState();
+    const { placedPins, clusters } = queryPins(getRenderedBox(map), map.getZoom());
     const size = isClustered && map.getZoom() < MIN_PILL_ZOOM ? 'dot' : 'pill';
-    const selectedPins = allPins.filter((pin) => pin.id === selectedPinId);
+    const isSelected = (pin: MapPin): boolean => pin.id === selectedPinId;
+    // The selected pin is drawn even while a cluster contains it.
+    const extraPins = placedPins.some(({ pin }) => isSelected(pin)) ? [] : pins.filter(isSelected);
     setMarkers([
-      ...pins.map((pin) => createPinMarker(pin, size)),
+      ...[...placedPins, ...extraPins.map(placePin)].map((placedPin) => ({
+        ...createPinMarker(placedPin, isSelected(placedPin.pin) ? 'selected' : size),
+        isMoveAnimated: !isClustered,
+      })),
       ...clusters.map(createClusterMarker),
-      ...selectedPins.map((pin) => createPinMarker(pin, 'selected')),
       ...(userPosition ? [createUserMarker(userPosition)] : []),
     ]);
   }
@@ -63,16 +66,18 @@ export function createMarkerLayer(
   };
 }
 
-function createPinQuery({ pins, selectedPinId, isClustered }: MapState): ClusterQuery {
-  const unselectedPins = pins.filter((pin) => pin.id !== selectedPinId);
-  if (isClustered) return createClusterQuery(unselectedPins);
-  return () => ({ pins: unselectedPins, clusters: [] });
+function createPinQuery({ pins, isClustered }: MapState): ClusterQuery {
+  if (isClustered) return createClusterQuery(pins);
+  return () => ({ placedPins: pins.map(placePin), clusters: [] });
 }
 
-function createPinMarker(pin: MapPin, size: 'dot' | 'pill' | 'selected'): MarkerSpecification {
+function createPinMarker(
+  { pin, ...placement }: PlacedPin,
+  size: 'dot' | 'pill' | 'selected',
+): MarkerSpecification {
   return {
+    ...placement,
     key: `pin:${pin.id}`,
-    point: pin,
     content: getPinContent(pin, size),
     zIndex: Z_INDEXES[size],
     onPress: () => sendMessage({ type: 'pinPress', pinId: pin.id }),
@@ -80,7 +85,13 @@ function createPinMarker(pin: MapPin, size: 'dot' | 'pill' | 'selected'): Marker
 }
 
 function createUserMarker(point: MapPoint): MarkerSpecification {
-  return { key: 'user', point, content: { className: 'user' }, zIndex: Z_INDEXES.user };
+  return {
+    key: 'user',
+    point,
+    content: { className: 'user' },
+    zIndex: Z_INDEXES.user,
+    isMoveAnimated: true,
+  };
 }
 
 function getRenderedBox(map: MapLibreMap): [number, number, number, number] {

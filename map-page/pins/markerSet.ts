@@ -11,6 +11,8 @@ export interface MarkerSpecification {
   point: MapPoint;
   content: MarkerContent;
   zIndex: number;
+  offsetPixels?: number;
+  isMoveAnimated?: boolean;
   onPress?: () => void;
 }
 
@@ -45,7 +47,9 @@ function addMarker(map: MapLibreMap, specification: MarkerSpecification): Marker
   element.className = 'marker';
   element.style.zIndex = String(specification.zIndex);
   renderContent(element, specification.content);
-  const marker = new Marker({ element }).setLngLat(specification.point).addTo(map);
+  const marker = new Marker({ element, offset: [0, specification.offsetPixels ?? 0] })
+    .setLngLat(specification.point)
+    .addTo(map);
   const entry = { marker, specification };
   element.addEventListener('click', (event) => {
     event.stopPropagation();
@@ -62,8 +66,10 @@ function updateMarker(entry: MarkerEntry, next: MarkerSpecification): void {
     marker.getElement().style.zIndex = String(next.zIndex);
   }
   if (next.point.lat !== previous.point.lat || next.point.lon !== previous.point.lon) {
-    animateMove(marker, next.point);
+    if (next.isMoveAnimated) animateMove(marker, next.point);
+    else marker.setLngLat(next.point);
   }
+  if (next.offsetPixels !== previous.offsetPixels) marker.setOffset([0, next.offsetPixels ?? 0]);
 }
 
 function animateMove(marker: Marker, target: MapPoint): void {

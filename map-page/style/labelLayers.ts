@@ -16,7 +16,7 @@ const LOCAL_LABEL_STYLES: LabelStyle[] = [
   {
     id: 'street-names',
     'source-layer': 'roads',
-    minzoom: 15,
+    minzoom: 14.8,
     filter: [
       'any',
       matchProperty('kind', 'minor_road'),
@@ -78,7 +78,9 @@ const TOWN_LABEL_STYLE: LabelStyle = {
   layout: {
     'text-font': SEMIBOLD_FONT,
     'text-size': ['match', ['get', 'kind_detail'], 'city', 15, 'town', 12.5, 'village', 11, 10],
-    'text-padding': 14,
+    'text-padding': 10,
+    'text-variable-anchor': ['center', 'bottom', 'top', 'left', 'right'],
+    'text-radial-offset': 1.7,
     'symbol-sort-key': ['get', 'min_zoom'],
   },
 };

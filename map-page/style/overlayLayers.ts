@@ -90,11 +90,46 @@ export function getRouteStopLayers(palette: Palette): LayerSpecification[] {
       layout: {
         'text-font': SEMIBOLD_FONT,
         'text-size': 11,
-        'text-variable-anchor': ['top-left', 'bottom-right', 'top-right', 'bottom-left'],
-        'text-radial-offset': 0.9,
+        'text-variable-anchor': [
+          'left',
+          'right',
+          'top-left',
+          'bottom-right',
+          'top',
+          'bottom',
+          'top-right',
+          'bottom-left',
+        ],
+        'text-radial-offset': 1.1,
+        'text-padding': 2,
       },
     },
     palette,
   );
-  return [{ ...createRing('stop', 2, 1.8), minzoom: 10.5 }, createRing('end', 4.5, 4), stopNames];
+  return [
+    { ...createRing('stop', 2, 1.8), minzoom: 10.5 },
+    createRing('end', 4.5, 4),
+    stopNames,
+    createCollisionLayer(),
+  ];
+}
+
+/** Labels avoid only other symbols, so invisible ones along each route keep labels off it. */
+function createCollisionLayer(): LayerSpecification {
+  return {
+    id: 'route-collisions',
+    type: 'symbol',
+    source: 'routes',
+    filter: matchProperty('role', 'solid'),
+    layout: {
+      'symbol-placement': 'line',
+      'symbol-spacing': 12,
+      'text-field': 'o',
+      'text-font': SEMIBOLD_FONT,
+      'text-size': 5,
+      'text-padding': 0,
+      'text-allow-overlap': true,
+    },
+    paint: { 'text-opacity': 0 },
+  };
 }

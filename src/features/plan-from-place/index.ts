@@ -1,1 +1,1 @@
-export { PlanFromButton, PlanToButton } from './ui/PlanButtons';
+export { usePlanActions } from './model/usePlanActions';

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import isEqual from 'fast-deep-equal';
 
-import type { MapHost } from '../device';
+import type { MapHost } from '../device/mapHost';
 import type { AppMessage, MapState, PageMessage, RangeRequest } from './mapMessages';
 import type { MapCamera } from './mapTypes';
 

@@ -21,7 +21,9 @@ export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps)
   const { departure } = props;
   return (
     <DeparturePressable departure={departure}>
-      <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
+      <View className="min-w-12 flex-row">
+        <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
+      </View>
       <View className="flex-1">
         <Text
           weight={props.isCompact ? 'regular' : 'semibold'}

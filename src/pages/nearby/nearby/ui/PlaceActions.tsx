@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlanFromButton, PlanToButton } from '@/features/plan-from-place';
+import { usePlanActions } from '@/features/plan-from-place';
 import type { NearbyPlace } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, type Action } from '@/shared/ui';
@@ -23,15 +23,11 @@ function useMainAction(place: NearbyPlace): Action | null {
 
 export function PlaceActions({ place }: { place: NearbyPlace }): ReactElement {
   const mainAction = useMainAction(place);
-  return mainAction ? (
+  const { planTo, planFrom } = usePlanActions(place);
+  return (
     <>
-      <PlanToButton place={place} variant="secondary" />
-      <Button {...mainAction} className="grow basis-28" />
-    </>
-  ) : (
-    <>
-      <PlanFromButton place={place} variant="secondary" />
-      <PlanToButton place={place} />
+      <Button {...(mainAction ? planTo : planFrom)} variant="secondary" className="grow basis-28" />
+      <Button {...(mainAction ?? planTo)} className="grow basis-28" />
     </>
   );
 }

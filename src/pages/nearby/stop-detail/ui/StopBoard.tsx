@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DisruptionNotices } from '@/entities/disruption';
-import { PlanFromButton, PlanToButton } from '@/features/plan-from-place';
 import type { StopDetail, TransitMode } from '@/shared/api';
 import { SegmentedControl } from '@/shared/ui';
 
@@ -26,10 +25,6 @@ export function StopBoard({ stop, initialMode = 'train' }: StopBoardProps): Reac
   const header = (
     <View className="gap-3 pb-2">
       <StopHeading stop={stop} query={board.query} />
-      <View className="flex-row flex-wrap gap-2">
-        <PlanToButton place={stop} variant="tonal" size="small" icon="directions" />
-        <PlanFromButton place={stop} variant="tonal" size="small" icon="map-marker-right" />
-      </View>
       {hasTrains && (
         <SegmentedControl
           options={[

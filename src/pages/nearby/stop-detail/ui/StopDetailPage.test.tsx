@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import type { Departure } from '@/shared/api';
 import {
@@ -170,6 +170,15 @@ describe('StopDetailPage', () => {
 
     expect((await findRow('Beaujoire')).getByText('Scheduled')).toBeOnTheScreen();
     expect(screen.getByText('last updated 08:41')).toBeOnTheScreen();
+  });
+
+  it('plans a journey to the stop', async () => {
+    const { requests } = mockApiPending('searchJourneys');
+    const { user } = await renderBoard([]);
+
+    await user.press(await screen.findByRole('button', { name: 'Go there' }));
+
+    await waitFor(() => expect(requests[0]?.body).toMatchObject({ to: { label: 'Commerce' } }));
   });
 
   it('says when nothing departs', async () => {

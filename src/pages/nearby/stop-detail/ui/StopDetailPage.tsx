@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FavouriteStar } from '@/features/toggle-favourite';
 import { getPersistOptions, hasErrorCode, useGetStop } from '@/shared/api';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation';
 import {
@@ -14,6 +13,7 @@ import {
 } from '@/shared/ui';
 
 import { StopBoard } from './StopBoard';
+import { StopHeader } from './StopHeader';
 
 export function StopDetailPage({ route }: ScreenProps<'StopDetail'>): ReactElement {
   const { stopId, mode } = route.params;
@@ -21,9 +21,8 @@ export function StopDetailPage({ route }: ScreenProps<'StopDetail'>): ReactEleme
 
   if (hasErrorCode(error, 'stop_not_found')) return <RemovedStop />;
   if (stop) {
-    const star = <FavouriteStar favourite={{ kind: 'stop', refId: stop.id, label: stop.name }} />;
     return (
-      <Screen header={<NavigationHeader trailing={star} />} isScrollable={false}>
+      <Screen header={<StopHeader stop={stop} />} isScrollable={false}>
         <StopBoard key={stop.id} stop={stop} initialMode={mode} />
       </Screen>
     );

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Traffic } from '@/shared/api';
 import { advanceTime, mockApi, mockApiProblem, renderApp } from '@test';
+import { buildDisruption } from '@test/accountBuilders';
 import { buildIncident, TEST_GEOMETRY, toTestInstant } from '@test/liveBuilders';
 
 const segments: Traffic['segments'] = [{ geometry: TEST_GEOMETRY, level: 'jammed' }];
@@ -75,6 +76,19 @@ describe('TrafficPage', () => {
     await advanceTime(30_000);
 
     await waitFor(() => expect(screen.queryByText('Accident')).toBeNull());
+  });
+
+  it('marks a public transport disruption at its stop and opens it', async () => {
+    const disruption = buildDisruption({
+      stops: [{ id: 'bouffay', name: 'Bouffay', lat: 47.21, lon: -1.55 }],
+    });
+    mockApi('listDisruptions', { disruptions: [disruption] });
+    mockApi('getDisruption', disruption);
+    const { user } = await renderTraffic();
+
+    await user.press(await screen.findByRole('button', { name: disruption.title }));
+
+    expect(await screen.findByText(disruption.body)).toBeOnTheScreen();
   });
 
   it('says when there is no incident', async () => {

@@ -69,6 +69,7 @@ export function TrafficPage(): ReactElement {
         padding={{ top, bottom }}
         traffic={segments}
         pins={[...disruptionPins, ...incidentPins]}
+        isClustered
         selectedPinId={selectedId}
         userPosition={position}
         onPinPress={openPin}

@@ -137,7 +137,7 @@ export const live = {
     incidents_other: '{{count}} incidents',
     listTitle: 'Incidents',
     transitTitle: 'Public transport',
-    since: 'since {{time}}',
+    since: 'since\u00A0{{time}}',
     until: 'Until {{time}}',
     spokenDelay: 'delay of {{duration}}',
     planWithoutCar: 'Plan without the car',

@@ -141,7 +141,7 @@ export const live: Translation<typeof english> = {
     incidents_other: '{{count}} incidents',
     listTitle: 'Incidents',
     transitTitle: 'Transports en commun',
-    since: 'depuis {{time}}',
+    since: 'depuis\u00A0{{time}}',
     until: 'Fin prévue : {{time}}',
     spokenDelay: 'retard de {{duration}}',
     planWithoutCar: 'Partir sans voiture',

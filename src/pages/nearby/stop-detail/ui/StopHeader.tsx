@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { usePlanActions } from '@/features/plan-from-place';
+import { FavouriteStar } from '@/features/toggle-favourite';
+import type { StopDetail } from '@/shared/api';
+import { Chip, NavigationHeader } from '@/shared/ui';
+
+export function StopHeader({ stop }: { stop: StopDetail }): ReactElement {
+  const { planTo, planFrom } = usePlanActions(stop);
+  return (
+    <NavigationHeader
+      trailing={<FavouriteStar favourite={{ kind: 'stop', refId: stop.id, label: stop.name }} />}
+    >
+      <View className="flex-row flex-wrap justify-end gap-x-1.5">
+        <Chip {...planFrom} icon="map-marker-right" />
+        <Chip {...planTo} icon="directions" />
+      </View>
+    </NavigationHeader>
+  );
+}
