@@ -1,134 +1,111 @@
-import { CAN_ALIGHT, CAN_BOARD, UNREACHABLE } from '../timetable/timetable.ts';
-import { findEarliestRun, getDepartureTime, type Route } from './routes.ts';
-import { getChangeSeconds, type Search } from './search-state.ts';
-import { MAX_RIDE_COUNT } from './transit-query.ts';
+import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable.ts';
+import { findEarliestRun } from './route-table.ts';
+import { getChangeSeconds, type Search, type SearchBuffers } from './search-state.ts';
 
-export const NO_STOP = -1;
-
-/**
- * Takes one more ride from `readyStops` along `queuedPatterns`, and refills both for the next
- * round. Returns the stop from which the target is now reached earlier, or NO_STOP.
- */
-export function runRound(search: Search, round: number): number {
-  const { queuedPatterns, readyStops, arrivalStops, routeTable } = search;
-  if (round > search.lastRound) initializeRound(search, round);
-
-  for (let entry = 0; entry < queuedPatterns.size; entry++) {
-    const patternIndex = queuedPatterns.indexes[entry]!;
-    for (const route of routeTable.getRoutes(patternIndex)) {
-      scanRoute(search, round, route, queuedPatterns.values[patternIndex]!);
-    }
-  }
-  queuedPatterns.clear();
-  readyStops.clear();
-
-  const targetStop = relaxTarget(search, round);
-  relaxTransfers(search, round);
-  arrivalStops.clear();
-  queuePatterns(search);
-  return targetStop;
+export function prepareRound(buffers: SearchBuffers, round: number): void {
+  buffers.riddenRuns.prepareRound(round);
+  buffers.arrivalTimes.prepareRound(round);
+  buffers.readyTimes.prepareRound(round);
 }
 
-export function queuePatterns(search: Search): void {
-  const { readyStops, allowedPatterns, queuedPatterns } = search;
-  const { offsets, patternIndexes, positions } = search.stopPatterns;
-  for (let entry = 0; entry < readyStops.size; entry++) {
-    const stop = readyStops.indexes[entry]!;
-    for (let row = offsets[stop]!, endRow = offsets[stop + 1]!; row < endRow; row++) {
-      const patternIndex = patternIndexes[row]!;
-      if (allowedPatterns[patternIndex]) queuedPatterns.offerValue(patternIndex, positions[row]!);
-    }
-  }
-}
-
-function initializeRound(search: Search, round: number): void {
-  const firstLabel = round * search.stopCount;
-  search.arrivalTimes.copyWithin(firstLabel, firstLabel - search.stopCount, firstLabel);
-  search.readyTimes.copyWithin(firstLabel, firstLabel - search.stopCount, firstLabel);
-  search.lastRound = round;
-}
-
-/** Also lowers the later rounds, where an extra ride is then kept only if it gains time. */
-function lowerLabel(search: Search, times: Int32Array, firstLabel: number, time: number): void {
-  const { stopCount } = search;
-  const endLabel = (search.lastRound + 1) * stopCount;
-  for (let label = firstLabel; label < endLabel && time < times[label]!; label += stopCount) {
-    times[label] = time;
-  }
-}
-
-function scanRoute(search: Search, round: number, route: Route, firstPosition: number): void {
-  const { arrivalTimes, arrivalBoardings, arrivalStops } = search;
-  const { stopIndexes, flags, startTimes, profileOffsets, profiles } = route;
-  const readyTimes = search.readyStops.values;
-  const firstLabel = round * search.stopCount;
-  const timeLimit = search.targetTimes[round]!;
-  let boarding = -1;
-  let run = startTimes.length;
-  let startTime = UNREACHABLE;
-  let profileOffset = 0;
-
-  for (let position = firstPosition; position < stopIndexes.length; position++) {
-    const stop = stopIndexes[position]!;
-    const label = firstLabel + stop;
-    const time = startTime + profiles[profileOffset + 2 * position]!;
-    if (time < timeLimit && time < arrivalTimes[label]! && flags[position]! & CAN_ALIGHT) {
-      lowerLabel(search, arrivalTimes, label, time);
-      arrivalBoardings[label] = boarding;
-      arrivalStops.offerValue(stop, time);
-    }
-
+/** Boards, at each of `readyStops`, the routes whose row has `furtherRideCount`. */
+export function boardRoutes(search: Search, round: number, furtherRideCount: number): void {
+  const { furtherRideCounts } = search;
+  const { stopRowOffsets, stopRows } = search.table;
+  const { indexes: stops, values: readyTimes, size } = search.buffers.readyStops;
+  const timeLimit = search.buffers.targetTimes[round + furtherRideCount]!;
+  for (let index = 0; index < size; index++) {
+    const stop = stops[index]!;
     const readyTime = readyTimes[stop]!;
-    if (readyTime === UNREACHABLE || run === 0 || !(flags[position]! & CAN_BOARD)) continue;
-    if (getDepartureTime(route, run - 1, position) < readyTime) continue;
-    run = findEarliestRun(route, position, readyTime);
-    startTime = startTimes[run]!;
-    profileOffset = profileOffsets[run]!;
-    boarding = recordBoarding(search, route, run, position);
+    if (readyTime + search.buffers.remainingSeconds[stop]! >= timeLimit) continue;
+    for (let entry = stopRowOffsets[stop]!, end = stopRowOffsets[stop + 1]!; entry < end; entry++) {
+      const row = stopRows[entry]!;
+      if (furtherRideCounts[row] === furtherRideCount) boardRoute(search, round, row, readyTime);
+    }
   }
 }
 
-function recordBoarding(
-  { boardings }: Search,
-  route: Route,
-  run: number,
-  position: number,
-): number {
-  const boarding = boardings.count++;
-  boardings.routes[boarding] = route;
-  boardings.runs[boarding] = run;
-  boardings.positions[boarding] = position;
-  return boarding;
+/** Rides the first run that leaves `row` from `readyTime`, unless an earlier one was ridden. */
+export function boardRoute(search: Search, round: number, row: number, readyTime: number): void {
+  const { table } = search;
+  const { riddenRuns } = search.buffers;
+  const latestRun = riddenRuns.values[round * riddenRuns.width + row]! - 1;
+  if (latestRun < table.firstRuns[row]! || !(table.flags[row]! & CAN_BOARD)) return;
+  if (table.startTimes[latestRun]! + table.maxDepartureOffsets[row]! < readyTime) return;
+  const run = findEarliestRun(table, row, readyTime, latestRun + 1);
+  if (run <= latestRun) rideRun(search, round, run, row);
 }
 
-function relaxTarget({ arrivalStops, targetStops, targetTimes }: Search, round: number): number {
-  let bestStop = NO_STOP;
-  // Target stops are in order of duration, so of two equal arrivals the shorter walk wins.
-  for (let entry = 0; entry < targetStops.size; entry++) {
-    const stop = targetStops.indexes[entry]!;
-    const time = arrivalStops.values[stop]! + targetStops.values[stop]!;
-    for (let index = round; index <= MAX_RIDE_COUNT && time < targetTimes[index]!; index++) {
-      targetTimes[index] = time;
+function rideRun(search: Search, round: number, run: number, boardRow: number): void {
+  const {
+    riddenRuns,
+    arrivalTimes,
+    arrivalRuns,
+    boardRows,
+    arrivalStops,
+    targetTimes,
+    remainingSeconds,
+  } = search.buffers;
+  const { stopIndexes, flags, profiles, startTimes, profileOffsets } = search.table;
+  const startTime = startTimes[run]!;
+  const profileOffset = profileOffsets[run]!;
+  const firstRowLabel = round * riddenRuns.width;
+  const firstStopLabel = round * arrivalTimes.width;
+  const timeLimit = targetTimes[round + search.furtherRideCounts[boardRow]!]!;
+
+  for (let row = boardRow + 1; run < riddenRuns.values[firstRowLabel + row - 1]!; row++) {
+    riddenRuns.lowerLabel(firstRowLabel + row - 1, run);
+    const time = startTime + profiles[profileOffset + 2 * row]!;
+    const stop = stopIndexes[row]!;
+    if (time + remainingSeconds[stop]! >= timeLimit) return;
+    const label = firstStopLabel + stop;
+    if (time >= arrivalTimes.values[label]! || !(flags[row]! & CAN_ALIGHT)) continue;
+    arrivalTimes.lowerLabel(label, time);
+    arrivalRuns[label] = run;
+    boardRows[label] = boardRow;
+    arrivalStops.offerValue(stop, time);
+  }
+}
+
+/** Returns the stop from which the target is now reached earlier, if there is one. */
+export function relaxTarget(buffers: SearchBuffers, round: number): number | undefined {
+  const { arrivalStops, targetStops, targetTimes } = buffers;
+  let bestStop: number | undefined;
+  let bestEgressSeconds = 0;
+  for (let index = 0; index < arrivalStops.size; index++) {
+    const stop = arrivalStops.indexes[index]!;
+    const egressSeconds = targetStops.values[stop]!;
+    const time = arrivalStops.values[stop]! + egressSeconds;
+    const bestTime = targetTimes[round]!;
+    if (time < bestTime || (time === bestTime && egressSeconds < bestEgressSeconds)) {
+      for (let count = round; count < targetTimes.length && time < targetTimes[count]!; count++)
+        targetTimes[count] = time;
       bestStop = stop;
+      bestEgressSeconds = egressSeconds;
     }
   }
   return bestStop;
 }
 
-function relaxTransfers(search: Search, round: number): void {
-  const { arrivalStops, readyStops, readyTimes, transferOrigins } = search;
+/** `departureTime` is when the traveller left the source. */
+export function relaxTransfers(search: Search, round: number, departureTime: number): void {
+  const { arrivalStops, readyStops, readyTimes, transferOrigins, sourceStops, remainingSeconds } =
+    search.buffers;
   const { offsets, stopIndexes } = search.transfers;
-  const firstLabel = round * search.stopCount;
-  const timeLimit = search.targetTimes[round + 1] ?? 0;
-  for (let entry = 0; entry < arrivalStops.size; entry++) {
-    const fromStop = arrivalStops.indexes[entry]!;
+  const bestTimes = readyTimes.values;
+  const firstLabel = round * readyTimes.width;
+  const timeLimit = search.buffers.targetTimes[round + 1]!;
+  for (let index = 0; index < arrivalStops.size; index++) {
+    const fromStop = arrivalStops.indexes[index]!;
     const arrivalTime = arrivalStops.values[fromStop]!;
-    if (arrivalTime >= timeLimit) continue;
+    if (arrivalTime + remainingSeconds[fromStop]! >= timeLimit) continue;
     for (let edge = offsets[fromStop]!, endEdge = offsets[fromStop + 1]!; edge < endEdge; edge++) {
       const stop = stopIndexes[edge]!;
       const time = arrivalTime + getChangeSeconds(search, edge);
-      if (time >= readyTimes[firstLabel + stop]! || time >= timeLimit) continue;
-      lowerLabel(search, readyTimes, firstLabel + stop, time);
+      if (time >= bestTimes[firstLabel + stop]! || time + remainingSeconds[stop]! >= timeLimit)
+        continue;
+      if (time >= departureTime + sourceStops.values[stop]!) continue;
+      readyTimes.lowerLabel(firstLabel + stop, time);
       transferOrigins[firstLabel + stop] = fromStop;
       readyStops.offerValue(stop, time);
     }

@@ -1,58 +1,58 @@
 import { SECONDS_PER_DAY } from '../timetable/calendar.ts';
-import { hasLiveRuns, type RealtimeSnapshot } from '../timetable/realtime-snapshot.ts';
+import { hasLiveRuns } from '../timetable/realtime-snapshot.ts';
 import type { Timetable } from '../timetable/timetable.ts';
-import { buildRoutes, type Route, type SearchView } from './routes.ts';
+import { buildStationGraph, type StationGraph } from './lower-bounds.ts';
+import { packRouteTable, type RouteTable } from './route-table.ts';
+import { buildRoutes, type Route } from './routes.ts';
+import type { SearchView } from './search-runs.ts';
 import { MAX_JOURNEY_SECONDS, MAX_WINDOW_SECONDS, type TransitQuery } from './transit-query.ts';
 
-const MAX_TABLE_COUNT = 8;
+const MAX_ENTRY_COUNT = 6;
+const END_TIME = SECONDS_PER_DAY + MAX_WINDOW_SECONDS + MAX_JOURNEY_SECONDS;
 
-/** The routes of one view. Those of a pattern are built when a search first reaches it. */
-export class RouteTable {
-  readonly view: SearchView;
-  readonly #timetable: Timetable;
-  readonly #routesByPattern: (Route[] | undefined)[];
-
-  constructor(timetable: Timetable, view: SearchView) {
-    this.view = view;
-    this.#timetable = timetable;
-    this.#routesByPattern = timetable.patterns.map(() => undefined);
-  }
-
-  getRoutes(patternIndex: number): Route[] {
-    return (this.#routesByPattern[patternIndex] ??= buildRoutes(
-      this.#timetable,
-      this.view,
-      patternIndex,
-    ));
-  }
-
-  /** Discards only the routes of the patterns that the old or the new snapshot affects. */
-  applySnapshot(realtime: RealtimeSnapshot): void {
-    if (realtime.id === this.view.realtime.id) return;
-    this.#timetable.patterns.forEach((pattern, patternIndex) => {
-      if (hasLiveRuns(realtime, pattern) || hasLiveRuns(this.view.realtime, pattern)) {
-        this.#routesByPattern[patternIndex] = undefined;
-      }
-    });
-    this.view.realtime = realtime;
-  }
+interface CacheEntry {
+  routesByPattern: Route[][];
+  table: RouteTable;
+  stationGraph: StationGraph;
 }
 
 /** Keeps the most recently used tables: one per day, direction and step-free setting. */
-export function createRouteCache(timetable: Timetable): (query: TransitQuery) => RouteTable {
-  const tables = new Map<string, RouteTable>();
+export function createRouteCache(timetable: Timetable): (query: TransitQuery) => CacheEntry {
+  const entries = new Map<string, CacheEntry>();
   return ({ timeMode, time, isStepFree, realtime }) => {
     const direction = timeMode === 'depart_at' ? 1 : -1;
     const baseTime = Math.floor((direction * time) / SECONDS_PER_DAY) * SECONDS_PER_DAY;
-    const endTime = SECONDS_PER_DAY + MAX_WINDOW_SECONDS + MAX_JOURNEY_SECONDS;
     const key = `${timeMode} ${baseTime} ${isStepFree}`;
-    const table =
-      tables.get(key) ??
-      new RouteTable(timetable, { direction, baseTime, endTime, isStepFree, realtime });
-    tables.delete(key);
-    tables.set(key, table);
-    if (tables.size > MAX_TABLE_COUNT) tables.delete(tables.keys().next().value!);
-    table.applySnapshot(realtime);
-    return table;
+    let entry = entries.get(key);
+    if (entry?.table.view.realtime.id !== realtime.id) {
+      entry = buildEntry(
+        timetable,
+        { direction, baseTime, endTime: END_TIME, isStepFree, realtime },
+        entry,
+      );
+    }
+    entries.delete(key);
+    entries.set(key, entry);
+    if (entries.size > MAX_ENTRY_COUNT) entries.delete(entries.keys().next().value!);
+    return entry;
   };
+}
+
+/** Reuses the routes of the patterns that neither the previous nor the new snapshot affects. */
+function buildEntry(
+  timetable: Timetable,
+  view: SearchView,
+  previous: CacheEntry | undefined,
+): CacheEntry {
+  const routesByPattern = timetable.patterns.map((pattern, patternIndex) => {
+    const isUnchanged =
+      previous &&
+      !hasLiveRuns(view.realtime, pattern) &&
+      !hasLiveRuns(previous.table.view.realtime, pattern);
+    return isUnchanged
+      ? previous.routesByPattern[patternIndex]!
+      : buildRoutes(timetable, view, patternIndex);
+  });
+  const table = packRouteTable(view, routesByPattern.flat(), timetable.stops.length);
+  return { routesByPattern, table, stationGraph: buildStationGraph(timetable, table) };
 }

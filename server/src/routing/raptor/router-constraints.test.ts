@@ -74,6 +74,19 @@ describe('changes', () => {
     },
   );
 
+  it('allows 4 minutes beyond the walk to change from a bus to a train', async () => {
+    const timetable = await parseTimetable(
+      `L1  A 08:00  B 08:10
+       R1  C 08:14  D 08:24
+       R1  C 08:15  D 08:25`,
+      { footpaths: [['B', 'C', 60]] },
+    );
+
+    expect(findItineraries(timetable, A_TO_D)).toEqual([
+      'A 08:00 L1 B 08:10, walk 60 s, C 08:15 R1 D 08:25',
+    ]);
+  });
+
   it('changes where the walk is shortest', async () => {
     const timetable = await parseTimetable(
       `L1  A 08:00  B 08:05  C 08:10
@@ -167,6 +180,22 @@ describe('live data', () => {
     const itineraries = findItineraries(timetable, { ...A_TO_D, minChangeSeconds: 180, realtime });
 
     expect(itineraries).toEqual(['A 08:00 L1 B 08:10, B 08:13 L2 D 08:22']);
+  });
+
+  it('finds a late trip that recovers time by running faster than scheduled', async () => {
+    const timetable = await parseTimetable(`
+      L1  A 08:00  B 08:05  D 08:45
+      L2  A 08:30  D 08:50
+    `);
+    const stopTimeUpdate = [{ stopId: 'D', arrival: { delay: 0 } }];
+    const { realtime } = applyTripUpdates(timetable, [
+      { trip: { tripId: 't1' }, delay: 1680, stopTimeUpdate },
+    ]);
+
+    expect(findItineraries(timetable, { ...A_TO_D, realtime })).toEqual([
+      'A 08:28 L1 D 08:45',
+      'A 08:30 L2 D 08:50',
+    ]);
   });
 
   it('does not board at a skipped stop', async () => {

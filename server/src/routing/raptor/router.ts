@@ -1,14 +1,14 @@
-import { UNREACHABLE, type StopPatterns, type Timetable } from '../timetable/timetable.ts';
+import { UNREACHABLE, type Timetable } from '../timetable/timetable.ts';
+import { computeLowerBounds } from './lower-bounds.ts';
 import type { MinimumMap } from './minimum-map.ts';
 import { searchRange } from './range-search.ts';
 import { createRouteCache } from './route-cache.ts';
-import type { SearchRide } from './search-rides.ts';
-import { createSearchBuffers, type Search } from './search-state.ts';
+import { listStopRows, type RouteTable } from './route-table.ts';
+import { createSearchBuffers, type Search, type SearchBuffers } from './search-state.ts';
 import { createTransitPath } from './transit-path.ts';
 import {
   MAX_WINDOW_SECONDS,
   type StopAccess,
-  type TransitPath,
   type TransitQuery,
   type TransitResult,
 } from './transit-query.ts';
@@ -19,48 +19,26 @@ export interface TransitRouter {
 
 /** A router owns its search buffers, so each thread needs its own. */
 export function createTransitRouter(timetable: Timetable): TransitRouter {
-  const buffers = createSearchBuffers(timetable);
-  const getRouteTable = createRouteCache(timetable);
-  const reversedStopPatterns = reverseStopPatterns(timetable);
-  const allowedPatterns = new Uint8Array(timetable.patterns.length);
-
-  function createSearch(query: TransitQuery): Search {
-    const isForward = query.timeMode === 'depart_at';
-    const transfers = isForward ? timetable.outgoingTransfers : timetable.incomingTransfers;
-    loadStops(buffers.sourceStops, isForward ? query.access : query.egress);
-    loadStops(buffers.targetStops, isForward ? query.egress : query.access);
-    for (const { mode, patternIndexes } of timetable.lines) {
-      const isAllowed = Number(query.modes.includes(mode));
-      for (const patternIndex of patternIndexes) allowedPatterns[patternIndex] = isAllowed;
-    }
-    return {
-      ...buffers,
-      routeTable: getRouteTable(query),
-      stopPatterns: isForward ? timetable.stopPatterns : reversedStopPatterns,
-      allowedPatterns,
-      transfers,
-      walkSeconds: query.isStepFree ? transfers.stepFreeSeconds : transfers.walkSeconds,
-      maxWalkSeconds: Math.min(query.maxTransferWalkSeconds, UNREACHABLE - 1),
-      minChangeSeconds: query.minChangeSeconds,
-      lastRound: 0,
-    };
-  }
-
-  function findPaths(query: TransitQuery): TransitResult {
-    assertValidQuery(query);
-    const search = createSearch(query);
-    const { view } = search.routeTable;
-    const startTime = view.direction * query.time - view.baseTime;
-    const { inWindow, beyondWindow } = searchRange(
-      search,
-      startTime,
-      startTime + query.windowSeconds,
-    );
-    const createPath = (rides: SearchRide[]): TransitPath => createTransitPath(query, view, rides);
-    return { paths: inWindow.map(createPath), pathsBeyondWindow: beyondWindow.map(createPath) };
-  }
-
-  return { findPaths };
+  const buffers = createSearchBuffers(timetable.stops.length);
+  const getRoutes = createRouteCache(timetable);
+  return {
+    findPaths(query) {
+      assertValidQuery(query);
+      const { table, stationGraph } = getRoutes(query);
+      const search = createSearch(timetable, table, buffers, query);
+      computeLowerBounds(stationGraph, buffers);
+      const startTime = table.view.direction * query.time - table.view.baseTime;
+      const { inWindow, beyondWindow } = searchRange(
+        search,
+        startTime,
+        startTime + query.windowSeconds,
+      );
+      return {
+        paths: inWindow.map((rides) => createTransitPath(query, table, rides)),
+        pathsBeyondWindow: beyondWindow.map((rides) => createTransitPath(query, table, rides)),
+      };
+    },
+  };
 }
 
 function assertValidQuery({ time, windowSeconds }: TransitQuery): void {
@@ -72,6 +50,35 @@ function assertValidQuery({ time, windowSeconds }: TransitQuery): void {
   }
 }
 
+function createSearch(
+  timetable: Timetable,
+  table: RouteTable,
+  buffers: SearchBuffers,
+  query: TransitQuery,
+): Search {
+  const isForward = query.timeMode === 'depart_at';
+  const transfers = isForward ? timetable.outgoingTransfers : timetable.incomingTransfers;
+  loadStops(buffers.sourceStops, isForward ? query.access : query.egress);
+  loadStops(buffers.targetStops, isForward ? query.egress : query.access);
+
+  // A route of an excluded mode starts as if its first run was ridden, so it is never boarded.
+  const riddenRuns = buffers.riddenRuns.reset(table.endRuns.length);
+  riddenRuns.set(table.endRuns);
+  for (const { mode, firstRow, lastRow } of table.routes) {
+    if (!query.modes.includes(mode)) riddenRuns.fill(0, firstRow, lastRow);
+  }
+  return {
+    buffers,
+    table,
+    furtherRideCounts: countFurtherRides(table, buffers.targetStops),
+    transfers,
+    walkSeconds: query.isStepFree ? transfers.stepFreeSeconds : transfers.walkSeconds,
+    maxWalkSeconds: Math.min(query.maxTransferWalkSeconds, UNREACHABLE - 1),
+    minChangeSeconds: query.minChangeSeconds,
+  };
+}
+
+/** Nearest first, so that a run that serves several of the stops is boarded at the nearest. */
 function loadStops(stops: MinimumMap, entries: readonly StopAccess[]): void {
   stops.clear();
   for (const entry of entries.toSorted((a, b) => a.durationSeconds - b.durationSeconds)) {
@@ -79,10 +86,12 @@ function loadStops(stops: MinimumMap, entries: readonly StopAccess[]): void {
   }
 }
 
-function reverseStopPatterns({ stopPatterns, patterns }: Timetable): StopPatterns {
-  const { offsets, patternIndexes } = stopPatterns;
-  const positions = stopPatterns.positions.map(
-    (position, row) => patterns[patternIndexes[row]!]!.stopCount - 1 - position,
-  );
-  return { offsets, patternIndexes, positions };
+function countFurtherRides(table: RouteTable, targetStops: MinimumMap): Uint8Array {
+  const counts = new Uint8Array(table.stopIndexes.length).fill(1);
+  for (const stop of targetStops.listIndexes()) {
+    for (const row of listStopRows(table, stop)) {
+      counts.fill(0, table.routes[table.routeIndexes[row]!]!.firstRow, row);
+    }
+  }
+  return counts;
 }

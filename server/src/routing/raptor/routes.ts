@@ -1,164 +1,68 @@
 import {
-  findLiveRow,
-  getLiveProfile,
-  listExpectedRuns,
-  RUN_STATUS,
-  STOP_STATUS,
-  type RealtimeSnapshot,
-} from '../timetable/realtime-snapshot.ts';
-import {
-  ACCESSIBILITY_VALUES,
   CAN_ALIGHT,
   CAN_BOARD,
+  UNREACHABLE,
   type Pattern,
   type Timetable,
+  type TransitMode,
 } from '../timetable/timetable.ts';
-import {
-  getPatternStopIndexes,
-  getScheduledProfile,
-  type TimeRange,
-  type TripRun,
-} from '../timetable/trip-runs.ts';
-
-/**
- * How a search sees the timetable. Search time is `direction * epochSeconds - baseTime`. With
- * direction -1 the stops of every route are also reversed, so an arrive-by search is a depart-at
- * search from the destination.
- */
-export interface SearchView {
-  direction: 1 | -1;
-  baseTime: number;
-  /** The view has the runs from search time 0 to this one. */
-  endTime: number;
-  isStepFree: boolean;
-  realtime: RealtimeSnapshot;
-}
+import { getPatternStopIndexes } from '../timetable/trip-runs.ts';
+import { listSearchRuns, type SearchRun, type SearchView } from './search-runs.ts';
 
 /** RAPTOR's route: runs of one pattern, in order, of which none overtakes another. */
 export interface Route {
   patternIndex: number;
+  mode: TransitMode;
   stopIndexes: Int32Array;
   flags: Uint8Array;
   /** Time profiles in search direction: arrival and departure per stop. */
   profiles: Int32Array;
-  /** The remaining arrays have one entry per run. */
-  startTimes: Int32Array;
-  profileOffsets: Int32Array;
-  tripIndexes: Int32Array;
-  serviceDays: Int32Array;
-}
-
-interface SearchRun extends TripRun {
-  startTime: number;
-  profileOffset: number;
-  skippedPositions: readonly number[];
-}
-
-const NO_POSITIONS: readonly number[] = [];
-
-export function getArrivalTime(route: Route, run: number, position: number): number {
-  return route.startTimes[run]! + route.profiles[route.profileOffsets[run]! + 2 * position]!;
-}
-
-export function getDepartureTime(route: Route, run: number, position: number): number {
-  return route.startTimes[run]! + route.profiles[route.profileOffsets[run]! + 2 * position + 1]!;
-}
-
-/** Returns the first run that leaves `position` at or after `time`, or the run count. */
-export function findEarliestRun(route: Route, position: number, time: number): number {
-  // Not findLowerBound, whose closure would be allocated in the router's inner loop.
-  let low = 0;
-  let high = route.startTimes.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (getDepartureTime(route, middle, position) >= time) high = middle;
-    else low = middle + 1;
-  }
-  return low;
+  /** By position: the fastest hop from the previous stop. UNREACHABLE at the first stop. */
+  minHopSeconds: Int32Array;
+  /** By position: the latest departure, in seconds after a run's start time. */
+  maxDepartureOffsets: Int32Array;
+  // By run.
+  startTimes: number[];
+  profileOffsets: number[];
+  tripIndexes: number[];
+  serviceDays: number[];
 }
 
 export function buildRoutes(timetable: Timetable, view: SearchView, patternIndex: number): Route[] {
   const pattern = timetable.patterns[patternIndex]!;
   const { runs, profiles } = listSearchRuns(timetable, view, pattern);
   const stopIndexes = getPatternStopIndexes(timetable, pattern);
+  const { minHopSeconds, maxDepartureOffsets } = computeProfileBounds(profiles, pattern.stopCount);
   return partitionRuns(runs, profiles, 2 * pattern.stopCount).map((routeRuns) => ({
     patternIndex,
+    mode: timetable.lines[pattern.lineIndex]!.mode,
     stopIndexes: view.direction === 1 ? stopIndexes : stopIndexes.toReversed(),
     flags: buildFlags(timetable, view, pattern, routeRuns[0]!.skippedPositions),
     profiles,
-    startTimes: new Int32Array(routeRuns.map((run) => run.startTime)),
-    profileOffsets: new Int32Array(routeRuns.map((run) => run.profileOffset)),
-    tripIndexes: new Int32Array(routeRuns.map((run) => run.tripIndex)),
-    serviceDays: new Int32Array(routeRuns.map((run) => run.serviceDay)),
+    minHopSeconds,
+    maxDepartureOffsets,
+    startTimes: routeRuns.map((run) => run.startTime),
+    profileOffsets: routeRuns.map((run) => run.profileOffset),
+    tripIndexes: routeRuns.map((run) => run.tripIndex),
+    serviceDays: routeRuns.map((run) => run.serviceDay),
   }));
 }
 
-function getEpochRange({ direction, baseTime, endTime }: SearchView): TimeRange {
-  return direction === 1
-    ? { fromTime: baseTime, toTime: baseTime + endTime }
-    : { fromTime: -baseTime - endTime, toTime: -baseTime };
-}
-
-function listSearchRuns(
-  timetable: Timetable,
-  view: SearchView,
-  pattern: Pattern,
-): { runs: SearchRun[]; profiles: Int32Array } {
-  const { realtime, direction } = view;
-  const { accessibility, profileOffsets } = timetable.trips;
-  const profiles: Int32Array[] = [];
-  // A scheduled profile is keyed by its offset and a live profile by its negated row.
-  const profileIndexes = new Map<number, number>();
-  const runs: SearchRun[] = [];
-  for (const run of listExpectedRuns(timetable, realtime, pattern, getEpochRange(view))) {
-    const { tripIndex, serviceDay } = run;
-    const row = findLiveRow(realtime, run);
-    const isLive = row !== undefined;
-    if (isLive && realtime.runStatuses[row] !== RUN_STATUS.running) continue;
-    if (view.isStepFree && ACCESSIBILITY_VALUES[accessibility[tripIndex]!] === 'inaccessible')
-      continue;
-
-    const profileKey = isLive ? -1 - row : profileOffsets[tripIndex]!;
-    if (!profileIndexes.has(profileKey)) {
-      profileIndexes.set(profileKey, profiles.length);
-      profiles.push(
-        isLive ? getLiveProfile(realtime, row) : getScheduledProfile(timetable, tripIndex),
-      );
+function computeProfileBounds(
+  profiles: Int32Array,
+  stopCount: number,
+): Pick<Route, 'minHopSeconds' | 'maxDepartureOffsets'> {
+  const minHopSeconds = new Int32Array(stopCount).fill(UNREACHABLE);
+  const maxDepartureOffsets = new Int32Array(stopCount).fill(-UNREACHABLE);
+  for (let offset = 0; offset < profiles.length; offset += 2 * stopCount) {
+    for (let position = 0; position + 1 < stopCount; position++) {
+      const departure = profiles[offset + 2 * position + 1]!;
+      const hopSeconds = profiles[offset + 2 * position + 2]! - departure;
+      maxDepartureOffsets[position] = Math.max(maxDepartureOffsets[position]!, departure);
+      minHopSeconds[position + 1] = Math.min(minHopSeconds[position + 1]!, hopSeconds);
     }
-    runs.push({
-      tripIndex,
-      serviceDay,
-      startTime: direction * run.startTime - view.baseTime,
-      profileOffset: profileIndexes.get(profileKey)! * 2 * pattern.stopCount,
-      skippedPositions: isLive ? listSkippedPositions(realtime, row) : NO_POSITIONS,
-    });
   }
-  return { runs, profiles: packProfiles(profiles, 2 * pattern.stopCount, direction) };
-}
-
-function listSkippedPositions(
-  { stopStatuses, stopOffsets }: RealtimeSnapshot,
-  row: number,
-): readonly number[] {
-  const statuses = stopStatuses.subarray(stopOffsets[row], stopOffsets[row + 1]);
-  return statuses.includes(STOP_STATUS.skipped)
-    ? [...statuses.keys()].filter((position) => statuses[position] === STOP_STATUS.skipped)
-    : NO_POSITIONS;
-}
-
-function packProfiles(
-  profiles: Int32Array[],
-  profileLength: number,
-  direction: 1 | -1,
-): Int32Array {
-  const packed = new Int32Array(profiles.length * profileLength);
-  profiles.forEach((profile, index) => {
-    for (let event = 0; event < profileLength; event++) {
-      packed[index * profileLength + event] =
-        direction === 1 ? profile[event]! : -profile[profileLength - 1 - event]!;
-    }
-  });
-  return packed;
+  return { minHopSeconds, maxDepartureOffsets };
 }
 
 /** Splits `runs` into sequences that skip the same stops and keep their order at every stop. */

@@ -1,35 +1,29 @@
 import { CAN_ALIGHT, CAN_BOARD, UNREACHABLE } from '../timetable/timetable.ts';
-import { getArrivalTime, getDepartureTime, type Route } from './routes.ts';
+import { getArrivalTime, getDepartureTime, type RouteTable } from './route-table.ts';
 import { getChangeSeconds, type Search } from './search-state.ts';
 
 /** A ride in search direction. */
 export interface SearchRide {
-  route: Route;
   run: number;
-  boardPosition: number;
-  alightPosition: number;
+  boardRow: number;
+  alightRow: number;
   /** The walk from the previous ride. */
   walkSeconds: number;
 }
 
 /** Follows the labels back from `lastStop` to the source. */
 export function traceRides(search: Search, rideCount: number, lastStop: number): SearchRide[] {
-  const { boardings, stopCount } = search;
+  const { arrivalTimes, arrivalRuns, boardRows, transferOrigins } = search.buffers;
+  const { stopIndexes, flags } = search.table;
   const rides: SearchRide[] = [];
   let stop = lastStop;
   for (let round = rideCount; round >= 1; round--) {
-    const boarding = search.arrivalBoardings[round * stopCount + stop]!;
-    const route = boardings.routes[boarding]!;
-    const boardPosition = boardings.positions[boarding]!;
-    const alightPosition = findPosition(route, stop, CAN_ALIGHT, boardPosition, 1)!;
-    rides.unshift({
-      route,
-      run: boardings.runs[boarding]!,
-      boardPosition,
-      alightPosition,
-      walkSeconds: 0,
-    });
-    stop = search.transferOrigins[(round - 1) * stopCount + route.stopIndexes[boardPosition]!]!;
+    const label = round * arrivalTimes.width + stop;
+    const boardRow = boardRows[label]!;
+    let alightRow = boardRow + 1;
+    while (stopIndexes[alightRow] !== stop || !(flags[alightRow]! & CAN_ALIGHT)) alightRow++;
+    rides.unshift({ run: arrivalRuns[label]!, boardRow, alightRow, walkSeconds: 0 });
+    stop = transferOrigins[(round - 1) * arrivalTimes.width + stopIndexes[boardRow]!]!;
   }
   for (let index = 1; index < rides.length; index++) {
     optimizeTransfer(search, rides[index - 1]!, rides[index]!);
@@ -37,55 +31,42 @@ export function traceRides(search: Search, rideCount: number, lastStop: number):
   return rides;
 }
 
-/** Returns the nearest position of `stop` with `flag`, after or before `fromPosition`. */
-function findPosition(
-  { stopIndexes, flags }: Route,
-  stop: number,
-  flag: number,
-  fromPosition: number,
-  step: 1 | -1,
-): number | undefined {
-  for (
-    let position = fromPosition + step;
-    position >= 0 && position < flags.length;
-    position += step
-  ) {
-    if (stopIndexes[position] === stop && flags[position]! & flag) return position;
-  }
-  return undefined;
-}
-
 /**
  * RAPTOR changes at the first stop that catches the next run, even after a long walk. This moves
  * the change to where the walk is shortest, and among equal walks to where it has the most slack.
  */
 function optimizeTransfer(search: Search, from: SearchRide, to: SearchRide): void {
-  const { offsets, stopIndexes } = search.transfers;
+  const { table, transfers } = search;
+  const { lastRow } = table.routes[table.routeIndexes[from.boardRow]!]!;
   let bestSlackSeconds = 0;
   to.walkSeconds = UNREACHABLE;
-  for (let position = from.boardPosition + 1; position < from.route.flags.length; position++) {
-    if (!(from.route.flags[position]! & CAN_ALIGHT)) continue;
-    const stop = from.route.stopIndexes[position]!;
-    const arrivalTime = getArrivalTime(from.route, from.run, position);
-    for (let edge = offsets[stop]!; edge < offsets[stop + 1]!; edge++) {
+  for (let row = from.boardRow + 1; row <= lastRow; row++) {
+    if (!(table.flags[row]! & CAN_ALIGHT)) continue;
+    const stop = table.stopIndexes[row]!;
+    for (let edge = transfers.offsets[stop]!; edge < transfers.offsets[stop + 1]!; edge++) {
       const walkSeconds = search.walkSeconds[edge]!;
       if (walkSeconds > to.walkSeconds) continue;
-      const boardPosition = findPosition(
-        to.route,
-        stopIndexes[edge]!,
-        CAN_BOARD,
-        to.alightPosition,
-        -1,
-      );
-      if (boardPosition === undefined) continue;
+      const boardRow = findBoardRow(table, transfers.stopIndexes[edge]!, to.alightRow);
+      if (boardRow === undefined) continue;
 
-      const readyTime = arrivalTime + getChangeSeconds(search, edge);
-      const slackSeconds = getDepartureTime(to.route, to.run, boardPosition) - readyTime;
+      const readyTime = getArrivalTime(table, from.run, row) + getChangeSeconds(search, edge);
+      const slackSeconds = getDepartureTime(table, to.run, boardRow) - readyTime;
       if (slackSeconds < (walkSeconds < to.walkSeconds ? 0 : bestSlackSeconds + 1)) continue;
       bestSlackSeconds = slackSeconds;
-      from.alightPosition = position;
-      to.boardPosition = boardPosition;
+      from.alightRow = row;
+      to.boardRow = boardRow;
       to.walkSeconds = walkSeconds;
     }
   }
+}
+
+/** Returns the last row before `alightRow`, on its route, that can be boarded at `stop`. */
+function findBoardRow(table: RouteTable, stop: number, alightRow: number): number | undefined {
+  const { stopRowOffsets, stopRows, routeIndexes, flags } = table;
+  for (let entry = stopRowOffsets[stop + 1]! - 1; entry >= stopRowOffsets[stop]!; entry--) {
+    const row = stopRows[entry]!;
+    const isUpstream = row < alightRow && routeIndexes[row] === routeIndexes[alightRow];
+    if (isUpstream && flags[row]! & CAN_BOARD) return row;
+  }
+  return undefined;
 }

@@ -1,69 +1,61 @@
-import {
-  UNREACHABLE,
-  type StopPatterns,
-  type Timetable,
-  type Transfers,
-} from '../timetable/timetable.ts';
+import { UNREACHABLE, type Transfers } from '../timetable/timetable.ts';
 import { MinimumMap } from './minimum-map.ts';
-import type { RouteTable } from './route-cache.ts';
-import type { Route } from './routes.ts';
+import { RoundLabels } from './round-labels.ts';
+import type { RouteTable } from './route-table.ts';
 import { MAX_RIDE_COUNT } from './transit-query.ts';
 
-/** Reused by every search of a router. The label of a round and stop is `round * stopCount + stop`. */
+/** Reused by every search of a router. */
 export interface SearchBuffers {
-  stopCount: number;
-  /** By label: the earliest arrival on a vehicle, with at most `round` rides. */
-  arrivalTimes: Int32Array;
-  /** By label: the earliest time at which the next ride can be boarded, after the change. */
-  readyTimes: Int32Array;
-  /** By label: the entry in `boardings` of the ride that set the arrival time. */
-  arrivalBoardings: Int32Array;
-  /** By label: the stop at which the change that set the ready time began. */
+  /** By round and row: the earliest run that was ridden onward from the row. */
+  riddenRuns: RoundLabels;
+  /** By round and stop: the earliest arrival on a vehicle, and the ride that gave it. */
+  arrivalTimes: RoundLabels;
+  arrivalRuns: Int32Array;
+  boardRows: Int32Array;
+  /** By round and stop: the earliest end of a change, and the stop at which the change began. */
+  readyTimes: RoundLabels;
   transferOrigins: Int32Array;
-  /** The boardings of the current departure time, as parallel arrays. */
-  boardings: { count: number; routes: Route[]; runs: number[]; positions: number[] };
-  /** By round: the earliest arrival at the target, with at most `round` rides. */
+  /** By ride count: the earliest arrival at the target. */
   targetTimes: Int32Array;
   /** By stop: seconds from the source of the search, and to its target. */
   sourceStops: MinimumMap;
   targetStops: MinimumMap;
-  /** By stop: the ready times and arrival times that the latest round improved. */
-  readyStops: MinimumMap;
+  /** By stop: a lower bound on the time to the target. */
+  remainingSeconds: Int32Array;
+  /** By stop: the arrival times and ready times that the current round improved. */
   arrivalStops: MinimumMap;
-  /** By pattern: the first position to scan. */
-  queuedPatterns: MinimumMap;
+  readyStops: MinimumMap;
 }
 
 /** One query in search direction: for arrive-by, the source is the traveller's destination. */
-export interface Search extends SearchBuffers {
-  routeTable: RouteTable;
-  stopPatterns: StopPatterns;
-  /** By pattern: 1 when its mode is allowed. */
-  allowedPatterns: Uint8Array;
+export interface Search {
+  buffers: SearchBuffers;
+  table: RouteTable;
+  /** By row: 0 when a ride from it can end the journey, and 1 when another ride must follow. */
+  furtherRideCounts: Uint8Array;
   transfers: Transfers;
   /** `transfers.walkSeconds` or `transfers.stepFreeSeconds`. */
   walkSeconds: Int32Array;
   maxWalkSeconds: number;
   minChangeSeconds: number;
-  /** The last round whose labels are initialized. */
-  lastRound: number;
 }
 
-export function createSearchBuffers({ stops, patterns }: Timetable): SearchBuffers {
-  const labelCount = (MAX_RIDE_COUNT + 1) * stops.length;
+export function createSearchBuffers(stopCount: number): SearchBuffers {
+  const labelCount = (MAX_RIDE_COUNT + 1) * stopCount;
   return {
-    stopCount: stops.length,
-    arrivalTimes: new Int32Array(labelCount),
-    readyTimes: new Int32Array(labelCount),
-    arrivalBoardings: new Int32Array(labelCount),
+    riddenRuns: new RoundLabels(),
+    arrivalTimes: new RoundLabels(),
+    arrivalRuns: new Int32Array(labelCount),
+    boardRows: new Int32Array(labelCount),
+    readyTimes: new RoundLabels(),
     transferOrigins: new Int32Array(labelCount),
-    boardings: { count: 0, routes: [], runs: [], positions: [] },
-    targetTimes: new Int32Array(MAX_RIDE_COUNT + 1),
-    sourceStops: new MinimumMap(stops.length),
-    targetStops: new MinimumMap(stops.length),
-    readyStops: new MinimumMap(stops.length),
-    arrivalStops: new MinimumMap(stops.length),
-    queuedPatterns: new MinimumMap(patterns.length),
+    // The last round reads the bound for one more ride.
+    targetTimes: new Int32Array(MAX_RIDE_COUNT + 2),
+    sourceStops: new MinimumMap(stopCount),
+    targetStops: new MinimumMap(stopCount),
+    arrivalStops: new MinimumMap(stopCount),
+    remainingSeconds: new Int32Array(stopCount),
+    readyStops: new MinimumMap(stopCount),
   };
 }
 

@@ -1,16 +1,16 @@
-import { getArrivalTime, getDepartureTime, type SearchView } from './routes.ts';
+import { getArrivalTime, getDepartureTime, type RouteTable } from './route-table.ts';
 import type { SearchRide } from './search-rides.ts';
 import type { PathRide, StopAccess, TransitPath, TransitQuery } from './transit-query.ts';
 
 /** Converts rides from search direction and search time to travel order and epoch seconds. */
 export function createTransitPath(
   { access, egress }: TransitQuery,
-  view: SearchView,
+  table: RouteTable,
   searchRides: SearchRide[],
 ): TransitPath {
-  const rides = searchRides.map((ride) => createPathRide(view, ride));
+  const rides = searchRides.map((ride) => createPathRide(table, ride));
   const transferWalkSeconds = searchRides.slice(1).map((ride) => ride.walkSeconds);
-  if (view.direction === -1) {
+  if (table.view.direction === -1) {
     rides.reverse();
     transferWalkSeconds.reverse();
   }
@@ -28,20 +28,21 @@ export function createTransitPath(
   };
 }
 
-function createPathRide({ direction, baseTime }: SearchView, ride: SearchRide): PathRide {
-  const { route, run, boardPosition, alightPosition } = ride;
-  const convertEvent = (position: number, searchTime: number) => ({
-    position: direction === 1 ? position : route.stopIndexes.length - 1 - position,
-    stopIndex: route.stopIndexes[position]!,
+function createPathRide(table: RouteTable, { run, boardRow, alightRow }: SearchRide): PathRide {
+  const { direction, baseTime } = table.view;
+  const route = table.routes[table.routeIndexes[boardRow]!]!;
+  const convertEvent = (row: number, searchTime: number) => ({
+    position: direction === 1 ? row - route.firstRow : route.lastRow - row,
+    stopIndex: table.stopIndexes[row]!,
     time: direction * (searchTime + baseTime),
   });
-  const start = convertEvent(boardPosition, getDepartureTime(route, run, boardPosition));
-  const end = convertEvent(alightPosition, getArrivalTime(route, run, alightPosition));
+  const start = convertEvent(boardRow, getDepartureTime(table, run, boardRow));
+  const end = convertEvent(alightRow, getArrivalTime(table, run, alightRow));
   const [board, alight] = direction === 1 ? [start, end] : [end, start];
   return {
     patternIndex: route.patternIndex,
-    tripIndex: route.tripIndexes[run]!,
-    serviceDay: route.serviceDays[run]!,
+    tripIndex: table.tripIndexes[run]!,
+    serviceDay: table.serviceDays[run]!,
     boardPosition: board.position,
     alightPosition: alight.position,
     fromStopIndex: board.stopIndex,

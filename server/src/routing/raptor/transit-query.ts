@@ -30,7 +30,7 @@ export interface TransitQuery {
   modes: readonly TransitMode[];
   isStepFree: boolean;
   maxTransferWalkSeconds: number;
-  /** A change takes the longest of this, its walk and the feed's `min_transfer_time`. */
+  /** A change takes the longest of this, its walk and the timetable's minimum for it. */
   minChangeSeconds: number;
   realtime: RealtimeSnapshot;
 }
