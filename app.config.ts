@@ -43,6 +43,8 @@ const config: ExpoConfig = {
     googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     // A backup would restore cached tickets on a phone that does not hold their seeds.
     allowBackup: false,
+    // Added by expo-brightness for the system brightness; the app sets only its own window's.
+    blockedPermissions: ['android.permission.WRITE_SETTINGS'],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',

@@ -7,7 +7,9 @@ const ES_MODULE_PACKAGES = [
   '@gorhom',
   '@open-draft',
   '@shopify/flash-list',
+  'kdbush',
   'rettime',
+  'supercluster',
   'until-async',
 ];
 

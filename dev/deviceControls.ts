@@ -3,6 +3,7 @@ import { queryClient } from '@/app/entrypoint/queryClient';
 import { useFakeDeviceStore, type FakeDeviceState } from './fakeDeviceStore';
 import { getScheduledNotifications } from './fakeLocalNotifications';
 import { fireDisruptionPush } from './fakePush';
+import { scanQrCode } from './fakeScanner';
 
 /** Changes the fake device and makes the app read it again, as a return to the foreground does. */
 function setDeviceState(state: Partial<FakeDeviceState>): void {
@@ -17,12 +18,17 @@ function refetchQueries(): Promise<void> {
 
 /** Acts as a user who opens the system settings, grants every permission and returns. */
 export async function openFakeSystemSettings(): Promise<void> {
-  setDeviceState({ locationPermission: 'granted', pushPermission: 'granted' });
+  setDeviceState({
+    cameraPermission: 'granted',
+    locationPermission: 'granted',
+    pushPermission: 'granted',
+  });
 }
 
 export const deviceControls = {
   fireDisruptionPush,
   getScheduledNotifications,
   refetchQueries,
+  scanQrCode,
   setDeviceState,
 };

@@ -4,6 +4,7 @@ import type { PermissionState, Position } from '@/shared/device';
 
 export interface FakeDeviceState {
   isOffline: boolean;
+  cameraPermission: PermissionState;
   locationPermission: PermissionState;
   pushPermission: PermissionState;
   /** The user's answer to the next system permission prompt. */
@@ -14,6 +15,7 @@ export interface FakeDeviceState {
 
 export const useFakeDeviceStore = create<FakeDeviceState>(() => ({
   isOffline: false,
+  cameraPermission: 'undetermined',
   locationPermission: 'granted',
   pushPermission: 'undetermined',
   promptResult: 'granted',
@@ -21,7 +23,7 @@ export const useFakeDeviceStore = create<FakeDeviceState>(() => ({
 }));
 
 export function answerPermissionPrompt(
-  key: 'locationPermission' | 'pushPermission',
+  key: 'cameraPermission' | 'locationPermission' | 'pushPermission',
 ): PermissionState {
   const state = useFakeDeviceStore.getState();
   if (state[key] === 'granted' || state[key] === 'blocked') return state[key];

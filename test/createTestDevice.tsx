@@ -8,6 +8,7 @@ import { fakeLocalNotifications } from '../dev/fakeLocalNotifications';
 import { fakeLocation } from '../dev/fakeLocation';
 import { fakeNetwork } from '../dev/fakeNetwork';
 import { fakePush } from '../dev/fakePush';
+import { fakeScanner } from '../dev/fakeScanner';
 import { webCrypto } from '../dev/webCrypto';
 import { createFakeMapHost } from './fakeMapHost';
 
@@ -35,6 +36,7 @@ export function createTestDevice() {
   return {
     crypto: webCrypto,
     DateTimePicker,
+    display: { holdFullBrightness: jest.fn(() => jest.fn()) },
     fileSharing: {
       shareFile: jest.fn().mockResolvedValue(undefined),
       deleteSharedFiles: jest.fn(),
@@ -46,6 +48,8 @@ export function createTestDevice() {
     openSystemSettings: jest.fn(openFakeSystemSettings),
     push: fakePush,
     SafeAreaProvider,
+    scanner: fakeScanner,
     secureStorage: createSecureStorage(),
+    systemBrowser: { returnUrl: 'vialo://browser-return', openPage: jest.fn(async () => {}) },
   } satisfies DeviceServices;
 }

@@ -16,6 +16,7 @@ import { API_URL, apiServer, closePendingRequests, mockApi } from './mockApi';
 import { resetStores } from './resettableZustand';
 import { TEST_NOW, testRegion } from './testRegion';
 import { TEST_TOKEN, testUser } from './testUser';
+import { mockEmptyWallet } from './walletBuilders';
 
 const PERSISTER_THROTTLE_MS = 1_000;
 
@@ -65,6 +66,7 @@ beforeEach(async () => {
   mockApi('getAccount', testUser);
   mockApi('listFavourites', { favourites: [] });
   mockApi('listDisruptions', { disruptions: [] });
+  mockEmptyWallet();
 });
 
 function createNavigationState(route: Route): InitialState {

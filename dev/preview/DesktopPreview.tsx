@@ -1,6 +1,6 @@
 import './preview.css';
 
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type KeyboardEvent, type ReactElement } from 'react';
 
 import type { PermissionState } from '@/shared/device';
 
@@ -11,6 +11,7 @@ const MIN_DESKTOP_WIDTH = 800;
 const PERMISSION_STATES: PermissionState[] = ['undetermined', 'granted', 'denied', 'blocked'];
 const PERMISSION_FIELDS = [
   ['locationPermission', 'Location'],
+  ['cameraPermission', 'Camera'],
   ['pushPermission', 'Notifications'],
   ['promptResult', 'Prompt result'],
 ] as const;
@@ -29,6 +30,10 @@ function applyPosition(input: HTMLInputElement): void {
   setDeviceState({
     position: lat === undefined || lon === undefined ? null : { lat, lon, accuracyMeters: 10 },
   });
+}
+
+function scanOnEnter({ key, currentTarget }: KeyboardEvent<HTMLInputElement>): void {
+  if (key === 'Enter') window.frames[0]?.deviceControls.scanQrCode(currentTarget.value);
 }
 
 /** Runs the app in a phone-sized iframe, so that modals and window dimensions match a phone's. */
@@ -69,6 +74,10 @@ export function DesktopPreview(): ReactElement {
             pattern="-?\d+(\.\d+)?, *-?\d+(\.\d+)?"
             onBlur={(event) => applyPosition(event.target)}
           />
+        </label>
+        <label>
+          Scan QR code
+          <input type="text" placeholder="Text, then Enter" onKeyDown={scanOnEnter} />
         </label>
         <button onClick={() => void window.frames[0]?.deviceControls.fireDisruptionPush()}>
           Fire a disruption push

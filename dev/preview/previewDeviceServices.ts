@@ -1,8 +1,11 @@
 import type { DeviceServices, FileSharing, SecureStorage } from '@/shared/device';
 
+import { fakeDisplay } from '../fakeDisplay';
 import { fakeLocalNotifications } from '../fakeLocalNotifications';
 import { fakeMapHost } from '../fakeMapHost';
 import { fakeNetwork } from '../fakeNetwork';
+import { fakeScanner } from '../fakeScanner';
+import { fakeSystemBrowser } from '../fakeSystemBrowser';
 import { webCrypto } from '../webCrypto';
 import { DateTimeInput } from './DateTimeInput';
 import { PhoneSafeAreaProvider } from './PhoneSafeAreaProvider';
@@ -32,10 +35,13 @@ const fileSharing: FileSharing = {
 export const previewDeviceServices: Partial<DeviceServices> = {
   crypto: webCrypto,
   DateTimePicker: DateTimeInput,
+  display: fakeDisplay,
   fileSharing,
   localNotifications: fakeLocalNotifications,
   mapHost: fakeMapHost,
   network: fakeNetwork,
   SafeAreaProvider: PhoneSafeAreaProvider,
+  scanner: fakeScanner,
   secureStorage: fakeSecureStorage,
+  systemBrowser: fakeSystemBrowser,
 };

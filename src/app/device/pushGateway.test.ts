@@ -11,6 +11,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'native-token' })),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -44,6 +45,17 @@ it('reports a refusal that only the system settings can change', async () => {
   });
 
   expect(await pushGateway.permissionState()).toBe('blocked');
+});
+
+it('distinguishes "not asked" from "denied", which Android 13 reports alike', async () => {
+  const response = { status: 'denied', canAskAgain: true };
+  nativeNotifications.getPermissionsAsync.mockResolvedValue(response);
+  nativeNotifications.requestPermissionsAsync.mockResolvedValue(response);
+  expect(await pushGateway.permissionState()).toBe('undetermined');
+
+  await pushGateway.requestPermission();
+
+  expect(await pushGateway.permissionState()).toBe('denied');
 });
 
 it('distinguishes a foreground arrival from a tap', () => {

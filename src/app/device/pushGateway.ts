@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { PushGateway, PushMessage } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
 
-import { toPermissionState } from './permissionState';
+import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
 import { registerPushToken } from './registerPushToken';
 
 // Without a handler, a notification that arrives in the foreground is not shown.
@@ -39,13 +39,11 @@ function toPushMessage({ request }: Notifications.Notification, isOpened: boolea
 }
 
 export const pushGateway: PushGateway = {
-  async permissionState() {
-    return toPermissionState(await Notifications.getPermissionsAsync());
-  },
+  permissionState: getNotificationPermission,
 
   async requestPermission() {
     await createAndroidChannels();
-    return toPermissionState(await Notifications.requestPermissionsAsync());
+    return requestNotificationPermission();
   },
 
   async getToken() {

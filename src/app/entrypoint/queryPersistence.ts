@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { DehydratedState } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
@@ -37,13 +38,30 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+// Query persists on every cache event, such as each position fix, so unchanged data is skipped.
+function createPersister(): Persister {
+  const persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'vialo.queries',
+    serialize: serializeClient,
+  });
+  let storedVersions: string | undefined;
+  return {
+    ...persister,
+    async persistClient(client) {
+      const versions = client.clientState.queries
+        .map(({ queryHash, state }) => [queryHash, state.dataUpdatedAt, state.dataUpdateCount])
+        .join();
+      if (versions === storedVersions) return;
+      storedVersions = versions;
+      await persister.persistClient(client);
+    },
+  };
+}
+
 export function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: 'vialo.queries',
-      serialize: serializeClient,
-    }),
+    persister: createPersister(),
     buster: CACHE_VERSION,
     maxAge: Infinity,
     dehydrateOptions: {

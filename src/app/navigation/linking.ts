@@ -4,15 +4,24 @@ import { DEEP_LINK_PREFIX } from '@/shared/config';
 import { TAB_NAMES, type AppRoutes } from '@/shared/navigation';
 
 import { screens } from '../areas';
+import type { ScreenDefinition } from '../areas/appArea';
 
+function getPaths(definitions: ScreenDefinition[]): Record<string, string> {
+  return Object.fromEntries(definitions.flatMap(({ name, path }) => (path ? [[name, path]] : [])));
+}
+
+const fullScreenPaths = getPaths(screens.filter((screen) => !screen.hasTabBar));
+const tabScreenPaths = getPaths(screens.filter((screen) => screen.hasTabBar));
+
+// A path can belong to one navigator only, so a linked screen with a tab bar opens in the Plan tab.
 const tabPaths = Object.fromEntries(
-  TAB_NAMES.map((name) => [`${name}Tab`, { screens: { [name]: name.toLowerCase() } }]),
-);
-
-const screenPaths = Object.fromEntries(
-  screens
-    .filter((screen) => screen.path && TAB_NAMES.every((name) => name !== screen.name))
-    .map((screen) => [screen.name, screen.path]),
+  TAB_NAMES.map((name) => [
+    `${name}Tab`,
+    {
+      initialRouteName: name,
+      screens: { [name]: name.toLowerCase(), ...(name === 'Plan' && tabScreenPaths) },
+    },
+  ]),
 );
 
 export const linking: LinkingOptions<AppRoutes> = {
@@ -20,6 +29,6 @@ export const linking: LinkingOptions<AppRoutes> = {
   config: {
     // Keeps the tabs under a screen that a link opens on a cold start, so that Back works.
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: tabPaths }, ...screenPaths },
+    screens: { Tabs: { screens: tabPaths }, ...fullScreenPaths },
   },
 };

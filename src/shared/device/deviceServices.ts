@@ -1,9 +1,12 @@
 import { createContext, useContext, type ComponentType, type PropsWithChildren } from 'react';
 
+import type { Display } from './display';
 import type { LocalNotifications } from './localNotifications';
 import type { LocationService } from './location';
 import type { MapHost } from './mapHost';
 import type { PushGateway } from './pushGateway';
+import type { Scanner } from './scanner';
+import type { SystemBrowser } from './systemBrowser';
 
 /** Keys must match /^[\w.-]+$/ and values must stay under 2 KB. */
 export interface SecureStorage {
@@ -46,6 +49,7 @@ export interface DateTimePickerProps {
 export interface DeviceServices {
   crypto: CryptoService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  display: Display;
   fileSharing: FileSharing;
   localNotifications: LocalNotifications;
   location: LocationService;
@@ -54,7 +58,9 @@ export interface DeviceServices {
   openSystemSettings: () => Promise<void>;
   push: PushGateway;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
+  scanner: Scanner;
   secureStorage: SecureStorage;
+  systemBrowser: SystemBrowser;
 }
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);

@@ -12,7 +12,9 @@ export interface Permission {
 }
 
 /** Reads a permission without prompting, and again whenever the app returns to the foreground. */
-export function usePermission(serviceName: 'localNotifications' | 'location' | 'push'): Permission {
+export function usePermission(
+  serviceName: 'localNotifications' | 'location' | 'push' | 'scanner',
+): Permission {
   const deviceServices = useDeviceServices();
   const queryClient = useQueryClient();
   const { data: permission } = useQuery({

@@ -17,12 +17,12 @@ declare module 'i18next' {
   }
 }
 
-const resources = { en, fr };
+export const LANGUAGES = ['en', 'fr'] as const;
 
-export type Language = keyof typeof resources;
+export type Language = (typeof LANGUAGES)[number];
 
 function isLanguage(languageCode: string | null): languageCode is Language {
-  return languageCode !== null && languageCode in resources;
+  return LANGUAGES.some((language) => language === languageCode);
 }
 
 /** Returns the first supported language in the system's order of preference. */
@@ -34,7 +34,7 @@ export function getSystemLanguage(): Language {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources,
+  resources: { en, fr },
   lng: getSystemLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',

@@ -1,2 +1,9 @@
-export { findErrorTranslation, getLanguage, getSystemLanguage, i18n, useLanguage } from './i18n';
+export {
+  findErrorTranslation,
+  getLanguage,
+  getSystemLanguage,
+  i18n,
+  LANGUAGES,
+  useLanguage,
+} from './i18n';
 export type { Language } from './i18n';

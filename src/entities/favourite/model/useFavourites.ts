@@ -7,8 +7,10 @@ import {
   type FavouriteList,
 } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
+import { useLanguage } from '@/shared/i18n';
 
 import { applyFavouriteChange, type FavouriteChange } from './favouriteChange';
+import { translateShortcutLabel } from './shortcuts';
 import { MUTATION_KEY } from './useChangeFavourite';
 
 /**
@@ -16,6 +18,7 @@ import { MUTATION_KEY } from './useChangeFavourite';
  * only, so a failed change rolls back by leaving the pending state, and is never persisted.
  */
 export function useFavourites(): { favourites: Favourite[]; query: UseQueryResult<FavouriteList> } {
+  const language = useLanguage();
   const query = useListFavourites({
     query: { enabled: useIsSignedIn(), ...getPersistOptions('favourites', 1) },
   });
@@ -23,8 +26,8 @@ export function useFavourites(): { favourites: Favourite[]; query: UseQueryResul
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
     select: (mutation) => mutation.state.variables as FavouriteChange,
   });
-  return {
-    favourites: pendingChanges.reduce(applyFavouriteChange, query.data?.favourites ?? []),
-    query,
-  };
+  const favourites = pendingChanges
+    .reduce(applyFavouriteChange, query.data?.favourites ?? [])
+    .map((favourite) => translateShortcutLabel(favourite, language));
+  return { favourites, query };
 }

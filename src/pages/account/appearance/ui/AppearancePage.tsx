@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSettingsStore, type Settings } from '@/shared/config';
+import { useSettingsStore } from '@/shared/config';
+import { LANGUAGES } from '@/shared/i18n';
 import { Icon, ListCard, NavigationHeader, RadioRow, Screen, SectionHeader } from '@/shared/ui';
 
-const LANGUAGES: Settings['language'][] = ['system', 'en', 'fr'];
+const LANGUAGE_OPTIONS = ['system', ...LANGUAGES] as const;
 
 const THEMES = [
   { theme: 'system', icon: 'theme-light-dark' },
@@ -19,7 +20,7 @@ export function AppearancePage(): ReactElement {
     <Screen header={<NavigationHeader title={t('appearance.title')} />}>
       <SectionHeader title={t('appearance.language.title')} />
       <ListCard>
-        {LANGUAGES.map((language) => (
+        {LANGUAGE_OPTIONS.map((language) => (
           <RadioRow
             key={language}
             title={t(`appearance.language.${language}`)}

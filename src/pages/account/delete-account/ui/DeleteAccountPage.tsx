@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,7 @@ export function DeleteAccountPage(): ReactElement {
   const requireSignIn = useRequireSignIn();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const { mutate, error, isPending } = useMutation({
+  const { mutate, error, isPending, reset } = useMutation({
     async mutationFn() {
       // Trips that were validated offline must reach the server, or they would be refunded.
       await uploadPendingData();
@@ -46,6 +47,9 @@ export function DeleteAccountPage(): ReactElement {
     },
     onSettled: () => setIsConfirming(false),
   });
+
+  // A refusal may no longer hold when the user comes back, for example after paying.
+  useFocusEffect(reset);
 
   const footer = (
     <ActionBar>

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError, getErrorMessage, hasErrorCode } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
-import { useOpenTab } from '@/shared/navigation';
+import { useAppNavigation, useOpenTab } from '@/shared/navigation';
 import { Notice, type Action } from '@/shared/ui';
 
 /** Says why the deletion was refused, and links to the screen that resolves it. */
 export function RefusalNotice({ error }: { error: Error }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'wallet']);
   const { formatMoney } = useFormatters();
+  const navigation = useAppNavigation();
   const openTab = useOpenTab();
 
   function describeRefusal(): { message: string; action?: Action } {
@@ -17,7 +18,10 @@ export function RefusalNotice({ error }: { error: Error }): ReactElement {
       const amount = formatMoney(Number(error.parameters.balanceCents));
       return {
         message: t('deletion.blockers.balance_due', { amount }),
-        action: { label: t('deletion.openAccount'), onPress: () => openTab('Account') },
+        action: {
+          label: t('wallet:balance.payNow'),
+          onPress: () => navigation.navigate('PayBalance'),
+        },
       };
     }
     if (hasErrorCode(error, 'session_in_progress')) {

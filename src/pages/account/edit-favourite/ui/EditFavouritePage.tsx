@@ -9,9 +9,7 @@ import {
   ActionBar,
   Button,
   FormScreen,
-  Icon,
-  ListCard,
-  ListRow,
+  IconButton,
   NavigationHeader,
   Notice,
   TextField,
@@ -56,6 +54,20 @@ export function EditFavouritePage({
     changeFavourite({ type: 'remove', favourite }, () => setIsFinished(true));
   }
 
+  const header = (
+    <NavigationHeader
+      title={t('editFavourite.title')}
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          color="danger"
+          label={t('favourites.remove')}
+          isDisabled={isPending}
+          onPress={removeFavourite}
+        />
+      }
+    />
+  );
   const footer = (
     <ActionBar>
       <Button
@@ -67,7 +79,7 @@ export function EditFavouritePage({
     </ActionBar>
   );
   return (
-    <FormScreen header={<NavigationHeader title={t('editFavourite.title')} />} footer={footer}>
+    <FormScreen header={header} footer={footer}>
       {!favourite.isAvailable && <Notice tone="warning" title={t('favourites.unavailable')} />}
       <TextField
         label={t('editFavourite.name')}
@@ -86,15 +98,6 @@ export function EditFavouritePage({
           onChange={setLineFilters}
         />
       )}
-      <ListCard>
-        <ListRow
-          leading={<Icon name="trash-can-outline" size={22} color="danger" />}
-          title={t('favourites.remove')}
-          isDestructive
-          isDisabled={isPending}
-          onPress={removeFavourite}
-        />
-      </ListCard>
       <DiscardGuard hasUnsavedInput={hasChanges && !isFinished} />
     </FormScreen>
   );

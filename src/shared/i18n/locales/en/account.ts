@@ -17,7 +17,7 @@ export const account = {
       account: 'Sign in to Vialo',
       booking: 'Sign in to book',
       expired: 'Sign in again',
-      favourite: 'Sign in to save it',
+      favourite: 'Sign in to save favourites',
       ticket: 'Sign in to buy tickets',
     },
     benefit: {
@@ -26,7 +26,7 @@ export const account = {
         'One account covers bikes, shared cars, taxis and carpools. We’ll email you a 6-digit code.',
       expired: 'Your session has ended, and nothing is lost. We’ll email you a 6-digit code.',
       favourite:
-        'Your favourites show their next departures as soon as you open Vialo. We’ll email you a 6-digit code.',
+        'Favourites show their next departures when you open Vialo. We’ll email you a 6-digit code.',
       ticket:
         'Your tickets stay safe in your account and work offline. We’ll email you a 6-digit code.',
     },
@@ -105,12 +105,11 @@ export const account = {
     confirm: 'Delete for good',
     refused: 'Your account wasn’t deleted',
     blockers: {
-      balance_due: 'You still owe {{amount}}. Pay it from your statements, then come back here.',
+      balance_due: 'You still owe {{amount}}. Pay it first, then try again.',
       payment_in_progress: 'A payment is still being processed. Try again in a few minutes.',
       session_in_progress:
         'A ride or booking isn’t finished. End or cancel it in your Wallet first.',
     },
-    openAccount: 'Go to your account',
     openWallet: 'Go to your Wallet',
     done: 'Your account has been deleted',
   },
@@ -152,7 +151,6 @@ export const account = {
     fromOrigin: 'From {{from}}',
     currentLocation: 'Current location',
     unavailable: 'No longer in the timetable',
-    walk: '{{duration}} walk',
     updatedAgo: 'Updated {{age}} ago. Times are not live.',
     openJourney: 'Leave at {{departure}}, arrive at {{arrival}}',
     noDepartures: 'No upcoming departures',

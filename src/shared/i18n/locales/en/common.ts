@@ -15,7 +15,7 @@ export const common = {
   },
   firstLaunch: {
     title: 'Can’t reach Vialo',
-    message: 'Vialo needs a connection the first time you open it.',
+    message: 'The first launch needs a connection. Check your network and try again.',
   },
   crash: {
     title: 'Something went wrong',
