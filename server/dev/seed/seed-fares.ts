@@ -3,7 +3,7 @@ import type { AppContext } from '../../src/modules/context.ts';
 import type { EmissionFactor, Tariff } from '../../src/modules/fares/fare-table.ts';
 import { createProducts } from './seed-products.ts';
 
-const TARIFFS: Tariff[] = [
+export const TARIFFS: Tariff[] = [
   {
     service: 'bike',
     baseCents: 0,

@@ -33,15 +33,15 @@ function createDecimalSchema(min: number, max: number): z.ZodType<number> {
     .pipe(z.number(error).min(min, error).max(max, error));
 }
 
-function createCentsSchema(minAmount: number): z.ZodType<number> {
+export function createCentsSchema(minAmount: number): z.ZodType<number> {
   return createDecimalSchema(minAmount, MAX_AMOUNT).transform((amount) => Math.round(amount * 100));
 }
 
-function createRequiredTextSchema(maxLength: number): z.ZodType<string> {
+export function createRequiredTextSchema(maxLength: number): z.ZodType<string> {
   return createTextSchema(maxLength).refine(Boolean, 'Fill in this field.');
 }
 
-function formatAmount(cents: number | null): string {
+export function formatAmount(cents: number | null): string {
   return cents === null ? '' : (cents / 100).toFixed(2);
 }
 

@@ -11,6 +11,7 @@ import {
   lockBillingAccount,
   updateBillingAccount,
 } from '../payments/billing-account.ts';
+import { assertNoUnbilledSession } from '../sessions/session-records.ts';
 import { getMonth } from '../statements/months.ts';
 import { getCard, listCards } from './cards.ts';
 import type { PaymentMethodList } from './schemas.ts';
@@ -68,6 +69,7 @@ export async function setPostpaidConsent(
 }
 
 async function assertNoCardNeeded(transaction: Transaction, userId: string): Promise<void> {
+  await assertNoUnbilledSession(transaction, userId);
   const { balanceCents } = await getBalance(transaction, userId);
   if (balanceCents > 0) throw createBalanceDueError(balanceCents);
 }

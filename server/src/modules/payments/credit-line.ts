@@ -19,7 +19,7 @@ interface Credit {
   note?: LocalizedText;
 }
 
-async function getCreditableCents(queryable: Queryable, lineId: string): Promise<number> {
+export async function getCreditableCents(queryable: Queryable, lineId: string): Promise<number> {
   const rows = await queryable
     .select({ totalCents: sql`sum(${statementLines.amountCents})`.mapWith(Number) })
     .from(statementLines)
