@@ -12,7 +12,8 @@ interface PredictionInput {
   scheduledCalls: StopCall[];
   /** Scheduled first departure in epoch seconds. */
   startTime: number;
-  updatesByPosition: Map<number, StopTimeUpdate>;
+  /** Sparse. */
+  updatesByPosition: StopTimeUpdate[];
   tripDelaySeconds: number | undefined;
   /** Set for a stale update, whose skipped stops still apply, and for a cancelled run. */
   ignoresTimes: boolean;
@@ -33,7 +34,7 @@ export function predictStopTimes(
   const stopStatuses: number[] = [];
   let delaySeconds = input.ignoresTimes ? undefined : input.tripDelaySeconds;
   for (const { position, scheduledArrival, scheduledDeparture } of input.scheduledCalls) {
-    const update = input.updatesByPosition.get(position);
+    const update = input.updatesByPosition[position];
     const isSkipped = update?.scheduleRelationship === SKIPPED;
     const hasNoData = update?.scheduleRelationship === NO_DATA;
     const prediction = input.ignoresTimes || isSkipped || hasNoData ? undefined : update;

@@ -49,7 +49,11 @@ function createLiveRun(
   if (status === undefined || !run) return undefined;
 
   const scheduledCalls = listStopCalls(source.timetable, EMPTY_REALTIME_SNAPSHOT, run);
-  const updatesByPosition = matchStopUpdates(source, scheduledCalls, stopUpdates);
+  const { updatesByPosition, platformChanges } = matchStopUpdates(
+    source,
+    scheduledCalls,
+    stopUpdates,
+  );
   const prediction = predictStopTimes({
     scheduledCalls,
     startTime: getRunStartTime(source.timetable, run),
@@ -58,7 +62,6 @@ function createLiveRun(
     ignoresTimes: status !== RUN_STATUS.running || isEntityStale(update, source.now),
   });
   if (prediction.deviationSeconds >= MAX_DEVIATION_SECONDS) return undefined;
-  const platformChanges = findPlatformChanges(source, scheduledCalls, updatesByPosition);
   return { ...run, status, ...prediction, platformChanges };
 }
 
@@ -70,42 +73,44 @@ function findEventTime(stopUpdates: StopTimeUpdate[]): number | undefined {
   return undefined;
 }
 
-/** Matches by `stop_sequence`, or else by the next visit to the station of `stop_id`. */
 function matchStopUpdates(
-  { timetable, feedId }: RealtimeSource,
+  source: RealtimeSource,
   calls: StopCall[],
   stopUpdates: StopTimeUpdate[],
-): Map<number, StopTimeUpdate> {
-  const updatesByPosition = new Map<number, StopTimeUpdate>();
+): { updatesByPosition: StopTimeUpdate[]; platformChanges: Map<number, string> } {
+  const updatesByPosition: StopTimeUpdate[] = [];
+  const platformChanges = new Map<number, string>();
   let nextPosition = 0;
   for (const update of stopUpdates) {
+    // Producers announce a platform with assigned_stop_id, or by replacing stop_id.
+    const stopId = `${source.feedId}:${update.stopTimeProperties?.assignedStopId || update.stopId}`;
     const sequence = readOptionalField(update, 'stopSequence');
-    const stationIndex = timetable.stationIndexById.get(`${feedId}:${update.stopId}`);
-    const isAtStation = (call: StopCall): boolean => call.stop.stationIndex === stationIndex;
-    const match =
-      calls.find(
-        (call) =>
-          call.stopSequence === sequence && (stationIndex === undefined || isAtStation(call)),
-      ) ?? calls.find((call) => call.position >= nextPosition && isAtStation(call));
-    if (!match) continue;
-    updatesByPosition.set(match.position, update);
-    nextPosition = match.position + 1;
+    const nextCall = calls[nextPosition];
+    const isNextCall =
+      nextCall?.stop.id === stopId && (sequence ?? nextCall.stopSequence) === nextCall.stopSequence;
+    const call = isNextCall
+      ? nextCall
+      : findCall(source, calls, { stopId, sequence, nextPosition });
+    if (!call) continue;
+
+    updatesByPosition[call.position] = update;
+    nextPosition = call.position + 1;
+    const platform = isNextCall ? undefined : source.timetable.platformByStopId.get(stopId);
+    if (platform && platform !== call.platform) platformChanges.set(call.position, platform);
   }
-  return updatesByPosition;
+  return { updatesByPosition, platformChanges };
 }
 
-/** Producers announce a platform with `assigned_stop_id`, or by replacing `stop_id`. */
-function findPlatformChanges(
-  { timetable, feedId }: RealtimeSource,
+/** Matches by `stop_sequence`, or else by the next visit to the station of `stopId`. */
+function findCall(
+  { timetable }: RealtimeSource,
   calls: StopCall[],
-  updatesByPosition: Map<number, StopTimeUpdate>,
-): Map<number, string> {
-  const platformChanges = new Map<number, string>();
-  for (const [position, { stopId, stopTimeProperties }] of updatesByPosition) {
-    const platform = timetable.platformByStopId.get(
-      `${feedId}:${stopTimeProperties?.assignedStopId || stopId}`,
-    );
-    if (platform && platform !== calls[position]?.platform) platformChanges.set(position, platform);
-  }
-  return platformChanges;
+  { stopId, sequence, nextPosition }: { stopId: string; sequence?: number; nextPosition: number },
+): StopCall | undefined {
+  const stationIndex = timetable.stationIndexById.get(stopId);
+  const call = calls.find(({ stopSequence }) => stopSequence === sequence);
+  if (stationIndex === undefined || call?.stop.stationIndex === stationIndex) return call;
+  return calls.find(
+    ({ position, stop }) => position >= nextPosition && stop.stationIndex === stationIndex,
+  );
 }

@@ -17,7 +17,6 @@ const PUBLIC_ROUTES = [
   'GET /stops/:id',
   'GET /stops/:id/departures',
   'GET /stops/:id/arrivals',
-  'POST /departures/search',
   'GET /lines',
   'GET /lines/:id',
   'GET /nearby',

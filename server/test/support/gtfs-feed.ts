@@ -22,7 +22,7 @@ export const MINIMAL_FEED = {
   ],
 };
 
-export function traceStraightHops(_mode, stops) {
+function traceStraightHops(_mode, stops) {
   return stops.slice(1).map((stop, index) => [stops[index], stop]);
 }
 

@@ -10,16 +10,23 @@ import { describeTrip, getStopCall, type StopCall } from '../../routing/timetabl
 import type { Pattern, Timetable } from '../../routing/timetable/timetable.ts';
 import { getTripPattern } from '../../routing/timetable/trip-runs.ts';
 import type { AppContext } from '../context.ts';
-import type {
-  BoardOptions,
-  BoardSearch,
-  Departure,
-  DepartureFilter,
-  StopBoardList,
-} from './schemas.ts';
+import type { BoardOptions, Departure, DepartureFilter } from './schemas.ts';
 import { getStation } from './stop-detail.ts';
 
 export type BoardContext = Pick<AppContext, 'clock' | 'liveData' | 'region'>;
+
+interface BoardSearch {
+  /** Empty `lineFilters` select all lines. */
+  stops: { stopId: string; lineFilters: DepartureFilter[] }[];
+  /** Departures per stop. */
+  limit: number;
+}
+
+interface StopBoard {
+  stopId: string;
+  /** Empty when the stop has left the timetable. */
+  departures: Departure[];
+}
 
 export function listBoard(
   context: BoardContext,
@@ -40,7 +47,10 @@ export function listBoard(
   });
 }
 
-export function searchBoards(context: BoardContext, { stops, limit }: BoardSearch): StopBoardList {
+export function searchBoards(
+  context: BoardContext,
+  { stops, limit }: BoardSearch,
+): { boards: StopBoard[] } {
   const { timetable } = context.region;
   const boards = stops.map(({ stopId, lineFilters }) => {
     const station = findStation(timetable, stopId);
@@ -51,7 +61,7 @@ export function searchBoards(context: BoardContext, { stops, limit }: BoardSearc
       limit,
       ...createLinePredicates(timetable, lineFilters),
     });
-    return { stopId, isAvailable: station !== undefined, departures };
+    return { stopId, departures };
   });
   return { boards };
 }

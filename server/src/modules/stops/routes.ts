@@ -1,13 +1,11 @@
 import type { ApiInstance } from '../../http/api-instance.ts';
 import type { AppContext } from '../context.ts';
-import { listBoard, searchBoards } from './departures.ts';
+import { listBoard } from './departures.ts';
 import {
   arrivalBoardSchema,
   boardQuerySchema,
-  boardSearchSchema,
   departureBoardSchema,
   idParamsSchema,
-  stopBoardListSchema,
   stopDetailSchema,
 } from './schemas.ts';
 import { getStopDetail } from './stop-detail.ts';
@@ -55,19 +53,5 @@ export function registerStopRoutes(app: ApiInstance, context: AppContext): void 
       },
     },
     ({ params, query }) => ({ arrivals: listBoard(context, params.id, 'arrival', query) }),
-  );
-
-  app.post(
-    '/departures/search',
-    {
-      config,
-      schema: {
-        operationId: 'searchDepartures',
-        tags,
-        body: boardSearchSchema,
-        response: { 200: stopBoardListSchema },
-      },
-    },
-    ({ body }) => searchBoards(context, body),
   );
 }

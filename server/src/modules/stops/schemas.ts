@@ -76,45 +76,7 @@ export const arrivalBoardSchema = z
   .object({ arrivals: z.array(departureSchema) })
   .meta({ id: 'ArrivalBoard' });
 
-export const boardSearchSchema = z
-  .object({
-    stops: z
-      .array(
-        z
-          .object({
-            stopId: idSchema,
-            lineFilters: z
-              .array(departureFilterSchema)
-              .max(100)
-              .default([])
-              .describe('Empty for all lines'),
-          })
-          .meta({ id: 'BoardSelection' }),
-      )
-      .max(100),
-    limit: z.int().min(1).max(10).default(2).describe('Departures per stop'),
-  })
-  .meta({ id: 'BoardSearch' });
-
-export const stopBoardListSchema = z
-  .object({
-    boards: z
-      .array(
-        z
-          .object({
-            stopId: z.string().describe('As requested'),
-            isAvailable: z.boolean().describe('False when the stop has left the timetable'),
-            departures: z.array(departureSchema),
-          })
-          .meta({ id: 'StopBoard' }),
-      )
-      .describe('In the order of the request'),
-  })
-  .meta({ id: 'StopBoardList' });
-
 export type StopDetail = z.infer<typeof stopDetailSchema>;
 export type Departure = z.infer<typeof departureSchema>;
 export type DepartureFilter = z.infer<typeof departureFilterSchema>;
 export type BoardOptions = z.infer<typeof boardQuerySchema>;
-export type BoardSearch = z.infer<typeof boardSearchSchema>;
-export type StopBoardList = z.infer<typeof stopBoardListSchema>;

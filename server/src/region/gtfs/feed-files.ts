@@ -1,7 +1,8 @@
 import { createReadStream } from 'node:fs';
 import { readdir, readFile, stat } from 'node:fs/promises';
 import { join, posix } from 'node:path';
-import { crc32 } from 'node:zlib';
+import { buffer } from 'node:stream/consumers';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl from 'yauzl';
 import { GtfsError, wrapError } from './gtfs-error.ts';
 
@@ -9,6 +10,10 @@ const MAX_ARCHIVE_BYTES = 1024 ** 3;
 const MAX_ENTRY_BYTES = 3 * 1024 ** 3;
 const END_RECORD_SIGNATURE = Buffer.from([0x50, 0x4b, 0x05, 0x06]);
 const END_RECORD_BYTES = 22;
+const DEFLATE_METHOD = 8;
+const INFLATE_CHUNK_BYTES = 1024 ** 2;
+/** Small enough that the parsed rows die in the young generation of the heap. */
+const PARSE_CHUNK_BYTES = 32 * 1024;
 
 /** A function that streams each file of a feed, by lower-case file name. */
 export type FeedFiles = Map<string, () => AsyncIterable<Buffer>>;
@@ -66,12 +71,27 @@ async function openArchive(zipFile: yauzl.ZipFile): Promise<FeedFiles> {
 
 async function* readZipEntry(zipFile: yauzl.ZipFile, entry: yauzl.Entry): AsyncGenerator<Buffer> {
   assertSize(entry.uncompressedSize, MAX_ENTRY_BYTES);
-  const chunks: AsyncIterable<Buffer> = await zipFile.openReadStreamPromise(entry);
-  // yauzl verifies the size of an entry but not its checksum.
+  let sizeBytes = 0;
   let checksum = 0;
-  for await (const chunk of chunks) {
+  for await (const chunk of await openEntry(zipFile, entry)) {
+    sizeBytes += chunk.length;
+    assertSize(sizeBytes, entry.uncompressedSize);
     checksum = crc32(chunk, checksum);
-    yield chunk;
+    for (let start = 0; start < chunk.length; start += PARSE_CHUNK_BYTES) {
+      yield chunk.subarray(start, start + PARSE_CHUNK_BYTES);
+    }
   }
   if (checksum !== entry.crc32) throw new GtfsError('CRC-32 mismatch: the archive is corrupt');
+}
+
+/** yauzl would inflate 16 KiB at a time, with a round trip to the thread pool for each. */
+async function openEntry(
+  zipFile: yauzl.ZipFile,
+  entry: yauzl.Entry,
+): Promise<AsyncIterable<Buffer>> {
+  if (entry.compressionMethod !== DEFLATE_METHOD || entry.isEncrypted()) {
+    return zipFile.openReadStreamPromise(entry);
+  }
+  const compressed = await zipFile.openReadStreamPromise(entry, { decodeFileData: false });
+  return createInflateRaw({ chunkSize: INFLATE_CHUNK_BYTES }).end(await buffer(compressed));
 }

@@ -37,12 +37,10 @@ export function groupPatterns(
 ): FeedPattern[] {
   const patterns = new Map<string, FeedPattern>();
   const stopSequences = new SequencePool();
-  let firstIssue: string | undefined;
   for (const trip of trips) {
     const stopTimes = store.listStopTimes(trip);
     const issue = findTripIssue(trip, stopTimes);
     if (issue) {
-      firstIssue ??= issue;
       source.reportIssue(issue);
       continue;
     }
@@ -60,9 +58,7 @@ export function groupPatterns(
   }
 
   const servedPatterns = [...patterns.values()].filter((pattern) => pattern.trips.length > 0);
-  if (servedPatterns.length === 0) {
-    throw new GtfsError(`no trip is valid (${firstIssue ?? 'frequencies.txt has no valid row'})`);
-  }
+  if (servedPatterns.length === 0) throw new GtfsError('no trip is valid');
   for (const pattern of servedPatterns)
     pattern.trips.sort((a, b) => a.startSeconds - b.startSeconds);
   return servedPatterns;

@@ -5,7 +5,7 @@ import { expandAbbreviation, splitWords } from '../geocoding/text.ts';
 import type { FeedStop } from './read-stops.ts';
 
 /** Stops that travellers see as one location. */
-export interface StopGroup extends LatLon {
+interface StopGroup extends LatLon {
   id: string;
   name: string;
   aliases: string[];

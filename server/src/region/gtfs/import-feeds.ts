@@ -5,13 +5,12 @@ import { buildShapes, type TraceShape } from './build-shapes.ts';
 import { buildStations } from './build-stations.ts';
 import { buildTransfers, type Footpath } from './build-transfers.ts';
 import { listTrainStops } from './group-patterns.ts';
-import { wrapError } from './gtfs-error.ts';
 import { SequencePool, TextPool, type Pools } from './pools.ts';
 import { readFeed, type FeedConfig, type FeedData, type FeedReport } from './read-feed.ts';
 import type { FeedRoute } from './read-routes.ts';
 import type { FeedStop } from './read-stops.ts';
 
-export interface ImportOptions {
+interface ImportOptions {
   feeds: readonly FeedConfig[];
   /** Applies to a feed that has no agency.txt. */
   timeZone: string;
@@ -21,7 +20,7 @@ export interface ImportOptions {
   traceShape: TraceShape;
 }
 
-export interface ImportReport {
+interface ImportReport {
   feeds: FeedReport[];
 }
 
@@ -37,13 +36,9 @@ export async function importFeeds(
   const feeds: FeedData[] = [];
   const reports: FeedReport[] = [];
   for (const config of options.feeds) {
-    try {
-      const { data, report } = await readFeed(config, options.timeZone, pools);
-      feeds.push(data);
-      reports.push(report);
-    } catch (error) {
-      throw wrapError(`GTFS feed id="${config.id}" gtfsPath="${config.gtfsPath}"`, error);
-    }
+    const { data, report } = await readFeed(config, options.timeZone, pools);
+    feeds.push(data);
+    reports.push(report);
   }
   return { timetable: buildTimetable(feeds, pools, options), report: { feeds: reports } };
 }

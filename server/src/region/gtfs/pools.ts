@@ -2,7 +2,7 @@ const INITIAL_CAPACITY = 1024;
 const FNV_PRIME = 16_777_619;
 
 /** Returns `array`, or a larger copy when it is shorter than `minLength`. */
-export function ensureCapacity(array: Int32Array, minLength: number): Int32Array {
+function ensureCapacity(array: Int32Array, minLength: number): Int32Array {
   if (minLength <= array.length) return array;
   const largerArray = new Int32Array(2 * minLength);
   largerArray.set(array);

@@ -49,13 +49,23 @@ export async function readFeed(
   pools: Pools,
 ): Promise<{ data: FeedData; report: FeedReport }> {
   const issues: string[] = [];
+  const firstIssueByFile = new Map<string, string>();
   let issueCount = 0;
   const reportIssue = (message: string): void => {
+    const fileName = message.slice(0, message.indexOf(' '));
+    if (!firstIssueByFile.has(fileName)) firstIssueByFile.set(fileName, message);
     if (++issueCount <= MAX_LISTED_ISSUES) issues.push(message);
   };
-  const source = { feedId: config.id, files: await openFeedFiles(config.gtfsPath), reportIssue };
-  const data = await readTables(source, config, defaultTimeZone, pools);
-  return { data, report: { ...summarizeFeed(data), issueCount, issues } };
+  try {
+    const source = { feedId: config.id, files: await openFeedFiles(config.gtfsPath), reportIssue };
+    const data = await readTables(source, config, defaultTimeZone, pools);
+    return { data, report: { ...summarizeFeed(data), issueCount, issues } };
+  } catch (cause) {
+    const error = wrapError(`GTFS feed id="${config.id}" gtfsPath="${config.gtfsPath}"`, cause);
+    // The rows skipped in one file are often why a later file has no valid row.
+    error.message = [error.message, ...firstIssueByFile.values()].join('\n  ');
+    throw error;
+  }
 }
 
 async function readTables(

@@ -28,17 +28,8 @@ const SERVICE_ADDED = 1;
 const SERVICE_REMOVED = 2;
 
 /** Returns the services of both calendar files by `service_id`. */
-export async function readServices(feedSource: FeedSource): Promise<Map<string, Service>> {
+export async function readServices(source: FeedSource): Promise<Map<string, Service>> {
   const services = new Map<string, Service>();
-  let firstIssue: string | undefined;
-  const source: FeedSource = {
-    ...feedSource,
-    reportIssue: (message) => {
-      firstIssue ??= message;
-      feedSource.reportIssue(message);
-    },
-  };
-
   await readTable(source, CALENDAR_TABLE, (row) => {
     services.set(row.service_id.getUniqueId(services), {
       weekdayMask: WEEKDAY_COLUMNS.reduce(
@@ -59,8 +50,7 @@ export async function readServices(feedSource: FeedSource): Promise<Map<string, 
   });
 
   if (services.size === 0) {
-    const cause = firstIssue ?? 'both are missing or empty';
-    throw new GtfsError(`calendar.txt and calendar_dates.txt have no valid row (${cause})`);
+    throw new GtfsError('neither calendar.txt nor calendar_dates.txt has a valid row');
   }
   return services;
 }

@@ -1,5 +1,5 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../../routing/timetable/timetable.ts';
-import { ensureCapacity, type TextPool } from './pools.ts';
+import type { TextPool } from './pools.ts';
 import type { FeedStop } from './read-stops.ts';
 import { readTable, type FeedSource } from './read-table.ts';
 import type { FeedTrip } from './read-trips.ts';
@@ -27,6 +27,7 @@ const STOP_TIMES_TABLE = {
 const NOT_AVAILABLE = 1;
 const MAX_PICKUP_TYPE = 3;
 const RECORD_LENGTH = 8;
+const PAGE_LENGTH = 8192 * RECORD_LENGTH;
 const NO_RECORD = -1;
 
 /**
@@ -34,21 +35,21 @@ const NO_RECORD = -1;
  * order and one object per row would take several times the memory.
  */
 export class StopTimeStore {
-  #records: Int32Array = new Int32Array(0);
+  readonly #pages: Int32Array[] = [];
   #length = 0;
-  readonly #lastOffsets: Int32Array;
+  readonly #lastAddresses: Int32Array;
   readonly #stops: FeedStop[];
 
   constructor(tripCount: number, stops: FeedStop[]) {
-    this.#lastOffsets = new Int32Array(tripCount).fill(NO_RECORD);
+    this.#lastAddresses = new Int32Array(tripCount).fill(NO_RECORD);
     this.#stops = stops;
   }
 
   addStopTime(trip: FeedTrip, stopTime: StopTime): void {
-    const offset = this.#length;
-    this.#length += RECORD_LENGTH;
-    const records = (this.#records = ensureCapacity(this.#records, this.#length));
-    records[offset] = this.#lastOffsets[trip.index]!;
+    const offset = this.#length % PAGE_LENGTH;
+    if (offset === 0) this.#pages.push(new Int32Array(PAGE_LENGTH));
+    const records = this.#pages.at(-1)!;
+    records[offset] = this.#lastAddresses[trip.index]!;
     records[offset + 1] = stopTime.lineNumber;
     records[offset + 2] = stopTime.sequence;
     records[offset + 3] = stopTime.stop.index;
@@ -56,18 +57,17 @@ export class StopTimeStore {
     records[offset + 5] = stopTime.departure;
     records[offset + 6] = stopTime.flags;
     records[offset + 7] = stopTime.headsignIndex;
-    this.#lastOffsets[trip.index] = offset;
+    this.#lastAddresses[trip.index] = this.#length;
+    this.#length += RECORD_LENGTH;
   }
 
   /** Returns the stop times of `trip`, sorted by `stop_sequence`. */
   listStopTimes(trip: FeedTrip): StopTime[] {
-    const records = this.#records;
     const stopTimes: StopTime[] = [];
-    for (
-      let offset = this.#lastOffsets[trip.index]!;
-      offset !== NO_RECORD;
-      offset = records[offset]!
-    ) {
+    let address = this.#lastAddresses[trip.index]!;
+    while (address !== NO_RECORD) {
+      const records = this.#pages[Math.floor(address / PAGE_LENGTH)]!;
+      const offset = address % PAGE_LENGTH;
       stopTimes.push({
         lineNumber: records[offset + 1]!,
         sequence: records[offset + 2]!,
@@ -77,6 +77,7 @@ export class StopTimeStore {
         flags: records[offset + 6]!,
         headsignIndex: records[offset + 7]!,
       });
+      address = records[offset]!;
     }
     return stopTimes.reverse().sort((a, b) => a.sequence - b.sequence);
   }
@@ -100,7 +101,8 @@ export async function readStopTimes(
       headsignIndex = texts.internText(headsign);
     }
     const arrival = row.arrival_time.getOptionalSeconds();
-    const departure = row.departure_time.getOptionalSeconds();
+    const hasDwell = row.departure_time.getText() !== row.arrival_time.getText();
+    const departure = hasDwell ? row.departure_time.getOptionalSeconds() : arrival;
     const canBoard = row.pickup_type.getOptionalInteger(MAX_PICKUP_TYPE) !== NOT_AVAILABLE;
     const canAlight = row.drop_off_type.getOptionalInteger(MAX_PICKUP_TYPE) !== NOT_AVAILABLE;
     store.addStopTime(trip, {

@@ -105,7 +105,7 @@ describe('unusable feeds', () => {
     [
       [{ 'stops.txt': null }, /id="test".*stops.txt is missing/],
       [{ 'stops.txt': '' }, /stops.txt has no valid row/],
-      [{ 'calendar.txt': null }, /calendar_dates.txt have no valid row \(both are missing/],
+      [{ 'calendar.txt': null }, /neither calendar.txt nor calendar_dates.txt has a valid row/],
       [
         { 'calendar.txt': [CALENDAR_HEADER, 'daily,1,1,1,1,1,1,1,01/02/2026,20270230'] },
         /start_date="01\/02\/2026"/,
@@ -140,7 +140,7 @@ describe('unusable feeds', () => {
       ],
       [
         { 'stop_times.txt': [STOP_TIMES_HEADER, 't1,,,A,1', 't1,,,B,2'] },
-        /no trip is valid.*required at the first/,
+        /no trip is valid.*required at the first/s,
       ],
     ].map(([feed, message]) => ({ feed, message })),
   )('fails with $message', async ({ feed, message }) => {

@@ -6,6 +6,7 @@ import { parseCsv } from './parse-csv.ts';
 export interface FeedSource {
   feedId: string;
   files: FeedFiles;
+  /** `message` starts with the name of the file. */
   reportIssue: (message: string) => void;
 }
 
@@ -36,11 +37,6 @@ export async function readTable<Column extends string>(
   let row: Record<Column, Field> | undefined;
   let columnCount = 0;
   let validRowCount = 0;
-  let firstIssue: string | undefined;
-  const skipRow = (message: string): void => {
-    firstIssue ??= message;
-    reportIssue(message);
-  };
   const readValues = (values: string[], lineNumber: number): void => {
     if (values.every(isBlank)) return;
     cursor.values = values;
@@ -56,18 +52,18 @@ export async function readTable<Column extends string>(
       validRowCount++;
     } catch (error) {
       if (!(error instanceof GtfsRowError)) throw error;
-      skipRow(error.message);
+      reportIssue(error.message);
     }
   };
   const rejectLine = (line: string, lineNumber: number): void =>
-    skipRow(`${fileName} line ${lineNumber}: row=${quoteLine(line)} has an unescaped quote`);
+    reportIssue(`${fileName} line ${lineNumber}: row=${quoteLine(line)} has an unescaped quote`);
 
   await parseCsv(readChunks(), { readValues, rejectLine }).catch((error: unknown) => {
     const isLocated = error instanceof GtfsError && error.message.startsWith(fileName);
     throw isLocated ? error : wrapError(fileName, error);
   });
   if (validRowCount === 0 && !table.isOptional) {
-    throw new GtfsError(`${fileName} has no valid row${firstIssue ? ` (${firstIssue})` : ''}`);
+    throw new GtfsError(`${fileName} has no valid row`);
   }
 }
 

@@ -7,7 +7,7 @@ import {
   TEST_DATE,
 } from '../../../test/support/timetable.ts';
 import { EMPTY_REALTIME_SNAPSHOT } from './realtime-snapshot.ts';
-import { describeRide, getRideGeometry } from './rides.ts';
+import { describeRide, findRide, getRideGeometry } from './rides.ts';
 
 // The line runs north past B to C, returns on a parallel street 8 m to the east, and ends at D.
 const LOOP_POINTS = ['47,2', '47.02,2', '47.02,2.0001', '47.005,2.0001', '47.005,2.01'];
@@ -47,6 +47,22 @@ it.each([
   const geometry = getRideGeometry(loopTimetable, findFirstRide(loopTimetable, from, to));
 
   expect(geometry.map(({ lat, lon }) => `${lat},${lon}`)).toEqual(expected);
+});
+
+it.each([
+  ['08:05', 1],
+  ['08:15', 3],
+])('finds the ride that boards the loop line at B at %s', (time, boardPosition) => {
+  const reference = {
+    tripId: 'test:t1',
+    serviceDate: TEST_DATE,
+    fromStopId: 'test:B',
+    toStopId: 'test:D',
+  };
+
+  const ride = findRide(loopTimetable, { ...reference, scheduledDeparture: parseTime(time) });
+
+  expect(ride).toMatchObject({ boardPosition, alightPosition: 4 });
 });
 
 it('describes a ride with its trip, platforms and intermediate stops', async () => {

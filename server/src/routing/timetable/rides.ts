@@ -17,7 +17,7 @@ export interface Ride extends TripRun {
   alightPosition: number;
 }
 
-export interface RideDescription extends TripDescription {
+interface RideDescription extends TripDescription {
   headsign: string;
   board: StopCall;
   alight: StopCall;

@@ -74,7 +74,7 @@ export interface Pattern {
   maxDurationSeconds: number;
 }
 
-export interface PatternStops {
+interface PatternStops {
   stopIndexes: Int32Array;
   /** Bit set of CAN_BOARD and CAN_ALIGHT. */
   flags: Uint8Array;
@@ -98,7 +98,7 @@ export interface Trips {
 }
 
 /** Compressed sparse rows: stop `s` owns entries `offsets[s]` to `offsets[s + 1] - 1`. */
-export interface StopPatterns {
+interface StopPatterns {
   offsets: Int32Array;
   patternIndexes: Int32Array;
   positions: Int32Array;
