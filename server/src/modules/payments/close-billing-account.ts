@@ -4,6 +4,7 @@ import { cardSetups, paymentMethods, payments } from '../../db/schema/payments.t
 import { statementLines } from '../../db/schema/statements.ts';
 import { fareCapDays, ticketDevices, tickets } from '../../db/schema/tickets.ts';
 import type { AppContext } from '../context.ts';
+import { assertNoUnbilledSession } from '../sessions/session-records.ts';
 import { refundUnusedTrips } from '../tickets/refund-tickets.ts';
 import {
   assertNoPendingPayment,
@@ -52,6 +53,7 @@ export async function closeBillingAccount(
   userId: string,
 ): Promise<void> {
   await lockBillingAccount(transaction, userId);
+  await assertNoUnbilledSession(transaction, userId);
   await assertNoPendingPayment(transaction, userId);
 
   const { balanceCents } = await getBalance(transaction, userId);
