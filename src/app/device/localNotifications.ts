@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import type { LocalNotification, LocalNotifications } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
 
-import { toPermissionState } from './permissionState';
+import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
 
 const CHANNEL_ID = 'guidance';
 const ANDROID_12_API_LEVEL = 31;
@@ -45,14 +45,12 @@ async function openExactAlarmSettings(): Promise<void> {
 let lastWrite: Promise<unknown> = Promise.resolve();
 
 export const localNotifications: LocalNotifications = {
-  async getPermissionState() {
-    return toPermissionState(await Notifications.getPermissionsAsync());
-  },
+  getPermissionState: getNotificationPermission,
 
   async requestPermission() {
     // Android 13 shows the permission prompt only after a channel exists.
     await createChannel();
-    return toPermissionState(await Notifications.requestPermissionsAsync());
+    return requestNotificationPermission();
   },
 
   // Writes run in sequence, so an earlier one cannot add notifications after a later one cancels.

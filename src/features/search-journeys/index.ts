@@ -7,3 +7,5 @@ export {
 } from './model/recentSearchesStore';
 export { dropPastTime } from './model/travelTime';
 export { TimeChip } from './ui/TimeChip';
+export { useEndpointForm } from './model/useEndpointForm';
+export { EndpointFields } from './ui/EndpointFields';

@@ -11,6 +11,7 @@ export { ListSkeleton, Skeleton, SkeletonGroup } from './feedback/Skeleton';
 export { showToast, ToastHost } from './feedback/Toast';
 export { ActionBar } from './layout/ActionBar';
 export { Card, Divider, ListCard } from './layout/Card';
+export { DetailRow } from './layout/DetailRow';
 export { FloatingTabBar } from './layout/FloatingTabBar';
 export { LargeHeader, NavigationHeader, SectionHeader } from './layout/Headers';
 export { ListRow } from './layout/ListRow';

@@ -18,6 +18,7 @@ export interface DateFormatters {
   formatDayAndTime: (instant: Instant, now: Instant) => string;
   /** `month` is `YYYY-MM`. */
   formatMonth: (month: string) => string;
+  formatMonthName: (month: string) => string;
   /** Calendar days from `reference` to `instant` in the region's time zone. */
   getDayOffset: (instant: Instant, reference: Instant) => number;
 }
@@ -27,10 +28,17 @@ export function createDateFormatters(
   language: string,
   timeZone: string,
 ): DateFormatters {
-  const options = { in: tz(timeZone), locale: language.startsWith('fr') ? fr : enGB };
+  const isFrench = language.startsWith('fr');
+  const options = { in: tz(timeZone), locale: isFrench ? fr : enGB };
 
   function formatPattern(instant: Instant, pattern: string): string {
     return format(getEpochMs(instant), pattern, options);
+  }
+
+  // French writes the first day of a month as an ordinal: "1er avril".
+  function formatDayAndMonth(instant: Instant): string {
+    const isOrdinal = isFrench && formatPattern(instant, 'd') === '1';
+    return formatPattern(instant, isOrdinal ? 'do MMMM' : 'd MMMM');
   }
 
   function formatTime(instant: Instant): string {
@@ -53,9 +61,9 @@ export function createDateFormatters(
     return formatDate(instant);
   }
 
-  function formatMonth(month: string): string {
+  function formatMonthPattern(month: string, pattern: string): string {
     // The 15th is in the same month in every time zone.
-    const label = formatPattern(`${month}-15T12:00:00Z`, 'LLLL yyyy');
+    const label = formatPattern(`${month}-15T12:00:00Z`, pattern);
     return label.charAt(0).toUpperCase() + label.slice(1);
   }
 
@@ -63,11 +71,12 @@ export function createDateFormatters(
     formatTime,
     formatArrivalTime: (instant) => formatTime(ceilToMinute(instant)),
     formatDate,
-    formatLongDate: (instant) => formatPattern(instant, 'd MMMM yyyy'),
-    formatDayAndMonth: (instant) => formatPattern(instant, 'd MMMM'),
+    formatLongDate: (instant) => `${formatDayAndMonth(instant)} ${formatPattern(instant, 'yyyy')}`,
+    formatDayAndMonth,
     formatDay,
     formatDayAndTime: (instant, now) => `${formatDay(instant, now)}, ${formatTime(instant)}`,
-    formatMonth,
+    formatMonth: (month) => formatMonthPattern(month, 'LLLL yyyy'),
+    formatMonthName: (month) => formatMonthPattern(month, 'LLLL'),
     getDayOffset,
   };
 }

@@ -40,6 +40,13 @@ it.each([
   expect(english.formatDay(instant, '2027-03-16T07:41:00Z')).toBe(expected);
 });
 
+it('writes the first day of a month as an ordinal in French', () => {
+  expect(['2027-04-01T10:00:00Z', '2027-04-02T10:00:00Z'].map(french.formatLongDate)).toEqual([
+    '1er avril 2027',
+    '2 avril 2027',
+  ]);
+});
+
 it('names a month in a time zone west of UTC', () => {
   expect(createFormatters('fr', 'America/Martinique').formatMonth('2027-02')).toBe('Février 2027');
 });

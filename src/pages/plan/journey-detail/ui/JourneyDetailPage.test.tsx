@@ -3,7 +3,8 @@ import { Share } from 'react-native';
 
 import { DEFAULT_PREFERENCES, setPreferences } from '@/entities/preferences';
 import { advanceTime, mockApi, mockApiProblem, renderApp } from '@test';
-import { buildTramJourney, toDateTime } from '@test/journeyBuilders';
+import { buildBikeJourney, buildTramJourney, toDateTime } from '@test/journeyBuilders';
+import { buildTicket, mockWallet } from '@test/walletBuilders';
 
 async function renderDetail(journey = buildTramJourney(), isFromCurrentPosition = false) {
   const view = await renderApp({
@@ -94,6 +95,27 @@ it('keeps the journey and gives its age when a refresh fails', async () => {
 
   expect(await screen.findByText('Last updated 1 min ago')).toBeOnTheScreen();
   expect(screen.getByText('Chantiers Navals')).toBeOnTheScreen();
+});
+
+it.each([
+  { journey: buildTramJourney(), name: 'Buy ticket · €1.80' },
+  { journey: buildBikeJourney(), name: 'Unlock bike' },
+])('offers $name on the leg and in the bottom bar', async ({ journey, name }) => {
+  await renderDetail(journey);
+
+  expect(screen.getAllByRole('button', { name })).toHaveLength(2);
+});
+
+it.each([
+  ['08:50', 'Validate'],
+  ['10:00', 'Ticket in your Wallet'],
+])('offers the owner of an unused ticket who boards at %s "%s"', async (time, name) => {
+  mockWallet({ tickets: [buildTicket()] });
+  const journey = buildTramJourney({ startAt: toDateTime(time) });
+
+  await renderApp({ route: { name: 'JourneyDetail', params: { journey } }, isSignedIn: true });
+
+  expect(await screen.findAllByRole('button', { name })).toHaveLength(2);
 });
 
 describe('sharing', () => {

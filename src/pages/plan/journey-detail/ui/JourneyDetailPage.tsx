@@ -12,6 +12,7 @@ import {
   useJourneyText,
 } from '@/entities/journey';
 import { usePreferencesStore } from '@/entities/preferences';
+import { LegActionButton, useLegAction } from '@/features/book-leg';
 import { StartTripButton } from '@/features/guide-trip';
 import { FavouriteStar } from '@/features/toggle-favourite';
 import { useUserLocation } from '@/shared/device';
@@ -23,8 +24,9 @@ import { useRefreshedJourney } from '../model/useRefreshedJourney';
 import { useShareJourney } from '../model/useShareJourney';
 import { JourneyFacts } from './JourneyFacts';
 import { JourneySummary } from './JourneySummary';
+import { RideFooter } from './RideFooter';
 
-const SHEET_HEIGHT_RATIO = 0.55;
+const SHEET_HEIGHT_RATIO = 0.58;
 
 export function JourneyDetailPage({
   route,
@@ -42,6 +44,8 @@ export function JourneyDetailPage({
     updatedAt,
   );
   const shareJourney = useShareJourney(journey, isFromCurrentPosition);
+  const getLegAction = useLegAction();
+  const firstAction = journey.legs.map(getLegAction).find(Boolean);
   const layers = useJourneyLayers(plannedJourney);
   const bounds = useMemo(() => getRouteBounds(plannedJourney.legs), [plannedJourney]);
 
@@ -76,10 +80,17 @@ export function JourneyDetailPage({
           />
         </View>
       </MapControls>
-      <MapSheet collapsedHeight={sheetHeight}>
+      <MapSheet
+        collapsedHeight={sheetHeight}
+        footer={firstAction && <LegActionButton action={firstAction} />}
+      >
         <View className="flex-row flex-wrap items-center gap-3 pb-1">
           <JourneySummary journey={journey} />
-          <StartTripButton journey={journey} ageMs={ageMs} variant="primary" />
+          <StartTripButton
+            journey={journey}
+            ageMs={ageMs}
+            variant={firstAction ? 'secondary' : 'primary'}
+          />
         </View>
         {problem && (
           <Notice
@@ -90,7 +101,11 @@ export function JourneyDetailPage({
         )}
         {hasRefreshFailed && <StaleDataNotice ageMs={ageMs} />}
         <DisruptionNotices target={{ legs: journey.legs }} />
-        <JourneyTimeline journey={journey} showsAccessibility={isStepFree} />
+        <JourneyTimeline
+          journey={journey}
+          showsAccessibility={isStepFree}
+          renderRideFooter={(leg) => <RideFooter leg={leg} action={getLegAction(leg)} />}
+        />
         <JourneyFacts journey={journey} />
       </MapSheet>
     </View>

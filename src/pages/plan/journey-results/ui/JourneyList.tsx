@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { expireLiveData, StaleDataNotice } from '@/entities/journey';
-import { getErrorMessage, useRegion, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import {
+  getErrorMessage,
+  useIsOffline,
+  useRegion,
+  type Journey,
+  type PreferenceRelaxation,
+} from '@/shared/api';
 import { useDataAgeMs, useNow } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
@@ -52,6 +58,7 @@ export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): R
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(results.needsPosition ? undefined : firstPage.refetch);
   const { limits } = useRegion();
+  const isOffline = useIsOffline();
   const now = useNow();
   const ageMs = useDataAgeMs(firstPage.dataUpdatedAt);
   const journeys = results.journeys.map((journey) => expireLiveData(journey, ageMs, limits));
@@ -75,7 +82,7 @@ export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): R
 
   const header = (
     <>
-      {(firstPage.isError || results.needsPosition) && (
+      {(isOffline || firstPage.isError || results.needsPosition) && (
         <View className="pb-2 pt-1">
           <StaleDataNotice ageMs={ageMs} />
         </View>

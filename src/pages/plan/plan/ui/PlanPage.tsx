@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActiveSessionBar } from '@/entities/mobility-session';
 import { FavouritesSection } from '@/features/browse-favourites';
 import { ActiveTripBar, useActiveTrip } from '@/features/guide-trip';
 import { LargeHeader, Screen } from '@/shared/ui';
@@ -19,6 +20,7 @@ export function PlanPage(): ReactElement {
       onRefresh={() => queryClient.invalidateQueries()}
     >
       {trip && <ActiveTripBar trip={trip} />}
+      <ActiveSessionBar />
       <SearchForm />
       <FavouritesSection />
       <RecentSearches />

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LegBar, useJourneyText } from '@/entities/journey';
+import { isRide, LegBar, useJourneyText } from '@/entities/journey';
+import { useLineLabel } from '@/entities/line';
 import { usePreferencesStore } from '@/entities/preferences';
 import { startTrip, type ActiveTrip } from '@/features/guide-trip';
 import {
@@ -32,10 +33,12 @@ function AlternativeSummary({
   nowMs: number;
 }): ReactElement {
   const { t } = useTranslation('guidance');
-  const { formatArrivalTime, formatDay, getDayOffset } = useFormatters();
+  const { formatTime, formatArrivalTime, formatDay, getDayOffset } = useFormatters();
   const { formatCost } = useJourneyText();
+  const getLineLabel = useLineLabel();
   const { arriveAt, legs } = alternative;
-  // The traveller's ticket usually covers other scheduled legs, so only a booking's cost is news.
+  const ride = legs.find(isRide);
+  // The traveller's ticket usually covers other scheduled legs, so only a booking's cost is shown.
   const hasBooking = legs.some((leg) => leg.bookable !== 'none' && !leg.transit);
   return (
     <>
@@ -50,6 +53,15 @@ function AlternativeSummary({
         </Text>
       </View>
       <LegBar legs={legs} />
+      {ride && (
+        <Text variant="caption" color="text-secondary">
+          {t('alternative.firstRide', {
+            line: getLineLabel(ride.mode, ride.line),
+            time: formatTime(ride.startAt),
+            stop: ride.fromName,
+          })}
+        </Text>
+      )}
     </>
   );
 }
@@ -95,10 +107,7 @@ export function AlternativeOffer({ trip, problem }: AlternativeOfferProps): Reac
   if (alternative) {
     return (
       <View className="gap-2.5">
-        <AlternativeSummary
-          alternative={joinAlternative(alternative, start)}
-          nowMs={trip.progress.updatedAtMs}
-        />
+        <AlternativeSummary alternative={alternative} nowMs={trip.progress.updatedAtMs} />
         <Button
           label={t('alternative.accept')}
           isPending={isPlaceholderData}

@@ -2,15 +2,29 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isRide } from '@/entities/journey';
+import { LegActionButton, useLegAction } from '@/features/book-leg';
 import { endTrip, type ActiveTrip } from '@/features/guide-trip';
 import { useOpenTab } from '@/shared/navigation';
 import { Button, ConfirmDialog } from '@/shared/ui';
 
-export function TripActions({ trip: { journey, progress } }: { trip: ActiveTrip }): ReactElement {
+interface TripActionsProps {
+  trip: ActiveTrip;
+  /** The variant of the current or next ride's action. */
+  variant: 'primary' | 'tonal';
+}
+
+export function TripActions({
+  trip: { journey, progress },
+  variant,
+}: TripActionsProps): ReactElement {
   const { t } = useTranslation('guidance');
   const openTab = useOpenTab();
   const [isConfirming, setIsConfirming] = useState(false);
+  const getLegAction = useLegAction();
   const remainingLegs = journey.legs.slice(progress.legIndex);
+  const ride = remainingLegs.find(isRide);
+  const action = ride && getLegAction(ride);
 
   function finishTrip(): void {
     setIsConfirming(false);
@@ -28,6 +42,7 @@ export function TripActions({ trip: { journey, progress } }: { trip: ActiveTrip 
         onPress={() => setIsConfirming(true)}
         className="grow"
       />
+      {action && <LegActionButton action={action} variant={variant} className="max-w-full grow" />}
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive

@@ -13,6 +13,7 @@ import {
   toLatLon,
   type Offset,
 } from '@test/journeyBuilders';
+import { buildActiveTicket, mockWallet } from '@test/walletBuilders';
 
 const ORIGIN: Offset = [0, -300];
 const DESTINATION: Offset = [1800, 300];
@@ -174,4 +175,24 @@ it('redirects a cyclist to another station when the docks fill up', async () => 
   await user.press(await screen.findByRole('button', { name: 'Take this route' }));
 
   expect(await screen.findByText('Ride to Foch')).toBeOnTheScreen();
+});
+
+describe('with an active ticket', () => {
+  async function startWithTicket(expiryTime: string) {
+    mockWallet({ tickets: [buildActiveTicket({ expiresAt: toDateTime(expiryTime) })] });
+    await startGuidance(buildTramJourney(), { isSignedIn: true });
+  }
+
+  it('offers to show a ticket that is valid at boarding', async () => {
+    await startWithTicket('08:51');
+
+    expect(await screen.findByRole('button', { name: 'Show ticket' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Your ticket expires/)).not.toBeOnTheScreen();
+  });
+
+  it('warns when it expires before the last boarding', async () => {
+    await startWithTicket('08:49');
+
+    expect(await screen.findByText('Your ticket expires at 08:49')).toBeOnTheScreen();
+  });
 });

@@ -10,6 +10,7 @@ import { Notice } from '@/shared/ui';
 import { AlternativeOffer } from './AlternativeOffer';
 import { ArrivalSummary } from './ArrivalSummary';
 import { PermissionNotice } from './PermissionNotice';
+import { TicketExpiryNotice } from './TicketExpiryNotice';
 import { TripActions } from './TripActions';
 
 function ProblemAlert({ message }: { message: string }): ReactElement {
@@ -33,16 +34,17 @@ export function TripPanel({ trip }: { trip: ActiveTrip }): ReactElement {
       <>
         <ProblemAlert message={formatProblem(problem, journey)} />
         <AlternativeOffer trip={trip} problem={problem} />
-        <TripActions trip={trip} />
+        <TripActions trip={trip} variant="tonal" />
       </>
     );
   }
   return (
     <>
       <ArrivalSummary trip={trip} />
+      <TicketExpiryNotice trip={trip} />
       {isUnderway && isOffline && <StaleDataNotice ageMs={progress.updatedAtMs - refreshedAtMs} />}
       {isUnderway && <PermissionNotice />}
-      <TripActions trip={trip} />
+      <TripActions trip={trip} variant="primary" />
     </>
   );
 }

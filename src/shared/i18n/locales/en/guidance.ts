@@ -33,6 +33,7 @@ export const guidance = {
   timeLeft: '{{duration}} left',
   alternative: {
     title: 'Best alternative',
+    firstRide: '{{line}} at {{time}} from {{stop}}',
     accept: 'Take this route',
     accepted: 'Your trip is updated',
     open: 'See the best alternative',

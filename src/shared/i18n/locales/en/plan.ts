@@ -183,6 +183,7 @@ export const plan = {
     no_bikes: 'No bikes left at {{from}}',
     no_docks: 'No free docks at {{to}}',
   },
+  ticket: { buy: 'Buy ticket', inWallet: 'Ticket in your Wallet', sameTicket: 'Same ticket' },
   detail: {
     cost: 'Estimated cost',
     emissions: 'CO₂',
@@ -198,5 +199,4 @@ export const plan = {
     invalidMessage: 'Part of it may be missing. Ask for it again, or plan the journey yourself.',
     planJourney: 'Plan a journey',
   },
-  errors: {},
 } as const;

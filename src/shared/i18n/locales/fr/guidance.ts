@@ -36,6 +36,7 @@ export const guidance: Translation<typeof english> = {
   timeLeft: 'Encore {{duration}}',
   alternative: {
     title: 'Meilleure alternative',
+    firstRide: '{{line}} à {{time}} depuis {{stop}}',
     accept: 'Prendre cet itinéraire',
     accepted: 'Votre trajet est mis à jour',
     open: 'Voir la meilleure alternative',

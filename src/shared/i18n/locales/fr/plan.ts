@@ -186,11 +186,12 @@ export const plan: Translation<typeof english> = {
     roundabout: 'le rond-point',
   },
   problem: {
-    trip_cancelled: '{{line}} au départ de {{from}} est supprimé',
-    change_missed: 'Vous allez manquer {{line}} à {{from}}',
+    trip_cancelled: 'Le {{line}} au départ de {{from}} est supprimé',
+    change_missed: 'Vous allez manquer le {{line}} à {{from}}',
     no_bikes: 'Plus de vélo à {{from}}',
     no_docks: 'Plus de place libre à {{to}}',
   },
+  ticket: { buy: 'Acheter un titre', inWallet: 'Voir mes titres', sameTicket: 'Même titre' },
   detail: {
     cost: 'Coût estimé',
     emissions: 'CO₂',
@@ -206,5 +207,4 @@ export const plan: Translation<typeof english> = {
     invalidMessage: 'Il est peut-être incomplet. Redemandez-le, ou préparez le trajet vous-même.',
     planJourney: 'Préparer un trajet',
   },
-  errors: {},
 };

@@ -39,3 +39,29 @@ export function EndpointField({ field, endpoint, onPress }: EndpointFieldProps):
     </Pressable>
   );
 }
+
+export function EndpointFields({ form }: { form: EndpointForm }): ReactElement {
+  const { t } = useTranslation('plan');
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-1.5 rounded-control bg-surface-muted pr-2">
+        <View className="flex-1">
+          <EndpointField
+            field="from"
+            endpoint={form.from}
+            onPress={() => form.pickEndpoint('from')}
+          />
+          <View className="ml-[42px] h-px bg-border-strong" />
+          <EndpointField field="to" endpoint={form.to} onPress={() => form.pickEndpoint('to')} />
+        </View>
+        <IconButton
+          icon="swap-vertical"
+          variant="surface"
+          label={t('form.swap')}
+          onPress={form.swapEndpoints}
+        />
+      </View>
+      {form.hasSameEndpoints && <FieldError message={t('form.sameEndpoints')} />}
+    </View>
+  );
+}

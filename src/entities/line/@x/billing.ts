@@ -1,0 +1,1 @@
+export { getModeColor, getModeIcon } from '../model/modes';

@@ -1,0 +1,2 @@
+export { getLineFill, getModeColor, getModeIcon } from '../model/modes';
+export { ModeCircle } from '../ui/ModeCircle';

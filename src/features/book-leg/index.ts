@@ -1,0 +1,2 @@
+export { useLegAction, type LegAction } from './model/useLegAction';
+export { LegActionButton } from './ui/LegActionButton';

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useLegBookingAction } from '@/entities/mobility-session';
+import { findTicketForLeg, useUsableTickets, type WalletTicket } from '@/entities/ticket';
+import type { Leg } from '@/shared/api';
+import { useNow } from '@/shared/clock';
+import { getMinutesUntil, joinDetails, useFormatters } from '@/shared/lib';
+import { useAppNavigation, useOpenTab } from '@/shared/navigation';
+import type { Action } from '@/shared/ui';
+
+/** Validating spends a trip at once, so it is offered only shortly before boarding. */
+const VALIDATION_LEAD_MINUTES = 15;
+
+export type LegAction = { ticket: WalletTicket } | Action;
+
+/** Returns a function that gives what the traveller must do to take a leg, if anything. */
+export function useLegAction(): (leg: Leg) => LegAction | null {
+  const { t } = useTranslation('plan');
+  const { formatMoney } = useFormatters();
+  const navigation = useAppNavigation();
+  const openTab = useOpenTab();
+  const now = useNow();
+  const tickets = useUsableTickets();
+  const getBookingAction = useLegBookingAction();
+
+  function getPurchaseAction({ transit, costCents }: Leg): Action | null {
+    const productId = transit?.productId;
+    if (!productId) return null;
+    return {
+      icon: 'ticket-outline',
+      label: joinDetails([t('ticket.buy'), costCents ? formatMoney(costCents) : null]),
+      onPress: () => navigation.navigate('BuyTicket', { productId }),
+    };
+  }
+
+  return (leg) => {
+    if (leg.bookable !== 'ticket') return getBookingAction(leg);
+    const ticket = findTicketForLeg(tickets, leg);
+    if (!ticket) return getPurchaseAction(leg);
+    if (ticket.state === 'active' || getMinutesUntil(leg.startAt, now) <= VALIDATION_LEAD_MINUTES)
+      return { ticket };
+    return {
+      icon: 'wallet-outline',
+      label: t('ticket.inWallet'),
+      onPress: () => openTab('Wallet'),
+    };
+  };
+}
