@@ -25,7 +25,7 @@ const SERVICE_DAY_OFFSETS = [-3, -2, -1, 0, 1];
 
 /**
  * Finds the run that `descriptor` names. `eventTime` is an absolute time from its update. It
- * overrides `start_date`, which some producers set to the calendar date after midnight.
+ * corrects a `start_date` that a producer has set to the calendar date after midnight.
  */
 export function matchTripRun(
   source: RealtimeSource,
@@ -40,7 +40,11 @@ export function matchTripRun(
       .map((tripIndex) => ({ tripIndex, serviceDay }));
 
   const startDay = parseServiceDate(descriptor.startDate ?? '');
-  if (startDay !== undefined && eventTime === undefined) return listRuns(startDay)[0];
+  if (startDay !== undefined) {
+    const [run] = listRuns(startDay);
+    if (eventTime === undefined) return run;
+    if (run && getGapSeconds(timetable, run, eventTime) < MAX_DEVIATION_SECONDS) return run;
+  }
 
   const time = eventTime ?? now.getTime() / 1000;
   return SERVICE_DAY_OFFSETS.flatMap((offset) =>

@@ -3,6 +3,7 @@ import { formatServiceDate, type Service } from '../../routing/timetable/calenda
 import type { Feed } from '../../routing/timetable/timetable.ts';
 import { openFeedFiles } from './feed-files.ts';
 import { groupPatterns, type FeedPattern } from './group-patterns.ts';
+import { wrapError } from './gtfs-error.ts';
 import type { Pools } from './pools.ts';
 import { readAgencies, readRoutes } from './read-routes.ts';
 import { getServiceDayRange, readServices } from './read-services.ts';
