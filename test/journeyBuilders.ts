@@ -66,7 +66,7 @@ export function buildTransitLeg(
 ): Leg {
   const leg = buildStreetLeg(calls[0], calls.at(-1) ?? calls[1]);
   const transit: TransitDetails = {
-    feedId: 'naolib',
+    feedId: 'city',
     lineId: `naolib:${overrides.line ?? '1'}`,
     color: '#007A45',
     direction: 'Beaujoire',
@@ -96,6 +96,7 @@ export function buildTransitLeg(
     mode: 'tram',
     line: '1',
     geometry: encodeCalls(calls),
+    tripId: `city:${leg.startAt}`,
     bookable: 'ticket',
     costCents: 180,
     transit,

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { getEndpointLabel } from '@/features/search-journeys';
 import type { JourneyEndpoint } from '@/shared/navigation';
-import { Icon, Text } from '@/shared/ui';
+import { FieldError, Icon, IconButton, Text } from '@/shared/ui';
+
+import { getEndpointLabel } from '../model/endpoints';
+import type { EndpointForm } from '../model/useEndpointForm';
 
 const FIELD_ICONS = {
   from: { name: 'circle-slice-8', color: 'brand', size: 20 },
@@ -17,7 +19,7 @@ interface EndpointFieldProps {
   onPress: () => void;
 }
 
-export function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactElement {
+function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactElement {
   const { t } = useTranslation('plan');
   const text = endpoint ? getEndpointLabel(t, endpoint) : t(`form.${field}.placeholder`);
   return (

@@ -12,6 +12,7 @@ interface RideFooterProps {
 }
 
 export function RideFooter({ leg, action }: RideFooterProps): ReactElement | null {
+  const { t } = useTranslation('plan');
   if (leg.bookable === 'ticket' && leg.costCents === 0) {
     return (
       <View className="mt-2 items-start">

@@ -177,22 +177,29 @@ it('redirects a cyclist to another station when the docks fill up', async () => 
   expect(await screen.findByText('Ride to Foch')).toBeOnTheScreen();
 });
 
-describe('with an active ticket', () => {
-  async function startWithTicket(expiryTime: string) {
-    mockWallet({ tickets: [buildActiveTicket({ expiresAt: toDateTime(expiryTime) })] });
-    await startGuidance(buildTramJourney(), { isSignedIn: true });
+describe('with a ticket that is active until 09:28', () => {
+  async function startWithTicket(boardingTime: string) {
+    mockWallet({ tickets: [buildActiveTicket()] });
+    const lastRide = buildTransitLeg([
+      ['Foch', boardingTime, DESTINATION],
+      ['Beaujoire', '09:45', [5000, 300]],
+    ]);
+    await startGuidance(
+      { ...busJourney, legs: [...busJourney.legs, lastRide], arriveAt: lastRide.endAt },
+      { isSignedIn: true },
+    );
   }
 
   it('offers to show a ticket that is valid at boarding', async () => {
-    await startWithTicket('08:51');
+    await startWithTicket('09:27');
 
     expect(await screen.findByRole('button', { name: 'Show ticket' })).toBeOnTheScreen();
     expect(screen.queryByText(/Your ticket expires/)).not.toBeOnTheScreen();
   });
 
   it('warns when it expires before the last boarding', async () => {
-    await startWithTicket('08:49');
+    await startWithTicket('09:28');
 
-    expect(await screen.findByText('Your ticket expires at 08:49')).toBeOnTheScreen();
+    expect(await screen.findByText('Your ticket expires at 09:28')).toBeOnTheScreen();
   });
 });
