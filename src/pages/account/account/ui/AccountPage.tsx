@@ -8,6 +8,7 @@ import { useAccountId } from '@/shared/auth';
 import { APP_VERSION } from '@/shared/config';
 import { LargeHeader, Screen, Text } from '@/shared/ui';
 
+import { BillingSection } from './BillingSection';
 import { GuestCard } from './GuestCard';
 import { LineAlertsSection } from './LineAlertsSection';
 import { PersonalDetailsCard } from './PersonalDetailsCard';
@@ -29,6 +30,7 @@ export function AccountPage(): ReactElement {
         <>
           <SessionExpiredNotice />
           <PersonalDetailsCard />
+          <BillingSection />
           <LineAlertsSection />
         </>
       ) : (

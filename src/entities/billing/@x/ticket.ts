@@ -1,0 +1,1 @@
+export { invalidateBilling } from '../model/billingQueries';

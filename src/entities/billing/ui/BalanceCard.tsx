@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
+import { Button, Card, ListRow } from '@/shared/ui';
+
+import { useBillingSummary } from '../model/billingQueries';
+import { OverdueNotice } from './OverdueNotice';
+
+/** Renders nothing unless money is owed. */
+export function BalanceCard(): ReactElement | null {
+  const { t } = useTranslation('wallet');
+  const { formatDayAndMonth, formatMoney } = useFormatters();
+  const navigation = useAppNavigation();
+  const { data: summary } = useBillingSummary();
+
+  if (!summary || summary.balanceCents <= 0) return null;
+  if (summary.isBlocked) return <OverdueNotice />;
+  const { balanceCents, isPaymentInProgress, nextCloseAt } = summary;
+  return (
+    <Card isPadded={false} className="py-1">
+      <ListRow
+        title={t('balance.toPay', { amount: formatMoney(balanceCents) })}
+        subtitle={
+          isPaymentInProgress
+            ? t('statement.state.closed')
+            : t('checkout.chargedOn', { date: formatDayAndMonth(nextCloseAt) })
+        }
+        trailing={
+          !isPaymentInProgress && (
+            <Button
+              label={t('balance.payNow')}
+              variant="tonal"
+              size="small"
+              className="max-w-[50%]"
+              onPress={() => navigation.navigate('PayBalance')}
+            />
+          )
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { MoveTicketsCard } from './ui/MoveTicketsCard';

@@ -1,0 +1,1 @@
+export { PayBalancePage } from './ui/PayBalancePage';

@@ -1,0 +1,1 @@
+export { PaymentMethodListPage } from './ui/PaymentMethodListPage';

@@ -1,0 +1,1 @@
+export { PostpaidConsentPage } from './ui/PostpaidConsentPage';

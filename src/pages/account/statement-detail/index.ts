@@ -1,0 +1,1 @@
+export { StatementDetailPage } from './ui/StatementDetailPage';

@@ -1,0 +1,1 @@
+export { StatementListPage } from './ui/StatementListPage';

@@ -1,0 +1,1 @@
+export { ReceiptPage } from './ui/ReceiptPage';

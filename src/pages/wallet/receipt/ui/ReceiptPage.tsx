@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback, StatementLineRow, useReceipt } from '@/entities/billing';
+import { RefreshErrorNotice } from '@/entities/live-data';
+import { getPersistOptions, useListReports, type Receipt, type ReportPage } from '@/shared/api';
+import { useIsSignedIn } from '@/shared/auth';
+import { useFormatters } from '@/shared/lib';
+import { useAppNavigation, type ScreenProps } from '@/shared/navigation';
+import {
+  Card,
+  DetailRow,
+  Icon,
+  ListCard,
+  ListRow,
+  NavigationHeader,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  SkeletonGroup,
+} from '@/shared/ui';
+
+import { ReceiptCard } from './ReceiptCard';
+import { ReportCard } from './ReportCard';
+
+const SKELETON = (
+  <SkeletonGroup>
+    <Skeleton className="h-80 rounded-card" />
+    <Skeleton className="h-[104px] rounded-card" />
+  </SkeletonGroup>
+);
+
+function ReceiptActions({
+  receipt,
+  canReport,
+}: {
+  receipt: Receipt;
+  canReport: boolean;
+}): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { formatMonth } = useFormatters();
+  const navigation = useAppNavigation();
+  const { line, statementId } = receipt;
+  return (
+    <ListCard>
+      <ListRow
+        leading={<Icon name="receipt-text-outline" size={22} />}
+        title={t('statement.title')}
+        value={formatMonth(line.month)}
+        hasChevron
+        onPress={() => navigation.navigate('StatementDetail', { statementId }, { pop: true })}
+      />
+      {canReport && (
+        <ListRow
+          leading={<Icon name="message-alert-outline" size={22} />}
+          title={t('report.title')}
+          hasChevron
+          onPress={() => navigation.navigate('ReportProblem', { lineId: line.id })}
+        />
+      )}
+    </ListCard>
+  );
+}
+
+function ReceiptActivity({ receipt: { credits, trips } }: { receipt: Receipt }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { formatDate, formatTime } = useFormatters();
+  return (
+    <>
+      {credits.length > 0 && (
+        <>
+          <SectionHeader title={t('receipt.credits')} />
+          <ListCard>
+            {credits.map((credit) => (
+              <StatementLineRow key={credit.id} line={credit} />
+            ))}
+          </ListCard>
+        </>
+      )}
+      {trips.length > 0 && (
+        <>
+          <SectionHeader title={t('receipt.validations')} />
+          <Card className="gap-2.5">
+            {trips.map(({ ticketId, validatedAt }) => (
+              <DetailRow
+                key={ticketId + validatedAt}
+                label={formatDate(validatedAt)}
+                value={formatTime(validatedAt)}
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </>
+  );
+}
+
+export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { lineId } = route.params;
+  const receiptQuery = useReceipt(lineId);
+  const reportQuery = useListReports<ReportPage>(
+    { lineId },
+    { query: { enabled: useIsSignedIn(), ...getPersistOptions('reports', 10) } },
+  );
+  const receipt = receiptQuery.data;
+  const reports = reportQuery.data?.reports ?? [];
+
+  function refetchAll(): Promise<unknown> {
+    return Promise.all([receiptQuery.refetch(), reportQuery.refetch()]);
+  }
+
+  return (
+    <Screen header={<NavigationHeader title={t('receipt.title')} />} onRefresh={refetchAll}>
+      {receipt ? (
+        <>
+          <RefreshErrorNotice
+            error={receiptQuery.error ?? reportQuery.error}
+            hasData
+            onRetry={() => void refetchAll()}
+          />
+          <ReceiptCard receipt={receipt} />
+          {reports.map((report) => (
+            <ReportCard key={report.id} report={report} />
+          ))}
+          <ReceiptActions
+            receipt={receipt}
+            canReport={reports.every(({ state }) => state !== 'open')}
+          />
+          <ReceiptActivity receipt={receipt} />
+        </>
+      ) : (
+        <QueryFallback query={receiptQuery} skeleton={SKELETON} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StatementLineRow, useReceipt } from '@/entities/billing';
+import { DiscardGuard } from '@/features/confirm-discard';
+import {
+  getErrorMessage,
+  getListReportsQueryKey,
+  ReportReason,
+  useCreateReport,
+} from '@/shared/api';
+import { useRequireSignIn } from '@/shared/auth';
+import type { ScreenProps } from '@/shared/navigation';
+import {
+  ActionBar,
+  Button,
+  FieldError,
+  FormScreen,
+  ListCard,
+  NavigationHeader,
+  RadioRow,
+  SectionHeader,
+  showToast,
+  TextField,
+} from '@/shared/ui';
+
+const MAX_MESSAGE_LENGTH = 1000;
+
+export function ReportProblemPage({
+  navigation,
+  route,
+}: ScreenProps<'ReportProblem'>): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { lineId } = route.params;
+  const line = useReceipt(lineId).data?.line;
+  const queryClient = useQueryClient();
+  const requireSignIn = useRequireSignIn();
+  const [reason, setReason] = useState<ReportReason>();
+  const [message, setMessage] = useState('');
+
+  const { mutate, error, isPending, isSuccess } = useCreateReport({
+    mutation: {
+      onSuccess: () => showToast({ tone: 'success', message: t('report.sent') }),
+      onSettled: () => void queryClient.invalidateQueries({ queryKey: getListReportsQueryKey() }),
+    },
+  });
+
+  // An effect, because the discard guard must render as clean before the screen is removed.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  function sendReport(): void {
+    if (reason) requireSignIn('account', () => mutate({ data: { lineId, reason, message } }));
+  }
+
+  const footer = (
+    <ActionBar>
+      {error && <FieldError message={getErrorMessage(error)} />}
+      <Button
+        label={t('report.send')}
+        isDisabled={!reason}
+        isPending={isPending}
+        onPress={sendReport}
+      />
+    </ActionBar>
+  );
+  return (
+    <FormScreen header={<NavigationHeader title={t('report.title')} />} footer={footer}>
+      {line && (
+        <ListCard>
+          <StatementLineRow line={line} opensReceipt={false} />
+        </ListCard>
+      )}
+      <SectionHeader title={t('report.question')} />
+      <ListCard>
+        {Object.values(ReportReason).map((option) => (
+          <RadioRow
+            key={option}
+            title={t(`report.reasons.${option}`)}
+            isSelected={option === reason}
+            onPress={() => setReason(option)}
+          />
+        ))}
+      </ListCard>
+      <TextField
+        label={t('report.details')}
+        hint={t('report.nextStep')}
+        value={message}
+        onChangeText={setMessage}
+        maxLength={MAX_MESSAGE_LENGTH}
+        multiline
+      />
+      <DiscardGuard hasUnsavedInput={!isSuccess && message.trim() !== ''} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { getUnixTime } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import type { ActiveTicket } from '@/entities/ticket';
+import { Notice, Text } from '@/shared/ui';
+
+import { getTimeStep, TIME_STEP_SECONDS } from '../model/qrPayload';
+import { useQrPayload } from '../model/useQrPayload';
+import { FRAME_INSET, ProgressFrame } from './ProgressFrame';
+
+const MAX_FRAME_SIZE = 288;
+/** The screen's margins and the card's padding. */
+const HORIZONTAL_SPACING = 80;
+/** Four modules of the smallest symbol that holds a payload: version 6, with 41 modules a side. */
+const QUIET_ZONE_RATIO = 4 / 41;
+
+export function RotatingQrCode({ ticket, now }: { ticket: ActiveTicket; now: Date }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const payload = useQrPayload(ticket, getTimeStep(now));
+  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().width - HORIZONTAL_SPACING);
+  const codeSize = frameSize - 2 * FRAME_INSET;
+  const elapsedSeconds = getUnixTime(now) % TIME_STEP_SECONDS;
+
+  if (payload === null) return <Notice tone="warning" title={t('validation.missingCode')} />;
+  return (
+    <View className="items-center gap-2.5">
+      <ProgressFrame size={frameSize} elapsedSeconds={elapsedSeconds}>
+        {payload !== undefined && (
+          <View
+            accessible
+            accessibilityIgnoresInvertColors
+            role="img"
+            aria-label={t('validation.qrCode')}
+          >
+            <QRCode value={payload} size={codeSize} quietZone={codeSize * QUIET_ZONE_RATIO} />
+          </View>
+        )}
+      </ProgressFrame>
+      <Text aria-hidden variant="caption" color="text-secondary" isTabular>
+        {t('validation.nextCode', { seconds: TIME_STEP_SECONDS - elapsedSeconds })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Perforation, useTicketText, type ActiveTicket } from '@/entities/ticket';
+import { Badge, DetailRow, Text, useTheme } from '@/shared/ui';
+
+import { ExpiryCountdown } from './ExpiryCountdown';
+import { RotatingQrCode } from './RotatingQrCode';
+
+export function TicketCard({ ticket, now }: { ticket: ActiveTicket; now: Date }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { formatInstant, formatNetwork, formatProduct } = useTicketText();
+  const { colors } = useTheme();
+  return (
+    <View className="gap-4 rounded-sheet bg-surface p-5">
+      <View className="items-center gap-1">
+        <Badge label={t('ticket.valid')} tone="success" icon="circle-medium" />
+        <Text role="heading" variant="title" className="text-center">
+          {formatProduct(ticket.product)}
+        </Text>
+        <Text variant="caption" color="text-secondary" className="text-center">
+          {formatNetwork(ticket.product)}
+        </Text>
+      </View>
+      <RotatingQrCode ticket={ticket} now={now} />
+      <Perforation color={colors['border-strong']} />
+      <View className="flex-row items-center gap-4">
+        <ExpiryCountdown ticket={ticket} now={now} />
+        <View className="flex-1 gap-1.5">
+          <DetailRow
+            label={t('validation.validatedAt')}
+            value={formatInstant(ticket.activatedAt, now)}
+          />
+          <DetailRow
+            label={t('validation.validUntil')}
+            value={formatInstant(ticket.expiresAt, now)}
+          />
+          <DetailRow label={t('ticket.tripsLeftLabel')} value={String(ticket.tripsLeft)} />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import {
+  getTimeLeft,
+  Perforation,
+  TICKET_COLORS,
+  TicketStripes,
+  useTicketText,
+  type ActiveTicket,
+} from '@/entities/ticket';
+import { addAlpha, joinSpoken } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
+import { Badge, Icon, Text } from '@/shared/ui';
+
+const TEXT_COLOR = TICKET_COLORS.text;
+const SECONDARY_TEXT_COLOR = addAlpha(TEXT_COLOR, 0.88);
+const NOTCH_CLASS = 'h-5 w-5 rounded-full bg-background';
+
+export function ActiveTicketCard({
+  ticket,
+  now,
+}: {
+  ticket: ActiveTicket;
+  now: Date;
+}): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { formatInstant, formatNetwork, formatProduct } = useTicketText();
+  const navigation = useAppNavigation();
+  const { product, expiresAt, tripsLeft } = ticket;
+  const { count, unit } = getTimeLeft(ticket, now);
+  const name = formatProduct(product);
+  const until = t('ticket.until', { time: formatInstant(expiresAt, now) });
+  const trips = product.trips > 1 && t('ticket.tripsLeft', { count: tripsLeft });
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={joinSpoken([t('ticket.show'), name, `${t('ticket.valid')} ${until}`, trips])}
+      onPress={() => navigation.navigate('Validation', { ticketId: ticket.id })}
+      className="overflow-hidden rounded-card active:opacity-80"
+    >
+      <TicketStripes />
+      <View className="gap-3 px-4 pb-2 pt-4">
+        <View className="flex-row items-center justify-between gap-3">
+          <Badge label={t('ticket.valid')} tone="success" icon="circle-medium" />
+          <Text customColor={SECONDARY_TEXT_COLOR} className="shrink text-right">
+            {until}
+          </Text>
+        </View>
+        <View className="flex-row items-end gap-3">
+          <View className="flex-1">
+            <Text variant="title" customColor={TEXT_COLOR}>
+              {name}
+            </Text>
+            <Text customColor={SECONDARY_TEXT_COLOR}>{formatNetwork(product)}</Text>
+          </View>
+          <View className="items-end">
+            <Text variant="display" customColor={TEXT_COLOR} isTabular>
+              {count > 0 ? count : '<1'}
+            </Text>
+            <Text variant="caption" customColor={SECONDARY_TEXT_COLOR}>
+              {t(`ticket.timeLeft.${unit}`, { count })}
+            </Text>
+          </View>
+        </View>
+      </View>
+      <View className="-mx-2.5 flex-row items-center gap-1.5">
+        <View className={NOTCH_CLASS} />
+        <View className="flex-1">
+          <Perforation color={addAlpha(TEXT_COLOR, 0.4)} />
+        </View>
+        <View className={NOTCH_CLASS} />
+      </View>
+      <View className="flex-row items-center gap-2.5 px-4 pb-3.5 pt-1">
+        <Icon name="qrcode" customColor={TEXT_COLOR} />
+        <Text weight="semibold" customColor={TEXT_COLOR} className="flex-1">
+          {t('ticket.show')}
+        </Text>
+        <Text
+          variant="caption"
+          customColor={SECONDARY_TEXT_COLOR}
+          className="max-w-[40%] text-right"
+        >
+          {trips}
+        </Text>
+        <Icon name="chevron-right" customColor={TEXT_COLOR} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,82 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useTicketText } from '@/entities/ticket';
+import type { FareCap } from '@/shared/api';
+import { joinSpoken, useFormatters } from '@/shared/lib';
+import { Card, IconCircle, ListRow, Text } from '@/shared/ui';
+
+function FareCapCard({ fareCap }: { fareCap: FareCap }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { formatMoney } = useFormatters();
+  const { formatNetwork } = useTicketText();
+  const { capCents, countedCents, creditedCents } = fareCap;
+  const spentCents = Math.min(countedCents, capCents);
+  const cap = t('fareCap.ofCap', { amount: formatMoney(capCents) });
+
+  function getMessage(): string {
+    if (spentCents < capCents)
+      return t('fareCap.remaining', { amount: formatMoney(capCents - spentCents) });
+    return creditedCents > 0
+      ? t('fareCap.credited', { amount: formatMoney(creditedCents) })
+      : t('fareCap.reached');
+  }
+
+  return (
+    <Card
+      aria-label={joinSpoken([
+        t('fareCap.title'),
+        formatNetwork(fareCap),
+        `${formatMoney(spentCents)} ${cap}`,
+        getMessage(),
+      ])}
+      isPadded={false}
+      className="px-4 pb-3.5 pt-1.5"
+    >
+      <ListRow
+        isInset={false}
+        leading={<IconCircle name="piggy-bank-outline" color="success" />}
+        title={t('fareCap.title')}
+        subtitle={formatNetwork(fareCap)}
+        trailing={
+          <View className="items-end">
+            <Text weight="semibold" isTabular>
+              {formatMoney(spentCents)}
+            </Text>
+            <Text variant="caption" color="text-secondary">
+              {cap}
+            </Text>
+          </View>
+        }
+      />
+      <View className="h-1.5 flex-row rounded-full bg-border">
+        <View className="rounded-full bg-success" style={{ flex: spentCents }} />
+        <View style={{ flex: capCents - spentCents }} />
+      </View>
+      <Text
+        variant="caption"
+        color={spentCents < capCents ? 'text-secondary' : 'success'}
+        className="mt-2"
+      >
+        {getMessage()}
+      </Text>
+    </Card>
+  );
+}
+
+/** A cached Wallet can hold the progress of an earlier day, which is left out. */
+export function FareCapCards({
+  fareCaps,
+  now,
+}: {
+  fareCaps: FareCap[];
+  now: Date;
+}): ReactElement[] {
+  const today = format(now, 'yyyy-MM-dd', { in: tz(useFormatters().timeZone) });
+  return fareCaps
+    .filter(({ date }) => date === today)
+    .map((fareCap, index) => <FareCapCard key={index} fareCap={fareCap} />);
+}
