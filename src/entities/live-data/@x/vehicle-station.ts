@@ -1,0 +1,1 @@
+export { useLastUpdatedText } from '../model/useLastUpdatedText';

@@ -1,0 +1,1 @@
+export { BikeUnlockPage } from './ui/BikeUnlockPage';

@@ -1,0 +1,1 @@
+export { CarBookingPage } from './ui/CarBookingPage';

@@ -1,0 +1,76 @@
+import { differenceInMinutes } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useVehicleText } from '@/entities/mobility-session';
+import { CheckoutButton, type Checkout } from '@/features/checkout';
+import { useRegion, type Offer } from '@/shared/api';
+import { useFormatters } from '@/shared/lib';
+import { ActionBar, Button, ConfirmDialog, showToast } from '@/shared/ui';
+
+import type { PeriodError } from '../model/bookingPeriod';
+
+interface BookingFooterProps {
+  checkout: Checkout<'createSession'>;
+  offer: Offer | undefined;
+  periodError: PeriodError | null;
+}
+
+export function BookingFooter({ checkout, offer, periodError }: BookingFooterProps): ReactElement {
+  const { t } = useTranslation('mobility');
+  const { limits } = useRegion();
+  const { formatDuration, formatMoney } = useFormatters();
+  const { getVehicleName } = useVehicleText();
+  // The dialog hides the price, so it books the offer that was shown when it opened.
+  const [confirmedOffer, setConfirmedOffer] = useState<Offer>();
+
+  function getSummary({ startAt, endAt, perKmCents, priceCents }: Offer): {
+    label: string;
+    value: string;
+  } {
+    const estimate = t('car.estimate', {
+      duration: formatDuration(differenceInMinutes(endAt ?? startAt, startAt)),
+    });
+    const label = perKmCents
+      ? t('price.perKm', { price: estimate, rate: formatMoney(perKmCents) })
+      : estimate;
+    return { label, value: formatMoney(priceCents) };
+  }
+
+  function submitBooking(): void {
+    if (!confirmedOffer) return;
+    setConfirmedOffer(undefined);
+    checkout.submit(
+      { offerToken: confirmedOffer.token, hasDrivingLicence: true },
+      getVehicleName(confirmedOffer),
+    );
+  }
+
+  return (
+    <ActionBar summary={offer && getSummary(offer)}>
+      {periodError && !checkout.isBusy ? (
+        <Button
+          label={t('car.confirm')}
+          onPress={() =>
+            showToast({ tone: 'danger', message: t(`errors.${periodError.code}`, { ...limits }) })
+          }
+        />
+      ) : (
+        <CheckoutButton
+          checkout={checkout}
+          label={t('car.confirm')}
+          isDisabled={!offer}
+          onPress={() => setConfirmedOffer(offer)}
+        />
+      )}
+      <ConfirmDialog
+        isOpen={confirmedOffer !== undefined}
+        title={t('car.licence.title')}
+        message={t('car.licence.message')}
+        confirmLabel={t('car.licence.confirm')}
+        onConfirm={submitBooking}
+        onCancel={() => setConfirmedOffer(undefined)}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,1 @@
+export { CarpoolBookingPage } from './ui/CarpoolBookingPage';

@@ -1,0 +1,108 @@
+import { addHours, addMinutes, isEqual, max, min, startOfMinute } from 'date-fns';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRideTimeText, useTariff } from '@/entities/mobility-session';
+import { extendCarBooking, getErrorMessage, useRegion, type MobilitySession } from '@/shared/api';
+import { getNow } from '@/shared/clock';
+import { useDeviceServices } from '@/shared/device';
+import { useFormatters } from '@/shared/lib';
+import { Button, Chip, FieldError, ModalSheet, showToast, Text } from '@/shared/ui';
+
+import { useSessionAction } from '../model/useSessionAction';
+
+const SHORTCUT_DURATIONS_MIN = [30, 60, 120];
+const DEFAULT_DURATION_MIN = 60;
+
+export function ExtensionSheet({
+  session,
+  onClose,
+}: {
+  session: MobilitySession;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation('mobility');
+  const { DateTimePicker } = useDeviceServices();
+  const { limits } = useRegion();
+  const { formatDuration, formatMoney, timeZone } = useFormatters();
+  const { formatInlineDateTime, formatShortDateTime } = useRideTimeText();
+  const tariff = useTariff('car');
+  const currentEndAt = session.endAt ?? session.startAt;
+  const latestEndAt = addHours(session.startAt, limits.maxCarDurationHours);
+  // An overdue booking is extended from now.
+  const [earliestEndAt] = useState(() => startOfMinute(max([currentEndAt, getNow()])));
+  const [endAt, setEndAt] = useState(
+    min([addMinutes(earliestEndAt, DEFAULT_DURATION_MIN), latestEndAt]),
+  );
+  const extension = useSessionAction(session.id, () =>
+    extendCarBooking(session.id, { endAt: endAt.toISOString() }),
+  );
+
+  function findInputError(): string | null {
+    if (endAt > latestEndAt || earliestEndAt >= latestEndAt)
+      return t('errors.car_duration_too_long', { ...limits });
+    return endAt <= earliestEndAt ? t('errors.car_end_too_early') : null;
+  }
+
+  function changeEndAt(nextEndAt: Date): void {
+    if (extension.isPending) return;
+    extension.reset();
+    setEndAt(startOfMinute(nextEndAt));
+  }
+
+  function handleSuccess(): void {
+    onClose();
+    showToast({ tone: 'success', message: t('car.extend.done') });
+  }
+
+  const inputError = findInputError();
+  const errorMessage = inputError ?? (extension.error && getErrorMessage(extension.error));
+  return (
+    <ModalSheet
+      isOpen
+      onClose={onClose}
+      title={t('car.extend.title')}
+      footer={
+        <Button
+          label={t('car.extend.confirm', { time: formatShortDateTime(endAt) })}
+          isPending={extension.isPending}
+          isDisabled={extension.isDisabled || inputError !== null}
+          onPress={() => extension.mutate(undefined, { onSuccess: handleSuccess })}
+        />
+      }
+    >
+      <View>
+        <Text>{t('car.extend.currentEnd', { time: formatInlineDateTime(currentEndAt) })}</Text>
+        {tariff && (
+          <Text variant="caption" color="text-secondary">
+            {t('car.extend.rate', {
+              amount: formatMoney(tariff.intervalCents),
+              duration: formatDuration(tariff.intervalMin),
+            })}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row flex-wrap gap-x-2">
+        {SHORTCUT_DURATIONS_MIN.map((durationMin) => {
+          const shortcutEndAt = addMinutes(earliestEndAt, durationMin);
+          return (
+            <Chip
+              key={durationMin}
+              label={`+${formatDuration(durationMin)}`}
+              isSelected={isEqual(shortcutEndAt, endAt)}
+              onPress={() => changeEndAt(shortcutEndAt)}
+            />
+          );
+        })}
+      </View>
+      <DateTimePicker
+        value={endAt}
+        onChange={changeEndAt}
+        timeZone={timeZone}
+        minimumDate={earliestEndAt}
+      />
+      {errorMessage ? <FieldError message={errorMessage} /> : null}
+    </ModalSheet>
+  );
+}

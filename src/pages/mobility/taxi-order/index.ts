@@ -1,0 +1,1 @@
+export { TaxiOrderPage } from './ui/TaxiOrderPage';

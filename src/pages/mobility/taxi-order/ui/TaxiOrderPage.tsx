@@ -1,0 +1,114 @@
+import { differenceInMinutes } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PositionNotice } from '@/entities/location';
+import { getRideMap, RideScreen, useRideTimeText } from '@/entities/mobility-session';
+import {
+  ActiveRideNotice,
+  findSelectedOffer,
+  useBookingHandlers,
+  useOffers,
+  useRideLocations,
+} from '@/features/book-ride';
+import { CheckoutButton, PaymentChoiceRow, useCheckout } from '@/features/checkout';
+import { EndpointFields, useEndpointForm } from '@/features/search-journeys';
+import { useRegion, type JourneyLocation, type Offer } from '@/shared/api';
+import { joinDetails, useFormatters } from '@/shared/lib';
+import { getBounds, type MapCamera, type MapPin } from '@/shared/map';
+import type { ScreenProps } from '@/shared/navigation';
+import { Button, Notice, Text } from '@/shared/ui';
+
+import { TaxiQuote } from './TaxiQuote';
+
+const DISTRICT_ZOOM = 14;
+const MAX_EARLY_PICKUP_MIN = 10;
+
+function getEndpointMap(
+  from: JourneyLocation | null,
+  to: JourneyLocation | null,
+): { camera: MapCamera; pins: MapPin[] } | null {
+  const pins: MapPin[] = [];
+  if (from) pins.push({ id: 'from', kind: 'origin', lat: from.lat, lon: from.lon });
+  if (to) pins.push({ id: 'to', kind: 'destination', lat: to.lat, lon: to.lon });
+  if (from && to) return { pins, camera: { bounds: getBounds(pins) } };
+  const center = from ?? to;
+  return center && { pins, camera: { center, zoom: DISTRICT_ZOOM } };
+}
+
+/** Taxis are ordered for now, whereas the leg of a journey can start much later. */
+function EarlyPickupNotice({
+  offer,
+  departAt,
+}: {
+  offer: Offer;
+  departAt: string;
+}): ReactElement | null {
+  const { t } = useTranslation('mobility');
+  const { formatShortDateTime } = useRideTimeText();
+  if (differenceInMinutes(departAt, offer.startAt) <= MAX_EARLY_PICKUP_MIN) return null;
+  const message = t('taxi.immediateOnlyHint', { time: formatShortDateTime(departAt) });
+  return (
+    <Notice
+      tone="warning"
+      icon="clock-alert-outline"
+      title={t('taxi.immediateOnly')}
+      message={message}
+    />
+  );
+}
+
+export function TaxiOrderPage({ route: { params = {} } }: ScreenProps<'TaxiOrder'>): ReactElement {
+  const { t } = useTranslation(['mobility', 'ui']);
+  const { center } = useRegion();
+  const { formatMoney } = useFormatters();
+  const checkout = useCheckout('createSession', useBookingHandlers());
+  const form = useEndpointForm({ from: params.from, to: params.to });
+  const { from, to } = useRideLocations(form);
+  const query = useOffers(
+    from && to && !form.hasSameEndpoints ? { service: 'taxi', from, to } : null,
+  );
+  const offer = findSelectedOffer(query.data);
+  const map = offer ? getRideMap(offer) : getEndpointMap(from, to);
+
+  function submitOrder(): void {
+    if (offer)
+      checkout.submit(
+        { offerToken: offer.token },
+        joinDetails([t('ui:mode.taxi'), offer.to?.label]),
+      );
+  }
+
+  return (
+    <RideScreen exit="back" map={map ?? { camera: { center, zoom: DISTRICT_ZOOM } }}>
+      <Text role="heading" variant="title">
+        {t('taxi.title')}
+      </Text>
+      {!checkout.isBusy && <ActiveRideNotice service="taxi" />}
+      {/* The quote names the address that the driver receives for the current location. */}
+      <EndpointFields form={offer?.from.label ? { ...form, from: offer.from } : form} />
+      {!form.from && <PositionNotice />}
+      {form.from && form.to && !form.hasSameEndpoints && <TaxiQuote query={query} offer={offer} />}
+      {offer && params.departAt && <EarlyPickupNotice offer={offer} departAt={params.departAt} />}
+      {offer && <PaymentChoiceRow checkout={checkout} />}
+      {offer && offer.cancellationFeeCents > 0 && (
+        <Text variant="caption" color="text-secondary">
+          {t('taxi.feeRule', { fee: formatMoney(offer.cancellationFeeCents) })}
+        </Text>
+      )}
+      {form.from && form.to ? (
+        <CheckoutButton
+          checkout={checkout}
+          label={t('action.taxi')}
+          isDisabled={!offer}
+          onPress={submitOrder}
+        />
+      ) : (
+        <Button
+          label={t(form.from ? 'taxi.chooseTo' : 'taxi.chooseFrom')}
+          onPress={() => form.pickEndpoint(form.from ? 'to' : 'from')}
+        />
+      )}
+    </RideScreen>
+  );
+}
