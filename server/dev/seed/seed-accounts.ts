@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { min, subMonths } from 'date-fns';
+import { addMilliseconds, min, subMonths } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
 import { payments } from '../../src/db/schema/payments.ts';
@@ -12,11 +12,10 @@ import { LIMITS } from '../../src/modules/region/limits.ts';
 import { closeMonth } from '../../src/modules/statements/close-month.ts';
 import { getCloseTime, getMonth, shiftMonth } from '../../src/modules/statements/months.ts';
 import { releaseTickets, type UserDevice } from '../../src/modules/tickets/ticket-device.ts';
-import { createAdjustableClock } from '../adjustable-clock.ts';
 import { runQueuedJobs } from '../run-jobs.ts';
 import type { TestCardName } from '../simulators/payments/test-cards.ts';
 import type { DevelopmentStack } from '../start-stack.ts';
-import { seedMonth, type MonthPlan, type SeedContext } from './seed-month.ts';
+import { seedMonth, type MonthPlan } from './seed-month.ts';
 import { addTestCard, buyProduct } from './traveller-actions.ts';
 
 interface AccountPlan {
@@ -46,11 +45,13 @@ const DECLINED_ACCOUNT: AccountPlan = {
   months: [['returnTrip', 'taxiRide', 'longBikeRide'], []],
 };
 
+/** Sets the clock back, for the simulators too, and restores it afterwards. */
 async function seedAccount(stack: DevelopmentStack, plan: AccountPlan): Promise<UserDevice> {
-  const endTime = stack.clock.now();
-  const { timeZone } = stack.context.region;
-  const clock = createAdjustableClock(subMonths(endTime, plan.months.length), { isFrozen: true });
-  const context: SeedContext = { ...stack.context, clock };
+  const { context, clock } = stack;
+  const { timeZone } = context.region;
+  const endTime = clock.now();
+  const startMs = performance.now();
+  clock.set(subMonths(endTime, plan.months.length));
   const { email, displayName } = plan;
   const { user } = await findOrCreateUser(context.database, { email, displayName }, clock.now());
   const device = { userId: user.id, deviceId: randomUUID() };
@@ -60,12 +61,13 @@ async function seedAccount(stack: DevelopmentStack, plan: AccountPlan): Promise<
   for (const [index, activityNames] of plan.months.entries()) {
     const monthOffset = index + 1 - plan.months.length;
     const month = shiftMonth(getMonth(endTime, timeZone), monthOffset);
-    await seedMonth(context, device, { month, activityNames, endTime });
+    await seedMonth(stack, device, { month, activityNames, endTime });
     if (monthOffset === 0) break;
     clock.set(min([getCloseTime(month, timeZone), endTime]));
     await closeMonth(context, month);
     await runQueuedJobs(context);
   }
+  clock.set(addMilliseconds(endTime, performance.now() - startMs));
   return device;
 }
 

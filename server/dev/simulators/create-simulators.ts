@@ -5,6 +5,7 @@ import {
 } from './gtfs-realtime/gtfs-realtime-simulator.ts';
 import { createIngestSimulator, type IngestSimulator } from './ingest/ingest-simulator.ts';
 import { createMailSimulator, type MailSimulator } from './mail/mail-simulator.ts';
+import { createPartnerSimulator, type PartnerSimulator } from './partners/partner-simulator.ts';
 import { createPaymentSimulator, type PaymentSimulator } from './payments/payment-simulator.ts';
 import { createPushSimulator, type PushSimulator } from './push/push-simulator.ts';
 import type { SimulatorSetup } from './simulator.ts';
@@ -15,16 +16,19 @@ export type Simulators = {
   payments: PaymentSimulator;
   gtfsRealtime: GtfsRealtimeSimulator;
   gbfs: GbfsSimulator;
+  partners: PartnerSimulator;
   ingest: IngestSimulator;
 };
 
 export async function createSimulators(setup: SimulatorSetup): Promise<Simulators> {
+  const gbfs = createGbfsSimulator(setup);
   return {
     mail: await createMailSimulator(setup),
     push: createPushSimulator(setup),
     payments: createPaymentSimulator(setup),
     gtfsRealtime: createGtfsRealtimeSimulator(setup),
-    gbfs: createGbfsSimulator(setup),
+    gbfs,
+    partners: createPartnerSimulator(setup, gbfs),
     ingest: createIngestSimulator(setup),
   };
 }

@@ -7,6 +7,7 @@ import { registerIncidentPages } from './incidents/routes.tsx';
 import { registerInspectionPages } from './inspection/routes.tsx';
 import { registerOverviewPage } from './overview/routes.tsx';
 import { registerPaymentPages } from './payments/routes.tsx';
+import { registerReportPages } from './reports/routes.tsx';
 import { registerSignInPages } from './sign-in/routes.tsx';
 import { registerStaffPages } from './staff/routes.tsx';
 import { registerStatementPages } from './statements/routes.tsx';
@@ -21,6 +22,7 @@ export function registerPages(app: ApiInstance, context: AppContext): void {
   registerInspectionPages(app, context);
   registerStatementPages(app, context);
   registerPaymentPages(app, context);
+  registerReportPages(app, context);
   registerTravellerPages(app, context);
   registerStaffPages(app, context);
   registerAuditPages(app, context);

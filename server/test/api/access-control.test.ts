@@ -25,6 +25,7 @@ const PUBLIC_ROUTES = [
   'GET /disruptions/:id',
   'GET /products',
   'GET /tariffs',
+  'POST /offers',
   'POST /auth/codes',
   'POST /auth/tokens',
   'GET /admin/assets/*',

@@ -40,7 +40,7 @@ export function defineJourneyProperties({ app, context }: TestApp, searchCount: 
     const modes = new Set(results.flatMap(({ journey }) => journey.legs.map((leg) => leg.mode)));
 
     expect([...modes]).toEqual(
-      expect.arrayContaining(['walk', 'bus', 'tram', 'train', 'bike', 'car', 'taxi']),
+      expect.arrayContaining(['walk', 'bus', 'tram', 'train', 'bike', 'car', 'taxi', 'carpool']),
     );
   });
 

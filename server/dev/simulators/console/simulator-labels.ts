@@ -6,6 +6,7 @@ import {
   mdiConnection,
   mdiCreditCardOutline,
   mdiEmailOutline,
+  mdiTaxi,
   mdiTrain,
 } from '@mdi/js';
 import { startCase } from 'es-toolkit';
@@ -23,6 +24,7 @@ const LABELS: Record<string, SimulatorLabel> = {
   payments: { title: 'Payments', protocol: 'Hyperswitch', icon: mdiCreditCardOutline },
   'gtfs-realtime': { title: 'Transit', protocol: 'GTFS Realtime', icon: mdiTrain },
   gbfs: { title: 'Bikes and cars', protocol: 'GBFS', icon: mdiBike },
+  partners: { title: 'Ride partners', protocol: 'TOMP', icon: mdiTaxi },
   ingest: { title: 'Roads and car parks', protocol: 'Ingest routes', icon: mdiCarMultiple },
 };
 

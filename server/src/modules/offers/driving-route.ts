@@ -2,6 +2,7 @@ import { encodePolyline } from '../../http/polyline.ts';
 import { memoizeLast } from '../../realtime/memoize-last.ts';
 import { createStreetRouter } from '../../routing/streets/street-router.ts';
 import type { AppContext } from '../context.ts';
+import { hasDriver } from './quote-options.ts';
 import type { Quote } from './schemas.ts';
 
 const getStreetRouter = memoizeLast(createStreetRouter);
@@ -11,7 +12,7 @@ export function findRouteGeometry(
   { region }: AppContext,
   { service, from, to }: Quote,
 ): string | null {
-  if (!to || (service !== 'taxi' && service !== 'carpool')) return null;
+  if (!to || !hasDriver(service)) return null;
   const path = getStreetRouter(region.streets).findPath({ from, to, profile: 'car' });
   return path && encodePolyline(path.geometry);
 }

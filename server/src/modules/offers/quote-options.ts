@@ -6,8 +6,12 @@ import type {
 } from '../../gateways/partner-gateway.ts';
 import type { Offer } from './schemas.ts';
 
-export interface QuotedOption extends Omit<Offer, 'token' | 'geometry'> {
+interface QuotedOption extends Omit<Offer, 'token' | 'geometry'> {
   optionId: string;
+}
+
+export function hasDriver(service: MobilityService): boolean {
+  return service === 'taxi' || service === 'carpool';
 }
 
 /** A partner may leave a location out, or return it without its name. */
@@ -44,7 +48,7 @@ export function quoteOptions(
       seatCount,
       distanceMeters: option.distanceMeters,
       ...option.price,
-      cancellationFeeCents: option.cancellationFeeCents,
+      cancellationFeeCents: hasDriver(service) ? option.cancellationFeeCents : 0,
       isAvailable: !option.isReserved && (freeSeats ?? seatCount) >= seatCount,
       bookedUntil: option.isReserved ? option.reservedUntil : null,
       freeSeats,

@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { MOBILITY_SERVICES, PROPULSIONS } from '../../gateways/partner-gateway.ts';
 import { dateTimeSchema, latLonSchema, locationSchema } from '../../http/schemas.ts';
 import { languageSchema } from '../account/schemas.ts';
-
-const MAX_CARPOOL_SEAT_COUNT = 4;
+import { LIMITS } from '../region/limits.ts';
 
 export const mobilityServiceSchema = z.enum(MOBILITY_SERVICES).meta({ id: 'MobilityService' });
 
@@ -42,7 +41,7 @@ const carpoolRequestSchema = requestSchema
     from: locationSchema,
     to: locationSchema,
     startAt: dateTimeSchema.optional().describe('The earliest departure; defaults to now'),
-    seatCount: z.int().min(1).max(MAX_CARPOOL_SEAT_COUNT).optional(),
+    seatCount: z.int().min(1).max(LIMITS.maxCarpoolSeatCount).optional(),
   })
   .meta({ id: 'CarpoolOfferRequest' });
 

@@ -10,4 +10,5 @@ export const LIMITS = {
   carLeadTimeMin: 15,
   minCarDurationHours: 1,
   maxCarDurationHours: 72,
+  maxCarpoolSeatCount: 4,
 };

@@ -30,6 +30,7 @@ const regionSchema = z
       carLeadTimeMin: z.int(),
       minCarDurationHours: z.int(),
       maxCarDurationHours: z.int(),
+      maxCarpoolSeatCount: z.int(),
       creditLimitCents: z.int(),
     }),
   })

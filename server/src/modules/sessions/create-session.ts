@@ -20,24 +20,23 @@ import { bookSession } from './book-session.ts';
 import { RULES_BY_SERVICE } from './rules/rules-by-service.ts';
 import type { SessionBody } from './schemas.ts';
 import { getSession, listUnfinishedSessions } from './session-records.ts';
-import { isActive } from './state-machine.ts';
 import { refreshSession } from './sync-session.ts';
 
 const OPERATION = 'createSession';
 /** Longer than the largest PARTNER_TIMEOUT_MS. After it, the creating process is presumed dead. */
 const CREATION_TIMEOUT_SECONDS = 20;
 /** The credit limit counts only billed amounts, so this bounds what a traveller can commit to. */
-const MAX_ACTIVE_SESSION_COUNT = 20;
+const MAX_UNFINISHED_SESSION_COUNT = 20;
 
 type SessionRequest = IdempotencyScope & { body: SessionBody };
 
 async function assertBelowSessionLimit(transaction: Transaction, userId: string): Promise<void> {
-  const maxCount = MAX_ACTIVE_SESSION_COUNT;
-  if ((await listUnfinishedSessions(transaction, userId)).filter(isActive).length >= maxCount)
+  const maxCount = MAX_UNFINISHED_SESSION_COUNT;
+  if ((await listUnfinishedSessions(transaction, userId)).length >= maxCount)
     throw new ApiError(
       409,
       'too_many_sessions',
-      `The account has maxCount=${maxCount} active sessions`,
+      `The account has maxCount=${maxCount} unfinished sessions`,
       { maxCount },
     );
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { mobilitySessions, type MobilitySession } from '../../db/schema/sessions.ts';
 import { ApiError } from '../../http/problem.ts';
@@ -55,9 +55,12 @@ export async function assertNoUnbilledSession(queryable: Queryable, userId: stri
   assertEmpty(await listUnfinishedSessions(queryable, userId));
 }
 
-/** Call it with the billing account locked, which keeps a new session from starting. */
-export async function assertSessionsDeletable(queryable: Queryable, userId: string): Promise<void> {
-  assertEmpty(await listSessions(queryable, userId, or(IS_UNFINISHED, IS_UNRELEASED)));
+/** Deleting such a session would leave its booking running at the partner. */
+export async function assertNoUnreleasedBooking(
+  queryable: Queryable,
+  userId: string,
+): Promise<void> {
+  assertEmpty(await listSessions(queryable, userId, IS_UNRELEASED));
 }
 
 /** Throws for a session whose creation ended before the partner was asked to book. */

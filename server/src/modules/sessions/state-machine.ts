@@ -143,6 +143,10 @@ function recordCancellation(
   };
 }
 
+function isJournalOverdue({ endAt }: MobilitySession, now: Date): boolean {
+  return addHours(endAt ?? now, MISSING_PRICE_TIMEOUT_HOURS) <= now;
+}
+
 /** Returns the transition of a completed session that has no fare line yet. */
 export function billFare(
   session: MobilitySession,
@@ -150,11 +154,8 @@ export function billFare(
   now: Date,
 ): Transition {
   if (!total) {
-    const isOverdue = addHours(session.endAt ?? now, MISSING_PRICE_TIMEOUT_HOURS) <= now;
-    return {
-      changes: {},
-      report: isOverdue && !session.reportId ? { kind: 'missing_price' } : undefined,
-    };
+    const needsReview = isJournalOverdue(session, now) && !session.reportId;
+    return { changes: {}, report: needsReview ? { kind: 'missing_price' } : undefined };
   }
   const { amountCents } = total;
   const changes = {
@@ -171,8 +172,14 @@ export function billFare(
 }
 
 /** Bills the journal entries that the partner added after the fare was written. */
-export function adjustFare(billedCents: number, total: JournalTotal | null): Transition {
-  if (!total || total.amountCents === billedCents) return { changes: { nextSyncAt: null } };
+export function adjustFare(
+  session: MobilitySession,
+  total: JournalTotal | null,
+  now: Date,
+): Transition {
+  if (!total) return { changes: isJournalOverdue(session, now) ? { nextSyncAt: null } : {} };
+  const billedCents = session.amountCents ?? 0;
+  if (total.amountCents === billedCents) return { changes: { nextSyncAt: null } };
   const { amountCents } = total;
   return {
     changes: { amountCents, partnerAmountCents: amountCents, nextSyncAt: null },

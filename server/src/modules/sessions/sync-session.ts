@@ -106,10 +106,7 @@ async function readTransition(
   if (session.amountCents === null)
     return billFare(session, await readJournalTotal(context, partner, session), now);
   if (!isDue) return null;
-  return adjustFare(
-    session.amountCents,
-    await partner.getJournalTotal(getPartnerIds(session).bookingId),
-  );
+  return adjustFare(session, await readJournalTotal(context, partner, session), now);
 }
 
 /** Brings a session in line with its booking. It is safe to call at any time, also concurrently. */
