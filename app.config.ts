@@ -35,6 +35,9 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: environment.APP_ID,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     config: { usesNonExemptEncryption: false },
   },
@@ -43,8 +46,13 @@ const config: ExpoConfig = {
     googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     // A backup would restore cached tickets on a phone that does not hold their seeds.
     allowBackup: false,
-    // Added by expo-brightness for the system brightness; the app sets only its own window's.
-    blockedPermissions: ['android.permission.WRITE_SETTINGS'],
+    // Added by Expo's template and modules for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.WRITE_SETTINGS',
+    ],
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',

@@ -25,6 +25,7 @@ export const testRegion: Region = {
     carLeadTimeMin: 15,
     minCarDurationHours: 1,
     maxCarDurationHours: 72,
+    maxCarpoolSeatCount: 4,
     creditLimitCents: 15_000,
   },
 };

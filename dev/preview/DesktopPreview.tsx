@@ -42,7 +42,9 @@ export function DesktopPreview(): ReactElement {
   useEffect(() => syncDeviceState(), []);
   return (
     <main className="desktop-preview">
-      <iframe title="Vialo" src={location.href} />
+      <div className="phone-frame">
+        <iframe title="Vialo" src={location.href} />
+      </div>
       <aside>
         <h1>Fake device</h1>
         <label>

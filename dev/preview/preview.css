@@ -56,6 +56,11 @@ textarea {
     sans-serif;
 }
 .desktop-preview iframe {
+  width: 100%;
+  height: 100%;
+  clip-path: inset(0 round 44px);
+}
+.phone-frame {
   flex: none;
   width: 390px;
   height: min(844px, 100vh - 48px);
@@ -67,7 +72,7 @@ textarea {
 .desktop-preview aside {
   display: grid;
   gap: 14px;
-  width: 280px;
+  width: 340px;
   padding: 20px;
   border-radius: 16px;
   background: white;
@@ -83,7 +88,7 @@ textarea {
   gap: 12px;
 }
 .desktop-preview :is(select, input[type='text']) {
-  width: 136px;
+  width: 160px;
   padding: 8px;
   border-radius: 8px;
   background: #eff1f4;

@@ -41,7 +41,7 @@ function Tabs(): ReactElement {
   const { t } = useTranslation();
   return (
     <Tab.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <FloatingTabBar {...props} />}>
-      {TAB_NAMES.filter((name) => screens.some((screen) => screen.name === name)).map((tabName) => (
+      {TAB_NAMES.map((tabName) => (
         <Tab.Screen key={tabName} name={`${tabName}Tab`} options={{ title: t(`tabs.${tabName}`) }}>
           {() => <TabStack tabName={tabName} />}
         </Tab.Screen>

@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native';
 import { isRide, LegBar, useJourneyText } from '@/entities/journey';
 import { useLineLabel } from '@/entities/line';
 import type { Journey } from '@/shared/api';
-import { joinSpoken, useFormatters } from '@/shared/lib';
+import { useNow } from '@/shared/clock';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
 export function JourneyOption({
@@ -16,12 +17,22 @@ export function JourneyOption({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation('account');
-  const { formatArrivalTime, formatDuration, formatSpokenDuration, formatTime } = useFormatters();
+  const {
+    formatArrivalTime,
+    formatDate,
+    formatDay,
+    formatDuration,
+    formatSpokenDuration,
+    formatTime,
+  } = useFormatters();
   const { formatTimeRange } = useJourneyText();
   const getLineLabel = useLineLabel();
+  const now = useNow();
+  const day = formatDate(journey.departAt) !== formatDate(now) && formatDay(journey.departAt, now);
   // A direct journey can start at any time, so its mode says more than the time of the search.
   const directLabel = journey.directMode && getLineLabel(journey.directMode);
   const spokenLabel = joinSpoken([
+    !directLabel && day,
     directLabel ??
       t('favourites.openJourney', {
         departure: formatTime(journey.departAt),
@@ -41,7 +52,7 @@ export function JourneyOption({
       className="gap-1.5 py-2 active:opacity-60"
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text isTabular>{directLabel ?? formatTimeRange(journey)}</Text>
+        <Text isTabular>{directLabel ?? joinDetails([day, formatTimeRange(journey)])}</Text>
         <Text weight="semibold" isTabular>
           {formatDuration(journey.durationMin)}
         </Text>

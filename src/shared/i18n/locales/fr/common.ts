@@ -13,8 +13,8 @@ export const common: Translation<typeof english> = {
   offline: {
     noNetwork: 'Vous êtes hors ligne.',
     apiUnreachable: 'Vialo est injoignable.',
-    guestHint: 'Voici les dernières infos reçues.',
-    accountHint: 'Vos titres restent utilisables.',
+    guestHint: 'Infos non actualisées.',
+    accountHint: 'Vos titres fonctionnent.',
   },
   firstLaunch: {
     title: 'Vialo est injoignable',
