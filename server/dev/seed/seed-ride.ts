@@ -10,7 +10,9 @@ import { syncSession } from '../../src/modules/sessions/sync-session.ts';
 import { getDistanceMeters } from '../../src/routing/geo.ts';
 import type { DevelopmentStack } from '../start-stack.ts';
 
-const TAXI_RIDE_METERS = 3500;
+const TAXI_RIDE_METERS = 4500;
+/** A fixed meter reading keeps the seeded statements the same in every region. */
+const TAXI_FARE_CENTS = 1460;
 const CAR_LEAD_TIME_MIN = 40;
 /** The clock keeps running, and a second too many would start another tariff interval. */
 const END_MARGIN_SECONDS = 30;
@@ -76,5 +78,6 @@ export async function seedRide(
       clock.set(addSeconds(session.startAt, durationMin * 60 - END_MARGIN_SECONDS));
     step.run(booking, {});
   }
+  if (service === 'taxi') booking.journal = [{ category: 'FARE', amountCents: TAXI_FARE_CENTS }];
   await syncSession(context, session);
 }
