@@ -35,7 +35,13 @@ const regionConfigSchema = z
   .strictObject({
     name: z.string().min(1),
     timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone, such as Europe/Paris'),
-    currency: z.string().regex(/^[A-Z]{3}$/, 'must be an ISO 4217 code, such as EUR'),
+    currency: z
+      .string()
+      .regex(/^[A-Z]{3}$/, { error: 'must be an ISO 4217 code, such as EUR', abort: true })
+      .refine(
+        hasTwoDecimals,
+        'must have two decimals, since amounts are stored and charged as cents',
+      ),
     center: z.strictObject({
       lat: z.number().min(-90).max(90),
       lon: z.number().min(-180).max(180),
@@ -92,4 +98,9 @@ function isTimeZone(timeZone: string): boolean {
   } catch {
     return false;
   }
+}
+
+function hasTwoDecimals(currency: string): boolean {
+  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
+  return format.resolvedOptions().maximumFractionDigits === 2;
 }

@@ -3,8 +3,8 @@ import type { Itinerary } from '../../routing/planner/itinerary.ts';
 import { planItineraries } from '../../routing/planner/plan-itineraries.ts';
 import { isNearTerm, type PlanRequest } from '../../routing/planner/plan-request.ts';
 import type { Planner } from '../../routing/planner/planner.ts';
-import { PREFERENCE_MODES } from '../../routing/planner/preferences.ts';
-import { findRelaxation, type LoosestPreferences } from '../../routing/planner/relaxation.ts';
+import type { PreferenceMode } from '../../routing/planner/preferences.ts';
+import { findRelaxation } from '../../routing/planner/relaxation.ts';
 import type { FareTable } from '../fares/fare-table.ts';
 import { LIMITS } from '../region/limits.ts';
 import { formatCursor } from './cursor.ts';
@@ -17,25 +17,26 @@ import { createTransitLeg } from './transit-leg.ts';
 
 export interface PlannerTask extends PlanRequest {
   fareTable: FareTable;
+  /** The modes that this deployment can plan. */
+  availableModes: PreferenceMode[];
 }
-
-const LOOSEST_PREFERENCES: LoosestPreferences = {
-  modes: [...PREFERENCE_MODES],
-  maxWalkMin: LIMITS.maxWalkMin,
-  stepFree: false,
-};
 
 export function planPage(planner: Planner, task: PlannerTask): JourneyPage {
   const { itineraries, earlierCursor, laterCursor } = planItineraries(planner, task);
   const journeys = itineraries.map((itinerary) => createJourney(planner, task, itinerary));
   const isFirstPage = !task.cursor;
+  const loosestPreferences = {
+    modes: task.availableModes,
+    maxWalkMin: LIMITS.maxWalkMin,
+    stepFree: false,
+  };
   return {
     journeys: isFirstPage ? addLabels(journeys) : journeys,
     earlierCursor: formatCursor(earlierCursor),
     laterCursor: formatCursor(laterCursor),
     relaxation:
       isFirstPage && journeys.length === 0
-        ? findRelaxation(planner, task, LOOSEST_PREFERENCES)
+        ? findRelaxation(planner, task, loosestPreferences)
         : null,
   };
 }

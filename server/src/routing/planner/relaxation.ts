@@ -9,7 +9,7 @@ const RELAXABLE_PREFERENCES = ['modes', 'maxWalkMin', 'stepFree'] as const;
 
 type RelaxablePreference = (typeof RELAXABLE_PREFERENCES)[number];
 
-export type LoosestPreferences = Pick<Preferences, RelaxablePreference>;
+type LoosestPreferences = Pick<Preferences, RelaxablePreference>;
 
 export interface Relaxation {
   preference: RelaxablePreference;
