@@ -8,6 +8,7 @@ import type {
   Payment,
   PaymentMethod,
   PaymentMethodList,
+  ProblemReport,
   Purchase,
   Receipt,
   StatementDetail,
@@ -160,6 +161,26 @@ export function buildReceipt(overrides: Partial<Receipt> = {}): Receipt {
     paidAt: '2027-03-01T02:00:00+01:00',
     credits: [],
     trips: [],
+    ...overrides,
+  };
+}
+
+export function buildReport(overrides: Partial<ProblemReport> = {}): ProblemReport {
+  return {
+    id: 'report-1',
+    kind: 'statement_line',
+    state: 'open',
+    subject: tenTripProduct.name,
+    lineId: 'line-1',
+    sessionId: null,
+    reason: 'wrong_amount',
+    message: '',
+    heldCents: null,
+    answer: null,
+    chargedCents: null,
+    creditedCents: null,
+    createdAt: '2027-03-15T18:00:00+01:00',
+    resolvedAt: null,
     ...overrides,
   };
 }

@@ -59,7 +59,7 @@ test('first purchase', async ({ app, capture, page, simulators }) => {
 test('tickets', async ({ app, capture, page, simulators }) => {
   await app.open('/wallet');
   await app.signIn('camille@vialo.test');
-  await press(page, /^2 × Single.*ferry|^2 × Single.*tram/);
+  await press(page, /^Single · 1 hour, 2 tickets/);
   await capture('ticket-detail', MAIN);
   await press(page, 'Refund this ticket');
   await capture('ticket-refund');

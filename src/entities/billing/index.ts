@@ -6,6 +6,8 @@ export {
   useReceipt,
 } from './model/billingQueries';
 export { useCardLabel } from './model/useCardLabel';
+export { useOfflineAgeText } from './model/useOfflineAgeText';
+export { usePaginatedQuery } from './model/usePaginatedQuery';
 export { useSavePostpaidConsent } from './model/useSavePostpaidConsent';
 export { useVatLabel } from './model/useVatLabel';
 export { BalanceCard } from './ui/BalanceCard';

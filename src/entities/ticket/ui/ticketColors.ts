@@ -4,4 +4,5 @@ import tokens from '@vialo/design-tokens/tokens.json';
 export const TICKET_COLORS = {
   fill: tokens.colors.light.brand,
   text: tokens.colors.light['on-brand'],
+  status: tokens.colors.light.success,
 };

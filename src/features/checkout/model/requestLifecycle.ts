@@ -27,6 +27,9 @@ const UNPROCESSED_STATUSES = [401, 429];
 
 const outcomeListeners = new Map<string, OutcomeListener>();
 
+// Two lookups can overlap, and only one of them may report the outcome.
+const finishingKeys = new Set<string>();
+
 /** Returns the function that removes the listener. Without one, the outcome is shown as a toast. */
 export function addOutcomeListener(idempotencyKey: string, listener: OutcomeListener): () => void {
   outcomeListeners.set(idempotencyKey, listener);
@@ -94,12 +97,17 @@ async function handleResult<Name extends OperationName>(
 ): Promise<void> {
   const operation = OPERATIONS[request.operationName];
   // A request is no longer stored after a sign-out, or once another response has finished it.
-  if (!isStored(request) || operation.isPending(result)) return;
-  const errorCode = operation.getErrorCode(result);
-  if (errorCode) return failRequest(context, request, new ApiError(errorCode));
-  await operation.saveResult?.(context, result);
-  await finishRequest(context, request);
-  getOutcomeListener(request).onSuccess(result);
+  if (!isStored(request) || finishingKeys.has(request.id) || operation.isPending(result)) return;
+  finishingKeys.add(request.id);
+  try {
+    const errorCode = operation.getErrorCode(result);
+    if (errorCode) return await failRequest(context, request, new ApiError(errorCode));
+    await operation.saveResult?.(context, result);
+    await finishRequest(context, request);
+    getOutcomeListener(request).onSuccess(result);
+  } finally {
+    finishingKeys.delete(request.id);
+  }
 }
 
 /** Persists the request, then sends it. Only a user action may call this. */

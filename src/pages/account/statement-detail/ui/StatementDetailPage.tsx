@@ -1,7 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BalanceCard, QueryFallback, StatementLineRow } from '@/entities/billing';
+import {
+  BalanceCard,
+  QueryFallback,
+  StatementLineRow,
+  useOfflineAgeText,
+} from '@/entities/billing';
 import { RefreshErrorNotice } from '@/entities/live-data';
 import {
   getPersistOptions,
@@ -66,10 +71,12 @@ export function StatementDetailPage({ route }: ScreenProps<'StatementDetail'>): 
     },
   });
   const statement = query.data;
+  const ageText = useOfflineAgeText(query.dataUpdatedAt);
 
   const header = (
     <NavigationHeader
       title={statement ? formatMonth(statement.month) : t('statement.title')}
+      overline={ageText}
       trailing={statement && <SharePdfButton statement={statement} />}
     />
   );

@@ -1,15 +1,13 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PaginatedList, StatementRow } from '@/entities/billing';
 import {
-  getListStatementsQueryKey,
-  getPersistOptions,
-  listStatements,
-  type Statement,
-} from '@/shared/api';
-import { useIsSignedIn } from '@/shared/auth';
+  PaginatedList,
+  StatementRow,
+  useOfflineAgeText,
+  usePaginatedQuery,
+} from '@/entities/billing';
+import { getListStatementsQueryKey, listStatements, type Statement } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
 import { Card, EmptyState, NavigationHeader, Screen } from '@/shared/ui';
 
@@ -23,16 +21,12 @@ function renderStatement({ item }: { item: Statement }): ReactElement {
 
 export function StatementListPage({ navigation }: ScreenProps<'Statements'>): ReactElement {
   const { t } = useTranslation('wallet');
-  const query = useInfiniteQuery({
-    queryKey: [...getListStatementsQueryKey(), 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      listStatements({ cursor: pageParam || undefined }, undefined, signal),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.statements),
-    enabled: useIsSignedIn(),
-    ...getPersistOptions('statements', 1),
+  const query = usePaginatedQuery({
+    queryKey: getListStatementsQueryKey(),
+    fetchPage: listStatements,
+    getItems: (page) => page.statements,
   });
+  const ageText = useOfflineAgeText(query.dataUpdatedAt);
 
   const emptyState = (
     <EmptyState
@@ -43,7 +37,10 @@ export function StatementListPage({ navigation }: ScreenProps<'Statements'>): Re
     />
   );
   return (
-    <Screen header={<NavigationHeader title={t('statement.listTitle')} />} isScrollable={false}>
+    <Screen
+      header={<NavigationHeader title={t('statement.listTitle')} overline={ageText} />}
+      isScrollable={false}
+    >
       <PaginatedList query={query} renderItem={renderStatement} emptyState={emptyState} />
     </Screen>
   );

@@ -1,32 +1,27 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyHistory, PaginatedList, StatementLineRow } from '@/entities/billing';
 import {
-  getListHistoryQueryKey,
-  getPersistOptions,
-  listHistory,
-  type StatementLine,
-} from '@/shared/api';
-import { useIsSignedIn } from '@/shared/auth';
+  EmptyHistory,
+  PaginatedList,
+  StatementLineRow,
+  useOfflineAgeText,
+  usePaginatedQuery,
+} from '@/entities/billing';
+import { getListHistoryQueryKey, listHistory, type StatementLine } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
 import { NavigationHeader, Screen, Text } from '@/shared/ui';
 
 export function HistoryPage(): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatMonth } = useFormatters();
-  const query = useInfiniteQuery({
-    queryKey: [...getListHistoryQueryKey(), 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      listHistory({ cursor: pageParam || undefined }, undefined, signal),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.lines),
-    enabled: useIsSignedIn(),
-    ...getPersistOptions('history', 1),
+  const query = usePaginatedQuery({
+    queryKey: getListHistoryQueryKey(),
+    fetchPage: listHistory,
+    getItems: (page) => page.lines,
   });
+  const ageText = useOfflineAgeText(query.dataUpdatedAt);
 
   function renderLine({ item: line, index }: { item: StatementLine; index: number }): ReactElement {
     const isFirstOfMonth = query.data?.[index - 1]?.month !== line.month;
@@ -51,7 +46,10 @@ export function HistoryPage(): ReactElement {
   }
 
   return (
-    <Screen header={<NavigationHeader title={t('history.title')} />} isScrollable={false}>
+    <Screen
+      header={<NavigationHeader title={t('history.title')} overline={ageText} />}
+      isScrollable={false}
+    >
       <PaginatedList query={query} renderItem={renderLine} emptyState={<EmptyHistory />} />
     </Screen>
   );

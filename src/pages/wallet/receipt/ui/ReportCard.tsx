@@ -15,13 +15,13 @@ export function ReportCard({ report }: { report: ProblemReport }): ReactElement 
     <Card className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
         <Text variant="caption" color="text-secondary" className="shrink">
-          {joinDetails([t('report.yours'), formatDayAndTime(createdAt, getNow())])}
+          {joinDetails([reason && t('report.yours'), formatDayAndTime(createdAt, getNow())])}
         </Text>
         <Badge label={t(`report.state.${state}`)} tone={state === 'open' ? 'warning' : 'success'} />
       </View>
       <View>
         <Text weight="semibold">
-          {reason ? t(`report.reasons.${reason}`) : t('report.bikeReturn')}
+          {reason ? t(`report.reasons.${reason}`) : t('report.rideReview')}
         </Text>
         {message ? <Text color="text-secondary">{message}</Text> : null}
       </View>

@@ -13,7 +13,7 @@ import { FRAME_INSET, ProgressFrame } from './ProgressFrame';
 
 const MAX_FRAME_SIZE = 288;
 /** The screen's margins and the card's padding. */
-const HORIZONTAL_SPACING = 80;
+const HORIZONTAL_SPACING = 72;
 /** Four modules of the smallest symbol that holds a payload: version 6, with 41 modules a side. */
 const QUIET_ZONE_RATIO = 4 / 41;
 

@@ -36,7 +36,9 @@ export function TicketCard({ ticket, now }: { ticket: ActiveTicket; now: Date })
             label={t('validation.validUntil')}
             value={formatInstant(ticket.expiresAt, now)}
           />
-          <DetailRow label={t('ticket.tripsLeftLabel')} value={String(ticket.tripsLeft)} />
+          {ticket.product.trips > 1 && (
+            <DetailRow label={t('ticket.tripsLeftLabel')} value={String(ticket.tripsLeft)} />
+          )}
         </View>
       </View>
     </View>

@@ -51,7 +51,7 @@ function ActiveTicketScreen({ ticket, now, pager }: ActiveTicketScreenProps): Re
         trailing={pager}
       />
       <ScrollView>
-        <View className="gap-5 px-5 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View className="gap-5 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
           <TicketCard key={ticket.id} ticket={ticket} now={now} />
           <View className="flex-row items-center justify-center gap-2">
             <Icon name="wifi-off" size={18} customColor={TICKET_COLORS.text} />

@@ -12,7 +12,7 @@ import {
 } from '@/entities/ticket';
 import { addAlpha, joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Badge, Icon, Text } from '@/shared/ui';
+import { Icon, Text } from '@/shared/ui';
 
 const TEXT_COLOR = TICKET_COLORS.text;
 const SECONDARY_TEXT_COLOR = addAlpha(TEXT_COLOR, 0.88);
@@ -44,7 +44,15 @@ export function ActiveTicketCard({
       <TicketStripes />
       <View className="gap-3 px-4 pb-2 pt-4">
         <View className="flex-row items-center justify-between gap-3">
-          <Badge label={t('ticket.valid')} tone="success" icon="circle-medium" />
+          <View
+            className="flex-row items-center gap-1.5 rounded-full px-2.5 py-0.5"
+            style={{ backgroundColor: TEXT_COLOR }}
+          >
+            <Icon name="circle" size={8} customColor={TICKET_COLORS.status} />
+            <Text variant="caption" weight="semibold" customColor={TICKET_COLORS.status}>
+              {t('ticket.valid')}
+            </Text>
+          </View>
           <Text customColor={SECONDARY_TEXT_COLOR} className="shrink text-right">
             {until}
           </Text>
@@ -73,7 +81,7 @@ export function ActiveTicketCard({
         </View>
         <View className={NOTCH_CLASS} />
       </View>
-      <View className="flex-row items-center gap-2.5 px-4 pb-3.5 pt-1">
+      <View className="flex-row items-center gap-2 px-4 pb-3.5 pt-1">
         <Icon name="qrcode" customColor={TEXT_COLOR} />
         <Text weight="semibold" customColor={TEXT_COLOR} className="flex-1">
           {t('ticket.show')}
@@ -81,7 +89,7 @@ export function ActiveTicketCard({
         <Text
           variant="caption"
           customColor={SECONDARY_TEXT_COLOR}
-          className="max-w-[40%] text-right"
+          className="max-w-[48%] text-right"
         >
           {trips}
         </Text>

@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePendingValidations, useTicketText } from '@/entities/ticket';
-import { useIsOffline } from '@/shared/api';
-import { useClockStore } from '@/shared/clock';
-import { Text } from '@/shared/ui';
+import { useOfflineAgeText } from '@/entities/billing';
+import { usePendingValidations } from '@/entities/ticket';
+import { Notice } from '@/shared/ui';
 
-export function OfflineStatus({
-  updatedAtMs,
-  now,
-}: {
-  updatedAtMs: number;
-  now: Date;
-}): ReactElement | null {
+export function OfflineStatus({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactElement | null {
   const { t } = useTranslation('wallet');
-  const { formatInstant } = useTicketText();
-  const pendingCount = usePendingValidations().length;
-  // TanStack Query timestamps its data with the device clock.
-  const clockOffsetMs = useClockStore((clock) => clock.offsetMs);
-  const isOffline = useIsOffline();
+  const ageText = useOfflineAgeText(dataUpdatedAt);
+  const count = usePendingValidations().length;
 
-  if (!isOffline) return null;
+  if (!ageText) return null;
+  const uploadText = count > 0 ? ` ${t('offline.pendingValidations', { count })}` : '';
   return (
-    <Text variant="caption" color="text-secondary" className="px-4 text-center">
-      {t('offline.status', { time: formatInstant(updatedAtMs + clockOffsetMs, now) })}
-      {pendingCount > 0 && `\n${t('offline.pendingValidations', { count: pendingCount })}`}
-    </Text>
+    <Notice
+      tone="neutral"
+      icon="history"
+      title={ageText}
+      message={t('offline.noPurchases') + uploadText}
+    />
   );
 }

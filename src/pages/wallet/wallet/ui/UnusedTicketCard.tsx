@@ -23,13 +23,14 @@ export function UnusedTicketCard({
   const navigation = useAppNavigation();
   const { product, tripsLeft } = ticket;
   const hasSeveralTrips = product.trips > 1;
-  const title = formatProduct(product, count);
-  const details = hasSeveralTrips
+  const title = formatProduct(product);
+  const terms = hasSeveralTrips
     ? [
         t('ticket.tripsLeft', { count: tripsLeft }),
         t('ticket.validityPerTrip', { validity: formatValidity(product) }),
       ]
     : [formatNetwork(product)];
+  const details = [count > 1 && t('ticket.count', { count }), ...terms];
 
   return (
     <Card isPadded={false} className="px-4 py-1.5">
@@ -51,7 +52,7 @@ export function UnusedTicketCard({
         <TicketButton
           ticket={ticket}
           size="small"
-          aria-label={joinSpoken([t('ticket.validate'), formatProduct(product)])}
+          aria-label={joinSpoken([t('ticket.validate'), title])}
         />
       </View>
       {hasSeveralTrips && (

@@ -60,7 +60,7 @@ export function WalletContent(): ReactElement {
       {isSignedIn && (
         <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
       )}
-      <OfflineStatus updatedAtMs={query.dataUpdatedAt} now={now} />
+      <OfflineStatus dataUpdatedAt={query.dataUpdatedAt} />
     </>
   );
 }

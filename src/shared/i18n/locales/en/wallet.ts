@@ -18,7 +18,8 @@ export const wallet = {
     action: 'Choose a ticket',
   },
   offline: {
-    status: 'Last updated {{time}}. Buying needs a connection.',
+    lastUpdated: 'Last updated: {{time}}',
+    noPurchases: 'Buying needs a connection.',
     pendingValidations_one: '{{count}} validation will be sent when you’re back online.',
     pendingValidations_other: '{{count}} validations will be sent when you’re back online.',
   },
@@ -31,6 +32,8 @@ export const wallet = {
     tripsLeft_one: '{{count}} trip left',
     tripsLeft_other: '{{count}} trips left',
     validityPerTrip: '{{validity}} each',
+    count_one: '{{count}} ticket',
+    count_other: '{{count}} tickets',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     timeLeft: {
@@ -105,7 +108,7 @@ export const wallet = {
   fareCap: {
     title: 'Best price today',
     ofCap: 'of {{amount}}',
-    remaining: 'After {{amount}} more, your own trips today are credited back.',
+    remaining: '{{amount}} to go, then your next trips are credited.',
     reached: 'Day pass price reached. Your next trips today are credited back.',
     credited: '{{amount}} credited back. Keep validating: your next trips today are credited too.',
   },
@@ -119,9 +122,9 @@ export const wallet = {
     emptyMessage: 'Tickets aren’t sold in the app right now. Please check again later.',
     successTitle_one: 'Your ticket is ready',
     successTitle_other: 'Your tickets are ready',
-    successMessage_one: 'It’s in your Wallet. Validate it just before you board.',
+    successMessage_one: 'It’s in your Wallet. Validate it before you board.',
     successMessage_other:
-      'They’re in your Wallet. Validate one for each traveller just before you board.',
+      'They’re in your Wallet. Validate one for each traveller before you board.',
     paidWith: { card: 'Paid by card', statement: 'Added to your statement' },
   },
   checkout: {
@@ -188,7 +191,7 @@ export const wallet = {
       vehicle_problem: 'A problem with the vehicle',
       other: 'Something else',
     },
-    bikeReturn: 'I returned this bike',
+    rideReview: 'Review of this ride’s price',
     details: 'Tell us more (optional)',
     nextStep: 'We’ll notify you and email you when we’ve looked into it.',
     send: 'Send report',
