@@ -33,6 +33,8 @@ test('with location denied, Nearby centres on the city centre and asks for permi
   await app.open('/', { locationPermission: 'denied', position: university });
 
   await app.openTab('Nearby');
+  // With its stop, the places of the central square would form a cluster.
+  await page.getByRole('checkbox', { name: 'Stops' }).click();
 
   const map = await waitForMap(page);
   await expect(map.getByRole('button', { name: /République/ }).first()).toBeInViewport();

@@ -8,36 +8,44 @@ import type { RangeResult } from '@/shared/map/mapMessages';
 
 import { sendMessage } from './bridge';
 
-export interface BasemapZoomLevels {
+export interface BasemapMetadata {
   maxZoom: number;
   /** The last zoom level that was copied from a ready-made archive, if there was one. */
   overviewMaxZoom?: number;
+  /** West, south, east and north of each area that has the zoom levels above the overview. */
+  coverage?: [number, number, number, number][];
 }
+
+export const MISSING_TILE_MESSAGE = 'The archive has no tile at these coordinates';
 
 const resultHandlers = new Map<number, (result: RangeResult) => void>();
 let nextRequestId = 0;
 
 /** Serves the `pmtiles://` and `overview://` URLs from byte ranges that the app reads. */
-export async function openArchives(): Promise<BasemapZoomLevels> {
+export async function openArchives(): Promise<BasemapMetadata> {
   const basemap = createArchive('basemap');
   const protocol = new Protocol();
   protocol.add(basemap);
   protocol.add(createArchive('cycle-paths'));
   addProtocol('pmtiles', protocol.tile);
-
-  // After an error MapLibre enlarges the parent tile, which reaches beyond the archive's bounds.
-  const overviewProtocol = new Protocol({ errorOnMissingTile: true });
-  overviewProtocol.add(basemap);
-  addProtocol('overview', overviewProtocol.tile);
+  addProtocol('overview', ({ url }) => readOverviewTile(basemap, url));
 
   const { maxZoom } = await basemap.getHeader();
-  const { overviewMaxZoom } = (await basemap.getMetadata()) as Partial<BasemapZoomLevels>;
-  return { maxZoom, overviewMaxZoom };
+  const { overviewMaxZoom, coverage } = (await basemap.getMetadata()) as Partial<BasemapMetadata>;
+  return { maxZoom, overviewMaxZoom, coverage };
 }
 
 export function handleRangeResult(result: RangeResult): void {
   resultHandlers.get(result.requestId)?.(result);
   resultHandlers.delete(result.requestId);
+}
+
+/** After an error MapLibre enlarges the parent tile, which reaches beyond the archive's bounds. */
+async function readOverviewTile(basemap: PMTiles, url: string): Promise<RangeResponse> {
+  const [zoom = 0, x = 0, y = 0] = url.split('/').slice(-3).map(Number);
+  const tile = await basemap.getZxy(zoom, x, y);
+  if (!tile) throw new Error(MISSING_TILE_MESSAGE);
+  return tile;
 }
 
 function createArchive(archiveName: MapArchiveName): PMTiles {

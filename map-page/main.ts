@@ -10,8 +10,8 @@ let scene: Promise<Scene> | undefined;
 async function loadScene(state: MapState): Promise<Scene> {
   // MapLibre rasterises each glyph once, so the fonts must be loaded before the first label.
   const fontsLoaded = Promise.all([...document.fonts].map((font) => font.load()));
-  const [zoomLevels] = await Promise.all([openArchives(), fontsLoaded]);
-  return createScene(state, zoomLevels);
+  const [metadata] = await Promise.all([openArchives(), fontsLoaded]);
+  return createScene(state, metadata);
 }
 
 function reportFailure(error: unknown): void {

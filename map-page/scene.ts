@@ -1,9 +1,9 @@
-import { Map as MapLibreMap } from 'maplibre-gl';
-import type { GeoJSONSource, StyleSpecification } from 'maplibre-gl';
+import { LngLatBounds, Map as MapLibreMap } from 'maplibre-gl';
+import type { GeoJSONSource, LngLatBoundsLike, StyleSpecification } from 'maplibre-gl';
 
 import type { MapState } from '@/shared/map/mapMessages';
 
-import type { BasemapZoomLevels } from './archives';
+import { MISSING_TILE_MESSAGE, type BasemapMetadata } from './archives';
 import { sendMessage } from './bridge';
 import { createCamera } from './camera';
 import { createMarkerLayer } from './pins/markerLayer';
@@ -20,21 +20,33 @@ const MAX_ZOOM = 19;
 
 export async function createScene(
   initialState: MapState,
-  zoomLevels: BasemapZoomLevels,
+  metadata: BasemapMetadata,
 ): Promise<Scene> {
   let state = initialState;
+  // The overview's tiles are large, so they are loaded only when some of them would be visible.
+  let showsOverview = false;
   applyPageTheme(state);
-  const map = createMap(createStyle(state, zoomLevels));
+  const map = createMap(createStyle(state, metadata, showsOverview));
   const camera = createCamera(map, () => state);
   const markerLayer = createMarkerLayer(map, () => state, camera.zoomToPoint);
+
+  function updateStyle(): void {
+    // MapLibre applies only the difference from the current style.
+    map.setStyle(createStyle(state, metadata, showsOverview));
+  }
+
+  function updateOverview(): void {
+    if (showsOverview === isOverviewVisible(map, metadata)) return;
+    showsOverview = !showsOverview;
+    updateStyle();
+  }
 
   function applyChanges(changes: Partial<MapState>): void {
     state = { ...state, ...changes };
     const hasChanged = (...keys: (keyof MapState)[]): boolean => keys.some((key) => key in changes);
 
     if (hasChanged('colorScheme')) applyPageTheme(state);
-    // MapLibre applies only the difference from the current style.
-    if (hasChanged('colorScheme', 'showsCyclePaths')) map.setStyle(createStyle(state, zoomLevels));
+    if (hasChanged('colorScheme', 'showsCyclePaths')) updateStyle();
     if (hasChanged('routes')) {
       void map.getSource<GeoJSONSource>('routes')?.setData(getRouteFeatures(state));
     }
@@ -50,6 +62,8 @@ export async function createScene(
   }
 
   await map.once('style.load');
+  updateOverview();
+  map.on('move', updateOverview);
   return { applyChanges };
 }
 
@@ -76,13 +90,21 @@ function createMap(style: StyleSpecification): MapLibreMap {
     sendMessage({ type: 'mapPress', point: { lat: lngLat.lat, lon: lngLat.lng } }),
   );
   map.on('error', (event) => {
-    const isMissingOverviewTile = 'sourceId' in event && event.sourceId === 'overview';
-    if (!isMissingOverviewTile) sendMessage({ type: 'failed', reason: event.error.message });
+    // MapLibre requests the parent of a failed tile on the next camera update.
+    if (event.error.message === MISSING_TILE_MESSAGE) map.fire('move');
+    else sendMessage({ type: 'failed', reason: event.error.message });
   });
   map.on('load', () => sendMessage({ type: 'loaded' }));
   map.on('render', () => map.getContainer().setAttribute('aria-busy', 'true'));
   map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
   return map;
+}
+
+function isOverviewVisible(map: MapLibreMap, { coverage }: BasemapMetadata): boolean {
+  const corners = map.getBounds().toArray();
+  const coversViewport = (box: LngLatBoundsLike): boolean =>
+    corners.every((corner) => LngLatBounds.convert(box).contains(corner));
+  return coverage !== undefined && !coverage.some(coversViewport);
 }
 
 function applyPageTheme({ colorScheme }: MapState): void {

@@ -25,10 +25,7 @@ export function createFakeMapHost(): FakeMapHost {
   function FakeWebView({ ref, ...props }: MapWebViewProps) {
     const [state, setState] = useState<MapState>();
     const emitMessage = (message: PageMessage): void => props.onMessage(JSON.stringify(message));
-    const emitLoadMessages = useEffectEvent(() => {
-      emitMessage({ type: 'ready' });
-      emitMessage({ type: 'loaded' });
-    });
+    const emitReady = useEffectEvent(() => emitMessage({ type: 'ready' }));
 
     useImperativeHandle(ref, () => ({
       postMessage(json) {
@@ -43,7 +40,7 @@ export function createFakeMapHost(): FakeMapHost {
       pages.set(ref, { state, props });
     });
     useEffect(() => {
-      emitLoadMessages();
+      emitReady();
       return () => void pages.delete(ref);
     }, [ref]);
 

@@ -2,7 +2,7 @@ import type { StyleSpecification, VectorSourceSpecification } from 'maplibre-gl'
 
 import type { MapState } from '@/shared/map/mapMessages';
 
-import type { BasemapZoomLevels } from '../archives';
+import type { BasemapMetadata } from '../archives';
 import { getBasemapLayers } from './basemapLayers';
 import { getLocalLabelLayers, getTownLabelLayer } from './labelLayers';
 import { getRouteFeatures, getTrafficFeatures } from './overlayFeatures';
@@ -18,8 +18,12 @@ import { getPalette } from './palette';
  * The `overview` source enlarges the ready-made zoom levels, so that the map is not blank outside
  * the street extract. Inside it, the `earth` polygon of the `basemap` source covers the overview.
  */
-export function createStyle(state: MapState, zoomLevels: BasemapZoomLevels): StyleSpecification {
-  const { maxZoom, overviewMaxZoom } = zoomLevels;
+export function createStyle(
+  state: MapState,
+  metadata: BasemapMetadata,
+  showsOverview = true,
+): StyleSpecification {
+  const { maxZoom, overviewMaxZoom } = metadata;
   const palette = getPalette(state.colorScheme);
   const basemapSources: Record<string, VectorSourceSpecification> =
     overviewMaxZoom !== undefined && overviewMaxZoom < maxZoom
@@ -28,7 +32,7 @@ export function createStyle(state: MapState, zoomLevels: BasemapZoomLevels): Sty
           basemap: createBasemapSource('pmtiles', overviewMaxZoom + 1, maxZoom),
         }
       : { basemap: createBasemapSource('pmtiles', 0, maxZoom) };
-  const basemapSourceIds = Object.keys(basemapSources);
+  const basemapSourceIds = showsOverview ? Object.keys(basemapSources) : ['basemap'];
 
   return {
     version: 8,

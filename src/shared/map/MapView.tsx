@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useDeviceServices } from '../device';
 import { addAlpha } from '../lib';
-import { Button, Spinner, Text, useTheme } from '../ui';
+import { Button, Text, useTheme } from '../ui';
 import type { MapState } from './mapMessages';
 import { useMapPage, type MapEventHandlers } from './useMapPage';
 
@@ -38,7 +38,7 @@ export function MapView({
     traffic,
     showsCyclePaths,
   };
-  const { status, webViewKey, webViewProps, reloadPage } = useMapPage(
+  const { hasFailed, webViewKey, webViewProps, reloadPage } = useMapPage(
     { ...layers, camera, padding, colorScheme: scheme, clusterLabel: t('cluster') },
     handlers,
   );
@@ -46,20 +46,15 @@ export function MapView({
 
   return (
     <View className="absolute inset-0" style={{ backgroundColor: landColor }}>
-      {status !== 'failed' && <WebView key={webViewKey} {...webViewProps} />}
-      {status !== 'loaded' && (
+      {hasFailed ? (
         <View className="absolute inset-x-8 items-center justify-center gap-3" style={padding}>
-          {status === 'loading' ? (
-            <Spinner color="text-secondary" />
-          ) : (
-            <>
-              <Text color="text-secondary" className="text-center">
-                {t('failure')}
-              </Text>
-              <Button label={t('reload')} variant="secondary" size="small" onPress={reloadPage} />
-            </>
-          )}
+          <Text color="text-secondary" className="text-center">
+            {t('failure')}
+          </Text>
+          <Button label={t('reload')} variant="secondary" size="small" onPress={reloadPage} />
         </View>
+      ) : (
+        <WebView key={webViewKey} {...webViewProps} />
       )}
       <View
         className="absolute left-3 rounded px-1"

@@ -13,7 +13,7 @@ export interface MapEventHandlers {
 }
 
 interface MapPage {
-  status: 'loading' | 'loaded' | 'failed';
+  hasFailed: boolean;
   /** A terminated WebView cannot be reused on Android, so each reload mounts a new one. */
   webViewKey: number;
   webViewProps: MapWebViewProps;
@@ -22,7 +22,7 @@ interface MapPage {
 
 export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage {
   const { readRange } = useDeviceServices().mapHost;
-  const [status, setStatus] = useState<MapPage['status']>('loading');
+  const [hasFailed, setHasFailed] = useState(false);
   const [webViewKey, setWebViewKey] = useState(0);
   const [{ webViewRef, connection }] = useState(() => {
     const ref = createRef<MapWebViewHandle>();
@@ -33,7 +33,7 @@ export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage
   useLayoutEffect(() => connection.setState(state), [connection, state]);
 
   function reloadPage(): void {
-    setStatus('loading');
+    setHasFailed(false);
     setWebViewKey((key) => key + 1);
   }
 
@@ -41,11 +41,9 @@ export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage
     const message: PageMessage = JSON.parse(json);
     connection.handleMessage(message);
     switch (message.type) {
-      case 'loaded':
-        return setStatus('loaded');
       case 'failed':
         captureException(new Error(`The map page failed: ${message.reason}`));
-        return setStatus('failed');
+        return setHasFailed(true);
       case 'pinPress':
         return handlers.onPinPress?.(message.pinId);
       case 'mapPress':
@@ -59,7 +57,7 @@ export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage
     ref: webViewRef,
     onMessage: handleMessage,
     onProcessTerminated: reloadPage,
-    onLoadError: () => setStatus('failed'),
+    onLoadError: () => setHasFailed(true),
   };
-  return { status, webViewKey, webViewProps, reloadPage };
+  return { hasFailed, webViewKey, webViewProps, reloadPage };
 }

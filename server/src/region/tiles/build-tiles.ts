@@ -43,7 +43,7 @@ function encodeBasemap(osm: OsmExtract | null, overview: TileArchive | null): Bu
   return encodeArchive({
     tiles: [...overview.tiles, ...detailTiles],
     bounds: overview.bounds,
-    metadata: { attribution: ATTRIBUTION, overviewMaxZoom: overview.maxZoom },
+    metadata: { attribution: ATTRIBUTION, overviewMaxZoom: overview.maxZoom, coverage },
   });
 }
 

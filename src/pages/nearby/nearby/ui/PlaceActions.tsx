@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useStationBookingAction } from '@/entities/mobility-session';
 import { usePlanActions } from '@/features/plan-from-place';
 import type { NearbyPlace } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
@@ -10,12 +11,16 @@ import { Button, type Action } from '@/shared/ui';
 function useMainAction(place: NearbyPlace): Action | null {
   const { t } = useTranslation('live');
   const navigation = useAppNavigation();
+  const getStationAction = useStationBookingAction();
   switch (place.kind) {
     case 'stop':
       return {
         label: t('nearby.allDepartures'),
         onPress: () => navigation.navigate('StopDetail', { stopId: place.id }),
       };
+    case 'bike_station':
+    case 'car_station':
+      return getStationAction(place);
     default:
       return null;
   }
