@@ -36,6 +36,9 @@ test('location search', async ({ app, page, simulators, capture }) => {
   await pickLocation(page, 'To', 'Grand Théâtre');
   await page.getByRole('button', { name: /^To,/ }).click();
   await capture('search-recent');
+  await page.getByRole('button', { name: 'Choose on map' }).click();
+  await capture('choose-on-map', MAIN_SCREEN);
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('textbox').fill('gare');
   await page
@@ -50,9 +53,6 @@ test('location search', async ({ app, page, simulators, capture }) => {
   await page.getByRole('textbox').fill('stade');
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await capture('search-error');
-
-  await page.getByRole('button', { name: 'Choose on map' }).click();
-  await capture('choose-on-map', MAIN_SCREEN);
 });
 
 test('results and detail', async ({ app, page, capture }) => {
@@ -66,7 +66,7 @@ test('results and detail', async ({ app, page, capture }) => {
     .getByRole('button', { name: /^\d+ stops/ })
     .first()
     .click();
-  await page.mouse.move(195, 390);
+  await page.mouse.move(195, 364);
   await page.mouse.down();
   await page.mouse.move(195, 60, { steps: 10 });
   await page.mouse.up();

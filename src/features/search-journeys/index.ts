@@ -1,4 +1,4 @@
-export { getEndpointLabel, getOriginCaption } from './model/endpoints';
+export { getEndpointLabel, getOriginCaption, isSameEndpoint } from './model/endpoints';
 export {
   addRecentSearch,
   clearRecentSearches,

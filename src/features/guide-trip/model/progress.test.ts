@@ -9,18 +9,15 @@ import {
   toLatLon,
   type Offset,
 } from '@test/journeyBuilders';
+import { addGap, addNoise, createTrace, type Trace, type Waypoint } from '@test/positionTraces';
 
 import { getInstruction } from './instruction';
-import { interpolateSamples } from './polylinePath';
 import { advanceProgress, createProgress } from './progress';
 import { compareRoutePoints } from './routePoint';
 
 const STEP_MS = 5000;
 const STEP_COUNT = 360;
 const PROPERTY_OPTIONS = { seed: 8, numRuns: 100 };
-
-type Waypoint = [time: string, offset: Offset];
-type Trace = (timeMs: number, stepIndex: number) => Offset | null;
 
 const tramLegs = buildTramJourney().legs;
 const tramWaypoints: Waypoint[] = [
@@ -50,31 +47,6 @@ const loopWaypoints: Waypoint[] = [
   ['08:53', [1200, 0]],
   ['08:57', [1200, 300]],
 ];
-
-function createTrace(waypoints: Waypoint[]): (timeMs: number) => Offset {
-  const samples = waypoints.map(([time, [east, north]]) => ({
-    timeMs: toEpochMs(time),
-    east,
-    north,
-  }));
-  return (timeMs) => [
-    interpolateSamples(samples, 'timeMs', 'east', timeMs),
-    interpolateSamples(samples, 'timeMs', 'north', timeMs),
-  ];
-}
-
-function addGap(trace: Trace, startMs: number, endMs: number): Trace {
-  return (timeMs, stepIndex) =>
-    timeMs >= startMs && timeMs < endMs ? null : trace(timeMs, stepIndex);
-}
-
-function addNoise(trace: Trace, errors: Offset[]): Trace {
-  return (timeMs, stepIndex) => {
-    const offset = trace(timeMs, stepIndex);
-    const [east, north] = errors[stepIndex % errors.length] ?? [0, 0];
-    return offset && [offset[0] + east, offset[1] + north];
-  };
-}
 
 /** Replays 08:42 to 09:12 in steps of 5 s. */
 function replayTrace(legs: Leg[], trace: Trace) {

@@ -8,19 +8,33 @@ import { joinSpoken, useFormatters } from '@/shared/lib';
 import { Card, Icon, Text } from '@/shared/ui';
 
 function DirectTile({ journey, onPress }: { journey: Journey; onPress: () => void }): ReactElement {
-  const { formatDuration, formatSpokenDuration } = useFormatters();
+  const { formatTime, formatDuration, formatSpokenDuration } = useFormatters();
   const { formatCost } = useJourneyText();
   const getLineLabel = useLineLabel();
   const mode = journey.directMode ?? 'walk';
+  // A booked car or an offered ride cannot start at once, so the duration alone would mislead.
+  const departure = mode === 'car' || mode === 'carpool' ? formatTime(journey.departAt) : null;
   const cost = formatCost(journey);
   return (
     <Card
       isPadded={false}
-      aria-label={joinSpoken([getLineLabel(mode), formatSpokenDuration(journey.durationMin), cost])}
+      aria-label={joinSpoken([
+        getLineLabel(mode),
+        departure,
+        formatSpokenDuration(journey.durationMin),
+        cost,
+      ])}
       onPress={onPress}
       className="grow items-center px-1.5 py-2.5"
     >
-      <Icon name={getModeIcon(mode)} size={24} color={getModeColor(mode)} />
+      <View className="flex-row items-center gap-1">
+        <Icon name={getModeIcon(mode)} size={24} color={getModeColor(mode)} />
+        {departure && (
+          <Text variant="micro" color="text-secondary" isTabular>
+            {departure}
+          </Text>
+        )}
+      </View>
       <Text weight="semibold" className="min-w-[52px] text-center">
         {formatDuration(journey.durationMin)}
       </Text>

@@ -12,6 +12,7 @@ import {
 } from '@test';
 import {
   buildBikeJourney,
+  buildGeocodingResult,
   buildJourney,
   buildJourneyPage,
   buildTramJourney,
@@ -200,4 +201,18 @@ it('asks for a start when the current location is unavailable', async () => {
   });
 
   expect(await screen.findByRole('button', { name: 'Choose a start' })).toBeOnTheScreen();
+});
+
+it('searches again from an edited start', async () => {
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+  mockApi('searchLocations', { results: [buildGeocodingResult({ name: 'Château' })] });
+  const { user } = await renderResults();
+
+  await user.press(screen.getByRole('button', { name: 'Edit start and destination' }));
+  await user.press(screen.getByRole('button', { name: /^From,/ }));
+  await user.paste(screen.getByPlaceholderText('Start'), 'chateau');
+  await user.press(await screen.findByRole('button', { name: /^Château/ }));
+  await screen.findByText('08:45 – 09:00');
+
+  expect(requests.at(-1)?.body).toMatchObject({ from: { label: 'Château' } });
 });

@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -8,13 +8,15 @@ import { setPreferences, usePreferencesStore } from '@/entities/preferences';
 import { PreferencesChip } from '@/features/edit-preferences';
 import {
   addRecentSearch,
+  EndpointFields,
   getEndpointLabel,
   getOriginCaption,
+  isSameEndpoint,
   TimeChip,
 } from '@/features/search-journeys';
 import type { PreferenceRelaxation } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Chip, IconButton, NavigationHeader, Screen } from '@/shared/ui';
+import { Card, Chip, IconButton, NavigationHeader, Screen } from '@/shared/ui';
 
 import { SearchOutcome } from './SearchOutcome';
 
@@ -25,6 +27,7 @@ export function JourneyResultsPage({
   const { from = 'current', to, time, excludedModes } = route.params;
   const { t } = useTranslation('plan');
   const pickLocation = usePickLocation();
+  const [isEditing, setIsEditing] = useState(false);
   const savedPreferences = usePreferencesStore((state) => state.preferences);
   const modes = savedPreferences.modes.filter((mode) => !excludedModes?.includes(mode));
   const criteria = { from, to, time, preferences: { ...savedPreferences, modes } };
@@ -39,8 +42,13 @@ export function JourneyResultsPage({
   function pickEndpoint(field: 'from' | 'to'): void {
     pickLocation({
       title: t(`form.${field}.title`),
-      onPick: (location) => navigation.setParams({ [field]: location }),
+      onPick: (location, isCurrentPosition) =>
+        navigation.setParams({ [field]: isCurrentPosition ? 'current' : location }),
     });
+  }
+
+  function swapEndpoints(): void {
+    navigation.setParams({ from: to, to: from });
   }
 
   const header = (
@@ -48,17 +56,36 @@ export function JourneyResultsPage({
       overline={getOriginCaption(t, from)}
       title={getEndpointLabel(t, to)}
       trailing={
-        <IconButton
-          icon="swap-vertical"
-          label={t('form.swap')}
-          onPress={() => navigation.setParams({ from: to, to: from })}
-        />
+        <>
+          <IconButton
+            icon={isEditing ? 'chevron-up' : 'pencil-outline'}
+            label={t('results.editEndpoints')}
+            isSelected={isEditing}
+            onPress={() => setIsEditing(!isEditing)}
+          />
+          {!isEditing && (
+            <IconButton icon="swap-vertical" label={t('form.swap')} onPress={swapEndpoints} />
+          )}
+        </>
       }
     />
   );
 
   return (
     <Screen header={header} isScrollable={false}>
+      {isEditing && (
+        <Card className="mx-4 mb-2">
+          <EndpointFields
+            form={{
+              from,
+              to,
+              hasSameEndpoints: isSameEndpoint(from, to),
+              pickEndpoint,
+              swapEndpoints,
+            }}
+          />
+        </Card>
+      )}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
         <View className="flex-row gap-2 px-4 pb-1">
           <TimeChip time={time} onChange={(nextTime) => navigation.setParams({ time: nextTime })} />

@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useJourneyLayers } from '@/entities/journey';
 import { getLegPath, type ActiveTrip } from '@/features/guide-trip';
 import { useUserLocation } from '@/shared/device';
-import { getBounds, MapView, type MapCamera } from '@/shared/map';
+import { getBounds, MapView, useFollowingCamera, type MapCamera } from '@/shared/map';
 import { useAppNavigation } from '@/shared/navigation';
 import { IconButton } from '@/shared/ui';
 
@@ -15,7 +15,7 @@ const MIN_FRAMED_METERS = 400;
 const CAMERA_STEP_METERS = 100;
 
 /** Frames the rest of the current leg, without zooming in beyond street level. */
-function getFollowingCamera({ journey, progress }: ActiveTrip): MapCamera {
+function getTargetCamera({ journey, progress }: ActiveTrip): MapCamera {
   const leg = journey.legs[progress.legIndex];
   if (!leg) return { center: journey.to, zoom: STREET_ZOOM };
   const path = getLegPath(leg);
@@ -42,15 +42,9 @@ export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProp
   const navigation = useAppNavigation();
   const { position } = useUserLocation();
   const layers = useJourneyLayers(trip.journey);
-  // While the user explores the map, the camera prop keeps its value so that it is not applied.
-  const [pausedCamera, setPausedCamera] = useState<MapCamera | null>(null);
-  const [revision, setRevision] = useState(0);
-  const camera = pausedCamera ?? { ...getFollowingCamera(trip), revision };
-
-  function resumeFollowing(): void {
-    setPausedCamera(null);
-    setRevision(revision + 1);
-  }
+  const { camera, isPaused, resumeFollowing, onViewportChange } = useFollowingCamera(
+    getTargetCamera(trip),
+  );
 
   return (
     <>
@@ -59,7 +53,7 @@ export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProp
         camera={camera}
         padding={{ top: bannerHeight, bottom: sheetHeight }}
         userPosition={position}
-        onViewportChange={({ isUserGesture }) => isUserGesture && setPausedCamera(camera)}
+        onViewportChange={onViewportChange}
       />
       <View className="absolute left-4" style={{ top: bannerHeight + 12 }}>
         <IconButton
@@ -69,7 +63,7 @@ export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProp
           onPress={navigation.goBack}
         />
       </View>
-      {pausedCamera && (
+      {isPaused && (
         <View className="absolute right-4" style={{ top: bannerHeight + 12 }}>
           <IconButton
             icon="crosshairs-gps"

@@ -87,6 +87,7 @@ export const plan = {
   results: {
     from: 'From {{origin}}',
     fromCurrentLocation: 'From current location',
+    editEndpoints: 'Edit start and destination',
     earlier: 'Earlier',
     later: 'Later',
     withoutCar: 'Without a car',

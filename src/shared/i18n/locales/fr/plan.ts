@@ -94,6 +94,7 @@ export const plan: Translation<typeof english> = {
   results: {
     from: 'Depuis {{origin}}',
     fromCurrentLocation: 'Depuis ma position',
+    editEndpoints: 'Modifier le départ et la destination',
     earlier: 'Plus tôt',
     later: 'Plus tard',
     withoutCar: 'Sans voiture',
