@@ -11,7 +11,7 @@ import {
   sendWithTimeout,
 } from '../support/rider.ts';
 
-const testApp = await createMobilityApp();
+const testApp = await createMobilityApp({ environment: { CARPOOL_SEARCH_TIMEOUT_MS: '60000' } });
 const { app, clock, faults } = testApp;
 const search = { from: DEMO_LOCATIONS.university, to: DEMO_LOCATIONS.valmont };
 

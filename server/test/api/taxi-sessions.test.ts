@@ -1,6 +1,5 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getDistanceMeters } from '../../src/routing/geo.ts';
-import { formatProblem } from '../support/customer.ts';
 import { DEMO_LOCATIONS } from '../support/journeys.ts';
 import {
   advanceRide,
