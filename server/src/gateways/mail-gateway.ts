@@ -2,6 +2,11 @@ import { createTransport } from 'nodemailer';
 
 // A sign-in request waits for the SMTP server, and the app gives up after 15 s.
 const SMTP_TIMEOUT_MS = 6000;
+const ADDRESS_REFUSAL_PATTERN = /^(501|55[0136])[ -]/;
+// Servers also answer RCPT TO with a refusal of the sender (5.1.7, 5.1.8) or of relaying (5.7.x),
+// some without an enhanced status. Those emails must be retried once the configuration is fixed.
+const CONFIGURATION_REFUSAL_PATTERN =
+  /^\d{3}[ -]5\.(7\.|1\.[78] )| (sender|relay|relaying|authentication)( |$)/i;
 
 export interface Email {
   to: string;
@@ -23,6 +28,8 @@ export class RecipientRejectedError extends Error {
 export function createMailGateway(options: { smtpUrl: string; from: string }): MailGateway {
   const transport = createTransport({
     url: options.smtpUrl,
+    // By default, Nodemailer sends the password in clear text to a server that omits STARTTLS.
+    requireTLS: new URL(options.smtpUrl).password !== '',
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
@@ -44,9 +51,12 @@ export function createMailGateway(options: { smtpUrl: string; from: string }): M
   };
 }
 
-// Enhanced status 5.7.x is a policy refusal, such as a relay that lacks credentials: the address
-// is not at fault, and the email must be retried once the operator has fixed the configuration.
 function isRecipientRejection(error: unknown): boolean {
   if (!(error instanceof Error && 'command' in error && 'response' in error)) return false;
-  return error.command === 'RCPT TO' && /^55[013][ -](?!5\.7\.)/.test(String(error.response));
+  const response = String(error.response);
+  return (
+    error.command === 'RCPT TO' &&
+    ADDRESS_REFUSAL_PATTERN.test(response) &&
+    !CONFIGURATION_REFUSAL_PATTERN.test(response)
+  );
 }

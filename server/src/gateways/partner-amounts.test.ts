@@ -59,6 +59,12 @@ describe('parseJournalTotal', () => {
     );
   });
 
+  it('adds entries that have no sequence ID', () => {
+    const entry = { amount: 2, journalSequenceId: undefined };
+
+    expect(getTotal(entry, { ...entry, category: 'EXTRA_USAGE' }).amountCents).toBe(400);
+  });
+
   it.each([2, -2])('subtracts a refund of amount=%i', (amount) => {
     expect(getTotal({ amount: 5 }, { amount, category: 'REFUND' }).amountCents).toBe(300);
   });

@@ -24,7 +24,7 @@ export const fareSchema = z.object({ estimated: z.boolean(), parts: z.array(fare
 
 const journalSchema = z.array(
   moneySchema.extend({
-    journalId: z.string(),
+    journalId: z.string().nullish(),
     journalSequenceId: z.string().nullish(),
     category: z
       .string()
@@ -98,8 +98,9 @@ export function getFarePrice(
 
 /** Leaves out damage, fines and deposits, which are never charged to a traveller automatically. */
 export function parseJournalTotal(body: unknown, currency: string): JournalTotal | null {
+  // Both IDs are optional, and the entries of one leg can share a journalId.
   const entries = uniqBy(journalSchema.parse(body), (entry) =>
-    JSON.stringify([entry.journalId, entry.journalSequenceId]),
+    entry.journalSequenceId ? JSON.stringify([entry.journalId, entry.journalSequenceId]) : entry,
   );
   assertCurrency(entries, currency);
   const charges = entries.filter(({ category }) => CHARGE_CATEGORIES.includes(category));

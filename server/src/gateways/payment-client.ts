@@ -165,6 +165,8 @@ class HyperswitchClient implements PaymentGateway {
         method,
         headers: { 'api-key': apiKey, ...(body && { 'content-type': 'application/json' }) },
         body: body && JSON.stringify(body),
+        // fetch would forward the API key to the target of a redirect.
+        redirect: 'error',
         signal,
       });
       if (response.ok) return response.json();

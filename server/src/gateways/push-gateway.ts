@@ -51,7 +51,7 @@ export function createPushGateway(options: { baseUrl: string; iosTopic: string }
       const body = await response.text();
       if (!response.ok)
         throw new Error(`gorush POST /api/push failed with status=${response.status}`);
-      return parsePushResult(body);
+      return parsePushResult(body, notifications);
     },
   };
 }
@@ -79,11 +79,16 @@ function toGorushNotification(notification: PushNotification, iosTopic: string):
   };
 }
 
-function parsePushResult(body: string): PushResult {
+function parsePushResult(body: string, notifications: PushNotification[]): PushResult {
+  const androidTokens = notifications.flatMap(({ platform, tokens }) =>
+    platform === 'android' ? tokens : [],
+  );
   const result: PushResult = { invalidTokens: [], failedTokens: [] };
   for (const log of responseSchema.parse(JSON.parse(body)).logs ?? []) {
     if (log.type !== 'failed-push') continue;
-    if (INVALID_TOKEN_PATTERN.test(log.error)) result.invalidTokens.push(log.token);
+    // When its whole FCM request fails, gorush logs one failure without a token.
+    if (log.token === '') result.failedTokens.push(...androidTokens);
+    else if (INVALID_TOKEN_PATTERN.test(log.error)) result.invalidTokens.push(log.token);
     else result.failedTokens.push(log.token);
   }
   return result;

@@ -1,3 +1,5 @@
+export const MAX_SOURCE_BYTES = 64 * 2 ** 20;
+
 /** Requests a live source. No error message contains the URL, which often holds an API key. */
 export async function fetchSource(sourceUrl: string, signal: AbortSignal): Promise<Response> {
   const url = new URL(sourceUrl);
@@ -11,5 +13,18 @@ export async function fetchSource(sourceUrl: string, signal: AbortSignal): Promi
   }
   const response = await fetch(url, { headers, signal });
   if (!response.ok) throw new Error(`The source answered with HTTP status ${response.status}`);
-  return response;
+  return new Response(response.body?.pipeThrough(createSizeLimit()));
+}
+
+/** Counts the bytes after decompression, which Content-Length does not. */
+function createSizeLimit(): TransformStream<Uint8Array, Uint8Array> {
+  let sizeBytes = 0;
+  return new TransformStream({
+    transform(chunk, controller) {
+      sizeBytes += chunk.length;
+      if (sizeBytes > MAX_SOURCE_BYTES)
+        throw new Error(`The response exceeds ${MAX_SOURCE_BYTES} bytes`);
+      controller.enqueue(chunk);
+    },
+  });
 }

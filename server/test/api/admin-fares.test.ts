@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
+import { TARIFFS } from '../../dev/seed/seed-fares.ts';
 import { getProductByName } from '../../dev/seed/traveller-actions.ts';
-import { createProductForm } from '../../src/admin/fares/fare-forms.ts';
+import { createProductForm, createTariffForm } from '../../src/admin/fares/fare-forms.ts';
+import { emissionFactors, tariffs } from '../../src/db/schema/fares.ts';
 import { createCustomer, formatProblem, TEN_TRIPS } from '../support/customer.ts';
 import { signInStaff } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
@@ -115,3 +117,25 @@ it('publishes an edited emission factor with its source', async () => {
     'value="Fleet report"',
   );
 });
+
+it.each([
+  ['tariffs/bike', 'tariffs', tariffs, createTariffForm(TARIFFS[0]).values],
+  [
+    'emission-factors/tram',
+    'emissionFactors',
+    emissionFactors,
+    { gramsPerKm: '4', source: 'ADEME' },
+  ],
+])(
+  'creates %s when its table is empty, as in a new deployment',
+  async (page, key, table, fields) => {
+    await context.database.delete(table);
+    const path = `/admin/fares/${page}`;
+    expect((await staff.get('/admin/fares')).body).toContain(`href="${path}"`);
+    expect((await staff.get(path)).statusCode).toBe(200);
+
+    await staff.post(path, fields);
+
+    expect((await app.inject('/tariffs')).json()[key]).toHaveLength(1);
+  },
+);

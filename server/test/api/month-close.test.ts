@@ -186,6 +186,15 @@ describe('statement email', () => {
     ]);
   });
 
+  it('is sent to the others when one mailbox is unavailable', async () => {
+    const [unavailable, available] = [await createPostpaidBuyer(), await createPostpaidBuyer()];
+    faults.set('mail', { mode: 'fail', match: unavailable.email });
+
+    expect(await runScheduledClose(CLOSE_TIME)).toEqual([]);
+
+    expect(simulators.mail.listMessages(available.email)).toHaveLength(1);
+  });
+
   it('is sent after an SMTP outage', async () => {
     const customer = await createPostpaidBuyer();
     faults.set('mail', { mode: 'fail' });

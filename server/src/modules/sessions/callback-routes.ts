@@ -64,4 +64,7 @@ export function registerCallbackRoutes(
     await enqueueSync(mobilitySessions.partnerLegId, params.id);
     return reply.status(204).send();
   });
+
+  // Positions arrive too often for a job each. The ride screen reads the position when it polls.
+  app.post(`${prefix}/legs/:id/progress`, options, (_request, reply) => reply.status(204).send());
 }

@@ -13,6 +13,11 @@ const BATCH_SIZE = 20;
 const SMTP_CONCURRENCY = 4;
 const LEASE_MINUTES = 5;
 
+interface StatementKey {
+  id: string;
+  userId: string;
+}
+
 function describeOutcome({ statement, formatter }: StatementDocument): string {
   const { texts, formatMoney, formatCard } = formatter;
   if (statement.state === 'failed') return texts.declined;
@@ -59,7 +64,7 @@ async function renderStatementEmail(content: StatementDocument): Promise<Email> 
 
 async function emailStatement(
   context: AppContext,
-  statement: { id: string; userId: string },
+  statement: StatementKey,
   leaseExpiresAt: Date,
 ): Promise<void> {
   const content = await loadStatementDocument(context, statement);
@@ -77,26 +82,50 @@ async function emailStatement(
     .where(and(eq(statements.id, statement.id), eq(statements.emailDueAt, leaseExpiresAt)));
 }
 
+function leaseDueStatements(
+  { database, clock }: AppContext,
+  leaseExpiresAt: Date,
+): Promise<StatementKey[]> {
+  const dueIds = database
+    .select({ id: statements.id })
+    .from(statements)
+    .where(lte(statements.emailDueAt, clock.now()))
+    .orderBy(statements.emailDueAt)
+    .limit(BATCH_SIZE)
+    .for('update', { skipLocked: true });
+  return database
+    .update(statements)
+    .set({ emailDueAt: leaseExpiresAt })
+    .where(inArray(statements.id, dueIds))
+    .returning();
+}
+
+async function tryEmailStatement(
+  context: AppContext,
+  statement: StatementKey,
+  leaseExpiresAt: Date,
+): Promise<boolean> {
+  try {
+    await emailStatement(context, statement, leaseExpiresAt);
+    return true;
+  } catch (error) {
+    context.logger.warn({ err: error, statementId: statement.id }, 'Statement email failed');
+    return false;
+  }
+}
+
 /** Delivers at least once: after a crash or an SMTP error, the lease expires and the email is due again. */
 export async function emailDueStatements(context: AppContext): Promise<void> {
   for (;;) {
-    const now = context.clock.now();
-    const leaseExpiresAt = addMinutes(now, LEASE_MINUTES);
-    const dueIds = context.database
-      .select({ id: statements.id })
-      .from(statements)
-      .where(lte(statements.emailDueAt, now))
-      .limit(BATCH_SIZE)
-      .for('update', { skipLocked: true });
-    const batch = await context.database
-      .update(statements)
-      .set({ emailDueAt: leaseExpiresAt })
-      .where(inArray(statements.id, dueIds))
-      .returning();
+    const leaseExpiresAt = addMinutes(context.clock.now(), LEASE_MINUTES);
+    const batch = await leaseDueStatements(context, leaseExpiresAt);
     if (batch.length === 0) return;
-    await pMap(batch, (statement) => emailStatement(context, statement, leaseExpiresAt), {
-      concurrency: SMTP_CONCURRENCY,
-      stopOnError: false,
-    });
+    const outcomes = await pMap(
+      batch,
+      (statement) => tryEmailStatement(context, statement, leaseExpiresAt),
+      { concurrency: SMTP_CONCURRENCY },
+    );
+    // An outage ends the run, but one full mailbox must not delay the other statements.
+    if (!outcomes.includes(true)) throw new Error(`All ${batch.length} emails of a batch failed`);
   }
 }

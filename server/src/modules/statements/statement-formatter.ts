@@ -4,6 +4,7 @@ import type { CardSummary } from '../payment-methods/schemas.ts';
 import { STATEMENT_TEXTS, type StatementTexts } from './statement-texts.ts';
 
 export interface StatementFormatter {
+  region: Pick<Region, 'currency' | 'timeZone'>;
   language: Language;
   texts: StatementTexts;
   formatMoney: (cents: number) => string;
@@ -14,7 +15,7 @@ export interface StatementFormatter {
 }
 
 export function createStatementFormatter(
-  region: Pick<Region, 'currency' | 'timeZone'>,
+  region: StatementFormatter['region'],
   language: Language,
 ): StatementFormatter {
   const texts = STATEMENT_TEXTS[language];
@@ -29,6 +30,7 @@ export function createStatementFormatter(
     timeZone: region.timeZone,
   });
   return {
+    region: { currency: region.currency, timeZone: region.timeZone },
     language,
     texts,
     formatMoney: (cents) => `${cents < 0 ? '−' : ''}${moneyFormat.format(Math.abs(cents) / 100)}`,
