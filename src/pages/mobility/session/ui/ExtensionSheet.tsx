@@ -10,6 +10,7 @@ import { useDeviceServices } from '@/shared/device';
 import { useFormatters } from '@/shared/lib';
 import { Button, Chip, FieldError, ModalSheet, showToast, Text } from '@/shared/ui';
 
+import { estimateExtendedPriceCents } from '../model/extensionEstimate';
 import { useSessionAction } from '../model/useSessionAction';
 
 const SHORTCUT_DURATIONS_MIN = [30, 60, 120];
@@ -57,6 +58,8 @@ export function ExtensionSheet({
   }
 
   const inputError = findInputError();
+  const estimateCents =
+    tariff && !inputError ? estimateExtendedPriceCents(session, endAt, tariff) : null;
   const errorMessage = inputError ?? (extension.error && getErrorMessage(extension.error));
   return (
     <ModalSheet
@@ -74,14 +77,11 @@ export function ExtensionSheet({
     >
       <View>
         <Text>{t('car.extend.currentEnd', { time: formatInlineDateTime(currentEndAt) })}</Text>
-        {tariff && (
-          <Text variant="caption" color="text-secondary">
-            {t('car.extend.rate', {
-              amount: formatMoney(tariff.intervalCents),
-              duration: formatDuration(tariff.intervalMin),
-            })}
-          </Text>
-        )}
+        <Text variant="caption" color="text-secondary">
+          {estimateCents
+            ? t('car.extend.estimate', { amount: formatMoney(estimateCents) })
+            : t('car.extend.sameRate')}
+        </Text>
       </View>
       <View className="flex-row flex-wrap gap-x-2">
         {SHORTCUT_DURATIONS_MIN.map((durationMin) => {
