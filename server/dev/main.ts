@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { startBackgroundWork } from '../src/background-work.ts';
 import { runCommand } from '../src/commands/run-command.ts';
 import { parseVariables } from '../src/config.ts';
+import { startWorkers } from '../src/db/job-queue.ts';
+import { createJobWorkers } from '../src/modules/jobs.ts';
 import { waitForStopSignal } from '../src/stop-signal.ts';
 import { createAdjustableClock } from './adjustable-clock.ts';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases.ts';
@@ -37,19 +39,21 @@ await runCommand(async () => {
     clock: createAdjustableClock(DEV_CLOCK_START_TIME ?? new Date()),
     host: HOST,
     ports: { api: PORT, simulators: PORT + 1, smtp: PORT + 3 },
-    environment: { LOG_LEVEL },
+    environment: { LOG_LEVEL, CARPOOL_SEARCH_TIMEOUT_MS: process.env.CARPOOL_SEARCH_TIMEOUT_MS },
     logDestination: pretty.build({ ignore: 'pid,hostname' }),
     print: console.log,
   });
   await seedStaff(stack.context);
   await seedAccounts(stack);
   for (const simulator of Object.values<Simulator>(stack.simulators)) await simulator.start?.();
-  const stopBackgroundWork = await startBackgroundWork(stack.context);
+  const { jobQueue, region, logger } = stack.context;
+  await startWorkers(jobQueue, createJobWorkers(stack.context), region.timeZone, logger);
+  const stopBackgroundWork = startBackgroundWork(stack.context);
   const consoleApp = buildConsoleApp(stack);
   const consoleUrl = await consoleApp.listen({ host: '127.0.0.1', port: PORT + 2 });
 
   console.log(`
-Vialo is serving ${stack.context.region.name}.
+Vialo is serving ${region.name}.
   API                ${stack.apiUrl}
   Back office        ${stack.apiUrl}/admin
   Simulator console  ${consoleUrl}

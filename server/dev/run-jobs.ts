@@ -24,6 +24,13 @@ export async function runQueuedJobs(context: AppContext): Promise<FailedJob[]> {
   return failedJobs;
 }
 
+/** pg-boss schedules follow the real clock, so call this after a change of the injected clock. */
+export async function enqueueScheduledJobs(context: AppContext): Promise<void> {
+  for (const worker of createJobWorkers(context)) {
+    if (worker.cron) await context.jobQueue.send(worker.name);
+  }
+}
+
 async function runBatch(
   jobQueue: JobQueue,
   worker: JobWorker,

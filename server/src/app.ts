@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import rateLimit from '@fastify/rate-limit';
 import fastify, { type FastifyBaseLogger } from 'fastify';
 import {
   serializerCompiler,
@@ -15,16 +14,28 @@ import type { ApiInstance } from './http/api-instance.ts';
 import { registerAuthentication } from './http/authentication.ts';
 import { registerOpenApi } from './http/openapi.ts';
 import { ApiError, sendProblem } from './http/problem.ts';
-import { rejectUnstorableText } from './http/reject-unstorable-text.ts';
+import { registerRateLimit } from './http/rate-limit.ts';
+import { rejectUnsafeValues } from './http/reject-unsafe-values.ts';
+import { registerStartupGate } from './http/startup-gate.ts';
 import type { AppContext } from './modules/context.ts';
 import { registerApiRoutes } from './modules/routes.ts';
 
-export async function buildApp(context: AppContext): Promise<ApiInstance> {
+const MAX_BODY_BYTES = 2 ** 20;
+const REQUEST_UPLOAD_TIMEOUT_MS = 60_000;
+
+export async function buildApp(
+  context: AppContext,
+  isDatabaseOpen?: () => boolean,
+): Promise<ApiInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = fastify({
     loggerInstance,
     genReqId: () => randomUUID(),
     trustProxy: context.config.TRUSTED_PROXIES,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
+    // A request that the proxy sends on an open connection during the drain is still served.
+    return503OnClosing: false,
     frameworkErrors: sendProblem,
     // Stop and line IDs come from feeds, and some exceed the default of 100 characters.
     routerOptions: { maxParamLength: 500 },
@@ -42,9 +53,10 @@ export async function buildApp(context: AppContext): Promise<ApiInstance> {
       'x-server-time': context.clock.now().toISOString(),
     });
   });
-  app.addHook('preValidation', rejectUnstorableText);
+  app.addHook('preValidation', rejectUnsafeValues);
 
   await registerHttpPlugins(app, context.config);
+  if (isDatabaseOpen) registerStartupGate(app, isDatabaseOpen);
   await registerOpenApi(app);
   await app.register(async (api) => {
     registerAuthentication(api, context);
@@ -64,6 +76,6 @@ async function registerHttpPlugins(app: ApiInstance, config: Config): Promise<vo
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['x-server-time', 'retry-after'],
   });
-  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: '1 minute' });
+  await registerRateLimit(app, config.RATE_LIMIT_PER_MINUTE);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
 }

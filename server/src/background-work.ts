@@ -1,6 +1,4 @@
-import { startWorkers } from './db/job-queue.ts';
 import type { AppContext } from './modules/context.ts';
-import { createJobWorkers } from './modules/jobs.ts';
 
 const CACHE_REFRESH_INTERVAL_MS = 15_000;
 
@@ -13,14 +11,12 @@ export async function refreshCaches(context: AppContext): Promise<void> {
   ]);
 }
 
-/** Starts the job workers and the periodic refreshes. Returns a function that stops the latter. */
-export async function startBackgroundWork(context: AppContext): Promise<() => void> {
-  const { jobQueue, region, logger } = context;
+/** Starts the planner threads and the periodic refreshes. Returns a function that stops the latter. */
+export function startBackgroundWork(context: AppContext): () => void {
   context.planner.start();
-  await startWorkers(jobQueue, createJobWorkers(context), region.timeZone, logger);
   const refreshTimer = setInterval(() => {
     refreshCaches(context).catch((error: unknown) =>
-      logger.warn({ err: error }, 'Cache refresh failed'),
+      context.logger.warn({ err: error }, 'Cache refresh failed'),
     );
   }, CACHE_REFRESH_INTERVAL_MS);
   return () => {

@@ -1,10 +1,20 @@
 import { availableParallelism } from 'node:os';
 import { z } from 'zod';
-import { MOBILITY_SERVICES, type MobilityService } from './gateways/partner-gateway.ts';
+import type { MobilityService } from './gateways/partner-gateway.ts';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+const httpUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .transform((url) => url.replace(/\/$/, ''));
 const secretSchema = z.string().min(32, 'must have at least 32 characters');
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+const proxyListSchema = listSchema.pipe(
+  z.array(
+    z
+      .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or a CIDR range')
+      .refine((range) => !range.endsWith('/0'), 'must not cover every address'),
+  ),
+);
 
 const PARTNER_VARIABLE_PREFIXES = {
   bike: 'BIKE_PARTNER',
@@ -13,15 +23,17 @@ const PARTNER_VARIABLE_PREFIXES = {
   carpool: 'CARPOOL_PARTNER',
 } as const;
 
-const configSchema = z.object({
+const variablesSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   PUBLIC_URL: httpUrlSchema,
   REGION_DIR: z.string(),
   SECRET_KEY: secretSchema,
-  TRUSTED_PROXIES: listSchema.optional(),
+  TRUSTED_PROXIES: proxyListSchema.optional(),
   CORS_ORIGINS: listSchema.optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(6000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -31,7 +43,7 @@ const configSchema = z.object({
     .positive()
     .default(Math.max(1, availableParallelism() - 1)),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string().includes('@', 'must contain an email address'),
   PUSH_URL: httpUrlSchema.optional(),
   PUSH_IOS_TOPIC: z.string().optional(),
   PAYMENT_URL: httpUrlSchema,
@@ -58,31 +70,31 @@ const configSchema = z.object({
   CARPOOL_SEARCH_TIMEOUT_MS: z.coerce.number().int().positive().default(280),
 });
 
-export type Config = z.infer<typeof configSchema>;
+export type Config = z.infer<typeof variablesSchema>;
+
+/** The second variable of each pair must be set when the first is. */
+const DEPENDENT_VARIABLES: (readonly [keyof Config, keyof Config])[] = [
+  ['PUSH_URL', 'PUSH_IOS_TOPIC'],
+  ...Object.values(PARTNER_VARIABLE_PREFIXES).flatMap((prefix) => [
+    [`${prefix}_URL`, `${prefix}_API_KEY`] as const,
+    [`${prefix}_URL`, `${prefix}_CALLBACK_TOKEN`] as const,
+  ]),
+];
+
+export const configSchema = variablesSchema.check(
+  ...DEPENDENT_VARIABLES.map(([name, dependentName]) =>
+    z.refine<Config>((config) => !config[name] || config[dependentName], {
+      path: [dependentName],
+      error: `must be set when ${name} is`,
+      // By default, Zod skips a refinement when another variable is missing.
+      when: () => true,
+    }),
+  ),
+);
 
 /** Validates the environment. The error names every invalid variable and none of the values. */
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
-  const schema = configSchema
-    .refine((config) => !config.PUSH_URL || config.PUSH_IOS_TOPIC, {
-      path: ['PUSH_IOS_TOPIC'],
-      error: 'must be set when PUSH_URL is',
-    })
-    .superRefine(checkPartnerVariables);
-  return parseVariables(schema, environment);
-}
-
-function checkPartnerVariables(config: Config, context: z.RefinementCtx): void {
-  for (const service of MOBILITY_SERVICES) {
-    const prefix = PARTNER_VARIABLE_PREFIXES[service];
-    for (const name of [`${prefix}_API_KEY`, `${prefix}_CALLBACK_TOKEN`] as const) {
-      if (config[`${prefix}_URL`] && !config[name])
-        context.addIssue({
-          code: 'custom',
-          path: [name],
-          message: `must be set when ${prefix}_URL is`,
-        });
-    }
-  }
+  return parseVariables(configSchema, environment);
 }
 
 /** Returns null when `service` has no partner. */
@@ -98,7 +110,7 @@ export function getPartnerConfig(
 }
 
 export function parseDatabaseUrl(environment: NodeJS.ProcessEnv): string {
-  return parseVariables(configSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
+  return parseVariables(variablesSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
 export function parseVariables<Output>(

@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import pg from 'pg';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 interface SerializedError {
@@ -10,6 +11,7 @@ interface SerializedError {
   cause?: SerializedError;
 }
 
+const DATA_EXCEPTION_CLASS = '22';
 const EMAIL_PATTERN = /[^\s<>"'(),;:/]+@[\w-]+(\.[\w-]+)+/g;
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
@@ -24,16 +26,24 @@ function serializeRequest(request: FastifyRequest): { method: string; route?: st
 /** Keeps what locates a fault, and drops query parameters, row values and email addresses. */
 function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error, message: 'A non-Error was thrown' };
-  const message =
-    error instanceof DrizzleQueryError ? `Failed query: ${error.query}` : error.message;
+  const cause: unknown = error instanceof AggregateError ? error.errors[0] : error.cause;
   return {
     type: error.name,
-    message: message.replace(EMAIL_PATTERN, '[email]'),
+    message: getSafeMessage(error),
     code: 'code' in error ? error.code : undefined,
     frames: error.stack
       ?.split('\n')
       .filter((line) => line.startsWith('    at '))
       .map((line) => line.trim()),
-    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+    cause: cause === undefined ? undefined : serializeError(cause),
   };
+}
+
+function getSafeMessage(error: Error): string {
+  if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
+  // These two quote the input that they could not parse.
+  if (error instanceof SyntaxError && error.message.includes('JSON')) return 'Invalid JSON';
+  if (error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION_CLASS))
+    return 'Data exception';
+  return error.message.replace(EMAIL_PATTERN, '[email]');
 }

@@ -1,32 +1,18 @@
-import { buildApp } from './app.ts';
-import { refreshCaches, startBackgroundWork } from './background-work.ts';
 import { systemClock } from './clock.ts';
+import { readEnvironment } from './commands/read-environment.ts';
+import { resolveUserPath } from './commands/resolve-user-path.ts';
 import { runCommand } from './commands/run-command.ts';
-import { parseConfig } from './config.ts';
-import { closeContext, createContext } from './create-context.ts';
-import { openQueues } from './db/job-queue.ts';
-import { migrateDatabase } from './db/migrate.ts';
+import { createContext } from './create-context.ts';
 import { createLogger } from './logger.ts';
 import { createJobWorkers } from './modules/jobs.ts';
+import { parseProductionConfig } from './production-config.ts';
 import { loadRegion } from './region/region-file.ts';
-import { waitForStopSignal } from './stop-signal.ts';
+import { runServer } from './run-server.ts';
 
 await runCommand(async () => {
-  const config = parseConfig(process.env);
+  const config = parseProductionConfig(readEnvironment());
   const logger = createLogger(config.LOG_LEVEL);
-  const region = await loadRegion(config.REGION_DIR);
-  await migrateDatabase(config.DATABASE_URL);
-
+  const region = await loadRegion(resolveUserPath(config.REGION_DIR));
   const context = createContext({ config, logger, region, clock: systemClock });
-  await openQueues(context.jobQueue, createJobWorkers(context));
-  await refreshCaches(context);
-  const stopBackgroundWork = await startBackgroundWork(context);
-  const app = await buildApp(context);
-  await app.listen({ host: config.HOST, port: config.PORT });
-
-  await waitForStopSignal();
-  logger.info('Draining requests and jobs');
-  await app.close();
-  stopBackgroundWork();
-  await closeContext(context);
+  await runServer(context, createJobWorkers(context));
 });

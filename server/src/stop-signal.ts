@@ -1,5 +1,7 @@
-import { once } from 'node:events';
-
-export async function waitForStopSignal(): Promise<void> {
-  await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+export function waitForStopSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => {
+    process.once('SIGINT', resolve);
+    // A process manager and npm may each send SIGTERM, and the second must not abort the drain.
+    process.on('SIGTERM', resolve);
+  });
 }

@@ -9,14 +9,17 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type Queryable = Database | Transaction;
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+/** A host that disappears closes no socket, so without it a query would hang until TCP gives up. */
+export const QUERY_TIMEOUT_MS = 60_000;
 
+const CASING = 'snake_case';
 const UNIQUE_VIOLATION = '23505';
 // SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), and socket errors.
 const UNAVAILABLE_CODE_PATTERN =
-  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+  /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|ENETUNREACH|EAI_AGAIN)/;
 // node-postgres gives these errors no code.
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable|^Query read timeout|^timeout expired/;
 
 /** Creates a pool that connects on first use. */
 export function createDatabase(databaseUrl: string, poolSize: number, logger: Logger): Database {
@@ -24,6 +27,9 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // Releases the row locks of an instance that has lost its network.
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
   // A dropped connection emits 'error' on its client, and also on the pool when it was idle.
   // Either event ends the process unless it has a listener.
@@ -31,7 +37,31 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
     client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
   });
   pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const database = drizzle({ client: pool, casing: CASING });
+  database.transaction = createTransactionRunner(pool);
+  return database;
+}
+
+/**
+ * On a pool, Drizzle never releases a connection whose BEGIN failed, so a few dropped connections
+ * would exhaust the pool. It also returns a connection whose ROLLBACK timed out for reuse.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (run, config) => {
+    const client = await pool.connect();
+    const database = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+    databasesByClient.set(client, database);
+    let isBroken = false;
+    try {
+      return await database.transaction(run, config);
+    } catch (error) {
+      isBroken = isDatabaseUnavailable(error);
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  };
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
@@ -58,6 +88,6 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
-function getDriverError(error: unknown): unknown {
+export function getDriverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }

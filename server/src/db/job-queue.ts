@@ -1,8 +1,21 @@
+import { secondsInDay, secondsInHour } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
-import { fromDrizzle, PgBoss, type Queue as PgBossQueue, type SendOptions } from 'pg-boss';
+import {
+  fromDrizzle,
+  PgBoss,
+  type Job,
+  type Queue as PgBossQueue,
+  type SendOptions,
+} from 'pg-boss';
+import type { PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
-import { CONNECTION_TIMEOUT_MS, type Queryable } from './client.ts';
+import {
+  CONNECTION_TIMEOUT_MS,
+  isDatabaseUnavailable,
+  QUERY_TIMEOUT_MS,
+  type Queryable,
+} from './client.ts';
 
 export type JobQueue = PgBoss;
 
@@ -24,6 +37,8 @@ export interface JobWorker {
   run(payload: unknown): Promise<unknown>;
 }
 
+const SUPERVISION_INTERVAL_SECONDS = 15;
+
 // Retries span about a day. The heartbeat releases the jobs of a killed instance.
 const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
   retryLimit: 100,
@@ -31,17 +46,31 @@ const DEFAULT_QUEUE_OPTIONS: QueueOptions = {
   retryBackoff: true,
   retryDelayMax: 900,
   heartbeatSeconds: 30,
+  // Emailing every statement takes longer than the default of 15 minutes.
+  expireInSeconds: 12 * secondsInHour,
+  // A push payload can name the destination of a ride.
+  deleteAfterSeconds: secondsInDay,
   notify: true,
 };
 
 export function createJobQueue(databaseUrl: string, logger: Logger): JobQueue {
-  const jobQueue = new PgBoss({
+  const poolConfig = {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
     max: 4,
+  } satisfies PoolConfig;
+  const jobQueue = new PgBoss({
+    ...poolConfig,
     useListenNotify: true,
+    superviseIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
+    monitorIntervalSeconds: SUPERVISION_INTERVAL_SECONDS,
   });
-  jobQueue.on('error', (error) => logger.warn({ err: error }, 'Job queue error'));
+  jobQueue.on('error', (error) => {
+    // Every worker fails at every poll during an outage, which the cache refresh already reports.
+    const level = isDatabaseUnavailable(error) ? 'debug' : 'warn';
+    logger[level]({ err: error }, 'Job queue error');
+  });
   return jobQueue;
 }
 
@@ -95,30 +124,36 @@ export async function openQueues(jobQueue: JobQueue, workers: JobWorker[]): Prom
   for (const worker of workers) await jobQueue.createQueue(worker.name, worker.options);
 }
 
+/** Only the schedules need PostgreSQL. They come first, so a failed call can be repeated. */
 export async function startWorkers(
   jobQueue: JobQueue,
   workers: JobWorker[],
   timeZone: string,
   logger: Logger,
 ): Promise<void> {
+  for (const { name, cron } of workers) {
+    if (cron) await jobQueue.schedule(name, cron, null, { tz: timeZone, missed: 'once' });
+  }
   for (const worker of workers) {
     const options = {
       localConcurrency: worker.concurrency,
       notifyPollingIntervalSeconds: 10,
       burstWhenBatchFull: true,
     };
-    await jobQueue.work(worker.name, options, ([job]) => runLogged(worker, job?.data, logger));
-    if (worker.cron) {
-      await jobQueue.schedule(worker.name, worker.cron, null, { tz: timeZone, missed: 'once' });
-    }
+    await jobQueue.work(worker.name, options, ([job]) => runLogged(worker, job, logger));
   }
 }
 
-async function runLogged(worker: JobWorker, payload: unknown, logger: Logger): Promise<void> {
+async function runLogged(
+  worker: JobWorker,
+  job: Job<unknown> | undefined,
+  logger: Logger,
+): Promise<void> {
   try {
-    await worker.run(payload);
+    await worker.run(job?.data);
   } catch (error) {
-    logger.warn({ err: error, queue: worker.name }, 'Job failed');
-    throw error;
+    logger.warn({ err: error, queue: worker.name, jobId: job?.id }, 'Job failed');
+    // pg-boss stores every property of a thrown error, such as query parameters and recipients.
+    throw new Error(`The cause is in the log under jobId=${job?.id}`);
   }
 }

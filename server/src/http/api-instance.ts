@@ -11,6 +11,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The route needs no traveller's token. */
     isPublic?: boolean;
+    /** Raises the limit on the length of each array in the request. */
+    maxArrayLength?: number;
   }
 }
 

@@ -3,6 +3,8 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { isDatabaseUnavailable } from '../db/client.ts';
 
+const MAX_DETAIL_LENGTH = 2000;
+
 export const problemSchema = z
   .object({
     type: z.string(),
@@ -31,17 +33,19 @@ export class ApiError extends Error {
   }
 }
 
+export function createDatabaseUnavailableError(): ApiError {
+  return new ApiError(503, 'service_unavailable', 'The database is unavailable', {
+    retryAfterSeconds: 5,
+  });
+}
+
 export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   if (error instanceof ApiError) return error;
   if (error.statusCode && error.statusCode >= 400 && error.statusCode < 500) {
     const code = error.statusCode === 429 ? 'rate_limited' : 'invalid_request';
-    return new ApiError(error.statusCode, code, error.message);
+    return new ApiError(error.statusCode, code, error.message.slice(0, MAX_DETAIL_LENGTH));
   }
-  if (isDatabaseUnavailable(error)) {
-    return new ApiError(503, 'service_unavailable', 'The database is unavailable', {
-      retryAfterSeconds: 5,
-    });
-  }
+  if (isDatabaseUnavailable(error)) return createDatabaseUnavailableError();
   return new ApiError(500, 'internal_error', 'The request failed on the server');
 }
 

@@ -23,6 +23,8 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
   const databaseUrl = generateTemporaryDatabaseUrl();
   const stack = await startStack({
     ...stackOptions,
+    // On a busy machine, the default would drop carpool offers from some searches.
+    environment: { CARPOOL_SEARCH_TIMEOUT_MS: '60000', ...options.environment },
     databaseUrl,
     regionDirectory: await prepareRegion(regionConfigPath),
     clock: createAdjustableClock(startTime, { isFrozen: true }),

@@ -10,6 +10,7 @@ import { deleteCarPark, saveCarParks, saveRoadSpeeds } from './measurements.ts';
 import {
   carParkBatchSchema,
   incidentBatchSchema,
+  MAX_SPEEDS_PER_BATCH,
   recordParamsSchema,
   speedBatchSchema,
   speedReportSchema,
@@ -40,7 +41,10 @@ export function registerIngestRoutes(app: ApiInstance, context: AppContext): voi
       'The bearer token is missing or is not INGEST_TOKEN',
     );
   }
-  const access = { config: { isPublic: true }, onRequest: requireIngestToken };
+  const access = {
+    config: { isPublic: true, maxArrayLength: MAX_SPEEDS_PER_BATCH },
+    onRequest: requireIngestToken,
+  };
 
   app.put(
     '/ingest/car-parks',
