@@ -50,7 +50,9 @@ export function createStyle(
       ...getTrafficLayers(),
       ...getLocalLabelLayers('basemap', palette),
       ...getRouteLineLayers(),
-      ...basemapSourceIds.map((source) => getTownLabelLayer(source, palette)),
+      ...basemapSourceIds.map((source) =>
+        getTownLabelLayer(source, basemapSources[source]?.maxzoom ?? maxZoom, palette),
+      ),
       ...getRouteStopLayers(palette),
     ],
   };

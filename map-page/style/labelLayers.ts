@@ -79,7 +79,6 @@ const TOWN_LABEL_STYLE: LabelStyle = {
     'text-font': SEMIBOLD_FONT,
     'text-size': ['match', ['get', 'kind_detail'], 'city', 15, 'town', 12.5, 'village', 11, 10],
     'text-padding': 10,
-    'text-variable-anchor': ['center', 'bottom', 'top', 'left', 'right'],
     'text-radial-offset': 1.7,
     'symbol-sort-key': ['get', 'min_zoom'],
   },
@@ -89,8 +88,26 @@ export function getLocalLabelLayers(source: string, palette: Palette): SymbolLay
   return LOCAL_LABEL_STYLES.map((style) => createLabelLayer(source, style, palette));
 }
 
-export function getTownLabelLayer(source: string, palette: Palette): SymbolLayerSpecification {
-  return createLabelLayer(source, TOWN_LABEL_STYLE, palette);
+/**
+ * A name moves aside when it collides, up to its source's `maxZoom`. Beyond that it is hidden
+ * instead, because it may be colliding with the same name from a more detailed source.
+ */
+export function getTownLabelLayer(
+  source: string,
+  maxZoom: number,
+  palette: Palette,
+): SymbolLayerSpecification {
+  const layout: LabelStyle['layout'] = {
+    ...TOWN_LABEL_STYLE.layout,
+    'text-variable-anchor': [
+      'step',
+      ['zoom'],
+      ['literal', ['center', 'bottom', 'top', 'left', 'right']],
+      maxZoom + 1,
+      ['literal', ['center']],
+    ],
+  };
+  return createLabelLayer(source, { ...TOWN_LABEL_STYLE, layout }, palette);
 }
 
 export function createLabelLayer(

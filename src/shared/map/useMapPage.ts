@@ -1,7 +1,12 @@
 import { captureException } from '@sentry/react-native';
 import { createRef, useLayoutEffect, useState } from 'react';
 
-import { useDeviceServices, type MapWebViewHandle, type MapWebViewProps } from '../device';
+import {
+  useDeviceServices,
+  type MapHost,
+  type MapWebViewHandle,
+  type MapWebViewProps,
+} from '../device';
 import { createMapConnection } from './mapConnection';
 import type { AppMessage, MapState, PageMessage } from './mapMessages';
 import type { MapPoint, MapViewport } from './mapTypes';
@@ -24,11 +29,7 @@ export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage
   const { readRange } = useDeviceServices().mapHost;
   const [hasFailed, setHasFailed] = useState(false);
   const [webViewKey, setWebViewKey] = useState(0);
-  const [{ webViewRef, connection }] = useState(() => {
-    const ref = createRef<MapWebViewHandle>();
-    const sendMessage = (message: AppMessage) => ref.current?.postMessage(JSON.stringify(message));
-    return { webViewRef: ref, connection: createMapConnection(sendMessage, readRange) };
-  });
+  const [{ webViewRef, connection }] = useState(() => createPageChannel(readRange));
 
   useLayoutEffect(() => connection.setState(state), [connection, state]);
 
@@ -60,4 +61,11 @@ export function useMapPage(state: MapState, handlers: MapEventHandlers): MapPage
     onLoadError: () => setHasFailed(true),
   };
   return { hasFailed, webViewKey, webViewProps, reloadPage };
+}
+
+function createPageChannel(readRange: MapHost['readRange']) {
+  const webViewRef = createRef<MapWebViewHandle>();
+  const sendMessage = (message: AppMessage): void =>
+    webViewRef.current?.postMessage(JSON.stringify(message));
+  return { webViewRef, connection: createMapConnection(sendMessage, readRange) };
 }
