@@ -23,6 +23,7 @@ jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   digest: (algorithm, data) => globalThis.crypto.subtle.digest(algorithm, data),
 }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-secure-store', () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
