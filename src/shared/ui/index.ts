@@ -33,6 +33,5 @@ export { SegmentedProgress } from './primitives/SegmentedProgress';
 export { Span, Text } from './primitives/Text';
 export { useTheme, type ColorName, type Theme } from './theme/theme';
 export { ThemeProvider } from './theme/ThemeProvider';
-export type { Tone } from './theme/tones';
 export { useAppFonts } from './theme/useAppFonts';
 export { useNavigationTheme } from './theme/useNavigationTheme';

@@ -5,7 +5,7 @@ import { createDateFormatters, type DateFormatters } from './dateFormatters';
 import { createDurationFormatters, type DurationFormatters } from './durationFormatters';
 import { createNumberFormatters, type NumberFormatters } from './numberFormatters';
 
-export interface Formatters extends DateFormatters, DurationFormatters, NumberFormatters {
+interface Formatters extends DateFormatters, DurationFormatters, NumberFormatters {
   timeZone: string;
 }
 
