@@ -7,7 +7,6 @@ import {
   buildTransitLeg,
   toEpochMs,
   toLatLon,
-  type Offset,
 } from '@test/journeyBuilders';
 import { addGap, addNoise, createTrace, type Trace, type Waypoint } from '@test/positionTraces';
 
