@@ -121,6 +121,11 @@ test('favourites', async ({ app, capture, page }) => {
     .getByRole('heading', { name: 'Favourites' })
     .evaluate((element) => element.scrollIntoView());
   await capture('favourite-cards-offline');
+
+  await app.callApi('DELETE', '/auth/tokens/current');
+  await app.open('/', { isOffline: false });
+  await app.refetchQueries();
+  await capture('session-expired');
 });
 
 test('disruptions', async ({ app, capture, page, simulators }) => {
