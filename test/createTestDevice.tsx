@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { TextInput } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -22,6 +24,11 @@ function DateTimePicker({ value, onChange }: DateTimePickerProps) {
   );
 }
 
+// Web Crypto hashes on the thread pool in real time, which fake timers cannot wait for.
+async function digestSha256(data: Uint8Array) {
+  return Uint8Array.from(createHash('sha256').update(data).digest());
+}
+
 function createSecureStorage() {
   const items = new Map<string, string>();
   return {
@@ -34,7 +41,7 @@ function createSecureStorage() {
 
 export function createTestDevice() {
   return {
-    crypto: webCrypto,
+    crypto: { ...webCrypto, digestSha256 },
     DateTimePicker,
     display: { holdFullBrightness: jest.fn(() => jest.fn()) },
     fileSharing: {
