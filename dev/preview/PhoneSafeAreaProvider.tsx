@@ -26,9 +26,9 @@ function SystemBars(): ReactElement {
           data-time={now.toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' })}
           style={{ fontFamily: tokens.fonts.semibold }}
         />
-        <Icon name={isOffline ? 'airplane' : 'signal-cellular-3'} size={16} customColor="white" />
-        {!isOffline && <Icon name="wifi" size={16} customColor="white" />}
-        <Icon name="battery-80" size={16} customColor="white" />
+        <Icon name={isOffline ? 'airplane' : 'signal-cellular-3'} size={16} customColor="inherit" />
+        {!isOffline && <Icon name="wifi" size={16} customColor="inherit" />}
+        <Icon name="battery-80" size={16} customColor="inherit" />
       </div>
       <div className="home-indicator" />
     </div>

@@ -1,23 +1,48 @@
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import tokens from '@vialo/design-tokens/tokens.json';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
+const MAP_TIMEOUT_MS = 90_000;
 
 // Layout and modal transitions have no completion event.
 const RENDER_DELAY_MS = 400;
+
+type Variant = 'light' | 'dark' | 'fr' | 'fr-320';
 
 export interface CaptureOptions {
   /** Also captures the screen in French, at the normal width and at 320 pt. */
   isMainScreen?: boolean;
 }
 
-async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
-  await page.waitForTimeout(RENDER_DELAY_MS);
-  for (const mapFrame of await page.locator('iframe[title="Map"]:visible').all()) {
-    await mapFrame.contentFrame().locator('#map[aria-busy="false"]').waitFor();
+/** Runs in the browser. */
+async function areMapsIdle(mapFrames: HTMLIFrameElement[], landColor: string): Promise<boolean> {
+  // A map reports itself busy only on the animation frame after an update reaches it.
+  for (let frameCount = 0; frameCount < 4; frameCount++) {
+    await new Promise(requestAnimationFrame);
+    const isIdle = mapFrames.every(
+      ({ contentDocument }) =>
+        contentDocument?.querySelector('#map[aria-busy="false"]') &&
+        contentDocument.documentElement.style.getPropertyValue('--land') === landColor,
+    );
+    if (!isIdle) return false;
   }
+  return true;
+}
+
+async function saveScreenshot(page: Page, name: string, variant: Variant): Promise<void> {
+  const mapFrames = page.locator('iframe[title="Map"]:visible');
+  const { land } = tokens.map[variant === 'dark' ? 'dark' : 'light'];
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  await expect
+    .poll(() => mapFrames.evaluateAll(areMapsIdle, land), {
+      message: `A map in name="${name}" did not finish drawing variant="${variant}"`,
+      intervals: [200],
+      timeout: MAP_TIMEOUT_MS,
+    })
+    .toBe(true);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.${variant}.png`) });
 }
 
