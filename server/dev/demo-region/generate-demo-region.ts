@@ -37,6 +37,7 @@ export async function generateDemoRegion(outputDirectory: string): Promise<strin
     currency: 'EUR',
     center: CITY_CENTER,
     osmPath: OSM_FILE_NAME,
+    mapAttribution: { name: '© Vialo' },
     feeds: feeds.map(({ id, routes }) => ({
       id,
       gtfsPath: id,

@@ -23,11 +23,6 @@ export type ReportProgress = (message: string) => void;
 
 const OUTLYING_RADIUS_METERS = 80_000;
 const BOUNDS_MARGIN_DEGREES = 0.05;
-const OSM_ATTRIBUTION = {
-  name: '© OpenStreetMap contributors',
-  licence: 'ODbL 1.0',
-  url: 'https://www.openstreetmap.org/copyright',
-};
 
 /** A build that fails leaves the files in `outputDirectory` as they were. */
 export async function buildRegion(
@@ -61,7 +56,8 @@ async function assembleRegion(
   osm: OsmExtract | null,
   reportProgress: ReportProgress,
 ): Promise<{ region: Region; report: QualityReport }> {
-  const { feeds, osmPath, basemapPath, ...settings } = config;
+  const { feeds, osmPath, basemapPath, mapAttribution, ...settings } = config;
+  const hasMapData = Boolean(osmPath ?? basemapPath);
   reportProgress('Building the street graph');
   const streets = buildStreetGraph(osm);
 
@@ -77,8 +73,8 @@ async function assembleRegion(
   reportProgress('Indexing addresses and points of interest');
   const region: Region = {
     ...settings,
-    attributions:
-      osmPath || basemapPath ? [OSM_ATTRIBUTION, ...config.attributions] : config.attributions,
+    attributions: hasMapData ? [mapAttribution, ...config.attributions] : config.attributions,
+    mapCredit: hasMapData ? mapAttribution.name : null,
     bounds: getRegionBounds(config.center, timetable.stations),
     timetable,
     streets,

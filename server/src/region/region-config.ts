@@ -31,6 +31,12 @@ export const attributionSchema = z.strictObject({
   url: sourceUrlSchema,
 });
 
+const OSM_ATTRIBUTION = {
+  name: '© OpenStreetMap contributors',
+  licence: 'ODbL 1.0',
+  url: 'https://www.openstreetmap.org/copyright',
+};
+
 const regionConfigSchema = z
   .strictObject({
     name: z.string().min(1),
@@ -56,6 +62,7 @@ const regionConfigSchema = z
         'must have distinct IDs',
       ),
     liveSources: liveSourcesSchema.prefault({}),
+    mapAttribution: attributionSchema.default(OSM_ATTRIBUTION),
     attributions: z.array(attributionSchema).default([]),
   })
   .refine(

@@ -21,6 +21,8 @@ type RegionSettings = Pick<
 export interface Region extends RegionSettings, PlannerData {
   /** The metropolis and its outlying towns, without the distant ends of trains and coaches. */
   bounds: Bounds;
+  /** Null for a region without map data. */
+  mapCredit: string | null;
   geocoding: GeocodingData;
   pointsOfInterest: PointOfInterest[];
   facilities: ReturnType<typeof extractFacilities>;

@@ -1,3 +1,4 @@
+import { compact, zip } from 'es-toolkit';
 import type { NamedLocation } from '../../region/geocoding/geocoding-data.ts';
 import { getDistanceMeters } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
@@ -33,5 +34,8 @@ export function toGeocodingResult(
 function listLineBadges(timetable: Timetable, station: Station): LineSummary[] {
   const lines = station.lineIndexes.flatMap((lineIndex) => timetable.lines[lineIndex] ?? []);
   const linesByBadge = new Map(lines.map((line) => [`${line.mode} ${line.shortName}`, line]));
-  return [...linesByBadge.values()].map(toLineSummary);
+  const badges = [...linesByBadge.values()].map(toLineSummary);
+  // Modes alternate, so that the few badges that fit in a row show each mode.
+  const badgesByMode = station.modes.map((mode) => badges.filter((badge) => badge.mode === mode));
+  return compact(zip(...badgesByMode).flat());
 }

@@ -23,8 +23,17 @@ const geocodingResultSchema = z
 
 export type GeocodingResult = z.infer<typeof geocodingResultSchema>;
 
+// Coercion would read an empty parameter as 0.
+function dropEmptyValue(value: unknown): unknown {
+  return value === '' ? undefined : value;
+}
+
 export const searchQuerySchema = z
-  .object({ query: z.string().max(200), ...latLonQuerySchema.partial().shape })
+  .object({
+    query: z.string().max(200),
+    lat: z.preprocess(dropEmptyValue, latLonQuerySchema.shape.lat.optional()).optional(),
+    lon: z.preprocess(dropEmptyValue, latLonQuerySchema.shape.lon.optional()).optional(),
+  })
   .refine(
     ({ lat, lon }) => (lat === undefined) === (lon === undefined),
     'lat and lon must be given together',

@@ -52,6 +52,7 @@ const transitDetailsSchema = z
     lineId: z.string(),
     color: z.string().nullable().describe('#RRGGBB'),
     direction: z.string(),
+    tripShortName: z.string().nullable().describe('The train or service number'),
     serviceDate: z.iso.date(),
     fromStationId: z.string(),
     toStationId: z.string(),

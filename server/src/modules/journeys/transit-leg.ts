@@ -43,6 +43,7 @@ export function createTransitLeg(
       lineId: line.id,
       color: line.color,
       direction: trip.headsign,
+      tripShortName: trip.tripShortName,
       serviceDate: trip.serviceDate,
       fromStationId: getStationId(board),
       toStationId: getStationId(alight),
