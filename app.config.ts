@@ -30,6 +30,7 @@ const config: ExpoConfig = {
           'Vialo utilise l’appareil photo pour scanner le QR code d’un vélo.',
         NSLocationWhenInUseUsageDescription:
           'Vialo utilise votre position pour calculer vos trajets et afficher ce qui vous entoure.',
+        NSMotionUsageDescription: 'Vialo n’utilise pas vos données de mouvement.',
       },
     },
   },
@@ -79,6 +80,8 @@ const config: ExpoConfig = {
       {
         locationWhenInUsePermission:
           'Vialo uses your location to plan journeys and show what is nearby.',
+        // Never requested, but the App Store rejects a binary that links Core Motion without it.
+        motionUsagePermission: 'Vialo does not use your motion activity.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

@@ -7,4 +7,5 @@ export {
 } from './model/recentLocationsStore';
 export { POI_ICONS } from './model/poiIcons';
 export { useRegionPosition } from './model/useRegionPosition';
+export { useWalkText } from './model/useWalkText';
 export { PositionNotice } from './ui/PositionNotice';

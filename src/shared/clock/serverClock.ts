@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { createStorageOptions } from '../storage';
 
 const OFFSET_TOLERANCE_MS = 500;
 
 export const useClockStore = create<{ offsetMs: number }>()(
   persist(() => ({ offsetMs: 0 }), {
-    name: 'vialo.clock',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...createStorageOptions({ name: 'clock', version: 1 }),
     skipHydration: true,
   }),
 );

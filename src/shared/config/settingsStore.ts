@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { Language } from '../i18n';
+import { createStorageOptions } from '../storage';
 
 export interface Settings {
   language: Language | 'system';
@@ -11,8 +11,7 @@ export interface Settings {
 
 export const useSettingsStore = create<Settings>()(
   persist((): Settings => ({ language: 'system', theme: 'system' }), {
-    name: 'vialo.settings',
-    storage: createJSONStorage(() => AsyncStorage),
+    ...createStorageOptions({ name: 'settings', version: 1 }),
     skipHydration: true,
   }),
 );

@@ -1,1 +1,2 @@
 export { createRecordStore } from './recordStore';
+export { createStorageOptions } from './storageOptions';

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { JourneyLocation } from '@/shared/api';
+import { createStorageOptions } from '@/shared/storage';
 
 const MAX_LOCATION_COUNT = 8;
 
@@ -16,10 +16,10 @@ interface RecentLocationsState {
 }
 
 export const useRecentLocationsStore = create<RecentLocationsState>()(
-  persist((): RecentLocationsState => ({ locations: [] }), {
-    name: 'vialo.recentLocations',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): RecentLocationsState => ({ locations: [] }),
+    createStorageOptions({ name: 'recentLocations', version: 1 }),
+  ),
 );
 
 export function addRecentLocation(location: RecentLocation): void {

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { JourneyEndpoint, TravelTime } from '@/shared/navigation';
+import { createStorageOptions } from '@/shared/storage';
 
 import { isSameEndpoint } from './endpoints';
 
@@ -19,10 +19,10 @@ interface RecentSearchesState {
 }
 
 export const useRecentSearchesStore = create<RecentSearchesState>()(
-  persist((): RecentSearchesState => ({ searches: [] }), {
-    name: 'vialo.recentSearches',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): RecentSearchesState => ({ searches: [] }),
+    createStorageOptions({ name: 'recentSearches', version: 1 }),
+  ),
 );
 
 export function addRecentSearch(search: RecentSearch): void {

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
@@ -18,9 +19,11 @@ interface ModalWindowProps {
 /** A native modal contains the screen reader's focus and receives Android's back button. */
 export function ModalWindow({ isOpen, onClose, children }: ModalWindowProps): ReactElement {
   const { t } = useTranslation('ui');
+  // A native modal would also cover a screen that opens above its own, such as sign-in after a 401.
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -29,6 +29,7 @@ export const common = {
   },
   dateTimePicker: { date: 'Date', time: 'Time' },
   pushChannels: { default: 'Travel alerts', quiet: 'Night-time alerts' },
+  walk: '{{duration}} walk',
   errors: {
     unknown: 'Something went wrong. Please try again.',
     network_error: 'No connection. Check your network and try again.',

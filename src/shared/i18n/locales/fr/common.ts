@@ -32,6 +32,7 @@ export const common: Translation<typeof english> = {
   },
   dateTimePicker: { date: 'Date', time: 'Heure' },
   pushChannels: { default: 'Alertes de trajet', quiet: 'Alertes de nuit' },
+  walk: '{{duration}} à pied',
   errors: {
     unknown: 'Une erreur est survenue. Veuillez réessayer.',
     network_error: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
