@@ -20,6 +20,12 @@ it('favours the centre of the region when no position is given', async () => {
   });
 });
 
+it('reads empty lat and lon parameters as no position', async () => {
+  const [result] = await searchLocations('12 av victor hugo', { lat: '', lon: '' });
+
+  expect(result).toMatchObject({ locality: 'Belrive', distanceMeters: null });
+});
+
 it("favours the traveller's position and gives the distance from it", async () => {
   const [result] = await searchLocations('12 av victor hugo', VALMONT);
 
@@ -33,6 +39,12 @@ it('gives a stop its modes and line badges', async () => {
   expect(result).toMatchObject({ kind: 'stop', name: 'Gare de Belrive' });
   expect(result.modes).toEqual(expect.arrayContaining(['train', 'tram']));
   expect(result.lines).toContainEqual(expect.objectContaining({ shortName: '1', mode: 'tram' }));
+});
+
+it('starts the badges of a stop with one line of each mode', async () => {
+  const [{ lines }] = await searchLocations('gare');
+
+  expect(lines.slice(0, 3).map(({ mode }) => mode)).toEqual(['train', 'tram', 'bus']);
 });
 
 it('gives a stop an ID that the stop route accepts', async () => {

@@ -1,11 +1,20 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useRef, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useContext,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '../layout/ActionBar';
 import { useBottomClearance } from '../layout/useBottomClearance';
-import { SHEET_PROPS } from './sheetProps';
+import { SHEET_PROPS, SheetHandle } from './sheetProps';
 import { useBackButton } from './useBackButton';
 
 /** The height of `MapControls` below the top safe area inset. */
@@ -24,6 +33,25 @@ export function MapControls({ children }: PropsWithChildren): ReactElement {
     >
       {children}
     </View>
+  );
+}
+
+const IsExpandedContext = createContext(false);
+
+/** The content scrolls only in the expanded sheet, and a screen reader cannot drag it there. */
+function HandleButton(): ReactElement {
+  const { t } = useTranslation('ui');
+  const { collapse, expand } = useBottomSheet();
+  const isExpanded = useContext(IsExpandedContext);
+  return (
+    <Pressable
+      role="button"
+      aria-label={t(isExpanded ? 'action.collapseSheet' : 'action.expandSheet')}
+      hitSlop={12}
+      onPress={() => (isExpanded ? collapse() : expand())}
+    >
+      <SheetHandle />
+    </Pressable>
   );
 }
 
@@ -52,9 +80,10 @@ export function MapSheet({
   useBackButton(isExpanded, () => sheetRef.current?.collapse());
 
   return (
-    <>
+    <IsExpandedContext value={isExpanded}>
       <BottomSheet
         {...SHEET_PROPS}
+        handleComponent={HandleButton}
         ref={sheetRef}
         onChange={(index) => setIsExpanded(index > 0)}
         animateOnMount={false}
@@ -79,7 +108,7 @@ export function MapSheet({
           <ActionBar>{footer}</ActionBar>
         </View>
       )}
-    </>
+    </IsExpandedContext>
   );
 }
 

@@ -11,7 +11,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-function SheetHandle(): ReactElement {
+export function SheetHandle(): ReactElement {
   return (
     <View className="items-center py-2">
       <View className="h-1 w-10 rounded-full bg-border-strong" />

@@ -9,6 +9,7 @@ import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { IconButton, IconCircle, ListRow, Span, Text, type IconName } from '@/shared/ui';
 
+import { describeResult } from '../model/resultText';
 import { splitByMatches } from '../model/textMatching';
 
 const MAX_BADGE_COUNT = 3;
@@ -20,10 +21,6 @@ const KIND_ICONS: Record<GeocodingResult['kind'], IconName> = {
   poi: 'map-marker-star',
   town: 'city-variant',
 };
-
-export function describeResult({ address, locality, name }: GeocodingResult): string {
-  return [address, locality !== name && locality].filter(Boolean).join(', ');
-}
 
 interface LocationRowProps {
   result: GeocodingResult;
@@ -50,10 +47,11 @@ export function LocationRow({
     modes: [mainMode],
   } = result;
   const description = describeResult(result);
+  const kindLabel = t(`search.kind.${mainMode === 'train' ? 'station' : kind}`);
   const hasDeparturesButton = hasTimetableLink && kind === 'stop';
   const spokenLabel = joinSpoken([
     name,
-    t(`search.kind.${kind}`),
+    kindLabel,
     description,
     ...lines.slice(0, MAX_BADGE_COUNT).map((line) => getLineLabel(line.mode, line.shortName)),
     distanceMeters !== null && formatSpokenDistance(distanceMeters),
@@ -89,7 +87,7 @@ export function LocationRow({
             <>
               <Text variant="caption" color="text-secondary">
                 {joinDetails([
-                  description || t(`search.kind.${kind}`),
+                  description || kindLabel,
                   distanceMeters !== null && formatDistance(distanceMeters),
                 ])}
               </Text>

@@ -64,6 +64,20 @@ it('lists a picked location as recent until the list is cleared', async () => {
   expect(screen.queryByText('10 rue Georges Clemenceau, Nantes')).not.toBeOnTheScreen();
 });
 
+it.each([
+  ['Nantes', 'To, 3 Rue de la Gare'],
+  ['Rezé', 'To, 3 Rue de la Gare, Rezé'],
+])('labels a picked address in %s as "%s"', async (locality, expected) => {
+  const address = buildGeocodingResult({ kind: 'address', name: '3 Rue de la Gare', locality });
+  mockApi('searchLocations', { results: [address] });
+  const { user, input } = await openSearch();
+  await user.paste(input, '3 rue');
+
+  await user.press(await screen.findByRole('button', { name: /^3 Rue de la Gare/ }));
+
+  expect(screen.getByRole('button', { name: expected })).toBeOnTheScreen();
+});
+
 it('says when nothing matches', async () => {
   mockApi('searchLocations', { results: [] });
   const { user, input } = await openSearch();

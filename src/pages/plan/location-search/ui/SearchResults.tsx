@@ -6,14 +6,15 @@ import { useDebounce } from 'use-debounce';
 
 import { LineBadge, useLineLabel } from '@/entities/line';
 import type { RecentLocation } from '@/entities/location';
-import { useListLines, type GeocodingResult, type LineSummary } from '@/shared/api';
+import { useListLines, useRegion, type LineSummary } from '@/shared/api';
 import { joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { EmptyState, ErrorState, ListCard, ListRow, ListSkeleton } from '@/shared/ui';
 
+import { toRecentLocation } from '../model/resultText';
 import { getFoldedWords } from '../model/textMatching';
 import { useLocationResults } from '../model/useLocationResults';
-import { describeResult, LocationRow } from './LocationRow';
+import { LocationRow } from './LocationRow';
 
 const DEBOUNCE_MS = 150;
 const MAX_LINE_COUNT = 3;
@@ -57,6 +58,7 @@ export function SearchResults({
   onSelect,
 }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('plan');
+  const region = useRegion();
   const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
   const { data: results, error, refetch, isFetching } = useLocationResults(debouncedQuery);
   const { data: lines = [] } = useListLines(
@@ -71,11 +73,6 @@ export function SearchResults({
   );
   // A line that matches only by its terminus is less relevant than the terminus itself.
   const [namedLines, otherLines] = partition(lines, (line) => isNamedByQuery(line, debouncedQuery));
-
-  function selectResult(result: GeocodingResult): void {
-    const { id, lat, lon, name } = result;
-    onSelect({ id, lat, lon, label: name, description: describeResult(result) });
-  }
 
   if (!results) {
     return error ? (
@@ -104,7 +101,7 @@ export function SearchResults({
               result={result}
               query={query}
               hasTimetableLink={hasTimetableLinks}
-              onPress={() => selectResult(result)}
+              onPress={() => onSelect(toRecentLocation(result, region.name))}
             />
           ))}
         </ListCard>

@@ -42,7 +42,14 @@ export const plan = {
     introMessage: 'Type an address, a stop, a place or a town.',
     emptyTitle: 'Nothing found for “{{query}}”',
     emptyMessage: 'Check the spelling, add the town, or choose the place on the map.',
-    kind: { stop: 'Stop', address: 'Address', street: 'Street', poi: 'Place', town: 'Town' },
+    kind: {
+      stop: 'Stop',
+      station: 'Train station',
+      address: 'Address',
+      street: 'Street',
+      poi: 'Place',
+      town: 'Town',
+    },
   },
   map: {
     droppedPin: 'Point on the map',
@@ -96,6 +103,10 @@ export const plan = {
       message:
         'Nothing connects these places within a day of this time. Try another date or a place nearby.',
     },
+    afterTimetable: {
+      title: 'No timetable for this date yet',
+      message: 'Timetables are published up to {{date}}.',
+    },
     onlyDirect: {
       title: 'No public transport for this trip',
       message: 'The options above are the best ways to get there.',
@@ -142,6 +153,7 @@ export const plan = {
     approximate: 'approximate',
     direction: 'to {{direction}}',
     platform: 'Platform {{platform}}',
+    trainNumber: 'Train no. {{number}}',
     nextDepartures: 'Also at {{times}}',
     cancelled: 'Cancelled',
     taxiWait: 'About {{duration}} wait',

@@ -4,6 +4,8 @@ export const ui = {
     cancel: 'Cancel',
     close: 'Close',
     dismiss: 'Dismiss',
+    expandSheet: 'Expand the panel',
+    collapseSheet: 'Collapse the panel',
     retry: 'Try again',
     decrease: 'Decrease {{label}}',
     increase: 'Increase {{label}}',

@@ -46,7 +46,14 @@ export const plan: Translation<typeof english> = {
     introMessage: 'Saisissez une adresse, un arrêt, un lieu ou une commune.',
     emptyTitle: 'Aucun résultat pour « {{query}} »',
     emptyMessage: 'Vérifiez l’orthographe, ajoutez la commune ou choisissez le lieu sur la carte.',
-    kind: { stop: 'Arrêt', address: 'Adresse', street: 'Rue', poi: 'Lieu', town: 'Commune' },
+    kind: {
+      stop: 'Arrêt',
+      station: 'Gare',
+      address: 'Adresse',
+      street: 'Rue',
+      poi: 'Lieu',
+      town: 'Commune',
+    },
   },
   map: {
     droppedPin: 'Point sur la carte',
@@ -103,6 +110,10 @@ export const plan: Translation<typeof english> = {
       message:
         'Rien ne relie ces lieux à moins d’un jour de cet horaire. Essayez une autre date ou un lieu proche.',
     },
+    afterTimetable: {
+      title: 'Pas encore d’horaires à cette date',
+      message: 'Les horaires sont publiés jusqu’au {{date}}.',
+    },
     onlyDirect: {
       title: 'Pas de transport en commun pour ce trajet',
       message: 'Les options ci-dessus sont les meilleures pour y aller.',
@@ -142,7 +153,7 @@ export const plan: Translation<typeof english> = {
     partial: 'Dès {{amount}}',
     partialHint: 'Cette estimation est partielle : Vialo ne connaît pas le tarif de chaque étape.',
     roundTripHint:
-      'L’autopartage est estimé en aller-retour : la voiture se rend à la même station.',
+      'L’autopartage est estimé en aller-retour : vous ramenez la voiture à sa station.',
   },
   leg: {
     walk: '{{duration}} à pied',
@@ -150,6 +161,7 @@ export const plan: Translation<typeof english> = {
     approximate: 'approximatif',
     direction: 'vers {{direction}}',
     platform: 'Quai {{platform}}',
+    trainNumber: 'Train n° {{number}}',
     nextDepartures: 'Aussi à {{times}}',
     cancelled: 'Supprimé',
     taxiWait: 'Environ {{duration}} d’attente',

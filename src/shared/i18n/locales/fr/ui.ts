@@ -7,6 +7,8 @@ export const ui: Translation<typeof english> = {
     cancel: 'Annuler',
     close: 'Fermer',
     dismiss: 'Fermer',
+    expandSheet: 'Agrandir le panneau',
+    collapseSheet: 'Réduire le panneau',
     retry: 'Réessayer',
     decrease: 'Diminuer : {{label}}',
     increase: 'Augmenter : {{label}}',
