@@ -65,7 +65,7 @@ export function useTicketSync(): void {
       // If the user then stays signed in, the next screen with tickets fetches the rotated seeds.
       await queryClient.invalidateQueries({ ...WALLET_FILTER, refetchType: 'none' });
       try {
-        await releaseTickets();
+        await releaseTickets({ opensSignIn: false });
       } catch (error) {
         setIsReleased(false);
         throw error;

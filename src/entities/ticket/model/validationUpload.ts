@@ -29,7 +29,7 @@ export function usePendingValidations(): LocalValidation[] {
 export async function uploadPendingValidation(validation: LocalValidation): Promise<void> {
   const { id, ticketId, validatedAt } = validation;
   try {
-    await uploadValidation(ticketId, { id, validatedAt });
+    await uploadValidation(ticketId, { id, validatedAt }, { opensSignIn: false });
   } catch (error) {
     if (!FINAL_REFUSAL_CODES.some((code) => hasErrorCode(error, code))) throw error;
     return validationStore.removeRecords((record) => record.id === id);

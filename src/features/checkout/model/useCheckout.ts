@@ -3,7 +3,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { getErrorMessage, type ApiError } from '@/shared/api';
-import { useRequireSignIn } from '@/shared/auth';
 import { useDeviceServices } from '@/shared/device';
 import { triggerHaptic } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
@@ -53,7 +52,6 @@ export function useCheckout<Name extends OperationName>(
   const { crypto } = useDeviceServices();
   const context = useOperationContext();
   const navigation = useAppNavigation();
-  const requireSignIn = useRequireSignIn();
   const paymentOptions = usePaymentOptions({ allowsStatement: operationName !== 'payBalance' });
   // The key changes only with a definitive outcome, so at most one attempt is ever executed.
   const [idempotencyKey, setIdempotencyKey] = useState(() => crypto.createUuid());
@@ -69,8 +67,7 @@ export function useCheckout<Name extends OperationName>(
   const handleError = useEffectEvent((error: ApiError) => {
     setIdempotencyKey(crypto.createUuid());
     triggerHaptic('error');
-    if (error.status === 401) requireSignIn('expired');
-    else if (error.status === 402) navigation.navigate('PayBalance');
+    if (error.status === 402) navigation.navigate('PayBalance');
     else {
       setRefusal(error);
       AccessibilityInfo.announceForAccessibility(getErrorMessage(error));

@@ -13,7 +13,7 @@ async function downloadPdf(statementId: string): Promise<Uint8Array<ArrayBuffer>
   const body: unknown = await getStatementPdf(
     statementId,
     { language: getLanguage() },
-    { responseType: 'arraybuffer' },
+    { responseType: 'arraybuffer', opensSignIn: true },
   );
   return new Uint8Array(body as ArrayBuffer);
 }
