@@ -72,7 +72,7 @@ test('car', async ({ app, page, simulators, capture }) => {
   await simulators.setFault('partners', PARTNER_DELAY);
   await pressButton(page, 'Book a car');
   await capture('car-loading');
-  await page.getByText('Renault Zoe').waitFor();
+  await page.getByRole('radio').first().waitFor();
   await capture('car-booking', { isMainScreen: true });
   await pressButton(page, 'Confirm booking');
   await capture('car-licence');
@@ -129,7 +129,7 @@ test('taxi', async ({ app, page, simulators, capture }) => {
   await pressButton(page, 'Yes, cancel');
   await getHeading(page, 'A driver has just been assigned').waitFor();
   await capture('taxi-cancellation-fee');
-  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Keep my booking');
   await capture('taxi-on-the-way', { isMainScreen: true });
   await pressButton(page, 'Minimise');
   await app.openTab('Plan');

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -79,7 +80,11 @@ export function CarBookingPage({
               onPress: () => stationChoice.setIsSheetOpen(true),
             },
           }}
-          renderOffers={(offers) => offers.map(renderCar)}
+          renderOffers={(offers) =>
+            partition(offers, ({ isAvailable }) => isAvailable)
+              .flat()
+              .map(renderCar)
+          }
         />
       )}
       {selectedOffer && <PaymentChoice checkout={checkout} />}

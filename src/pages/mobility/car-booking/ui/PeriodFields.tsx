@@ -30,7 +30,7 @@ export function PeriodFields({ period, error, onChange }: PeriodFieldsProps): Re
   }
 
   return (
-    <View className="-mb-3">
+    <View className="-mb-2">
       <View className="flex-row gap-2.5">
         {FIELDS.map((field) => (
           <Card

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRideTimeText } from '@/entities/mobility-session';
-import { CheckoutButton, PaymentChoiceRow, type Checkout } from '@/features/checkout';
+import { CheckoutButton, type Checkout } from '@/features/checkout';
 import type { Offer } from '@/shared/api';
 import { joinDetails, useFormatters } from '@/shared/lib';
 import { ActionBar } from '@/shared/ui';
@@ -41,7 +41,6 @@ export function BookingFooter({ checkout, offer }: BookingFooterProps): ReactEle
 
   return (
     <ActionBar summary={offer && getSummary(offer)}>
-      {offer && <PaymentChoiceRow checkout={checkout} />}
       <CheckoutButton
         checkout={checkout}
         label={t('carpool.book')}

@@ -10,7 +10,7 @@ import {
   useOffers,
   useRideLocations,
 } from '@/features/book-ride';
-import { useCheckout } from '@/features/checkout';
+import { PaymentChoice, useCheckout } from '@/features/checkout';
 import { EndpointFields, useEndpointForm } from '@/features/search-journeys';
 import { useRegion } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
@@ -51,7 +51,7 @@ export function CarpoolBookingPage({
         <EndpointFields form={form} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <DepartureChip departAt={startAt} onChange={setStartAt} />
-          <View className="min-w-[184px]">
+          <View className="min-w-[190px]">
             <Stepper
               label={t('carpool.seats')}
               value={seatCount}
@@ -105,6 +105,7 @@ export function CarpoolBookingPage({
           }
         />
       )}
+      {selectedOffer && <PaymentChoice checkout={checkout} />}
     </Screen>
   );
 }

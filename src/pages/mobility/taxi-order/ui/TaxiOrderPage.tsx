@@ -1,6 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { PositionNotice } from '@/entities/location';
 import { getRideMap, RideScreen, useRideTimeText } from '@/entities/mobility-session';
@@ -90,7 +91,11 @@ export function TaxiOrderPage({ route: { params = {} } }: ScreenProps<'TaxiOrder
       {!form.from && <PositionNotice />}
       {form.from && form.to && !form.hasSameEndpoints && <TaxiQuote query={query} offer={offer} />}
       {offer && params.departAt && <EarlyPickupNotice offer={offer} departAt={params.departAt} />}
-      {offer && <PaymentChoiceRow checkout={checkout} />}
+      {offer && (
+        <View className="-my-1.5">
+          <PaymentChoiceRow checkout={checkout} />
+        </View>
+      )}
       {offer && offer.cancellationFeeCents > 0 && (
         <Text variant="caption" color="text-secondary">
           {t('taxi.feeRule', { fee: formatMoney(offer.cancellationFeeCents) })}

@@ -66,7 +66,7 @@ export const mobility = {
     emptyMessage: 'Another station nearby may have some.',
     atStation: 'At {{station}}',
     farAway: 'This bike is {{distance}} away',
-    farAwayHint: 'It unlocks straight away, so wait until you’re next to it.',
+    farAwayHint: 'Unlock it only when you’re next to it.',
     tariff: {
       base: 'Unlocking',
       interval: 'Every {{duration}} started',
@@ -212,7 +212,7 @@ export const mobility = {
     feeMessage: 'Cancelling now costs {{fee}}.',
     confirmFree: 'Yes, cancel',
     confirmFee: 'Cancel and pay {{fee}}',
-    keep: 'Keep it',
+    keep: 'Keep my booking',
   },
   summary: {
     completed: {
