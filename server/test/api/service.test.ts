@@ -12,6 +12,8 @@ describe('service routes', () => {
     expect((await app.inject('/region')).json()).toMatchObject({
       name: 'Belrive',
       timeZone: 'Europe/Paris',
+      mapCredit: '© Vialo',
+      lastServiceDate: '2099-12-31',
       limits: { carLeadTimeMin: 15 },
     });
   });

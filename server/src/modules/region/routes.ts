@@ -2,9 +2,8 @@ import { z } from 'zod';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { latLonSchema } from '../../http/schemas.ts';
 import { attributionSchema } from '../../region/region-config.ts';
+import { formatServiceDate } from '../../routing/timetable/calendar.ts';
 import type { AppContext } from '../context.ts';
-import { DEFAULT_PREFERENCES } from '../../routing/planner/preferences.ts';
-import { preferencesSchema } from '../journeys/schemas.ts';
 import { listPartnerServices } from '../offers/partners.ts';
 import { mobilityServiceSchema } from '../offers/schemas.ts';
 import { LIMITS } from './limits.ts';
@@ -19,8 +18,9 @@ const regionSchema = z
       .object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() })
       .describe('The area with streets or stops. A position outside it is outside the region'),
     attributions: z.array(attributionSchema),
+    mapCredit: z.string().nullable().describe('Shown on every map'),
     services: z.array(mobilityServiceSchema).describe('The services that have a partner'),
-    defaultPreferences: preferencesSchema,
+    lastServiceDate: z.iso.date().describe('The last date that any feed covers'),
     limits: z.object({
       minWalkMin: z.int(),
       maxWalkMin: z.int(),
@@ -53,8 +53,11 @@ export function registerRegionRoutes(
       center: region.center,
       bounds: region.bounds,
       attributions: region.attributions,
+      mapCredit: region.mapCredit,
       services: listPartnerServices({ gateways }),
-      defaultPreferences: DEFAULT_PREFERENCES,
+      lastServiceDate: formatServiceDate(
+        Math.max(...region.timetable.feeds.map((feed) => feed.lastServiceDay)),
+      ),
       limits: { ...LIMITS, creditLimitCents: config.CREDIT_LIMIT_CENTS },
     }),
   );
