@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { refreshCaches } from '../../src/background-work.ts';
 import { ApiError, sendProblem } from '../../src/http/problem.ts';
 import { isoDateTimeSchema } from '../../src/http/schemas.ts';
-import { createJobWorkers } from '../../src/modules/jobs.ts';
+import { enqueueScheduledJobs } from '../run-jobs.ts';
 import type { DevelopmentStack } from '../start-stack.ts';
 import { registerConsolePage } from './console/console-page.tsx';
 import { faultSchema } from './fault-switches.ts';
@@ -31,7 +31,7 @@ export function buildConsoleApp(stack: DevelopmentStack): FastifyInstance {
     // Live data would otherwise be stale at the new time until the next poll.
     await stack.simulators.ingest.pushAll();
     await refreshCaches(stack.context);
-    await enqueueScheduledJobs(stack);
+    await enqueueScheduledJobs(stack.context);
     return { time: stack.clock.now() };
   });
 
@@ -74,11 +74,4 @@ export function buildConsoleApp(stack: DevelopmentStack): FastifyInstance {
   }
   registerConsolePage(app, stack);
   return app;
-}
-
-/** pg-boss schedules follow the real clock, so a change of the injected clock triggers them here. */
-async function enqueueScheduledJobs({ context }: DevelopmentStack): Promise<void> {
-  for (const worker of createJobWorkers(context)) {
-    if (worker.cron) await context.jobQueue.send(worker.name);
-  }
 }

@@ -27,9 +27,10 @@ async function startPushJob(fault) {
   return pushToken;
 }
 
-it('answers a request in progress before it exits on SIGTERM', async () => {
+it('finishes the request and the job in progress before it exits on SIGTERM', async () => {
   const server = await startServer();
   const { headers } = await createCustomer(testApp);
+  await startPushJob({ mode: 'delay', delayMs: 4000 });
   faults.set('payments', { mode: 'delay', delayMs: 2000, requestCount: 1 });
   const response = sendHttpRequest(server, 'POST', '/tickets', {
     headers: { ...headers, 'idempotency-key': randomUUID() },
@@ -40,14 +41,6 @@ it('answers a request in progress before it exits on SIGTERM', async () => {
   expect(await server.stop('SIGTERM')).toBe(0);
 
   expect((await response).status).toBe(201);
-});
-
-it('completes a job in progress before it exits on SIGTERM', async () => {
-  const server = await startServer();
-  await startPushJob({ mode: 'delay', delayMs: 2000 });
-
-  expect(await server.stop('SIGTERM')).toBe(0);
-
   expect(await context.jobQueue.findJobs(pushBatchQueue.name)).toMatchObject([
     { state: 'completed' },
   ]);

@@ -10,7 +10,7 @@ export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 export async function spawnServer(
   nodeArguments: string[],
   environment: NodeJS.ProcessEnv,
-  onLogEntry?: (entry) => void,
+  onLogEntry?: (entry: { level: number; msg: string }) => void,
 ) {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
