@@ -37,6 +37,19 @@ it('selects the translation of each language, else the untagged one', () => {
   expect(convertWith({ title }).title).toEqual({ en: 'Works', fr: 'Travaux' });
 });
 
+it('prefers English to another foreign language', () => {
+  const title = [
+    { language: 'de', text: 'Bauarbeiten' },
+    { language: 'en', text: 'Works' },
+  ];
+
+  expect(convertWith({ title }).title.fr).toBe('Works');
+});
+
+it('removes NUL characters', () => {
+  expect(convertWith({ title: [{ language: null, text: 'Works\0' }] }).title.en).toBe('Works');
+});
+
 it('converts HTML to text with its line breaks', () => {
   const text = '<h4>Lundi</h4><p><strong>&gt; Nord</strong><br>- arrêt fermé</p><p>&nbsp;</p>';
 

@@ -46,12 +46,14 @@ function readContent(alert: ServiceAlert): AlertContent {
 }
 
 function selectText(translations: ServiceAlert['title'], language: Language): string {
+  const findTranslation = (tag: Language): (typeof translations)[number] | undefined =>
+    translations.find((candidate) => candidate.language?.toLowerCase().split('-')[0] === tag);
   const translation =
-    translations.find(
-      (candidate) => candidate.language?.toLowerCase().split('-')[0] === language,
-    ) ??
+    findTranslation(language) ??
     translations.find((candidate) => candidate.language === null) ??
+    findTranslation('en') ??
     translations[0];
-  const text = translation?.text ?? '';
+  // PostgreSQL cannot store NUL, and all alerts are recorded in one statement.
+  const text = translation?.text.replaceAll('\0', '').toWellFormed() ?? '';
   return (HTML_PATTERN.test(text) ? convertHtml(text) : text).replace(/\n\s*\n/g, '\n\n').trim();
 }
