@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, min, subMonths } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { maxBy } from 'es-toolkit';
+import { maxBy, upperFirst } from 'es-toolkit';
 import { payments } from '../../src/db/schema/payments.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { findOrCreateUser } from '../../src/modules/account/users.ts';
@@ -81,7 +81,7 @@ async function seedFavourites(context: AppContext, userId: string): Promise<void
   await saveFavourite(context, userId, {
     kind: 'line',
     refId: line.id,
-    label: line.shortName,
+    label: `${upperFirst(line.mode)} ${line.shortName}`,
     notify: true,
   });
 }
