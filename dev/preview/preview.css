@@ -13,7 +13,6 @@ textarea {
   display: flex;
   flex-direction: column;
   justify-content: space-between;
-  color: gray;
   pointer-events: none;
 }
 .status-bar {
@@ -38,22 +37,6 @@ textarea {
   margin: 0 auto 7px;
   border-radius: 3px;
   background: currentColor;
-}
-
-/* expo-status-bar does nothing in a browser, so the backdrop's brightness selects black or white. */
-@supports (-webkit-mask-clip: text) {
-  .system-bars {
-    --threshold: grayscale(1) brightness(0.8) contrast(100) invert(1);
-    color: transparent;
-  }
-  .status-bar {
-    backdrop-filter: blur(4px) var(--threshold);
-    -webkit-mask-image: linear-gradient(black, black);
-    -webkit-mask-clip: text;
-  }
-  .home-indicator {
-    backdrop-filter: var(--threshold);
-  }
 }
 
 .desktop-preview {
