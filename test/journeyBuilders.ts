@@ -70,6 +70,7 @@ export function buildTransitLeg(
     lineId: `naolib:${overrides.line ?? '1'}`,
     color: '#007A45',
     direction: 'Beaujoire',
+    tripShortName: null,
     serviceDate: '2027-03-16',
     fromStationId: `naolib:${leg.fromName}`,
     toStationId: `naolib:${leg.toName}`,

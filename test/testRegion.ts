@@ -10,12 +10,8 @@ export const testRegion: Region = {
   bounds: { south: 46.9, west: -2.1, north: 47.5, east: -1.1 },
   attributions: [],
   services: ['bike', 'car', 'taxi', 'carpool'],
-  defaultPreferences: {
-    modes: ['transit', 'train', 'bike', 'car', 'taxi', 'carpool', 'walk'],
-    maxWalkMin: 15,
-    optimize: 'fastest',
-    stepFree: false,
-  },
+  mapCredit: '© OpenStreetMap contributors',
+  lastServiceDate: '2027-06-30',
   limits: {
     minWalkMin: 5,
     maxWalkMin: 30,

@@ -1,6 +1,5 @@
+import { DEFAULT_PREFERENCES } from '@/entities/preferences';
 import type { User } from '@/shared/api';
-
-import { testRegion } from './testRegion';
 
 export const TEST_TOKEN = 'test-token';
 
@@ -9,7 +8,7 @@ export const testUser: User = {
   email: 'camille@example.org',
   displayName: '',
   language: 'en',
-  preferences: testRegion.defaultPreferences,
+  preferences: DEFAULT_PREFERENCES,
   paymentMethodId: null,
   postpaidEnabled: false,
   createdAt: '2027-01-04T09:00:00+01:00',

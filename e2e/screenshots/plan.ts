@@ -32,6 +32,9 @@ test('plan form', async ({ app, page, capture }) => {
 
 test('location search', async ({ app, page, simulators, capture }) => {
   await app.open('/plan');
+  await page.getByRole('button', { name: /^To,/ }).click();
+  await capture('search-first-use');
+  await page.getByRole('button', { name: 'Back' }).click();
   await pickLocation(page, 'To', '12 Avenue Jean Moulin');
   await pickLocation(page, 'To', 'Grand Théâtre');
   await page.getByRole('button', { name: /^To,/ }).click();
@@ -66,10 +69,8 @@ test('results and detail', async ({ app, page, capture }) => {
     .getByRole('button', { name: /^\d+ stops/ })
     .first()
     .click();
-  await page.mouse.move(195, 364);
-  await page.mouse.down();
-  await page.mouse.move(195, 60, { steps: 10 });
-  await page.mouse.up();
+  await page.getByRole('button', { name: 'Expand the panel' }).click();
+  await page.getByRole('button', { name: 'Collapse the panel' }).waitFor();
   await capture('detail-expanded');
 
   await page.getByRole('button', { name: 'Back' }).click();
@@ -80,12 +81,28 @@ test('results and detail', async ({ app, page, capture }) => {
   await app.setDeviceState({ isOffline: true });
   await app.refetchQueries();
   await capture('results-offline');
+  await openJourneyWithChange(page);
+  await capture('detail-offline');
+});
+
+test('date after the timetable', async ({ app, page, capture }) => {
+  const path = getJourneyPath(LOCATIONS.north, LOCATIONS.stadium);
+  await app.open(`${path}&dateTime=2100-02-01T08:00:00Z`);
+  await page.getByText('No timetable for this date yet').waitFor();
+  await capture('results-after-timetable');
 });
 
 test('results states', async ({ app, page, simulators, capture }) => {
   await app.open(getJourneyPath(LOCATIONS.south, LOCATIONS.otherCity));
   await getJourneyCards(page).first().waitFor();
   await capture('results-train');
+  await page
+    .getByRole('button', { name: /^Leave at.* Train/ })
+    .first()
+    .click();
+  await page.getByRole('button', { name: 'Expand the panel' }).click();
+  await capture('detail-train');
+  await page.getByRole('button', { name: 'Back' }).click();
 
   await toggleModes(page, ['Bus and tram', 'Train', 'Bike', 'Shared car', 'Taxi', 'Carpool']);
   await page.getByRole('button', { name: 'Allow more modes' }).waitFor();

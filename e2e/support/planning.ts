@@ -14,7 +14,7 @@ export const LOCATIONS = {
   north: '47.02806,2.00641,120 Avenue de la Liberté',
   south: '46.99180,2.00674,12 Avenue Jean Moulin',
   stadium: '46.99352,2.03236,Stade',
-  otherCity: '47.04562,2.24910,12 Avenue Victor Hugo',
+  otherCity: '47.04562,2.24910,12 Avenue Victor Hugo, Valmont',
 };
 
 export function getJourneyPath(from: string, to: string): string {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useRegion } from '../api';
 import { useDeviceServices } from '../device';
 import { addAlpha } from '../lib';
 import { Button, Text, useTheme } from '../ui';
@@ -27,6 +28,7 @@ export function MapView({
   ...handlers
 }: MapViewProps): ReactElement {
   const { t } = useTranslation('map');
+  const { mapCredit } = useRegion();
   const { scheme } = useTheme();
   const { WebView } = useDeviceServices().mapHost;
   const layers = {
@@ -56,18 +58,20 @@ export function MapView({
       ) : (
         <WebView key={webViewKey} {...webViewProps} />
       )}
-      <View
-        className="absolute left-3 rounded px-1"
-        style={{
-          bottom: padding.bottom + 6,
-          backgroundColor: addAlpha(landColor, 0.8),
-          pointerEvents: 'none',
-        }}
-      >
-        <Text variant="micro" weight="regular" color="text-secondary" maxFontSizeMultiplier={1.2}>
-          {t('attribution')}
-        </Text>
-      </View>
+      {mapCredit !== null && (
+        <View
+          className="absolute left-3 rounded px-1"
+          style={{
+            bottom: padding.bottom + 6,
+            backgroundColor: addAlpha(landColor, 0.8),
+            pointerEvents: 'none',
+          }}
+        >
+          <Text variant="micro" weight="regular" color="text-secondary" maxFontSizeMultiplier={1.2}>
+            {mapCredit}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

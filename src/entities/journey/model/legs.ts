@@ -1,11 +1,9 @@
 import { differenceInSeconds } from 'date-fns';
 
-import { getLineFill, getModeColor } from '@/entities/line/@x/journey';
+import { getLineFill, getLineStroke } from '@/entities/line/@x/journey';
 import type { Leg } from '@/shared/api';
-import { getContrastRatio, getDelayMinutes } from '@/shared/lib';
+import { getDelayMinutes } from '@/shared/lib';
 import type { Theme } from '@/shared/ui';
-
-const MIN_STROKE_CONTRAST = 2.2;
 
 export function isRide(leg: Leg): boolean {
   return leg.mode !== 'walk';
@@ -20,12 +18,8 @@ export function getLegFill(leg: Leg): string {
   return getLineFill(leg.mode, leg.transit?.color);
 }
 
-/** The colour of a leg drawn as a line. A navy or black one would vanish in the dark theme. */
-export function getLegStroke(leg: Leg, { scheme, colors }: Theme): string {
-  const fill = getLegFill(leg);
-  const isTooDark =
-    scheme === 'dark' && getContrastRatio(fill, colors.surface) < MIN_STROKE_CONTRAST;
-  return isTooDark ? colors[getModeColor(leg.mode)] : fill;
+export function getLegStroke(leg: Leg, theme: Theme): string {
+  return getLineStroke(leg.mode, leg.transit?.color, theme);
 }
 
 /** Null without live data. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getModeIcon } from '@/entities/line/@x/journey';
+import { getBadgeStyle, getModeIcon } from '@/entities/line/@x/journey';
 import type { Leg } from '@/shared/api';
 import { getReadableTextColor } from '@/shared/lib';
 import { Icon, Text, useTheme } from '@/shared/ui';
@@ -11,7 +11,8 @@ import { getLegFill, getLegMinutes, isRide } from '../model/legs';
 const MIN_VISIBLE_WALK_MINUTES = 2;
 
 function LegSegment({ leg, isCompleted }: { leg: Leg; isCompleted: boolean }): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const minutes = getLegMinutes(leg);
   const isFilled = isRide(leg) && !isCompleted;
   const fill = isFilled ? getLegFill(leg) : colors['surface-muted'];
@@ -19,7 +20,10 @@ function LegSegment({ leg, isCompleted }: { leg: Leg; isCompleted: boolean }): R
   return (
     <View
       className="min-h-7 max-w-full flex-row items-center gap-0.5 rounded-lg pl-1 pr-1.5"
-      style={{ flexGrow: minutes, backgroundColor: fill }}
+      style={[
+        { flexGrow: minutes },
+        isFilled ? getBadgeStyle(fill, theme) : { backgroundColor: fill },
+      ]}
     >
       <Icon
         name={isCompleted ? 'check' : getModeIcon(leg.mode)}

@@ -33,7 +33,13 @@ export function TransitLegDetails({
   const minutes = getLegMinutes(leg);
   const stopCount = t('leg.stops', { count: transit.intermediateStops.length + 1 });
   const direction = t('leg.direction', { direction: transit.direction });
-  const hasBadges = transit.fromPlatform !== null || transit.isTightChange || showsAccessibility;
+  // Station boards show the train's number, while its line name can be an internal code.
+  const trainNumber = leg.mode === 'train' ? transit.tripShortName : null;
+  const hasBadges =
+    trainNumber !== null ||
+    transit.fromPlatform !== null ||
+    transit.isTightChange ||
+    showsAccessibility;
 
   return (
     <View className="gap-1.5 pt-1.5">
@@ -50,6 +56,7 @@ export function TransitLegDetails({
           {transit.fromPlatform !== null && (
             <Badge tone="brand" label={t('leg.platform', { platform: transit.fromPlatform })} />
           )}
+          {trainNumber !== null && <Badge label={t('leg.trainNumber', { number: trainNumber })} />}
           {transit.isTightChange && (
             <Badge tone="warning" icon="run-fast" label={t('journey.tightChange')} />
           )}

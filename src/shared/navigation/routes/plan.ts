@@ -26,6 +26,7 @@ export type PlanRoutes = {
     /** The `dataUpdatedAt` of the query that returned the journey. Defaults to now. */
     updatedAt?: number;
     isFromCurrentPosition?: boolean;
+    isToCurrentPosition?: boolean;
   };
   /** The unvalidated query parameters of a `vialo://journey` link. */
   SharedJourney: Record<string, string> | undefined;

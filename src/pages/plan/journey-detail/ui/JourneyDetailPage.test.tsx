@@ -1,14 +1,20 @@
 import { screen } from '@testing-library/react-native';
+import tokens from '@vialo/design-tokens/tokens.json';
 import { Share } from 'react-native';
 
 import { DEFAULT_PREFERENCES, setPreferences } from '@/entities/preferences';
 import { advanceTime, mockApi, mockApiProblem, renderApp } from '@test';
-import { buildBikeJourney, buildTramJourney, toDateTime } from '@test/journeyBuilders';
+import {
+  buildBikeJourney,
+  buildGeocodingResult,
+  buildTramJourney,
+  toDateTime,
+} from '@test/journeyBuilders';
 import { buildTicket, mockWallet } from '@test/walletBuilders';
 
-async function renderDetail(journey = buildTramJourney(), isFromCurrentPosition = false) {
+async function renderDetail(journey = buildTramJourney(), params = {}) {
   const view = await renderApp({
-    route: { name: 'JourneyDetail', params: { journey, isFromCurrentPosition } },
+    route: { name: 'JourneyDetail', params: { journey, ...params } },
   });
   await screen.findByRole('button', { name: 'Start' });
   return view;
@@ -24,13 +30,25 @@ it('draws walks dotted and rides in the colour of their line', async () => {
   ]);
 });
 
-it('shows the platform and direction of a train', async () => {
+it('draws a white line in the colour of its mode', async () => {
+  const { device } = await renderDetail(buildTramJourney({}, { color: '#FFFFFF' }));
+
+  expect(device.mapHost.getState()?.routes[1]).toMatchObject({
+    color: tokens.colors.light.success,
+  });
+});
+
+it('shows the platform, number and direction of a train', async () => {
   await renderDetail(
-    buildTramJourney({ mode: 'train', line: 'TER' }, { fromPlatform: '6', direction: 'Angers' }),
+    buildTramJourney(
+      { mode: 'train', line: 'TER' },
+      { fromPlatform: '6', direction: 'Angers', tripShortName: '857204' },
+    ),
   );
 
   expect(screen.getByLabelText('Train TER to Angers')).toBeOnTheScreen();
   expect(screen.getByText('Platform 6')).toBeOnTheScreen();
+  expect(screen.getByText('Train no. 857204')).toBeOnTheScreen();
 });
 
 it('expands the intermediate stops', async () => {
@@ -119,22 +137,30 @@ it.each([
 });
 
 describe('sharing', () => {
-  async function shareJourney(isFromCurrentPosition: boolean) {
+  async function shareJourney(params = {}) {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-    const { user } = await renderDetail(buildTramJourney(), isFromCurrentPosition);
+    const { user } = await renderDetail(buildTramJourney(), params);
     await user.press(screen.getByRole('button', { name: 'Share this journey' }));
     return share.mock.lastCall?.[0].message;
   }
 
   it('sends the rides as text, with a link', async () => {
-    const message = await shareJourney(false);
+    const message = await shareJourney();
 
     expect(message).toContain('08:50 Tram 1: Chantiers Navals → Gare Nord');
     expect(message).toContain('vialo://journey?from=47.21160,-1.55590,12%20rue');
   });
 
+  it('names a destination at the current position by its address', async () => {
+    mockApi('reverseGeocode', { result: buildGeocodingResult({ name: '7 Rue Santeuil' }) });
+
+    const message = await shareJourney({ isToCurrentPosition: true });
+
+    expect(message).toContain('My journey to 7 Rue Santeuil');
+  });
+
   it('leaves the current position out of the link', async () => {
-    expect(await shareJourney(true)).toMatch(
+    expect(await shareJourney({ isFromCurrentPosition: true })).toMatch(
       /vialo:\/\/journey\?to=[^&]+&dateTime=[^&]+&timeMode=arrive_by$/,
     );
   });

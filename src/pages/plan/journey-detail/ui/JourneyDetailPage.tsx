@@ -20,6 +20,7 @@ import { getRouteBounds, MapView } from '@/shared/map';
 import type { ScreenProps } from '@/shared/navigation';
 import { IconButton, MAP_CONTROLS_HEIGHT, MapControls, MapSheet, Notice } from '@/shared/ui';
 
+import { useNamedDestination } from '../model/useNamedDestination';
 import { useRefreshedJourney } from '../model/useRefreshedJourney';
 import { useShareJourney } from '../model/useShareJourney';
 import { JourneyFacts } from './JourneyFacts';
@@ -32,7 +33,12 @@ export function JourneyDetailPage({
   route,
   navigation,
 }: ScreenProps<'JourneyDetail'>): ReactElement {
-  const { journey: plannedJourney, updatedAt, isFromCurrentPosition = false } = route.params;
+  const {
+    journey: plannedJourney,
+    updatedAt,
+    isFromCurrentPosition = false,
+    isToCurrentPosition = false,
+  } = route.params;
   const { t } = useTranslation(['plan', 'ui']);
   const insets = useSafeAreaInsets();
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
@@ -43,7 +49,8 @@ export function JourneyDetailPage({
     plannedJourney,
     updatedAt,
   );
-  const shareJourney = useShareJourney(journey, isFromCurrentPosition);
+  const to = useNamedDestination(journey.to, isToCurrentPosition);
+  const shareJourney = useShareJourney({ ...journey, to }, isFromCurrentPosition);
   const getLegAction = useLegAction();
   const firstAction = journey.legs.map(getLegAction).find(Boolean);
   const layers = useJourneyLayers(plannedJourney);
@@ -73,10 +80,7 @@ export function JourneyDetailPage({
           />
           <FavouriteStar
             variant="floating"
-            favourite={createJourneyFavourite(
-              isFromCurrentPosition ? null : journey.from,
-              journey.to,
-            )}
+            favourite={createJourneyFavourite(isFromCurrentPosition ? null : journey.from, to)}
           />
         </View>
       </MapControls>
@@ -86,11 +90,14 @@ export function JourneyDetailPage({
       >
         <View className="flex-row flex-wrap items-center gap-3 pb-1">
           <JourneySummary journey={journey} />
-          <StartTripButton
-            journey={journey}
-            ageMs={ageMs}
-            variant={firstAction ? 'secondary' : 'primary'}
-          />
+          {/* Fills its line when it wraps below the summary. */}
+          <View className="grow">
+            <StartTripButton
+              journey={journey}
+              ageMs={ageMs}
+              variant={firstAction ? 'secondary' : 'primary'}
+            />
+          </View>
         </View>
         {problem && (
           <Notice

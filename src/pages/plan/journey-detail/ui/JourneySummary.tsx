@@ -12,7 +12,7 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
   const { formatTimeRange, formatChanges, formatCost } = useJourneyText();
   const now = useNow();
   return (
-    <View accessible role="heading" className="min-w-40 flex-1">
+    <View accessible role="heading" className="grow-[100] basis-40">
       <Text variant="title" isTabular>
         {formatTimeRange(journey)}
       </Text>

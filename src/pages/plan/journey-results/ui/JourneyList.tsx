@@ -13,6 +13,7 @@ import {
 } from '@/shared/api';
 import { useDataAgeMs, useNow } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
+import type { TravelTime } from '@/shared/navigation';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
 
 import type { AdjacentPages, JourneyResults } from '../model/useJourneyResults';
@@ -48,11 +49,12 @@ function PageButton({
 
 interface JourneyListProps {
   results: JourneyResults;
+  time: TravelTime | undefined;
   onSelect: (journey: Journey) => void;
   onRelax: (relaxation: PreferenceRelaxation) => void;
 }
 
-export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): ReactElement {
+export function JourneyList({ results, time, onSelect, onRelax }: JourneyListProps): ReactElement {
   const { firstPage, earlier, later } = results;
   const { formatDay, getDayOffset } = useFormatters();
   const bottomClearance = useBottomClearance();
@@ -104,6 +106,7 @@ export function JourneyList({ results, onSelect, onRelax }: JourneyListProps): R
       ListEmptyComponent={
         <NoJourneys
           relaxation={firstPage.data?.relaxation ?? null}
+          searchTime={time?.dateTime ?? now}
           hasDirectJourneys={directJourneys.length > 0}
           onRelax={onRelax}
         />

@@ -171,6 +171,33 @@ it('offers to relax the preference that leaves no result', async () => {
   expect(requests[0]?.body).toMatchObject({ preferences });
 });
 
+it('relaxes the modes and the longest walk with one button', async () => {
+  const preferences = { ...DEFAULT_PREFERENCES, maxWalkMin: 30 };
+  mockApi(
+    'searchJourneys',
+    buildJourneyPage([], { relaxation: { preference: 'modesAndWalk', preferences } }),
+  );
+  const { user } = await renderResults({ excludedModes: ['taxi'] });
+  const relaxButton = await screen.findByRole('button', { name: 'Allow both' });
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
+
+  await user.press(relaxButton);
+
+  expect(await screen.findByText('08:45 – 09:00')).toBeOnTheScreen();
+  expect(requests.at(-1)?.body).toMatchObject({ preferences });
+});
+
+it.each([
+  ['2027-06-30T23:59:00+02:00', 'No journey found'],
+  ['2027-07-01T00:00:00+02:00', 'Timetables are published up to 30 June 2027.'],
+])('explains an empty search at %s with "%s"', async (dateTime, expected) => {
+  mockApi('searchJourneys', buildJourneyPage([]));
+
+  await renderResults({ time: { timeMode: 'depart_at', dateTime } });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it('excludes modes from one search without changing the preferences', async () => {
   const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
 

@@ -35,8 +35,10 @@ export function JourneyResultsPage({
   useEffect(() => addRecentSearch({ from, to, time }), [from, to, time]);
 
   function applyRelaxation({ preference, preferences }: PreferenceRelaxation): void {
-    setPreferences({ ...savedPreferences, [preference]: preferences[preference] });
-    if (preference === 'modes') navigation.setParams({ excludedModes: undefined });
+    // The modes of this search lack `excludedModes`, so they are saved only when they are relaxed.
+    const relaxesModes = preference === 'modes' || preference === 'modesAndWalk';
+    setPreferences(relaxesModes ? preferences : { ...preferences, modes: savedPreferences.modes });
+    if (relaxesModes) navigation.setParams({ excludedModes: undefined });
   }
 
   function pickEndpoint(field: 'from' | 'to'): void {

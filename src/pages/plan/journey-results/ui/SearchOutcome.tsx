@@ -41,11 +41,19 @@ export function SearchOutcome({
       journey,
       updatedAt: dataUpdatedAt,
       isFromCurrentPosition: criteria.from === 'current',
+      isToCurrentPosition: criteria.to === 'current',
     });
   }
 
   if (data && (isOffline || !isOutdated || !isLoading)) {
-    return <JourneyList results={results} onSelect={openJourney} onRelax={onRelax} />;
+    return (
+      <JourneyList
+        results={results}
+        time={criteria.time}
+        onSelect={openJourney}
+        onRelax={onRelax}
+      />
+    );
   }
   if (error && !results.needsPosition) {
     return (

@@ -1,5 +1,4 @@
 export const map = {
-  attribution: '© OpenStreetMap',
   cluster: 'places, zoom in',
   failure: 'The map couldn’t be shown.',
   reload: 'Reload map',
