@@ -10,10 +10,10 @@ interface StopRowProps {
   time: string | null;
   label: string;
   color: string;
-  isFirst: boolean;
+  rail: 'above' | 'below' | 'none';
 }
 
-function StopRow({ time, label, color, isFirst }: StopRowProps): ReactElement {
+function StopRow({ time, label, color, rail }: StopRowProps): ReactElement {
   const railStyle = { backgroundColor: color };
   return (
     <View accessible className="flex-row items-center gap-3">
@@ -21,12 +21,12 @@ function StopRow({ time, label, color, isFirst }: StopRowProps): ReactElement {
         {time}
       </Text>
       <View className="items-center self-stretch">
-        <View className="w-[3px] flex-1" style={!isFirst && railStyle} />
+        <View className="w-[3px] flex-1" style={rail === 'above' && railStyle} />
         <View
           className="h-[13px] w-[13px] rounded-full border-[3px]"
           style={{ borderColor: color }}
         />
-        <View className="w-[3px] flex-1" style={isFirst && railStyle} />
+        <View className="w-[3px] flex-1" style={rail === 'below' && railStyle} />
       </View>
       <Text className="flex-1 py-1">{label}</Text>
     </View>
@@ -45,10 +45,15 @@ export function RideStops({
   const color = useTheme().colors[getModeColor(service)];
   return (
     <View>
-      <StopRow isFirst time={formatTime(startAt)} label={from.label} color={color} />
+      <StopRow
+        rail={to ? 'below' : 'none'}
+        time={formatTime(startAt)}
+        label={from.label}
+        color={color}
+      />
       {to && (
         <StopRow
-          isFirst={false}
+          rail="above"
           time={endAt && formatArrivalTime(endAt)}
           label={to.label}
           color={color}
