@@ -3,5 +3,5 @@ import type { PushToken } from '@/shared/device';
 import { getLanguage } from '@/shared/i18n';
 
 export async function registerPushToken(token: PushToken): Promise<void> {
-  await registerPushDevice({ ...token, language: getLanguage() });
+  await registerPushDevice({ ...token, language: getLanguage() }, { opensSignIn: false });
 }

@@ -2,11 +2,13 @@ import { captureException } from '@sentry/react-native';
 import { useEffect, useState } from 'react';
 
 import { configureApi } from '@/shared/api';
-import { expireSession, restoreSession } from '@/shared/auth';
+import { expireSession, requestSignIn, restoreSession } from '@/shared/auth';
 import { useClockStore } from '@/shared/clock';
 import { useSettingsStore } from '@/shared/config';
 import type { SecureStorage } from '@/shared/device';
 import { useAppFonts } from '@/shared/ui';
+
+import { navigationRef } from '../navigation/navigationRef';
 
 // Each step has a usable default, so a failure is reported and the app still starts.
 async function loadStoredState(secureStorage: SecureStorage): Promise<void> {
@@ -25,7 +27,11 @@ export function useStartup(apiUrl: string, secureStorage: SecureStorage): boolea
   const areFontsLoaded = useAppFonts();
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    configureApi({ apiUrl, onTokenRejected: () => void expireSession(secureStorage) });
+    configureApi({
+      apiUrl,
+      onTokenRejected: () => void expireSession(secureStorage),
+      renewSession: () => requestSignIn(navigationRef, 'account'),
+    });
     void loadStoredState(secureStorage).then(() => setIsReady(true));
   }, [apiUrl, secureStorage]);
   return isReady && areFontsLoaded;

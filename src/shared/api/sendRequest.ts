@@ -3,7 +3,7 @@ import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } fro
 import { useSessionStore } from '../auth';
 import { recordServerTime } from '../clock';
 import { getLanguage } from '../i18n';
-import { createApiError, type ApiError } from './apiError';
+import { ApiError, createApiError, hasErrorCode } from './apiError';
 import { useConnectivityStore } from './connectivityStore';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -15,11 +15,25 @@ export const httpClient = create({
   paramsSerializer: { indexes: null },
 });
 
-let onTokenRejected: (() => void) | undefined;
+interface SessionHandlers {
+  onTokenRejected: () => void;
+  /** Opens sign-in, and resolves with true when the same account has signed in again. */
+  renewSession: () => Promise<boolean>;
+}
 
-export function configureApi(options: { apiUrl: string; onTokenRejected: () => void }): void {
-  httpClient.defaults.baseURL = options.apiUrl;
-  onTokenRejected = options.onTokenRejected;
+interface RequestOptions extends AxiosRequestConfig {
+  /**
+   * Whether a 401 opens sign-in. Defaults to true, except for a GET. Background writes must
+   * pass false, or sign-in could cover a ticket under inspection.
+   */
+  opensSignIn?: boolean;
+}
+
+let sessionHandlers: SessionHandlers | undefined;
+
+export function configureApi({ apiUrl, ...handlers }: SessionHandlers & { apiUrl: string }): void {
+  httpClient.defaults.baseURL = apiUrl;
+  sessionHandlers = handlers;
 }
 
 function measureServerTime(response: AxiosResponse | undefined, sentAtMs: number): void {
@@ -36,17 +50,22 @@ function recordReachability(isApiReachable: boolean, wasApiReachable: boolean): 
   if (isApiReachable !== wasApiReachable) useConnectivityStore.setState({ isApiReachable });
 }
 
-/** The orval mutator: every generated function sends its request through it. */
-export async function sendRequest<Data>(
+async function ensureSession(expectedAccountId: string | null): Promise<void> {
+  const { accountId, token } = useSessionStore.getState();
+  if (accountId === expectedAccountId && (token || (await sessionHandlers?.renewSession()))) return;
+  throw new ApiError(useSessionStore.getState().token ? 'account_changed' : 'unauthenticated', 401);
+}
+
+async function sendAttempt<Data>(
   config: AxiosRequestConfig,
-  options?: AxiosRequestConfig,
+  options: AxiosRequestConfig,
 ): Promise<Data> {
   const { token } = useSessionStore.getState();
   const headers = {
     'Accept-Language': getLanguage(),
     ...(token ? { Authorization: `Bearer ${token}` } : {}),
     ...config.headers,
-    ...options?.headers,
+    ...options.headers,
   };
   const sentAtMs = Date.now();
   const wasApiReachable = useConnectivityStore.getState().isApiReachable;
@@ -64,8 +83,26 @@ export async function sendRequest<Data>(
     }
     // A late 401 for a previous token must not expire the session that replaced it.
     const isCurrentToken = token !== null && token === useSessionStore.getState().token;
-    if (apiError.status === 401 && isCurrentToken) onTokenRejected?.();
+    if (apiError.status === 401 && isCurrentToken) sessionHandlers?.onTokenRejected();
     throw apiError;
+  }
+}
+
+/**
+ * The orval mutator: every generated function sends its request through it. The server does not
+ * process a request that it answers with 401, so the request is repeated once after sign-in.
+ */
+export async function sendRequest<Data>(
+  config: AxiosRequestConfig,
+  { opensSignIn = config.method !== 'GET', ...options }: RequestOptions = {},
+): Promise<Data> {
+  const { accountId } = useSessionStore.getState();
+  try {
+    return await sendAttempt<Data>(config, options);
+  } catch (error) {
+    if (!opensSignIn || !hasErrorCode(error, 'unauthenticated')) throw error;
+    await ensureSession(accountId);
+    return sendAttempt<Data>(config, options);
   }
 }
 

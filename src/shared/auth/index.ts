@@ -6,6 +6,7 @@ export {
   useIsSignedIn,
   useSessionStore,
 } from './sessionStore';
+export { requestSignIn, resolveSignInRequests } from './signInRequests';
 export {
   prepareSignOut,
   uploadPendingData,
@@ -13,4 +14,4 @@ export {
   useRefetchAfterSignOut,
   useSignOutHandler,
 } from './signOutHandlers';
-export { takePendingAction, useRequireSignIn } from './useRequireSignIn';
+export { useRequireSignIn } from './useRequireSignIn';

@@ -30,8 +30,7 @@ export function useSaveAccount({ isBackground = false } = {}): UseMutationResult
   return useMutation({
     // A scope sends the updates one at a time, so the last edit wins.
     scope: { id: 'account' },
-    meta: { isBackground },
-    mutationFn: (update) => updateAccount(update),
+    mutationFn: (update) => updateAccount(update, { opensSignIn: !isBackground }),
     async onSuccess(user) {
       const queryKey = getGetAccountQueryKey();
       await queryClient.cancelQueries({ queryKey });

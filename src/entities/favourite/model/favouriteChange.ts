@@ -1,11 +1,15 @@
-import type { Favourite, FavouriteUpdateInput, NewFavouriteInput } from '@/shared/api';
+import type { Favourite, NewFavouriteInput } from '@/shared/api';
 
 /** Identifies a favourite even before the server has assigned its ID. */
 export type FavouriteKey = Pick<Favourite, 'kind' | 'refId'>;
 
 export type FavouriteChange =
   | { type: 'save'; favourite: NewFavouriteInput }
-  | { type: 'update'; favourite: FavouriteKey; update: FavouriteUpdateInput }
+  | {
+      type: 'update';
+      favourite: FavouriteKey;
+      update: Pick<Favourite, 'label' | 'lineFilters' | 'to'>;
+    }
   | { type: 'remove'; favourite: FavouriteKey };
 
 export function findFavourite(

@@ -4,7 +4,6 @@ import {
   deleteFavourite,
   getErrorMessage,
   getListFavouritesQueryKey,
-  hasErrorCode,
   saveFavourite,
   updateFavourite,
   useRegion,
@@ -15,35 +14,44 @@ import { useRequireSignIn, useSessionStore } from '@/shared/auth';
 import { showToast } from '@/shared/ui';
 
 import { applyFavouriteChange, findFavourite, type FavouriteChange } from './favouriteChange';
+import { favouritesQuery } from './favouritesQuery';
 import { truncateLabel } from './truncateLabel';
 
 export const MUTATION_KEY = ['changeFavourite'];
 
 /** Returns the change as the server confirmed it. */
 async function sendChange(
-  favourites: Favourite[],
   change: FavouriteChange,
+  existing: Favourite | undefined,
 ): Promise<FavouriteChange> {
-  if (change.type === 'save')
-    return { type: 'save', favourite: await saveFavourite(change.favourite) };
-  const id = findFavourite(favourites, change.favourite)?.id;
-  if (id)
-    await (change.type === 'update' ? updateFavourite(id, change.update) : deleteFavourite(id));
+  if (change.type === 'save') {
+    // A guest may star something that their account has already saved under another label.
+    const label = existing?.label ?? change.favourite.label;
+    return { type: 'save', favourite: await saveFavourite({ ...change.favourite, label }) };
+  }
+  if (!existing) return change;
+  if (change.type === 'remove') {
+    await deleteFavourite(existing.id);
+    return change;
+  }
+  const { id, kind, refId } = existing;
+  const { label, lineFilters, to } = change.update;
+  // An update cannot change the address, but saving under the same key replaces it.
+  if (kind === 'place') await saveFavourite({ kind, refId, label, to });
+  else await updateFavourite(id, { label, lineFilters });
   return change;
 }
 
 async function commitChange(queryClient: QueryClient, change: FavouriteChange): Promise<void> {
   const queryKey = getListFavouritesQueryKey();
-  const getCachedFavourites = (): Favourite[] =>
-    queryClient.getQueryData<FavouriteList>(queryKey)?.favourites ?? [];
-
   const { accountId } = useSessionStore.getState();
-  const confirmedChange = await sendChange(getCachedFavourites(), change);
+  const { favourites } = await queryClient.query({ ...favouritesQuery, staleTime: 'static' });
+  const confirmedChange = await sendChange(change, findFavourite(favourites, change.favourite));
   if (accountId !== useSessionStore.getState().accountId) return;
 
-  queryClient.setQueryData(queryKey, {
-    favourites: applyFavouriteChange(getCachedFavourites(), confirmedChange),
-  });
+  queryClient.setQueryData<FavouriteList>(queryKey, (list) => ({
+    favourites: applyFavouriteChange(list?.favourites ?? [], confirmedChange),
+  }));
   // Also cancels a list request that started before the change.
   void queryClient.invalidateQueries({
     predicate: (query) => String(query.queryKey[0]).startsWith(queryKey[0]),
@@ -73,17 +81,11 @@ export function useChangeFavourite(): FavouriteMutation {
     scope: { id: 'favourites' },
     mutationFn: (change: FavouriteChange) =>
       commitChange(queryClient, limitLabel(change, maxFavouriteLabelLength)),
-    onError(error) {
-      if (!hasErrorCode(error, 'unauthenticated'))
-        showToast({ tone: 'danger', message: getErrorMessage(error) });
-    },
+    onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),
   });
 
   function changeFavourite(change: FavouriteChange, onSuccess?: () => void): void {
-    function resumeAfterExpiry(error: Error): void {
-      if (hasErrorCode(error, 'unauthenticated')) changeFavourite(change, onSuccess);
-    }
-    requireSignIn('favourite', () => mutate(change, { onSuccess, onError: resumeAfterExpiry }));
+    requireSignIn('favourite', () => mutate(change, { onSuccess }));
   }
 
   return { changeFavourite, isPending };

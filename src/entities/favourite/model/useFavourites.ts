@@ -1,15 +1,11 @@
-import { useMutationState, type UseQueryResult } from '@tanstack/react-query';
+import { useMutationState, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  getPersistOptions,
-  useListFavourites,
-  type Favourite,
-  type FavouriteList,
-} from '@/shared/api';
+import type { Favourite, FavouriteList } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
 import { useLanguage } from '@/shared/i18n';
 
 import { applyFavouriteChange, type FavouriteChange } from './favouriteChange';
+import { favouritesQuery } from './favouritesQuery';
 import { translateShortcutLabel } from './shortcuts';
 import { MUTATION_KEY } from './useChangeFavourite';
 
@@ -19,9 +15,7 @@ import { MUTATION_KEY } from './useChangeFavourite';
  */
 export function useFavourites(): { favourites: Favourite[]; query: UseQueryResult<FavouriteList> } {
   const language = useLanguage();
-  const query = useListFavourites({
-    query: { enabled: useIsSignedIn(), ...getPersistOptions('favourites', 1) },
-  });
+  const query = useQuery({ ...favouritesQuery, enabled: useIsSignedIn() });
   const pendingChanges = useMutationState({
     filters: { mutationKey: MUTATION_KEY, status: 'pending' },
     select: (mutation) => mutation.state.variables as FavouriteChange,

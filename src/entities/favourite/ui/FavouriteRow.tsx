@@ -57,7 +57,7 @@ export function FavouriteRow({ favourite, ...rowProps }: FavouriteRowProps): Rea
   const description = useDescription(favourite);
   const line = favourite.kind === 'line' ? favourite.lines[0] : undefined;
   const leading = (
-    <View aria-hidden className="min-w-10 items-center">
+    <View aria-hidden className="min-w-12 items-center">
       {line ? (
         <LineBadge mode={line.mode} name={line.shortName} color={line.color} />
       ) : (

@@ -17,7 +17,7 @@ interface SignOut {
 async function revokeToken(): Promise<void> {
   if (!useSessionStore.getState().token) return;
   try {
-    await revokeAccessToken();
+    await revokeAccessToken({ opensSignIn: false });
   } catch (error) {
     if (!hasErrorCode(error, 'unauthenticated')) throw error;
   }

@@ -13,7 +13,7 @@ export function ExportDataRow(): ReactElement {
   const requireSignIn = useRequireSignIn();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const content = JSON.stringify(await exportAccount(), null, 2);
+      const content = JSON.stringify(await exportAccount({ opensSignIn: true }), null, 2);
       await fileSharing.shareFile({
         fileName: 'vialo-account.json',
         mimeType: 'application/json',

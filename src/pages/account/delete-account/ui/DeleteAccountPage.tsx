@@ -1,11 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deleteAccount } from '@/shared/api';
 import { uploadPendingData, useClearAccountData, useRequireSignIn } from '@/shared/auth';
-import { useOpenTab } from '@/shared/navigation';
+import { useOpenTab, type ScreenProps } from '@/shared/navigation';
 import {
   ActionBar,
   Button,
@@ -27,7 +26,7 @@ const CONSEQUENCES = [
   { key: 'kept', icon: 'file-document-outline', color: 'text-secondary' },
 ] as const;
 
-export function DeleteAccountPage(): ReactElement {
+export function DeleteAccountPage({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation('account');
   const clearAccountData = useClearAccountData();
   const openTab = useOpenTab();
@@ -49,7 +48,10 @@ export function DeleteAccountPage(): ReactElement {
   });
 
   // A refusal may no longer hold when the user comes back, for example after paying.
-  useFocusEffect(reset);
+  useEffect(
+    () => (error ? navigation.addListener('focus', reset) : undefined),
+    [error, navigation, reset],
+  );
 
   const footer = (
     <ActionBar>

@@ -40,14 +40,8 @@ export function EditFavouritePage({
   }, [isFinished, navigation]);
 
   function saveFavourite(): void {
-    const { kind, refId } = favourite;
-    // An update cannot change the address, but saving under the same key replaces it.
-    changeFavourite(
-      kind === 'place'
-        ? { type: 'save', favourite: { kind, refId, label, to } }
-        : { type: 'update', favourite, update: { label, lineFilters } },
-      () => setIsFinished(true),
-    );
+    const update = { label, lineFilters, to };
+    changeFavourite({ type: 'update', favourite, update }, () => setIsFinished(true));
   }
 
   function removeFavourite(): void {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { LineBadge, useLineLabel } from '@/entities/line';
 import { useGetStop, type Favourite, type StopLine } from '@/shared/api';
@@ -43,7 +44,11 @@ export function LineFilterField({
           line: getLineLabel(line.mode, line.shortName),
           direction,
         })}
-        leading={<LineBadge mode={line.mode} name={line.shortName} color={line.color} />}
+        leading={
+          <View className="min-w-12 items-start">
+            <LineBadge mode={line.mode} name={line.shortName} color={line.color} />
+          </View>
+        }
         title={direction}
         trailing={
           <Icon

@@ -11,10 +11,12 @@ import {
   testUser,
 } from '@test';
 import { buildStopFavourite, commerceStop } from '@test/accountBuilders';
+import { buildPurchase, buildTicket, tenTripProduct } from '@test/walletBuilders';
 
 const SIGN_IN_ROUTE = { name: 'SignIn', params: { reason: 'account' } } as const;
 const STOP_ROUTE = { name: 'StopDetail', params: { stopId: commerceStop.id } } as const;
 const GRANT = { token: 'new-token', user: testUser, isNewAccount: false };
+const OTHER_ACCOUNT_GRANT = { ...GRANT, user: { ...testUser, id: 'another-user' } };
 
 async function submitEmail(email = testUser.email) {
   fireEvent.changeText(await screen.findByLabelText('Email address'), email);
@@ -123,6 +125,18 @@ it('resumes the action that a guest started', async () => {
   expect(screen.getByRole('heading', { name: 'Commerce' })).toBeOnTheScreen();
 });
 
+it('keeps the label when a guest stars a stop that their account has renamed', async () => {
+  mockApi('listFavourites', { favourites: [buildStopFavourite({ label: 'Gym' })] });
+  const { requests } = mockApi('saveFavourite', ({ body }) => buildStopFavourite(body));
+  const { user } = await renderApp({ route: STOP_ROUTE });
+
+  await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
+  await submitEmail();
+  await submitCode();
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { label: 'Gym' } }]));
+});
+
 it('resumes an action that was refused with 401', async () => {
   mockApiProblem('saveFavourite', 401, 'unauthenticated');
   const { user } = await renderApp({ route: STOP_ROUTE, isSignedIn: true });
@@ -156,7 +170,7 @@ it("removes the expired account's data when another account signs in", async () 
   const signInButton = await screen.findByRole('button', { name: /Sign in again/ });
   expect(screen.getByText('Gym')).toBeOnTheScreen();
 
-  mockApi('createAccessToken', { ...GRANT, user: { ...testUser, id: 'another-user' } });
+  mockApi('createAccessToken', OTHER_ACCOUNT_GRANT);
   mockApiProblem('listFavourites', 500, 'internal_error');
   await user.press(signInButton);
   await submitEmail('another@example.org');
@@ -164,4 +178,79 @@ it("removes the expired account's data when another account signs in", async () 
   await screen.findByRole('heading', { name: 'Where to?' });
 
   expect(screen.queryByText('Gym')).not.toBeOnTheScreen();
+});
+
+describe('after a 401', () => {
+  async function confirmDeletion() {
+    mockApiProblem('deleteAccount', 401, 'unauthenticated');
+    const { user } = await renderApp({ route: { name: 'DeleteAccount' }, isSignedIn: true });
+    await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await user.press(screen.getByRole('button', { name: 'Delete for good' }));
+    await screen.findByRole('heading', { name: 'Sign in again' });
+    return user;
+  }
+
+  it('repeats a purchase with the same body and idempotency key', async () => {
+    mockApi('listProducts', { products: [tenTripProduct] });
+    const refusedMock = mockApiProblem('purchaseTickets', 401, 'unauthenticated');
+    const route = { name: 'BuyTicket', params: { productId: tenTripProduct.id } } as const;
+    const { user } = await renderApp({ route, isSignedIn: true });
+    await user.press(await screen.findByRole('button', { name: 'Pay €17.00', disabled: false }));
+    await screen.findByRole('heading', { name: 'Sign in again' });
+    const { requests } = mockApi('purchaseTickets', buildPurchase({ tickets: [buildTicket()] }));
+
+    await submitEmail();
+    await submitCode();
+
+    expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
+    const [{ body, headers }] = refusedMock.requests;
+    expect(requests).toMatchObject([
+      { body, headers: { ...headers, authorization: 'Bearer new-token' } },
+    ]);
+  });
+
+  it('hides the dialog of the interrupted action during sign-in', async () => {
+    await confirmDeletion();
+
+    expect(screen.queryByText('Delete for good', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('shows the outcome of the repeated request', async () => {
+    await confirmDeletion();
+    mockApiProblem('deleteAccount', 409, 'balance_due', { balanceCents: 1250 });
+
+    await submitEmail();
+    await submitCode();
+
+    expect(await screen.findByText(/You still owe €12.50/)).toBeOnTheScreen();
+  });
+
+  it('does not repeat the request for another account', async () => {
+    await confirmDeletion();
+    const { requests } = mockApi('deleteAccount', undefined);
+    mockApi('createAccessToken', OTHER_ACCOUNT_GRANT);
+
+    await submitEmail('another@example.org');
+    await submitCode();
+
+    expect(await screen.findByText(/You signed in to another account/)).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+  });
+
+  it('reports the failure when the user leaves sign-in', async () => {
+    const user = await confirmDeletion();
+
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByText('Please sign in again to continue.')).toBeOnTheScreen();
+  });
+
+  it('does not open sign-in for a background request', async () => {
+    mockApiProblem('registerPushDevice', 401, 'unauthenticated');
+
+    await renderApp({ isSignedIn: true, pushPermission: 'granted' });
+
+    expect(await screen.findByRole('button', { name: /Sign in again/ })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Email address')).not.toBeOnTheScreen();
+  });
 });

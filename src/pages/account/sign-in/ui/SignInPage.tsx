@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { useAccount } from '@/entities/account';
-import { takePendingAction } from '@/shared/auth';
+import { resolveSignInRequests } from '@/shared/auth';
 import { triggerHaptic } from '@/shared/lib';
 import type { ScreenProps } from '@/shared/navigation';
 import { FormScreen, NavigationHeader } from '@/shared/ui';
@@ -15,14 +15,11 @@ export function SignInPage({ navigation, route }: ScreenProps<'SignIn'>): ReactE
   const [email, setEmail] = useState(expiredAccount?.email ?? '');
   const [isCodeSent, setIsCodeSent] = useState(false);
 
-  // Leaving without signing in abandons the interrupted action.
-  useEffect(() => navigation.addListener('beforeRemove', takePendingAction), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', resolveSignInRequests), [navigation]);
 
-  function resumeInterruptedAction(): void {
-    const action = takePendingAction();
+  function finishSignIn(): void {
     triggerHaptic('success');
     navigation.goBack();
-    action?.();
   }
 
   return (
@@ -30,7 +27,7 @@ export function SignInPage({ navigation, route }: ScreenProps<'SignIn'>): ReactE
       header={<NavigationHeader onBack={isCodeSent ? () => setIsCodeSent(false) : undefined} />}
     >
       {isCodeSent ? (
-        <CodeStep email={email.trim()} reason={reason} onSignIn={resumeInterruptedAction} />
+        <CodeStep email={email.trim()} reason={reason} onSignIn={finishSignIn} />
       ) : (
         <EmailStep
           email={email}

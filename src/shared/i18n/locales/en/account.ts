@@ -207,6 +207,7 @@ export const account = {
     seeAll: 'See current disruptions',
   },
   errors: {
+    account_changed: 'You signed in to another account, so this didn’t go ahead.',
     code_expired: 'This code has expired. Ask for a new one.',
     code_incorrect: 'That code isn’t right. Attempts left: {{attemptsLeft}}.',
     email_rejected: 'We can’t send mail to this address. Check it for typos.',

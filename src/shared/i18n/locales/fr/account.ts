@@ -214,6 +214,7 @@ export const account: Translation<typeof english> = {
     seeAll: 'Voir les perturbations en cours',
   },
   errors: {
+    account_changed: 'Vous avez changé de compte, cette action n’a donc pas été effectuée.',
     code_expired: 'Ce code a expiré. Demandez-en un nouveau.',
     code_incorrect: 'Ce code est incorrect. Essais restants : {{attemptsLeft}}.',
     email_rejected: 'Impossible d’écrire à cette adresse. Vérifiez-la.',
