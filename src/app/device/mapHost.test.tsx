@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { createRef } from 'react';
 
@@ -11,7 +12,9 @@ const mockFile = { open: jest.fn(() => mockHandle), text: jest.fn() };
 const mockPostMessage = jest.fn();
 
 jest.mock('expo-asset', () => ({
-  Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///asset' }) }) },
+  Asset: {
+    fromModule: jest.fn(() => ({ downloadAsync: async () => ({ localUri: 'file:///asset' }) })),
+  },
 }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn(() => mockFile),
@@ -55,6 +58,12 @@ describe('mapHost.readRange', () => {
     expect(File).toHaveBeenCalledWith('file:///asset');
     expect(mockFile.open).toHaveBeenCalledWith('r');
     expect([...bytes]).toEqual([127, 16]);
+  });
+
+  it('shares one asset between the reads of an archive', async () => {
+    await Promise.all([0, 16].map((offset) => mapHost.readRange('cycle-paths', offset, 16)));
+
+    expect(Asset.fromModule).toHaveBeenCalledTimes(1);
   });
 
   it('closes the file when the read fails', async () => {

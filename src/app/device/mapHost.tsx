@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { File, FileMode } from 'expo-file-system';
 import {
   useEffect,
@@ -16,6 +17,10 @@ import { getMapAsset, type MapAssetName } from './mapAssets';
 /** Gives the page an origin for its worker. The reserved name never resolves and is not fetched. */
 const PAGE_URL = 'https://map.invalid/';
 
+// `Asset.fromModule` returns a new instance per call. On Android each instance hashes the whole
+// file again, and concurrent ones would overwrite the cached copy while it is read.
+const getCachedAsset = memoize(getMapAsset);
+
 export const mapHost: MapHost = {
   WebView: MapWebView,
 
@@ -32,7 +37,7 @@ export const mapHost: MapHost = {
 };
 
 async function getAssetFile(name: MapAssetName): Promise<File> {
-  const { localUri } = await getMapAsset(name).downloadAsync();
+  const { localUri } = await getCachedAsset(name).downloadAsync();
   if (!localUri) throw new Error(`The map asset "${name}" has no localUri`);
   return new File(localUri);
 }
