@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { SeverityBadge, useTargetDisruptions } from '@/entities/disruption';
-import { useRegionPosition } from '@/entities/location';
+import { useRegionPosition, useWalkText } from '@/entities/location';
 import type { Favourite, FavouriteCard } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
-import { getDistanceMeters } from '@/shared/map';
 import { Text } from '@/shared/ui';
 
 import { getDisruptionTarget } from '../model/getDisruptionTarget';
@@ -19,8 +17,8 @@ interface CardHeaderProps {
 
 export function CardHeader({ favourite, card }: CardHeaderProps): ReactElement {
   const { t } = useTranslation('account');
-  const { formatDistance } = useFormatters();
   const { position } = useRegionPosition();
+  const walk = useWalkText(position, card?.stop ?? null);
   const openFavourite = useOpenFavourite();
   const [disruption] = useTargetDisruptions(getDisruptionTarget(favourite, card));
   const originName = favourite.kind === 'line' ? card?.stop?.name : favourite.from?.label;
@@ -40,9 +38,9 @@ export function CardHeader({ favourite, card }: CardHeaderProps): ReactElement {
         ) : null}
       </View>
       {disruption && <SeverityBadge severity={disruption.severity} />}
-      {!disruption && position && card?.stop && (
-        <Text variant="caption" color="text-secondary">
-          {formatDistance(getDistanceMeters(position, card.stop))}
+      {!disruption && walk && (
+        <Text variant="caption" color="text-secondary" aria-label={walk.spokenText}>
+          {walk.text}
         </Text>
       )}
     </Pressable>

@@ -6,6 +6,7 @@ import {
   buildDisruption,
   buildStopCard,
   buildStopFavourite,
+  commerceStop,
 } from '@test/accountBuilders';
 
 const LIVE_DEPARTURE_LABEL = 'Tram 1, to Beaujoire, 08:46, in 5 minutes, on time';
@@ -20,6 +21,14 @@ it('shows the next two live departures of a favourite stop', async () => {
 
   expect(await screen.findByLabelText(LIVE_DEPARTURE_LABEL)).toBeOnTheScreen();
   expect(screen.getByLabelText(/to François Mitterrand, 08:58/)).toBeOnTheScreen();
+});
+
+it('shows the walking time to a favourite stop', async () => {
+  const position = { lat: commerceStop.lat + 0.002, lon: commerceStop.lon, accuracyMeters: 10 };
+
+  await renderApp({ isSignedIn: true, locationPermission: 'granted', position });
+
+  expect(await screen.findByText('4 min walk')).toHaveAccessibleName('4 minutes walk');
 });
 
 it('polls all cards with one request every 30 seconds', async () => {
