@@ -1,4 +1,5 @@
 import type { AppDriver } from '../support/AppDriver';
+import { addCard, buyTickets } from '../support/billing';
 import { test } from '../support/fixtures';
 
 interface GeocodingResults {
@@ -70,6 +71,8 @@ test('guest and sign-in', async ({ app, capture, page }) => {
 test('signed-in account', async ({ app, capture, page }) => {
   await app.open('/account');
   await signInWithFavourites(app);
+  await addCard(app, page);
+  await buyTickets(app, '10 trips');
   await page.getByRole('switch', { name: 'Alerts for Tram 1' }).click();
   await capture('alerts-explanation');
   await page.getByRole('button', { name: 'Continue' }).click();
@@ -125,6 +128,7 @@ test('favourites', async ({ app, capture, page }) => {
   await app.callApi('DELETE', '/auth/tokens/current');
   await app.open('/', { isOffline: false });
   await app.refetchQueries();
+  await page.getByRole('button', { name: /^Sign in again/ }).waitFor();
   await capture('session-expired');
 });
 

@@ -52,8 +52,8 @@ export class AppDriver {
     return JSON.parse((await response.text()) || 'null');
   }
 
-  /** Signs the open app in through the API, for tests that are not about the sign-in screen. */
-  async signIn(email = createEmail()): Promise<string> {
+  /** Signs `callApi` in, without the app. */
+  async createSession(email: string): Promise<{ accountId: string; token: string }> {
     await this.callApi('POST', '/auth/codes', { email });
     const code = await this.simulators.readSignInCode(email);
     const { token, user } = await this.callApi<{ token: string; user: { id: string } }>(
@@ -62,10 +62,13 @@ export class AppDriver {
       { email, code, deviceId: randomUUID() },
     );
     this.token = token;
-    await this.page.evaluate((session) => window.previewControls.saveSession(session), {
-      accountId: user.id,
-      token,
-    });
+    return { accountId: user.id, token };
+  }
+
+  /** Signs the open app in through the API, for tests that are not about the sign-in screen. */
+  async signIn(email = createEmail()): Promise<string> {
+    const session = await this.createSession(email);
+    await this.page.evaluate((value) => window.previewControls.saveSession(value), session);
     return email;
   }
 

@@ -9,8 +9,10 @@ interface Fault {
 }
 
 interface Email {
+  id: number;
   subject: string;
   text: string;
+  html: string;
   code: string | null;
   attachmentNames: string[];
 }
