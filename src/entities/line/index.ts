@@ -1,4 +1,5 @@
-export { getLineFill, getModeColor, getModeIcon } from './model/modes';
+export { getLineStroke } from './model/lineContrast';
+export { getModeColor, getModeIcon } from './model/modes';
 export { useLineLabel } from './model/useLineLabel';
 export { LineBadge } from './ui/LineBadge';
 export { LineBadgeList } from './ui/LineBadgeList';

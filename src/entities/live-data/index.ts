@@ -1,3 +1,3 @@
 export { useLastUpdatedText } from './model/useLastUpdatedText';
-export { LiveStatus } from './ui/LiveStatus';
+export { LiveStatus, ResponseStatus } from './ui/LiveStatus';
 export { RefreshErrorNotice } from './ui/RefreshErrorNotice';

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 
 import { IconButton, Text, useBackButton, useBottomClearance, useTheme } from '../ui';
 
@@ -33,10 +33,13 @@ export function MapCard({
   const bottom = useBottomClearance() + BOTTOM_MARGIN;
 
   useBackButton(true, onClose);
+  // A live region would repeat every countdown on Android, and say nothing on iOS.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   return (
     <View
-      aria-live="polite"
       onAccessibilityEscape={onClose}
       onLayout={(event) => onCoveredHeightChange(bottom + event.nativeEvent.layout.height)}
       className="absolute inset-x-4 max-h-[55%] rounded-sheet bg-surface"

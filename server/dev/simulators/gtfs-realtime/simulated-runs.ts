@@ -75,9 +75,13 @@ function generateRun(timetable: Timetable, run: TripRun): SimulatedRun {
   const { minSeconds = 0, maxSeconds = 0 } =
     DELAY_BANDS.find((band) => getFraction(0) < band.maxQuantile) ?? {};
   const finalDelaySeconds = minSeconds + getFraction(1) * (maxSeconds - minSeconds);
+  // Trains report whole minutes, and city vehicles seconds, so that both kinds of feed occur.
+  const stepSeconds = trip.line.mode === 'train' ? 60 : 1;
+  const getDelaySeconds = (progress: number): number =>
+    Math.round((finalDelaySeconds * (0.5 + progress / 2)) / stepSeconds) * stepSeconds;
   return {
     trip,
-    calls: delayCalls(timetable, run, (progress) => finalDelaySeconds * (0.5 + progress / 2)),
+    calls: delayCalls(timetable, run, getDelaySeconds),
     isCancelled: getFraction(2) < CANCELLED_SHARE,
     platformChange: undefined,
   };

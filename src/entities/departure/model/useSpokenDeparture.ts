@@ -5,15 +5,15 @@ import type { Departure } from '@/shared/api';
 import { joinSpoken, useFormatters } from '@/shared/lib';
 
 import { getLiveDelayMinutes } from './departureDelay';
+import { useClockTimes } from './useClockTimes';
 import { useDepartureTime } from './useDepartureTime';
 
 /** Returns the time and the status in full words, such as "08:48, in 7 minutes, on time". */
 export function useSpokenTime(departure: Departure, isArrival = false): string {
   const { t } = useTranslation('live');
-  const { formatTime, formatArrivalTime, formatSpokenDuration, formatSpokenDelay } =
-    useFormatters();
+  const { formatSpokenDuration, formatSpokenDelay } = useFormatters();
   const { minutesToGo, day } = useDepartureTime(departure);
-  const time = (isArrival ? formatArrivalTime : formatTime)(departure.expectedAt);
+  const { time } = useClockTimes(departure, isArrival);
   if (departure.isCancelled) return joinSpoken([day, time, t('departure.cancelled')]);
 
   const delayMinutes = getLiveDelayMinutes(departure);

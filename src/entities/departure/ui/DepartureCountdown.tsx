@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Departure } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
 import { LiveIcon, Text } from '@/shared/ui';
 
+import { useClockTimes } from '../model/useClockTimes';
 import { useDepartureTime } from '../model/useDepartureTime';
 
 /** Minutes to go for a live departure, and the clock time in grey for a scheduled one. */
 export function DepartureCountdown({ departure }: { departure: Departure }): ReactElement {
-  const { formatTime } = useFormatters();
+  const { time } = useClockTimes(departure);
   const { minutesToGo, day } = useDepartureTime(departure);
   const isLive = departure.isRealtime && !departure.isCancelled;
 
@@ -27,7 +27,7 @@ export function DepartureCountdown({ departure }: { departure: Departure }): Rea
             isTabular
             className={departure.isCancelled ? 'line-through' : ''}
           >
-            {formatTime(departure.expectedAt)}
+            {time}
           </Text>
         )}
       </View>

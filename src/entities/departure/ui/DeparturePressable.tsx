@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { Departure } from '@/shared/api';
+import { joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 
 import { useSpokenDeparture } from '../model/useSpokenDeparture';
@@ -9,6 +11,7 @@ import { useSpokenDeparture } from '../model/useSpokenDeparture';
 interface DeparturePressableProps {
   departure: Departure;
   isArrival?: boolean;
+  showsStopName?: boolean;
   children: ReactNode;
 }
 
@@ -16,15 +19,17 @@ interface DeparturePressableProps {
 export function DeparturePressable({
   departure,
   isArrival,
+  showsStopName,
   children,
 }: DeparturePressableProps): ReactElement {
+  const { t } = useTranslation('live');
   const navigation = useAppNavigation();
   const spokenLabel = useSpokenDeparture(departure, isArrival);
-  const { lineId, direction } = departure;
+  const { lineId, direction, stopName } = departure;
   return (
     <Pressable
       role="button"
-      aria-label={spokenLabel}
+      aria-label={joinSpoken([spokenLabel, showsStopName && t('departure.atStop', { stopName })])}
       onPress={() => navigation.navigate('LineDetail', { lineId, headsign: direction })}
       className="min-h-11 flex-row items-center gap-2.5 py-1 active:opacity-60"
     >

@@ -8,19 +8,24 @@ import { useFormatters } from '@/shared/lib';
 import { Badge, DelayBadge, Text } from '@/shared/ui';
 
 import { getLiveDelayMinutes } from '../model/departureDelay';
+import { useClockTimes } from '../model/useClockTimes';
+import { useDepartureTime } from '../model/useDepartureTime';
 import { DepartureCountdown } from './DepartureCountdown';
 import { DeparturePressable } from './DeparturePressable';
+import { StopName } from './StopName';
 
 interface DepartureRowProps {
   departure: Departure;
   /** Omits "on time" and a bus platform, for a card that shows only what is unusual. */
   isCompact?: boolean;
+  /** For a station that groups stops with other names. */
+  showsStopName?: boolean;
 }
 
 export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps): ReactElement {
-  const { departure } = props;
+  const { departure, showsStopName } = props;
   return (
-    <DeparturePressable departure={departure}>
+    <DeparturePressable departure={departure} showsStopName={showsStopName}>
       <View className="min-w-12 flex-row">
         <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
       </View>
@@ -32,6 +37,7 @@ export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps)
         >
           {departure.direction}
         </Text>
+        {showsStopName && <StopName name={departure.stopName} />}
         <DepartureDetails {...props} />
       </View>
       <DepartureCountdown departure={departure} />
@@ -41,7 +47,6 @@ export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps)
 
 function DepartureDetails({ departure, isCompact }: DepartureRowProps): ReactElement {
   const { t } = useTranslation('live');
-  const { formatTime } = useFormatters();
   const { platform, isCancelled, isRealtime, isPlatformChanged } = departure;
   const delayMinutes = getLiveDelayMinutes(departure);
   const isOffSchedule = delayMinutes !== null && delayMinutes !== 0;
@@ -53,11 +58,7 @@ function DepartureDetails({ departure, isCompact }: DepartureRowProps): ReactEle
       {delayMinutes !== null && (isOffSchedule || !isCompact) && (
         <DelayBadge delayMinutes={delayMinutes} />
       )}
-      {isOffSchedule && (
-        <Text variant="caption" color="text-secondary" isTabular className="line-through">
-          {formatTime(departure.scheduledAt)}
-        </Text>
-      )}
+      {isOffSchedule && <ReplacedTime departure={departure} />}
       {!isRealtime && !isCancelled && !isCompact && (
         <Text variant="caption" color="text-secondary">
           {t('departure.scheduled')}
@@ -71,5 +72,18 @@ function DepartureDetails({ departure, isCompact }: DepartureRowProps): ReactEle
         />
       )}
     </View>
+  );
+}
+
+function ReplacedTime({ departure }: DepartureRowProps): ReactElement | null {
+  const { formatTime } = useFormatters();
+  const { replacedTime } = useClockTimes(departure);
+  const hasCountdown = useDepartureTime(departure).minutesToGo !== null;
+  const time = hasCountdown ? formatTime(departure.scheduledAt) : replacedTime;
+  if (time === null) return null;
+  return (
+    <Text variant="caption" color="text-secondary" isTabular className="line-through">
+      {time}
+    </Text>
   );
 }

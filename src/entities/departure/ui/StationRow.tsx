@@ -8,8 +8,10 @@ import { useFormatters } from '@/shared/lib';
 import { Badge, DelayBadge, Text } from '@/shared/ui';
 
 import { getLiveDelayMinutes } from '../model/departureDelay';
+import { useClockTimes } from '../model/useClockTimes';
 import { useDepartureTime } from '../model/useDepartureTime';
 import { DeparturePressable } from './DeparturePressable';
+import { StopName } from './StopName';
 
 /** Keeps the outer columns from taking all the width at large text sizes. */
 const MAX_COLUMN_SCALE = 1.3;
@@ -17,20 +19,33 @@ const MAX_COLUMN_SCALE = 1.3;
 interface StationRowProps {
   departure: Departure;
   isArrival?: boolean;
+  /** For a station that groups stops with other names. */
+  showsStopName?: boolean;
 }
 
 /** A row of a railway station's board: clock time, destination or origin, and platform. */
 export const StationRow = memo(function StationRow(props: StationRowProps): ReactElement {
-  const { departure, isArrival } = props;
+  const { departure, isArrival, showsStopName } = props;
+  const trainNumber = departure.mode === 'train' ? departure.tripShortName : null;
   return (
     <DeparturePressable {...props}>
       <ClockTimes {...props} />
       <View className="flex-1 gap-1">
-        <Text weight="semibold">{isArrival ? departure.origin : departure.direction}</Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text weight="semibold" className="shrink">
+            {isArrival ? departure.origin : departure.direction}
+          </Text>
+          {trainNumber !== null && (
+            <Text variant="caption" color="text-secondary">
+              {trainNumber}
+            </Text>
+          )}
+        </View>
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
           <RunningStatus departure={departure} />
         </View>
+        {showsStopName && <StopName name={departure.stopName} />}
       </View>
       {departure.platform !== null && !departure.isCancelled && (
         <PlatformBox departure={departure} />
@@ -40,11 +55,8 @@ export const StationRow = memo(function StationRow(props: StationRowProps): Reac
 });
 
 function ClockTimes({ departure, isArrival }: StationRowProps): ReactElement {
-  const formatters = useFormatters();
-  const formatTime = isArrival ? formatters.formatArrivalTime : formatters.formatTime;
+  const { time, replacedTime } = useClockTimes(departure, isArrival);
   const delayMinutes = getLiveDelayMinutes(departure);
-  const expectedTime = formatTime(departure.expectedAt);
-  const scheduledTime = formatTime(departure.scheduledAt);
   return (
     <View className="min-w-14">
       <Text
@@ -54,9 +66,9 @@ function ClockTimes({ departure, isArrival }: StationRowProps): ReactElement {
         maxFontSizeMultiplier={MAX_COLUMN_SCALE}
         className={departure.isCancelled ? 'line-through' : ''}
       >
-        {expectedTime}
+        {time}
       </Text>
-      {Boolean(delayMinutes) && scheduledTime !== expectedTime && (
+      {replacedTime !== null && (
         <Text
           variant="caption"
           color="text-secondary"
@@ -64,7 +76,7 @@ function ClockTimes({ departure, isArrival }: StationRowProps): ReactElement {
           maxFontSizeMultiplier={MAX_COLUMN_SCALE}
           className="line-through"
         >
-          {scheduledTime}
+          {replacedTime}
         </Text>
       )}
     </View>

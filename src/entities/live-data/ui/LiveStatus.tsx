@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useClockStore } from '@/shared/clock';
 import { Icon, LiveIcon, Text } from '@/shared/ui';
 
 import { useLastUpdatedText } from '../model/useLastUpdatedText';
@@ -17,4 +18,10 @@ export function LiveStatus({ updatedAt }: { updatedAt: string | number }): React
       </Text>
     </View>
   );
+}
+
+/** A query's `dataUpdatedAt` comes from the uncorrected device clock. */
+export function ResponseStatus({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactElement {
+  const offsetMs = useClockStore((state) => state.offsetMs);
+  return <LiveStatus updatedAt={dataUpdatedAt + offsetMs} />;
 }

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, mockApi, mockApiNetworkError, mockApiProblem, renderApp } from '@test';
-import { buildDeparture, buildLine, buildStop, busLine, TEST_GEOMETRY } from '@test/liveBuilders';
+import {
+  buildDeparture,
+  buildLine,
+  buildLineStop,
+  buildStop,
+  busLine,
+  TEST_GEOMETRY,
+} from '@test/liveBuilders';
 
 function renderPage(headsign?: string) {
   return renderApp({ route: { name: 'LineDetail', params: { lineId: 'city:1', headsign } } });
@@ -42,6 +49,23 @@ describe('LineDetailPage', () => {
     await advanceTime(6 * 60_000);
 
     expect(device.mapHost.getState()?.pins).toEqual([]);
+  });
+
+  it('gives the time of a response that is over 5 minutes old', async () => {
+    await renderLine();
+    mockApiNetworkError('getLine');
+
+    await advanceTime(6 * 60_000);
+
+    expect(screen.getByText('last updated 08:41')).toBeOnTheScreen();
+  });
+
+  it('marks the main terminus when a branch follows it', async () => {
+    const line = buildLine();
+    line.directions[0].stops.push(buildLineStop('Babinière', { isBranch: true }));
+    await renderLine(line);
+
+    expect(screen.getByRole('button', { name: 'Beaujoire, Terminus' })).toBeOnTheScreen();
   });
 
   it('switches to the other direction', async () => {

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getLineFill, getModeIcon } from '@/entities/line';
+import { getModeIcon } from '@/entities/line';
 import { useLastUpdatedText } from '@/entities/live-data';
 import { useRegionPosition } from '@/entities/location';
 import type { LineDetail, LineDirection } from '@/shared/api';
@@ -11,14 +11,14 @@ import { MAP_CONTROLS_HEIGHT } from '@/shared/ui';
 interface LineMapProps {
   line: LineDetail;
   direction: LineDirection;
+  color: string;
   coveredHeight: number;
 }
 
-export function LineMap({ line, direction, coveredHeight }: LineMapProps): ReactElement {
+export function LineMap({ line, direction, color, coveredHeight }: LineMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useRegionPosition();
   const getLastUpdatedText = useLastUpdatedText();
-  const color = getLineFill(line.mode, line.color);
   const routes = useMemo(() => createRoutes(direction, color), [direction, color]);
   const bounds = useMemo(() => getRouteBounds(routes), [routes]);
   const pins = direction.vehicles

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { DisruptionNotices } from '@/entities/disruption';
-import { getLineFill, LineBadge, useLineLabel } from '@/entities/line';
-import { RefreshErrorNotice } from '@/entities/live-data';
+import { getLineStroke, LineBadge, useLineLabel } from '@/entities/line';
+import { RefreshErrorNotice, ResponseStatus } from '@/entities/live-data';
 import { FavouriteStar } from '@/features/toggle-favourite';
 import { LineAlertButton } from '@/features/toggle-line-alerts';
 import type { LineDetail } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { IconButton, MapControls, MapSheet, SegmentedControl, Text } from '@/shared/ui';
+import { IconButton, MapControls, MapSheet, SegmentedControl, Text, useTheme } from '@/shared/ui';
 
 import { findDirectionByHeadsign } from '../model/directions';
 import { LineMap } from './LineMap';
@@ -28,6 +28,7 @@ interface LineOverviewProps {
 export function LineOverview({ line, headsign, query }: LineOverviewProps): ReactElement | null {
   const { t } = useTranslation('live');
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const color = getLineStroke(line.mode, line.color, useTheme());
   const { directions } = line;
   const [directionId, setDirectionId] = useState(
     () => findDirectionByHeadsign(directions, headsign)?.id,
@@ -37,25 +38,25 @@ export function LineOverview({ line, headsign, query }: LineOverviewProps): Reac
 
   return (
     <View className="flex-1">
-      <LineMap line={line} direction={direction} coveredHeight={sheetHeight} />
+      <LineMap line={line} direction={direction} color={color} coveredHeight={sheetHeight} />
       <LineControls line={line} />
       <MapSheet collapsedHeight={sheetHeight}>
-        <LineHeading line={line} />
+        <LineHeading line={line} dataUpdatedAt={query.dataUpdatedAt} />
         {directions.length > 1 && (
           <SegmentedControl
             options={directions.map((option) => ({
-              value: String(option.id),
+              value: option.id,
               label: t('departure.to', { direction: option.headsign }),
             }))}
-            value={String(direction.id)}
-            onChange={(value) => setDirectionId(Number(value))}
+            value={direction.id}
+            onChange={setDirectionId}
           />
         )}
         <DisruptionNotices target={{ lineId: line.id }} />
         <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
         <LineStops
           stops={direction.stops}
-          color={getLineFill(line.mode, line.color)}
+          color={color}
           dataUpdatedAt={query.dataUpdatedAt}
           mode={line.mode}
         />
@@ -85,15 +86,25 @@ function LineControls({ line }: { line: LineDetail }): ReactElement {
   );
 }
 
-function LineHeading({ line }: { line: LineDetail }): ReactElement {
+function LineHeading({
+  line,
+  dataUpdatedAt,
+}: {
+  line: LineDetail;
+  dataUpdatedAt: number;
+}): ReactElement {
   const getLineLabel = useLineLabel();
+  const hasLiveData = line.directions.some(({ stops }) =>
+    stops.some((stop) => stop.nextDeparture?.isRealtime),
+  );
   return (
     <View className="gap-0.5">
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-2.5">
         <LineBadge mode={line.mode} name={line.shortName} color={line.color} />
-        <Text role="heading" variant="title" className="flex-1">
+        <Text role="heading" variant="title" className="shrink grow">
           {getLineLabel(line.mode, line.shortName)}
         </Text>
+        {hasLiveData && <ResponseStatus dataUpdatedAt={dataUpdatedAt} />}
       </View>
       <Text variant="caption" color="text-secondary">
         {joinDetails([line.longName, line.agencyName])}

@@ -16,13 +16,15 @@ interface StopRowProps {
   departure: Departure | undefined;
   mode: TransitMode;
   color: string;
+  /** The stops of a branch can follow it. */
+  isMainTerminus: boolean;
   isFirst: boolean;
   isLast: boolean;
 }
 
 export const LineStopRow = memo(function LineStopRow(props: StopRowProps): ReactElement {
   const { t } = useTranslation('live');
-  const { departure, isLast } = props;
+  const { departure, isLast, isMainTerminus } = props;
   if (departure?.isCancelled) {
     const label = t('line.notServed');
     return (
@@ -30,8 +32,9 @@ export const LineStopRow = memo(function LineStopRow(props: StopRowProps): React
     );
   }
   if (departure) return <ServedStopRow {...props} departure={departure} />;
-  const label = isLast ? t('line.terminus') : '';
-  return <StopRow {...props} spokenStatus={label} status={isLast && <Badge label={label} />} />;
+  const isTerminus = isLast || isMainTerminus;
+  const label = isTerminus ? t('line.terminus') : '';
+  return <StopRow {...props} spokenStatus={label} status={isTerminus && <Badge label={label} />} />;
 });
 
 function ServedStopRow(props: StopRowProps & { departure: Departure }): ReactElement {

@@ -16,6 +16,7 @@ interface LineStopsProps {
 export function LineStops({ stops, dataUpdatedAt, ...lineProps }: LineStopsProps): ReactElement {
   const nextDepartures = useMemo(() => stops.flatMap((stop) => stop.nextDeparture ?? []), [stops]);
   const departures = useUpcomingDepartures(nextDepartures, dataUpdatedAt);
+  const mainTerminusIndex = stops.findLastIndex((stop) => !stop.isBranch);
   return (
     <View>
       {stops.map((stop, index) => (
@@ -24,6 +25,7 @@ export function LineStops({ stops, dataUpdatedAt, ...lineProps }: LineStopsProps
           {...lineProps}
           stop={stop}
           departure={departures.find(({ id }) => id === stop.nextDeparture?.id)}
+          isMainTerminus={index === mainTerminusIndex}
           isFirst={index === 0}
           isLast={index === stops.length - 1}
         />

@@ -20,13 +20,18 @@ import type { Board } from '../model/useBoard';
 interface BoardListProps {
   board: Board;
   header: ReactElement;
+  stationName: string;
   isStationBoard: boolean;
 }
 
-export function BoardList({ board, header, isStationBoard }: BoardListProps): ReactElement {
-  const { t } = useTranslation('live');
-  const { query, filter, loadLaterRows } = board;
-  const departures = useUpcomingDepartures(query.data, query.dataUpdatedAt);
+export function BoardList({
+  board,
+  header,
+  stationName,
+  isStationBoard,
+}: BoardListProps): ReactElement {
+  const { query, response, filter } = board;
+  const departures = useUpcomingDepartures(response.data, response.dataUpdatedAt);
   const refreshControl = useRefreshControl(query.refetch);
   const bottomClearance = useBottomClearance();
   const hasRows = departures.length > 0;
@@ -34,12 +39,13 @@ export function BoardList({ board, header, isStationBoard }: BoardListProps): Re
   function renderRow({ item, index }: { item: Departure; index: number }): ReactElement {
     const topClass = index === 0 ? 'rounded-t-card' : 'border-t border-border';
     const bottomClass = index === departures.length - 1 ? 'rounded-b-card' : '';
+    const showsStopName = item.stopName.toLowerCase() !== stationName.toLowerCase();
     return (
       <View className={`bg-surface px-3.5 py-2 ${topClass} ${bottomClass}`}>
         {isStationBoard ? (
-          <StationRow departure={item} isArrival={filter.isArrival} />
+          <StationRow departure={item} isArrival={filter.isArrival} showsStopName={showsStopName} />
         ) : (
-          <DepartureRow departure={item} />
+          <DepartureRow departure={item} showsStopName={showsStopName} />
         )}
       </View>
     );
@@ -55,24 +61,36 @@ export function BoardList({ board, header, isStationBoard }: BoardListProps): Re
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomClearance + 16 }}
       ListHeaderComponent={
         <View className="gap-2">
-          {hasRows && (
+          {hasRows && query.data && (
             <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
           )}
           {header}
         </View>
       }
       ListEmptyComponent={<EmptyBoard board={board} />}
-      ListFooterComponent={
-        hasRows && loadLaterRows ? (
-          <TextButton
-            icon="chevron-down"
-            label={t(filter.isArrival ? 'stop.laterArrivals' : 'stop.laterDepartures')}
-            isPending={query.isPlaceholderData}
-            onPress={loadLaterRows}
-            className="mt-1 self-center"
-          />
-        ) : null
-      }
+      ListFooterComponent={hasRows ? <LaterRowsButton board={board} /> : null}
+    />
+  );
+}
+
+function LaterRowsButton({ board }: { board: Board }): ReactElement | null {
+  const { t } = useTranslation('live');
+  const { query, filter, loadLaterRows } = board;
+  if (!loadLaterRows) return null;
+  if (query.isLoadingError) {
+    return (
+      <View className="mt-3">
+        <RefreshErrorNotice error={query.error} hasData={false} onRetry={loadLaterRows} />
+      </View>
+    );
+  }
+  return (
+    <TextButton
+      icon="chevron-down"
+      label={t(filter.isArrival ? 'stop.laterArrivals' : 'stop.laterDepartures')}
+      isPending={query.isLoading}
+      onPress={loadLaterRows}
+      className="mt-1 self-center"
     />
   );
 }

@@ -24,7 +24,7 @@ export function StopBoard({ stop, initialMode = 'train' }: StopBoardProps): Reac
 
   const header = (
     <View className="gap-3 pb-2">
-      <StopHeading stop={stop} query={board.query} />
+      <StopHeading stop={stop} response={board.response} />
       {hasTrains && (
         <SegmentedControl
           options={[
@@ -40,5 +40,7 @@ export function StopBoard({ stop, initialMode = 'train' }: StopBoardProps): Reac
     </View>
   );
 
-  return <BoardList board={board} header={header} isStationBoard={hasTrains} />;
+  return (
+    <BoardList board={board} header={header} stationName={stop.name} isStationBoard={hasTrains} />
+  );
 }

@@ -13,7 +13,14 @@ import { buildDeparture, buildLine, buildStop, toTestInstant } from '@test/liveB
 
 const route = { name: 'StopDetail', params: { stopId: 'city:commerce' } } as const;
 const station = buildStop({ name: 'Gare de Nantes', modes: ['train', 'tram'] });
-const train = buildDeparture({ mode: 'train', line: 'TER', direction: 'Angers', platform: '6' });
+const train = buildDeparture({
+  mode: 'train',
+  line: 'TER',
+  direction: 'Angers',
+  platform: '6',
+  stopName: station.name,
+});
+const twoPages = Array.from({ length: 21 }, (_, index) => buildDeparture({ id: String(index) }));
 
 async function renderBoard(departures: Departure[], stop = buildStop()) {
   mockApi('getStop', stop);
@@ -48,6 +55,26 @@ describe('StopDetailPage', () => {
     },
   );
 
+  it('omits a scheduled time that would contradict the rounded delay', async () => {
+    const scheduledAt = '2027-03-16T08:46:00+01:00';
+    await renderBoard(
+      [{ ...train, scheduledAt, expectedAt: '2027-03-16T08:47:40+01:00' }],
+      station,
+    );
+
+    const row = await findRow('Angers');
+    expect(row.getByText('08:47')).toBeOnTheScreen();
+    expect(row.getByText('+2 min')).toBeOnTheScreen();
+    expect(row.queryByText('08:46')).toBeNull();
+  });
+
+  it("names a row's stop when it differs from the station", async () => {
+    await renderBoard([buildDeparture({ stopName: 'Place du Cirque' })]);
+
+    const row = await screen.findByRole('button', { name: /, at Place du Cirque$/ });
+    expect(within(row).getByText('Place du Cirque')).toBeOnTheScreen();
+  });
+
   it('speaks a row in full words', async () => {
     await renderBoard(
       [{ ...train, expectedAt: toTestInstant('08:50'), isPlatformChanged: true }],
@@ -58,8 +85,8 @@ describe('StopDetailPage', () => {
     expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
-  it('shows the clock time, and never "on time", without live data', async () => {
-    await renderBoard([buildDeparture({ isRealtime: false })]);
+  it('shows the scheduled time, and never "on time", without live data', async () => {
+    await renderBoard([buildDeparture({ isRealtime: false, expectedAt: toTestInstant('08:50') })]);
 
     const row = await findRow('Beaujoire');
     expect(row.getByText('08:46')).toBeOnTheScreen();
@@ -112,16 +139,34 @@ describe('StopDetailPage', () => {
   });
 
   it('loads later departures until the timetable has no more', async () => {
-    const departures = Array.from({ length: 21 }, (_, index) =>
-      buildDeparture({ id: String(index) }),
-    );
-    const { user, requests } = await renderBoard(departures);
+    const { user, requests } = await renderBoard(twoPages);
 
     await user.press(await screen.findByRole('button', { name: 'Later departures' }));
     await advanceTime(1_000);
 
     expect(requests.at(-1).query.limit).toBe('40');
     expect(screen.queryByRole('button', { name: 'Later departures' })).toBeNull();
+  });
+
+  it('keeps its live rows while later departures load', async () => {
+    const { user } = await renderBoard(twoPages);
+    const laterButton = await screen.findByRole('button', { name: 'Later departures' });
+    mockApiPending('listDepartures');
+
+    await user.press(laterButton);
+
+    expect(screen.getAllByText('on time')[0]).toBeOnTheScreen();
+  });
+
+  it('keeps its rows, and offers a retry, when later departures fail to load', async () => {
+    const { user } = await renderBoard(twoPages);
+    const laterButton = await screen.findByRole('button', { name: 'Later departures' });
+    mockApiNetworkError('listDepartures');
+
+    await user.press(laterButton);
+
+    expect(await screen.findByText('Try again')).toBeOnTheScreen();
+    expect(screen.getAllByText('Beaujoire')[0]).toBeOnTheScreen();
   });
 
   it('refreshes after 30 seconds', async () => {

@@ -2,26 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LiveStatus } from '@/entities/live-data';
+import { ResponseStatus } from '@/entities/live-data';
 import { useRegionPosition } from '@/entities/location';
 import type { StopDetail } from '@/shared/api';
-import { useClockStore } from '@/shared/clock';
 import { joinDetails, useFormatters } from '@/shared/lib';
 import { getDistanceMeters } from '@/shared/map';
 import { Icon, Text } from '@/shared/ui';
 
 import type { Board } from '../model/useBoard';
 
-interface StopHeadingProps extends Pick<Board, 'query'> {
+interface StopHeadingProps extends Pick<Board, 'response'> {
   stop: StopDetail;
 }
 
-export function StopHeading({ stop, query }: StopHeadingProps): ReactElement {
+export function StopHeading({ stop, response }: StopHeadingProps): ReactElement {
   const { t } = useTranslation('live');
   const { formatDistance } = useFormatters();
   const { position } = useRegionPosition();
-  const clockOffsetMs = useClockStore((state) => state.offsetMs);
-  const hasLiveData = query.data?.some((departure) => departure.isRealtime);
+  const hasLiveData = response.data?.some((departure) => departure.isRealtime);
   const details = joinDetails([
     stop.accessibility === 'unknown'
       ? t(`stop.kind.${stop.modes[0] ?? 'bus'}`)
@@ -41,7 +39,7 @@ export function StopHeading({ stop, query }: StopHeadingProps): ReactElement {
         <Text variant="caption" color="text-secondary" className="mr-1.5">
           {details}
         </Text>
-        {hasLiveData && <LiveStatus updatedAt={query.dataUpdatedAt + clockOffsetMs} />}
+        {hasLiveData && <ResponseStatus dataUpdatedAt={response.dataUpdatedAt} />}
       </View>
     </View>
   );
