@@ -1,13 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import { useAccount, useSaveAccount } from '@/entities/account';
 import { DEFAULT_PREFERENCES, setPreferences, usePreferencesStore } from '@/entities/preferences';
 import { useIsOffline, type Preferences } from '@/shared/api';
 import { useIsSignedIn, useSignOutHandler } from '@/shared/auth';
+import { createStorageOptions } from '@/shared/storage';
 
 interface SyncState {
   /** The last value that phone and server shared. It tells which side has changed since. */
@@ -15,10 +15,10 @@ interface SyncState {
 }
 
 const useSyncStore = create<SyncState>()(
-  persist((): SyncState => ({ syncedPreferences: null }), {
-    name: 'vialo.syncedPreferences',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): SyncState => ({ syncedPreferences: null }),
+    createStorageOptions({ name: 'syncedPreferences', version: 1 }),
+  ),
 );
 
 function isSamePreferences(first: Preferences, second: Preferences | null): boolean {
