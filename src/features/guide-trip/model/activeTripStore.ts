@@ -1,10 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import { expireLiveData } from '@/entities/journey';
 import type { Journey, RefreshedJourney, Region } from '@/shared/api';
 import { getNow } from '@/shared/clock';
+import { createStorageOptions } from '@/shared/storage';
 
 import { getExpectedArrivalMs } from './instruction';
 import type { PositionFix } from './positionMatching';
@@ -25,10 +25,10 @@ interface ActiveTripState {
 }
 
 export const useActiveTripStore = create<ActiveTripState>()(
-  persist((): ActiveTripState => ({ trip: null }), {
-    name: 'vialo.activeTrip',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): ActiveTripState => ({ trip: null }),
+    createStorageOptions({ name: 'activeTrip', version: 1 }),
+  ),
 );
 
 export function useActiveTrip(): ActiveTrip | null {

@@ -1,6 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { createStorageOptions } from '@/shared/storage';
 
 interface ReminderSettings {
   /** expo-notifications cannot read the exact alarm permission, so the app asks for it once. */
@@ -8,8 +9,8 @@ interface ReminderSettings {
 }
 
 export const useReminderSettingsStore = create<ReminderSettings>()(
-  persist((): ReminderSettings => ({ hasOpenedExactAlarmSettings: false }), {
-    name: 'vialo.reminderSettings',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    (): ReminderSettings => ({ hasOpenedExactAlarmSettings: false }),
+    createStorageOptions({ name: 'reminderSettings', version: 1 }),
+  ),
 );
