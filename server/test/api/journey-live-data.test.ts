@@ -57,6 +57,14 @@ describe('POST /journeys/refresh', () => {
     ).toBe(20 * 60);
   });
 
+  it('adds a ticket when a delay outlasts the first one', async () => {
+    await runScenario(testApp, 'delay-trip', { tripId: secondRide.tripId, minutes: '60' });
+
+    const refreshed = (await refreshJourney(journey)).journey;
+
+    expect(refreshed.estCostCents).toBe(journey.estCostCents + firstRide.costCents);
+  });
+
   it('reports a missed change on the leg that is missed', async () => {
     await runScenario(testApp, 'delay-trip', { tripId: firstRide.tripId, minutes: '20' });
 

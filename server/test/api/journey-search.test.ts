@@ -2,6 +2,7 @@ import { subSeconds } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { createRandom } from '../../dev/demo-region/random.ts';
 import { generateSearch } from '../../dev/random-searches.ts';
+import { findEmissionFactor } from '../../src/modules/fares/fare-table.ts';
 import { DEMO_LOCATIONS, listModes, requestJourneys } from '../support/journeys.ts';
 import { createTestApp } from '../support/test-app.ts';
 
@@ -38,6 +39,16 @@ describe('POST /journeys/search', () => {
     expect(
       journey.legs.filter((leg) => leg.bookable === 'ticket').map((leg) => leg.costCents),
     ).toEqual([180, 0]);
+  });
+
+  it('gives a journey the CO2 of its rides', async () => {
+    const journeys = await findJourneys(university, southBank);
+    const { legs, co2Grams } = journeys.find(
+      (journey) => listModes(journey).join() === 'walk,tram,walk',
+    );
+
+    const { gramsPerKm } = findEmissionFactor(context.fares.getTable(), 'tram');
+    expect(co2Grams).toBe(Math.round((gramsPerKm * legs[1].distanceMeters) / 1000));
   });
 
   it('labels the shortest journey as the fastest', async () => {

@@ -44,6 +44,14 @@ export function defineJourneyProperties({ app, context }: TestApp, searchCount: 
     );
   });
 
+  it('covers stairs when step-free is off', () => {
+    const directions = results.flatMap(({ journey }) =>
+      journey.legs.flatMap((leg) => leg.directions ?? []),
+    );
+
+    expect(directions.map((direction) => direction.wayType)).toContain('stairs');
+  });
+
   it('uses only the allowed modes', () => {
     for (const { search, journey } of results) {
       for (const { mode } of journey.legs) {

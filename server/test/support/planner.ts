@@ -7,10 +7,10 @@ import { EMPTY_REALTIME_SNAPSHOT } from '../../src/routing/timetable/realtime-sn
 import { describeTrip } from '../../src/routing/timetable/stop-calls.ts';
 import { formatTime, parseTime, parseTimetable } from './timetable.ts';
 
-/** A planner without streets. Consecutive stops of the text are a walk of about 19 minutes apart. */
-export async function createTestPlanner(timetableText, options) {
+/** Without `osm`, consecutive stops of the text are a straight walk of about 19 minutes apart. */
+export async function createTestPlanner(timetableText, { osm = null, ...options } = {}) {
   const timetable = await parseTimetable(timetableText, options);
-  const streets = buildStreetGraph(null);
+  const streets = buildStreetGraph(osm);
   return createPlanner({
     timetable,
     streets,
@@ -20,7 +20,7 @@ export async function createTestPlanner(timetableText, options) {
 
 export function createPlanRequest(
   { timetable },
-  { from, to, departAt, arriveBy, cursor, ...preferences },
+  { from, to, departAt, arriveBy, cursor, bikeStations = [], ...preferences },
 ) {
   const time = parseTime(departAt ?? arriveBy);
   return {
@@ -34,7 +34,7 @@ export function createPlanRequest(
     carLeadTimeSeconds: 0,
     realtime: EMPTY_REALTIME_SNAPSHOT,
     roadSpeeds: null,
-    bikeStations: [],
+    bikeStations,
     carStations: [],
     carpoolOffers: [],
   };

@@ -34,10 +34,7 @@ export function planPage(planner: Planner, task: PlannerTask): JourneyPage {
     journeys: isFirstPage ? addLabels(journeys) : journeys,
     earlierCursor: formatCursor(earlierCursor),
     laterCursor: formatCursor(laterCursor),
-    relaxation:
-      isFirstPage && journeys.length === 0
-        ? findRelaxation(planner, task, loosestPreferences)
-        : null,
+    relaxation: isFirstPage ? findRelaxation(planner, task, loosestPreferences, itineraries) : null,
   };
 }
 

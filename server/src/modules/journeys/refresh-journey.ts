@@ -3,30 +3,37 @@ import { isNearTerm } from '../../routing/planner/plan-request.ts';
 import { findRide } from '../../routing/timetable/rides.ts';
 import type { AppContext } from '../context.ts';
 import { toEpochSeconds, toIsoString } from './epoch-seconds.ts';
+import { addTicketCosts, getJourneyCost } from './journey-cost.ts';
 import { getChangeSlackSeconds, getJourneyTimes } from './journey-times.ts';
 import type { Journey, Leg, RefreshedJourney } from './schemas.ts';
 import { createTransitLeg } from './transit-leg.ts';
 
-type RefreshContext = Pick<AppContext, 'region' | 'liveData' | 'clock'>;
+type RefreshContext = Pick<AppContext, 'region' | 'liveData' | 'clock' | 'fares'>;
 type ProblemKind = NonNullable<RefreshedJourney['problem']>['kind'];
 
 /** Applies the current live data to a planned journey, and finds the first leg that it breaks. */
 export function refreshJourney(context: RefreshContext, journey: Journey): RefreshedJourney {
   const now = toEpochSeconds(context.clock.now());
-  const legs = alignStreetLegs(
+  const liveLegs = alignStreetLegs(
     journey.legs.map((leg) => refreshBikeLeg(context, refreshTransitLeg(context, leg), now)),
   );
+  // A delay can push a change past the validity of the ticket.
+  const fareTable = context.fares.getTable();
+  const legs = addTicketCosts(liveLegs, fareTable);
   const problems = legs.flatMap((leg, legIndex) => {
     const kind = findProblemKind(leg, legs.slice(0, legIndex), now);
     return kind ? { kind, legIndex } : [];
   });
-  return { journey: { ...journey, ...getJourneyTimes(legs) }, problem: problems[0] ?? null };
+  return {
+    journey: { ...journey, ...getJourneyTimes(legs), ...getJourneyCost(legs, fareTable) },
+    problem: problems[0] ?? null,
+  };
 }
 
 function refreshTransitLeg({ region: { timetable }, liveData }: RefreshContext, leg: Leg): Leg {
-  const { transit, tripId, fromStopId, toStopId, bookable, costCents } = leg;
+  const { transit, tripId, fromStopId, toStopId } = leg;
   if (!transit || !tripId || !fromStopId || !toStopId) return leg;
-  const { serviceDate, productId } = transit;
+  const { serviceDate } = transit;
   const scheduledDeparture = toEpochSeconds(transit.scheduledStartAt);
   const ride = findRide(timetable, {
     tripId,
@@ -36,13 +43,7 @@ function refreshTransitLeg({ region: { timetable }, liveData }: RefreshContext, 
     scheduledDeparture,
   });
   if (!ride) return { ...leg, transit: { ...transit, isCancelled: true } };
-  const liveLeg = createTransitLeg(timetable, liveData.getRealtimeSnapshot(), ride);
-  return {
-    ...liveLeg,
-    bookable,
-    costCents,
-    transit: { ...transit, ...liveLeg.transit, productId },
-  };
+  return createTransitLeg(timetable, liveData.getRealtimeSnapshot(), ride);
 }
 
 function refreshBikeLeg({ liveData }: RefreshContext, leg: Leg, now: number): Leg {

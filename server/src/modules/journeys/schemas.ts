@@ -139,7 +139,11 @@ export const journeySchema = z
       .enum(['walk', 'bike', 'car', 'taxi', 'carpool'])
       .nullable()
       .describe('Set on a journey without scheduled legs'),
-    labels: z.array(z.enum(['fastest', 'cheapest', 'fewest_changes']).meta({ id: 'JourneyLabel' })),
+    labels: z.array(
+      z
+        .enum(['fastest', 'earliest_arrival', 'cheapest', 'fewest_changes'])
+        .meta({ id: 'JourneyLabel' }),
+    ),
   })
   .meta({ id: 'Journey' });
 
@@ -163,12 +167,12 @@ export const journeyPageSchema = z
     laterCursor: z.string().nullable(),
     relaxation: z
       .object({
-        preference: z.enum(['modes', 'maxWalkMin', 'stepFree']),
+        preference: z.enum(['modes', 'maxWalkMin', 'modesAndWalk', 'stepFree']),
         preferences: preferencesSchema,
       })
       .meta({
         id: 'PreferenceRelaxation',
-        description: 'Preferences under which an empty search has results',
+        description: 'The preference that leaves a search without results, and its loosened value',
       })
       .nullable(),
   })

@@ -84,3 +84,53 @@ it('offers one way to reach the same train', async () => {
 
   expect(journeys).toEqual(['A 08:20 L1 B 08:25, B 08:30 R1 D 08:50']);
 });
+
+it('offers one of two parallel lines that show the same times', async () => {
+  const journeys = await findJourneys(`
+    L1  A 08:00:10  B 08:05  D 08:15:10
+    L2  A 08:00:40  B 08:06  D 08:15:40`);
+
+  expect(journeys).toEqual(['A 08:00:40 L2 D 08:15:40']);
+});
+
+it('drops a change that arrives seconds sooner, although it is the earliest arrival', async () => {
+  const journeys = await findJourneys(`
+    L1  A 08:00  B 08:05  C 08:10  D 08:15:50
+    L2  B 08:08  C 08:11  D 08:15:10`);
+
+  expect(journeys).toEqual(['A 08:00 L1 D 08:15:50']);
+});
+
+it('rides one slow stop when the walk would exceed maxWalkMin', async () => {
+  const journeys = await findJourneys('L1  A 08:00  B 08:25', { to: 'B', maxWalkMin: 15 });
+
+  expect(journeys).toEqual(['A 08:00 L1 B 08:25']);
+});
+
+it('walks between two rides instead of riding one slow stop', async () => {
+  const journeys = await findJourneys(
+    `L1  A 08:00  F 08:03  B 08:05
+     L2  B 08:10  C 08:30
+     L3  C 08:35  E 08:38  D 08:40`,
+    { maxWalkMin: 20 },
+  );
+
+  expect(journeys).toEqual(['A 08:00 L1 B 08:05, walk C, C 08:35 L3 D 08:40']);
+});
+
+const LONG_WAY_TIMETABLE = `
+  L1  A 08:00  B 08:10  D 08:20
+  L2  A 08:30  C 09:00  D 09:30
+  L1  A 09:20  B 09:30  D 09:40`;
+
+it('drops a long way round that gains little on a later departure', async () => {
+  const journeys = await findJourneys(LONG_WAY_TIMETABLE);
+
+  expect(journeys).toEqual(['A 08:00 L1 D 08:20', 'A 09:20 L1 D 09:40']);
+});
+
+it('lists a long way round second when it is the earliest arrival', async () => {
+  const journeys = await findJourneys(LONG_WAY_TIMETABLE, { departAt: '08:05' });
+
+  expect(journeys.slice(0, 2)).toEqual(['A 09:20 L1 D 09:40', 'A 08:30 L2 D 09:30']);
+});

@@ -6,9 +6,12 @@ import {
   type Itinerary,
   type TransitLeg,
 } from './itinerary.ts';
-import { getEndPosition, getStartPosition, type PlanRequest } from './plan-request.ts';
-import type { Planner } from './planner.ts';
-import { findWalk } from './street-segments.ts';
+import {
+  getEndPosition,
+  getStartPosition,
+  type PlanRequest,
+  type TimeMode,
+} from './plan-request.ts';
 
 // The router returns every Pareto-optimal path, however small its advantage. Each filter here
 // names one reason for which a traveller would not consider an itinerary.
@@ -21,6 +24,8 @@ const CHANGE_VALUES = {
 const MIN_SAVING_OVER_WALK_SECONDS = 2 * 60;
 const ACCEPTABLE_WAIT_SECONDS = 20 * 60;
 const OVERNIGHT_WAIT_SECONDS = 3 * 3600;
+const ACCEPTABLE_DURATION_RATIO = 1.5;
+const ACCEPTABLE_EXTRA_SECONDS = 15 * 60;
 /** The share of the straight-line distance above which one ride defines an itinerary. */
 const MAIN_RIDE_SHARE = 0.7;
 
@@ -30,26 +35,20 @@ export function isNoBetterThanWalking(itinerary: Itinerary, directWalk: Itinerar
   );
 }
 
-/** True when walking past a one-stop ride is as fast as taking it. */
-export function hasPointlessRide(
-  planner: Planner,
-  request: PlanRequest,
-  { legs }: Itinerary,
-): boolean {
-  return legs.some((leg, index) => {
-    if (leg.mode !== 'transit' || leg.ride.alightPosition - leg.ride.boardPosition > 1)
-      return false;
-    const first = legs[index - 1]?.mode === 'walk' ? legs[index - 1]! : leg;
-    const last = legs[index + 1]?.mode === 'walk' ? legs[index + 1]! : leg;
-    return (
-      findWalk(
-        planner,
-        request,
-        { from: first.from, to: last.to },
-        last.endTime - first.startTime,
-      ) !== null
-    );
-  });
+/** True when `rival` is at least as good in the changes and in the minutes that a card shows. */
+export function isDominated(request: PlanRequest, itinerary: Itinerary, rival: Itinerary): boolean {
+  const { timeMode } = request;
+  const advantages = [
+    getStartMinute(timeMode, rival) - getStartMinute(timeMode, itinerary),
+    getEndMinute(timeMode, itinerary) - getEndMinute(timeMode, rival),
+    itinerary.changeCount - rival.changeCount,
+  ];
+  if (advantages.some((advantage) => advantage < 0)) return false;
+  if (advantages.some((advantage) => advantage > 0)) return true;
+  const tieBreak =
+    getEffortSeconds(request, itinerary) - getEffortSeconds(request, rival) ||
+    getStartPosition(timeMode, rival) - getStartPosition(timeMode, itinerary);
+  return tieBreak > 0;
 }
 
 /** True when `rival` has fewer changes and costs little time in return. */
@@ -89,6 +88,22 @@ export function hasNeedlessWait(
   return excessWaitSeconds > 0 && savedSeconds < excessWaitSeconds;
 }
 
+/** True when a far longer time on the way gains less than it costs, on a rival that starts later. */
+export function isNeedlesslyLong(
+  { timeMode }: PlanRequest,
+  itinerary: Itinerary,
+  rival: Itinerary,
+): boolean {
+  if (getStartPosition(timeMode, rival) <= getStartPosition(timeMode, itinerary)) return false;
+  const extraSeconds = getDurationSeconds(itinerary) - getDurationSeconds(rival);
+  const savedSeconds = getEndPosition(timeMode, rival) - getEndPosition(timeMode, itinerary);
+  return (
+    rival.changeCount <= itinerary.changeCount &&
+    getDurationSeconds(itinerary) > ACCEPTABLE_DURATION_RATIO * getDurationSeconds(rival) &&
+    extraSeconds > Math.max(savedSeconds, ACCEPTABLE_EXTRA_SECONDS)
+  );
+}
+
 export function hasOvernightWait(itinerary: Itinerary): boolean {
   return getLongestWaitSeconds(itinerary) >= OVERNIGHT_WAIT_SECONDS;
 }
@@ -117,7 +132,16 @@ export function isMostlyWalking({ legs }: Itinerary): boolean {
   return meters.walk > meters.vehicle;
 }
 
-function getLongestWaitSeconds({ legs }: Itinerary): number {
+/** Departures are shown rounded down and arrivals up, which is the same on the search axis. */
+export function getStartMinute(timeMode: TimeMode, itinerary: Itinerary): number {
+  return Math.floor(getStartPosition(timeMode, itinerary) / 60);
+}
+
+export function getEndMinute(timeMode: TimeMode, itinerary: Itinerary): number {
+  return Math.ceil(getEndPosition(timeMode, itinerary) / 60);
+}
+
+export function getLongestWaitSeconds({ legs }: Itinerary): number {
   return legs.reduce(
     (longest, leg, index) =>
       Math.max(longest, leg.startTime - (legs[index - 1]?.endTime ?? leg.startTime)),

@@ -1,4 +1,4 @@
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { isMostlyWalking, isNoBetterThanWalking } from './filters.ts';
 import type { Itinerary } from './itinerary.ts';
 import { findDirectBike, findDockWalks } from './modes/bike.ts';
@@ -12,7 +12,7 @@ import { getTransitModes } from './preferences.ts';
 import { findTransitOptions, type StreetOptions } from './transit-options.ts';
 
 export interface Plan {
-  /** Direct itineraries first, then those with scheduled legs by departure time. */
+  /** Direct itineraries first, then those with scheduled legs. */
   itineraries: Itinerary[];
   earlierCursor: PageCursor | null;
   laterCursor: PageCursor | null;
@@ -36,10 +36,7 @@ export function planItineraries(planner: Planner, request: PlanRequest): Plan {
   const before: PageCursor = { side: 'before', position: page.startPosition };
   const after: PageCursor = { side: 'after', position: page.endPosition };
   return {
-    itineraries: [
-      ...directItineraries,
-      ...sortBy(page.itineraries, ['departureTime', 'arrivalTime']),
-    ],
+    itineraries: [...directItineraries, ...page.itineraries],
     earlierCursor: timeMode === 'depart_at' ? before : after,
     laterCursor: timeMode === 'depart_at' ? after : before,
   };

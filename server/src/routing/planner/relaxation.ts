@@ -1,32 +1,63 @@
-import { isEqual } from 'es-toolkit';
+import { isSubset } from 'es-toolkit';
+import type { Itinerary } from './itinerary.ts';
 import { planItineraries } from './plan-itineraries.ts';
 import type { PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
 import type { Preferences } from './preferences.ts';
 
-// Step-free comes last, because it is often a need and not a choice.
-const RELAXABLE_PREFERENCES = ['modes', 'maxWalkMin', 'stepFree'] as const;
+type LoosestPreferences = Pick<Preferences, 'modes' | 'maxWalkMin' | 'stepFree'>;
 
-type RelaxablePreference = (typeof RELAXABLE_PREFERENCES)[number];
-
-type LoosestPreferences = Pick<Preferences, RelaxablePreference>;
-
-export interface Relaxation {
-  preference: RelaxablePreference;
+interface Relaxation {
+  preference: keyof LoosestPreferences | 'modesAndWalk';
   preferences: Preferences;
 }
 
-/** Finds the one preference whose loosest value gives an empty search a result. */
+/**
+ * Finds the preference that leaves a search empty or, although it allows transit, leaves it only
+ * rented vehicles. `itineraries` are the results of that search.
+ */
 export function findRelaxation(
   planner: Planner,
   request: PlanRequest,
   loosest: LoosestPreferences,
+  itineraries: Itinerary[],
 ): Relaxation | null {
-  for (const preference of RELAXABLE_PREFERENCES) {
-    if (isEqual(request.preferences[preference], loosest[preference])) continue;
-    const preferences = { ...request.preferences, [preference]: loosest[preference] };
-    if (planItineraries(planner, { ...request, preferences }).itineraries.length > 0)
-      return { preference, preferences };
-  }
-  return null;
+  const current = request.preferences;
+  const isEmpty = itineraries.length === 0;
+  const lacksTransit = current.modes.includes('transit') && !itineraries.some(isTransitOrWalk);
+  if (!isEmpty && !lacksTransit) return null;
+
+  const hasResult = (preferences: Preferences): boolean =>
+    isLooser(preferences, current) &&
+    planItineraries(planner, { ...request, preferences }).itineraries.some(
+      (itinerary) => isEmpty || isTransitOrWalk(itinerary),
+    );
+  const { maxWalkMin, stepFree } = loosest;
+  const modes = isEmpty ? loosest.modes : current.modes;
+  if (!hasResult({ ...current, modes, maxWalkMin, stepFree })) return null;
+
+  const relaxations: Relaxation[] = [
+    { preference: 'modes', preferences: { ...current, modes } },
+    { preference: 'maxWalkMin', preferences: { ...current, maxWalkMin } },
+    { preference: 'modesAndWalk', preferences: { ...current, modes, maxWalkMin } },
+  ];
+  // Step-free is often a need and not a choice, so it comes last and is never part of a combination.
+  return (
+    relaxations.find(({ preferences }) => hasResult(preferences)) ?? {
+      preference: 'stepFree',
+      preferences: { ...current, stepFree },
+    }
+  );
+}
+
+function isLooser(preferences: Preferences, current: Preferences): boolean {
+  return (
+    !isSubset(current.modes, preferences.modes) ||
+    preferences.maxWalkMin > current.maxWalkMin ||
+    preferences.stepFree !== current.stepFree
+  );
+}
+
+function isTransitOrWalk({ legs }: Itinerary): boolean {
+  return legs.some((leg) => leg.mode === 'transit') || legs.every((leg) => leg.mode === 'walk');
 }

@@ -1,17 +1,21 @@
-import { hasPointlessRide } from './filters.ts';
-import { getDurationSeconds, getModeSeconds, type Itinerary } from './itinerary.ts';
+import { sortBy } from 'es-toolkit';
+import { getDistanceMeters } from '../geo.ts';
+import { addAlternative } from './feeder-alternative.ts';
+import { getLongestWaitSeconds, isNeedlesslyLong } from './filters.ts';
+import type { Itinerary } from './itinerary.ts';
 import { findBikeConnections, type DockWalks } from './modes/bike.ts';
-import { findTaxiConnections } from './modes/taxi.ts';
+import { findRailTaxiConnections, findTaxiConnections } from './modes/taxi.ts';
 import { findWalkConnections } from './modes/walk.ts';
-import { getEndPosition, toSearchAxis, type PlanRequest } from './plan-request.ts';
+import { getStartPosition, toSearchAxis, type PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
+import { findBest } from './select-itineraries.ts';
 import type { Direction } from './station-network.ts';
 import type { StopConnection, StopConnections } from './stop-connection.ts';
-import { findBest, findTransitPage, type TransitPage } from './transit-page.ts';
-import { searchTransitWindow } from './transit-search.ts';
+import { findTransitPage, type TransitPage } from './transit-page.ts';
 
-/** A rented vehicle beside transit must save this much to be worth its cost. */
-const MIN_FEEDER_SAVING_SECONDS = 4 * 60;
+const MIN_SERVICE_GAP_SECONDS = 3600;
+/** Below this, a taxi would drive all the way. */
+const MIN_RAIL_JOURNEY_METERS = 15_000;
 
 export interface StreetOptions {
   dockWalks: DockWalks | null;
@@ -22,13 +26,13 @@ export interface StreetOptions {
 /**
  * Finds a page of itineraries that reach their stops on foot or, at an end where walking cannot,
  * by bike or taxi. The first page also has the best itinerary with another feeder, if it is faster.
+ * The itineraries are in display order.
  */
 export function findTransitOptions(
   planner: Planner,
   request: PlanRequest,
-  streetOptions: StreetOptions,
+  { dockWalks, directWalk, directBike }: StreetOptions,
 ): TransitPage | null {
-  const { dockWalks, directWalk } = streetOptions;
   const [access, ...otherAccess] = listFeeders(planner, request, 'forward', dockWalks);
   const [egress, ...otherEgress] = listFeeders(planner, request, 'reverse', dockWalks);
   if (!access || !egress) return null;
@@ -41,14 +45,15 @@ export function findTransitOptions(
   for (const [index, connections] of combinations.entries()) {
     const page = findTransitPage({ planner, request, connections, directWalk });
     if (!page) continue;
-    if (request.cursor) return page;
-    const alternatives = combinations
-      .slice(index + 1)
-      .flatMap((other) => findSoonestItineraries(planner, request, other))
-      .filter((itinerary) => isWorthFeeder(request, itinerary, page, streetOptions))
-      .filter((itinerary) => !hasPointlessRide(planner, request, itinerary));
-    const alternative = findBest(request, alternatives);
-    return alternative ? { ...page, itineraries: [...page.itineraries, alternative] } : page;
+    if (request.cursor) return { ...page, itineraries: sortByDeparture(page.itineraries) };
+
+    const search = { planner, request, directBike };
+    let itineraries = addAlternative(search, page.itineraries, combinations.slice(index + 1));
+    if (needsRailTaxi(request, itineraries)) {
+      const taxiCombinations = listRailTaxiCombinations(planner, request, connections);
+      itineraries = addAlternative(search, itineraries, taxiCombinations);
+    }
+    return { ...page, itineraries: demoteLongFirst(request, sortByDeparture(itineraries)) };
   }
   return null;
 }
@@ -70,34 +75,36 @@ function listFeeders(
   ].filter((connections) => connections.length > 0);
 }
 
-function findSoonestItineraries(
-  planner: Planner,
-  request: PlanRequest,
-  connections: StopConnections,
-): Itinerary[] {
-  const window = {
-    startPosition: toSearchAxis(request.timeMode, request.time),
-    durationSeconds: 0,
-  };
-  return searchTransitWindow(planner, request, connections, window).itinerariesBeyond;
+/** A long wait can mean that nothing runs between a railway station and one end, as at night. */
+function needsRailTaxi(request: PlanRequest, itineraries: Itinerary[]): boolean {
+  const { from, to, timeMode, time, preferences } = request;
+  if (!preferences.modes.includes('taxi')) return false;
+  if (getDistanceMeters(from, to) < MIN_RAIL_JOURNEY_METERS) return false;
+  const best = findBest(request, itineraries)!;
+  const initialWaitSeconds = getStartPosition(timeMode, best) - toSearchAxis(timeMode, time);
+  return Math.max(initialWaitSeconds, getLongestWaitSeconds(best)) >= MIN_SERVICE_GAP_SECONDS;
 }
 
-function isWorthFeeder(
+function listRailTaxiCombinations(
+  planner: Planner,
   request: PlanRequest,
-  itinerary: Itinerary,
-  page: TransitPage,
-  { directBike }: StreetOptions,
-): boolean {
-  const { timeMode } = request;
-  const best = findBest(request, page.itineraries)!;
-  const endsSoonerSeconds = getEndPosition(timeMode, best) - getEndPosition(timeMode, itinerary);
-  const shorterSeconds = getDurationSeconds(best) - getDurationSeconds(itinerary);
-  const savesTime =
-    endsSoonerSeconds >= 0 &&
-    Math.max(endsSoonerSeconds, shorterSeconds) >= MIN_FEEDER_SAVING_SECONDS;
-  const isCyclingAllTheWayBetter =
-    directBike !== null &&
-    getEndPosition(timeMode, directBike) <= getEndPosition(timeMode, itinerary) &&
-    getModeSeconds(itinerary, 'bike') > getModeSeconds(directBike, 'bike') / 2;
-  return savesTime && itinerary.changeCount <= best.changeCount && !isCyclingAllTheWayBetter;
+  { access, egress }: StopConnections,
+): StopConnections[] {
+  return [
+    { access: findRailTaxiConnections(planner, request, 'forward', access), egress },
+    { access, egress: findRailTaxiConnections(planner, request, 'reverse', egress) },
+  ].filter((connections) => connections.access.length > 0 && connections.egress.length > 0);
+}
+
+function sortByDeparture(itineraries: Itinerary[]): Itinerary[] {
+  return sortBy(itineraries, ['departureTime', 'arrivalTime']);
+}
+
+/** A long way round that is listed only because it arrives first does not lead the page. */
+function demoteLongFirst(request: PlanRequest, itineraries: Itinerary[]): Itinerary[] {
+  const [first, second, ...others] = itineraries;
+  if (!first || !second || first !== findBest(request, itineraries)) return itineraries;
+  return itineraries.some((rival) => isNeedlesslyLong(request, first, rival))
+    ? [second, first, ...others]
+    : itineraries;
 }

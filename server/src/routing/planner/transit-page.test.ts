@@ -42,6 +42,13 @@ describe('arrive-by pages', () => {
     expect(planHours({ arriveBy: '12:10' }).hours).toBe('08 09 10 11 12');
   });
 
+  it('leaves the evening before a morning deadline to the earlier page', () => {
+    const { hours, earlierCursor } = planHours({ arriveBy: '07:10' });
+
+    expect(hours).toBe('06 07');
+    expect(planHours({ arriveBy: '07:10', cursor: earlierCursor }).hours).toBe('13 14 15 16 17');
+  });
+
   it('continues before the first arrival on the earlier page', () => {
     const { earlierCursor } = planHours({ arriveBy: '16:10' });
 

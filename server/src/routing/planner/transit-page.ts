@@ -1,22 +1,10 @@
-import { minBy, sortBy } from 'es-toolkit';
-import {
-  getEffortSeconds,
-  hasNeedlessChange,
-  hasNeedlessWait,
-  hasOvernightWait,
-  hasPointlessRide,
-  isFarSlower,
-  isNearDuplicate,
-  isNoBetterThanWalking,
-} from './filters.ts';
-import type { Itinerary } from './itinerary.ts';
-import {
-  getEndPosition,
-  getStartPosition,
-  toSearchAxis,
-  type PlanRequest,
-} from './plan-request.ts';
+import { inRange, intersection, memoize, partition, sortBy } from 'es-toolkit';
+import { getStartMinute, isNoBetterThanWalking } from './filters.ts';
+import { getDurationSeconds, type Itinerary } from './itinerary.ts';
+import { getStartPosition, toSearchAxis, type PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
+import { hasPointlessRide, replacePointlessRides } from './pointless-rides.ts';
+import { findBest, selectItineraries } from './select-itineraries.ts';
 import type { StopConnections } from './stop-connection.ts';
 import { searchTransitWindow } from './transit-search.ts';
 
@@ -25,6 +13,9 @@ const PAGE_SIZE = 5;
 const WINDOW_MINUTES = [30, 60, 120, 240, 480, 1440];
 /** Nobody waits longer for a vehicle on a way that they can walk. */
 const WALKABLE_WINDOW_MINUTES = [30, 60];
+/** A gap between two arrivals is a night when it exceeds both of these. */
+const MIN_NIGHT_SECONDS = 4 * 3600;
+const MIN_NIGHT_TO_DURATION_RATIO = 3;
 
 interface PageSearch {
   planner: Planner;
@@ -34,7 +25,6 @@ interface PageSearch {
 }
 
 export interface TransitPage {
-  /** In the order of the search axis. */
   itineraries: Itinerary[];
   /** The page covers the half-open range from `startPosition` to `endPosition`. */
   startPosition: number;
@@ -48,16 +38,34 @@ export function findTransitPage(search: PageSearch): TransitPage | null {
   const candidates = collectCandidates(search, side, position);
   if (candidates.length === 0) return null;
 
-  const positions = candidates.map((itinerary) => getStartPosition(timeMode, itinerary));
-  const bestIndex = candidates.indexOf(findBest(search.request, candidates)!);
+  // A page ends on a whole minute, so that the next one repeats none of the times that it shows.
+  const getMinutePosition = (itinerary: Itinerary): number =>
+    getStartMinute(timeMode, itinerary) * 60;
   const [startPosition, endPosition] =
     side === 'after'
-      ? [position, positions.slice(0, Math.max(PAGE_SIZE, bestIndex + 1)).at(-1)! + 1]
-      : [positions.slice(-PAGE_SIZE)[0]!, position];
-  const itineraries = candidates.filter(
-    (_, index) => positions[index]! >= startPosition && positions[index]! < endPosition,
+      ? [position, getMinutePosition(findLastOfPage(search.request, candidates)) + 60]
+      : [getMinutePosition(candidates.slice(-PAGE_SIZE)[0]!), position];
+  const itineraries = candidates.filter((itinerary) =>
+    inRange(getStartPosition(timeMode, itinerary), startPosition, endPosition),
   );
   return { itineraries, startPosition, endPosition };
+}
+
+/** An arrive-by page stops at a night, or a morning deadline would open with the evening before. */
+function findLastOfPage(request: PlanRequest, candidates: Itinerary[]): Itinerary {
+  const bestIndex = candidates.indexOf(findBest(request, candidates)!);
+  const tail = candidates.slice(bestIndex, Math.max(PAGE_SIZE, bestIndex + 1));
+  return tail.find((itinerary, index) => {
+    const next = tail[index + 1];
+    return !next || (request.timeMode === 'arrive_by' && isAfterNight(itinerary, next));
+  })!;
+}
+
+function isAfterNight(itinerary: Itinerary, earlierItinerary: Itinerary): boolean {
+  return (
+    itinerary.arrivalTime - earlierItinerary.arrivalTime >
+    Math.max(MIN_NIGHT_SECONDS, MIN_NIGHT_TO_DURATION_RATIO * getDurationSeconds(itinerary))
+  );
 }
 
 /** Widens the window on one side of `position` until it holds a full page. */
@@ -67,9 +75,9 @@ function collectCandidates(
   position: number,
 ): Itinerary[] {
   const { planner, request, connections, directWalk } = search;
-  const isWorthRiding = (itinerary: Itinerary): boolean =>
-    !(directWalk && isNoBetterThanWalking(itinerary, directWalk)) &&
-    !hasPointlessRide(planner, request, itinerary);
+  const isPointless = memoize((itinerary: Itinerary) =>
+    hasPointlessRide(planner, request, itinerary),
+  );
   const found: Itinerary[] = [];
   let beyond: Itinerary[] = [];
   let candidates: Itinerary[] = [];
@@ -80,54 +88,25 @@ function collectCandidates(
       startPosition: side === 'after' ? position + searchedSeconds : position - minutes * 60,
       durationSeconds: minutes * 60 - searchedSeconds,
     });
-    found.push(...result.itineraries.filter(isWorthRiding));
-    if (side === 'after' || searchedSeconds === 0) beyond = result.itinerariesBeyond;
+    found.push(...listWorthRiding(search, result.itineraries));
+    if (side === 'after' || searchedSeconds === 0)
+      beyond = listWorthRiding(search, result.itinerariesBeyond);
     searchedSeconds = minutes * 60;
 
-    const rivals = [...found, ...beyond.filter(isWorthRiding)];
-    const best = findBest(request, rivals);
-    candidates = selectCandidates(request, found, rivals, best);
-    const isExhausted = side === 'after' && beyond.length === 0;
-    if (isExhausted || (candidates.length >= PAGE_SIZE && found.includes(best!))) break;
+    const [fallbacks, itineraries] = partition([...found, ...beyond], isPointless);
+    const selected = selectItineraries(request, itineraries, fallbacks);
+    candidates = intersection(found, selected);
+    const isFull = candidates.length >= PAGE_SIZE && found.includes(findBest(request, selected)!);
+    if (isFull || (side === 'after' && result.itinerariesBeyond.length === 0)) break;
   }
-  return candidates;
+  return sortBy(candidates, [(itinerary) => getStartPosition(request.timeMode, itinerary)]);
 }
 
-function selectCandidates(
-  request: PlanRequest,
-  found: Itinerary[],
-  rivals: Itinerary[],
-  best: Itinerary | undefined,
+function listWorthRiding(
+  { planner, request, directWalk }: PageSearch,
+  itineraries: Itinerary[],
 ): Itinerary[] {
-  // Whoever asks for the fastest journey is always shown the earliest arrival or latest departure.
-  const isRequired = (itinerary: Itinerary): boolean =>
-    itinerary === best &&
-    !request.cursor &&
-    request.preferences.optimize === 'fastest' &&
-    !hasOvernightWait(itinerary);
-  const isInferior = (itinerary: Itinerary, rival: Itinerary): boolean =>
-    hasNeedlessChange(request, itinerary, rival) ||
-    isFarSlower(request, itinerary, rival) ||
-    hasNeedlessWait(request, itinerary, rival);
-
-  const competitive = found.filter(
-    (itinerary) => !rivals.some((rival) => isInferior(itinerary, rival)),
-  );
-  const distinct = competitive.filter(
-    (itinerary) => !competitive.some((rival) => isNearDuplicate(request, itinerary, rival)),
-  );
-  const selected = found.filter(
-    (itinerary) => isRequired(itinerary) || distinct.includes(itinerary),
-  );
-  return sortBy(selected, [(itinerary) => getStartPosition(request.timeMode, itinerary)]);
-}
-
-/** The itinerary that ends soonest and, among those, takes the least effort. */
-export function findBest(request: PlanRequest, itineraries: Itinerary[]): Itinerary | undefined {
-  const getEnd = (itinerary: Itinerary): number => getEndPosition(request.timeMode, itinerary);
-  const soonestEnd = Math.min(...itineraries.map(getEnd));
-  return minBy(
-    itineraries.filter((itinerary) => getEnd(itinerary) === soonestEnd),
-    (itinerary) => getEffortSeconds(request, itinerary),
-  );
+  return itineraries
+    .filter((itinerary) => !(directWalk && isNoBetterThanWalking(itinerary, directWalk)))
+    .map((itinerary) => replacePointlessRides(planner, request, itinerary));
 }

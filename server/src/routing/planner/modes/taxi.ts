@@ -1,4 +1,7 @@
+import { differenceBy } from 'es-toolkit';
+import { getDistanceMeters } from '../../geo.ts';
 import type { StreetPath } from '../../streets/street-path.ts';
+import type { TransitMode } from '../../timetable/timetable.ts';
 import type { Itinerary, StreetSegment } from '../itinerary.ts';
 import { isNearTerm, type PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
@@ -18,8 +21,9 @@ const WAIT_SECONDS = 5 * 60;
 const BOARDING_SECONDS = 5 * 60;
 const MIN_RIDE_METERS = 500;
 const MAX_FEEDER_RIDE_SECONDS = 30 * 60;
-/** Without this limit the taxi, being fastest, would cover nearly the whole journey. */
+// Without these limits the taxi, being fastest, would cover nearly the whole journey.
 const MAX_SECONDS_PAST_NEAREST_STATION = 3 * 60;
+const MAX_FEEDER_SHARE = 1 / 3;
 
 export function findDirectTaxi(planner: Planner, request: PlanRequest): Itinerary | null {
   const path = findDrivingPath(planner, request, request);
@@ -35,7 +39,36 @@ export function findTaxiConnections(
   request: PlanRequest,
   direction: Direction,
 ): StopConnection[] {
-  const { timetable, streetRouter, stopTargets } = planner;
+  const modes = getTransitModes(request.preferences).filter((mode) => mode !== 'bus');
+  const connections = findStationRides(planner, request, direction, modes);
+  const maxSeconds =
+    Math.min(...connections.map(({ durationSeconds }) => durationSeconds)) +
+    MAX_SECONDS_PAST_NEAREST_STATION;
+  return connections.filter(({ durationSeconds }) => durationSeconds <= maxSeconds);
+}
+
+/** Finds taxi rides between one end and the railway stations near it that `known` does not reach. */
+export function findRailTaxiConnections(
+  planner: Planner,
+  request: PlanRequest,
+  direction: Direction,
+  known: StopConnection[],
+): StopConnection[] {
+  if (!request.preferences.modes.includes('train')) return [];
+  const point = getJourneyEnd(request, direction);
+  const maxMeters = MAX_FEEDER_SHARE * getDistanceMeters(request.from, request.to);
+  const connections = findStationRides(planner, request, direction, ['train']).filter(
+    ({ stopIndex }) => getDistanceMeters(point, planner.timetable.stops[stopIndex]!) <= maxMeters,
+  );
+  return differenceBy(connections, known, ({ stopIndex }) => stopIndex);
+}
+
+function findStationRides(
+  { timetable, streetRouter, stopTargets }: Planner,
+  request: PlanRequest,
+  direction: Direction,
+  modes: TransitMode[],
+): StopConnection[] {
   const point = getJourneyEnd(request, direction);
   const search = streetRouter.searchTargets({
     point,
@@ -44,15 +77,8 @@ export function findTaxiConnections(
     maxDurationSeconds: MAX_FEEDER_RIDE_SECONDS,
     roadSpeeds: isNearTerm(request) ? request.roadSpeeds : null,
   });
-  const stationModes = getTransitModes(request.preferences).filter((mode) => mode !== 'bus');
-  const rides = search.reachedTargets.filter(({ targetIndex }) =>
-    isServedBy(timetable, targetIndex, stationModes),
-  );
-  const maxSeconds =
-    Math.min(...rides.map((ride) => ride.durationSeconds)) + MAX_SECONDS_PAST_NEAREST_STATION;
-
-  return rides
-    .filter((ride) => ride.durationSeconds <= maxSeconds)
+  return search.reachedTargets
+    .filter(({ targetIndex }) => isServedBy(timetable, targetIndex, modes))
     .map(({ targetIndex: stopIndex, durationSeconds }) => {
       const ends = orderEnds(direction, point, timetable.stops[stopIndex]!);
       const segment = createTaxiSegment(ends, durationSeconds, () => search.getPath(stopIndex));

@@ -123,13 +123,23 @@ export const plan = {
       message: 'You can get there with a walk of up to {{minutes}} min.',
       action: 'Walk up to {{minutes}} min',
     },
+    modesAndWalk: {
+      title: 'No journey with these preferences',
+      message: 'You can get there with more modes and a walk of up to {{minutes}} min.',
+      action: 'Allow both',
+    },
     stepFree: {
       title: 'No step-free journey',
       message: 'The journeys we found have stairs, or a stop or vehicle that isn’t accessible.',
       action: 'Turn off step-free',
     },
   },
-  label: { fastest: 'Fastest', cheapest: 'Cheapest', fewest_changes: 'Fewest changes' },
+  label: {
+    fastest: 'Fastest',
+    earliest_arrival: 'Arrives first',
+    cheapest: 'Cheapest',
+    fewest_changes: 'Fewest changes',
+  },
   journey: {
     direct: 'Direct',
     changes_one: '{{count}} change',

@@ -130,13 +130,23 @@ export const plan: Translation<typeof english> = {
       message: 'Vous pouvez y aller en marchant jusqu’à {{minutes}} min.',
       action: 'Marcher jusqu’à {{minutes}} min',
     },
+    modesAndWalk: {
+      title: 'Aucun trajet avec ces préférences',
+      message: 'Vous pouvez y aller avec plus de modes, en marchant jusqu’à {{minutes}} min.',
+      action: 'Autoriser les deux',
+    },
     stepFree: {
       title: 'Aucun trajet accessible',
       message: 'Les trajets trouvés ont un escalier, ou un arrêt ou un véhicule non accessible.',
       action: 'Désactiver l’accès PMR',
     },
   },
-  label: { fastest: 'Plus rapide', cheapest: 'Moins cher', fewest_changes: 'Plus direct' },
+  label: {
+    fastest: 'Plus rapide',
+    earliest_arrival: 'Arrive plus tôt',
+    cheapest: 'Moins cher',
+    fewest_changes: 'Plus direct',
+  },
   journey: {
     direct: 'Direct',
     changes_one: '{{count}} correspondance',
