@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { Preferences } from '@/shared/api';
+import { createStorageOptions } from '@/shared/storage';
 
 export const DEFAULT_PREFERENCES: Preferences = {
   modes: ['transit', 'train', 'bike', 'car', 'taxi', 'carpool', 'walk'],
@@ -12,10 +12,10 @@ export const DEFAULT_PREFERENCES: Preferences = {
 };
 
 export const usePreferencesStore = create<{ preferences: Preferences }>()(
-  persist(() => ({ preferences: DEFAULT_PREFERENCES }), {
-    name: 'vialo.preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(
+    () => ({ preferences: DEFAULT_PREFERENCES }),
+    createStorageOptions({ name: 'preferences', version: 1 }),
+  ),
 );
 
 export function setPreferences(preferences: Preferences): void {

@@ -28,8 +28,9 @@ export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement
         </Text>
       </View>
       <Slider
-        aria-label={t('preferences.maxWalk')}
-        aria-valuetext={formatSpokenDuration(minutes)}
+        // Slider passes its props straight to the native view, which ignores `aria-*`.
+        accessibilityLabel={t('preferences.maxWalk')}
+        accessibilityValue={{ text: formatSpokenDuration(minutes) }}
         value={minutes}
         minimumValue={minWalkMin}
         maximumValue={maxWalkMin}
