@@ -10,6 +10,7 @@ import type { Cluster } from './cluster.ts';
 
 /** The app keeps a validation until its upload gets a definitive response. */
 const MAX_UPLOAD_ATTEMPT_COUNT = 2000;
+const MAX_READ_ATTEMPT_COUNT = 4;
 const RIDE_ENDS = {
   from: { lat: 47.02806, lon: 2.00641, label: 'Université' },
   to: { lat: 46.9918, lon: 2.00674, label: 'Rive sud' },
@@ -47,7 +48,10 @@ export async function createTraveller(
 }
 
 async function payBalance({ sendRequest, maxAttemptCount }: Traveller) {
-  await sendRequest('POST', '/payments', {}, maxAttemptCount);
+  const expectedAmountCents = (
+    await sendRequest('GET', '/billing', undefined, MAX_READ_ATTEMPT_COUNT)
+  )?.body.balanceCents;
+  await sendRequest('POST', '/payments', { expectedAmountCents }, maxAttemptCount);
 }
 
 async function buyTickets(traveller: Traveller) {
@@ -104,7 +108,8 @@ async function bookRide({ stack, random, records, sendRequest, maxAttemptCount }
     endAt: addMinutes(startAt, 60),
     ...RIDE_ENDS,
   };
-  const offers = (await sendRequest('POST', '/offers', offerRequest, 4))?.body.offers;
+  const offers = (await sendRequest('POST', '/offers', offerRequest, MAX_READ_ATTEMPT_COUNT))?.body
+    .offers;
   const offer = offers?.find(({ isAvailable }) => isAvailable);
   if (!offer) return;
   const response = await sendRequest(
@@ -118,7 +123,7 @@ async function bookRide({ stack, random, records, sendRequest, maxAttemptCount }
 
 /** Picks up and returns the cars that are due, and sometimes cancels a booking. */
 async function manageRides({ stack, random, sendRequest, maxAttemptCount }: Traveller) {
-  const response = await sendRequest('GET', '/sessions', undefined, 4);
+  const response = await sendRequest('GET', '/sessions', undefined, MAX_READ_ATTEMPT_COUNT);
   for (const { id, actions, startAt, cancellationFeeCents } of response?.body.sessions ?? []) {
     const sendAction = (action: string, body?: object) =>
       sendRequest('POST', `/sessions/${id}/${action}`, body, maxAttemptCount);
