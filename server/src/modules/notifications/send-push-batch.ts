@@ -1,11 +1,12 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray, lte } from 'drizzle-orm';
 import { enqueueJob } from '../../db/job-queue.ts';
+import { disruptions } from '../../db/schema/disruptions.ts';
 import { PUSH_PLATFORMS, pushDevices } from '../../db/schema/push-devices.ts';
 import { LANGUAGES } from '../../db/schema/users.ts';
 import type { PushNotification } from '../../gateways/push-gateway.ts';
 import type { AppContext } from '../context.ts';
 import { isQuietTime, truncatePushText } from './push-content.ts';
-import { pushBatchQueue, type PushBatch } from './push-queue.ts';
+import { pushBatchQueue, type PushBatch, type PushMessage } from './push-queue.ts';
 
 // With the delays below, the retries span about a day.
 const MAX_RETRY_COUNT = 100;
@@ -17,8 +18,7 @@ type PushDevice = typeof pushDevices.$inferSelect;
 /** Throws when the relay is unreachable, so that the job queue retries the whole batch. */
 export async function sendPushBatch(context: AppContext, batch: PushBatch): Promise<void> {
   const { database, gateways, clock, region } = context;
-  const { expiresAt, isUrgent } = batch.message;
-  if (!gateways.push || (expiresAt && new Date(expiresAt) <= clock.now())) return;
+  if (!gateways.push || (await isMessageObsolete(context, batch.message))) return;
 
   // Tokens are read at delivery, so a device that has signed out since receives nothing.
   const devices = await database
@@ -27,7 +27,7 @@ export async function sendPushBatch(context: AppContext, batch: PushBatch): Prom
     .where(inArray(pushDevices.id, batch.pushDeviceIds));
   if (devices.length === 0) return;
 
-  const isSilent = !isUrgent && isQuietTime(clock.now(), region.timeZone);
+  const isSilent = !batch.message.isUrgent && isQuietTime(clock.now(), region.timeZone);
   const { invalidTokens, failedTokens } = await gateways.push.sendNotifications(
     createNotifications(batch, devices, isSilent),
   );
@@ -41,6 +41,17 @@ export async function sendPushBatch(context: AppContext, batch: PushBatch): Prom
       devices.filter(({ token }) => failedTokens.includes(token)),
     );
   }
+}
+
+async function isMessageObsolete(
+  { database, clock }: AppContext,
+  { expiresAt, data: { disruptionId } }: PushMessage,
+): Promise<boolean> {
+  if (expiresAt && new Date(expiresAt) <= clock.now()) return true;
+  if (!disruptionId) return false;
+  // Staff can end a disruption while its batches wait for a retry.
+  const hasEnded = and(eq(disruptions.id, disruptionId), lte(disruptions.endAt, clock.now()));
+  return (await database.$count(disruptions, hasEnded)) > 0;
 }
 
 function createNotifications(
