@@ -109,7 +109,7 @@ test('results states', async ({ app, page, simulators, capture }) => {
   await capture('results-empty');
 
   const swapButton = page.getByRole('button', { name: /^Swap/ });
-  await simulators.setFault('api', { mode: 'fail', match: '/journeys/search' });
+  await simulators.setFault('api', { mode: 'refuse', match: '/journeys/search' });
   await swapButton.click();
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await capture('results-error');

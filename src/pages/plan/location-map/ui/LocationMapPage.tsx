@@ -31,6 +31,8 @@ function CenterMarker({ padding }: { padding: MapPadding }): ReactElement {
     >
       {/* The glyph's tip is 10/24 of its size below its centre. */}
       <View style={{ transform: [{ translateY: (-MARKER_SIZE * 10) / 24 }] }}>
+        {/* Fills the glyph's hole, through which street names would show. */}
+        <View className="absolute left-4 top-2.5 h-4 w-4 rounded-full bg-surface" />
         <Icon name="map-marker" size={MARKER_SIZE} color="brand" />
       </View>
     </View>

@@ -58,7 +58,7 @@ export const plan: Translation<typeof english> = {
   map: {
     droppedPin: 'Point sur la carte',
     findingAddress: 'Recherche de l’adresse…',
-    hint: '{{title}} · déplacez la carte pour ajuster',
+    hint: '{{title}} · déplacez la carte',
     confirm: 'Choisir ce lieu',
     recentre: 'Centrer sur ma position',
   },
