@@ -78,3 +78,26 @@ test('markup in feed text reaches the map as text', async ({ page, app }) => {
   await expect(page.getByText(road)).toBeVisible();
   await expect(map.locator('img')).toHaveCount(0);
 });
+
+test('the map survives an update that arrives while its WebGL context is lost', async ({
+  page,
+  app,
+}) => {
+  await app.open('/traffic');
+  await page.getByText('Live', { exact: true }).waitFor();
+  const canvas = (await waitForMap(page)).locator('canvas');
+  const contextControl = await canvas.evaluateHandle((element: HTMLCanvasElement) =>
+    element.getContext('webgl2')?.getExtension('WEBGL_lose_context'),
+  );
+  await page.route(/\/traffic$/, (route) =>
+    route.fulfill({ json: { updatedAt: null, segments: [], incidents: [] } }),
+  );
+
+  await contextControl.evaluate((control) => control?.loseContext());
+  await app.refetchQueries();
+  await expect((await waitForMap(page)).getByRole('button', { name: /^Accident/ })).toHaveCount(0);
+  await contextControl.evaluate((control) => control?.restoreContext());
+
+  await expect(page.getByRole('button', { name: 'Reload map' })).toBeHidden();
+  await waitForMap(page);
+});

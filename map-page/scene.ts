@@ -25,6 +25,8 @@ export async function createScene(
   let state = initialState;
   // The overview's tiles are large, so they are loaded only when some of them would be visible.
   let showsOverview = false;
+  // A phone can discard the WebGL context in the background, and MapLibre drops its style with it.
+  let hasStyle = true;
   applyPageTheme(state);
   const map = createMap(createStyle(state, metadata, showsOverview));
   const camera = createCamera(map, () => state);
@@ -32,7 +34,11 @@ export async function createScene(
 
   function updateStyle(): void {
     // MapLibre applies only the difference from the current style.
-    map.setStyle(createStyle(state, metadata, showsOverview));
+    if (hasStyle) map.setStyle(createStyle(state, metadata, showsOverview));
+  }
+
+  function updateSource(sourceId: string, data: GeoJSON.GeoJSON): void {
+    if (hasStyle) void map.getSource<GeoJSONSource>(sourceId)?.setData(data);
   }
 
   function updateOverview(): void {
@@ -47,12 +53,8 @@ export async function createScene(
 
     if (hasChanged('colorScheme')) applyPageTheme(state);
     if (hasChanged('colorScheme', 'showsCyclePaths')) updateStyle();
-    if (hasChanged('routes')) {
-      void map.getSource<GeoJSONSource>('routes')?.setData(getRouteFeatures(state));
-    }
-    if (hasChanged('traffic')) {
-      void map.getSource<GeoJSONSource>('traffic')?.setData(getTrafficFeatures(state));
-    }
+    if (hasChanged('routes')) updateSource('routes', getRouteFeatures(state));
+    if (hasChanged('traffic')) updateSource('traffic', getTrafficFeatures(state));
 
     if (hasChanged('camera')) camera.applyTarget();
     else if (hasChanged('padding', 'selectedPinId')) camera.keepContentVisible();
@@ -64,6 +66,12 @@ export async function createScene(
   await map.once('style.load');
   updateOverview();
   map.on('move', updateOverview);
+  map.on('webglcontextlost', () => (hasStyle = false));
+  map.on('webglcontextrestored', async () => {
+    await map.once('style.load');
+    hasStyle = true;
+    updateStyle();
+  });
   return { applyChanges };
 }
 
