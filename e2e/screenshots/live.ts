@@ -30,12 +30,10 @@ test('stop and line', async ({ page, app, simulators, capture }) => {
     'GET',
     `${STATION_PATH}/departures?mode=train`,
   );
-  const [lateTripId = '', cancelledTripId = '', movedTripId = ''] = departures
-    .map(({ tripId }) => tripId)
-    .slice(1);
+  const [lateTripId = '', cancelledTripId = ''] = departures.map(({ tripId }) => tripId).slice(1);
   await simulators.runScenario('delay-trip', { tripId: lateTripId, minutes: '4' });
   await simulators.runScenario('cancel-trip', { tripId: cancelledTripId });
-  await simulators.runScenario('change-platform', { tripId: movedTripId });
+  await simulators.runScenario('change-platform');
   await app.open(STATION_PATH);
   await page.getByText('+4 min').first().waitFor();
   await capture('station', { isMainScreen: true });
@@ -43,6 +41,10 @@ test('stop and line', async ({ page, app, simulators, capture }) => {
   await getButton(page, /, from /).waitFor();
   await capture('station-arrivals');
   await simulators.runScenario('reset-trips');
+  await page.route(/\/arrivals/, (route) => route.fulfill({ json: { arrivals: [] } }));
+  await app.refetchQueries();
+  await page.getByText('No arrivals').waitFor();
+  await capture('station-empty');
 
   await app.open('/stops/coaches:chenevert-mairie');
   await getButton(page, /Scheduled/).waitFor();

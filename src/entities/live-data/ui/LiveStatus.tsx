@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useIsOffline } from '@/shared/api';
 import { useClockStore } from '@/shared/clock';
 import { Icon, LiveIcon, Text } from '@/shared/ui';
 
@@ -9,7 +10,7 @@ import { useLastUpdatedText } from '../model/useLastUpdatedText';
 
 export function LiveStatus({ updatedAt }: { updatedAt: string | number }): ReactElement {
   const { t } = useTranslation('live');
-  const lastUpdatedText = useLastUpdatedText()(updatedAt);
+  const lastUpdatedText = useLastUpdatedText({ isOffline: useIsOffline() })(updatedAt);
   return (
     <View className="flex-row items-center gap-1">
       {lastUpdatedText ? <Icon name="history" size={14} color="warning" /> : <LiveIcon />}

@@ -1,8 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
 import type { NearbyKind } from '@/shared/api';
+import { createStorageOptions } from '@/shared/storage';
 
 interface LayersState {
   kinds: NearbyKind[];
@@ -15,10 +15,7 @@ const DEFAULT_LAYERS: LayersState = {
 };
 
 export const useLayersStore = create<LayersState>()(
-  persist(() => DEFAULT_LAYERS, {
-    name: 'vialo.nearbyLayers',
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+  persist(() => DEFAULT_LAYERS, createStorageOptions({ name: 'nearbyLayers', version: 1 })),
 );
 
 export function toggleKind(kind: NearbyKind): void {

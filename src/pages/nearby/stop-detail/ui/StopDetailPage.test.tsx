@@ -8,6 +8,7 @@ import {
   mockApiPending,
   mockApiProblem,
   renderApp,
+  setNetworkConnected,
 } from '@test';
 import { buildDeparture, buildLine, buildStop, toTestInstant } from '@test/liveBuilders';
 
@@ -215,6 +216,15 @@ describe('StopDetailPage', () => {
 
     expect((await findRow('Beaujoire')).getByText('Scheduled')).toBeOnTheScreen();
     expect(screen.getByText('last updated 08:41')).toBeOnTheScreen();
+  });
+
+  it('replaces "Live" with the time of the last response while offline', async () => {
+    await renderBoard([buildDeparture()]);
+    await screen.findByText('Live');
+
+    setNetworkConnected(false);
+
+    expect(await screen.findByText('last updated 08:41')).toBeOnTheScreen();
   });
 
   it('plans a journey to the stop', async () => {
