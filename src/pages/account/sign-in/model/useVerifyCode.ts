@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
 import { usePreferencesStore } from '@/entities/preferences';
@@ -7,13 +8,16 @@ import { useDeviceServices, type DeviceServices } from '@/shared/device';
 import { getLanguage } from '@/shared/i18n';
 
 const DEVICE_ID_KEY = 'vialo.deviceId';
+const HAS_DEVICE_ID_KEY = 'vialo.hasDeviceId';
 
 // The ID entitles a phone to the ticket seeds, so it is stored as securely as they are.
 async function getOrCreateDeviceId({ crypto, secureStorage }: DeviceServices): Promise<string> {
   const storedId = await secureStorage.getItem(DEVICE_ID_KEY);
-  if (storedId) return storedId;
+  // The iOS keychain outlives an uninstall and pending validations do not, so a reinstall is a new device.
+  if (storedId && (await AsyncStorage.getItem(HAS_DEVICE_ID_KEY))) return storedId;
   const deviceId = crypto.createUuid();
   await secureStorage.setItem(DEVICE_ID_KEY, deviceId);
+  await AsyncStorage.setItem(HAS_DEVICE_ID_KEY, 'true');
   return deviceId;
 }
 

@@ -8,6 +8,7 @@ import {
   mockApiNetworkError,
   mockApiProblem,
   renderApp,
+  restartApp,
   testUser,
 } from '@test';
 import { buildStopFavourite, commerceStop } from '@test/accountBuilders';
@@ -25,6 +26,12 @@ async function submitEmail(email = testUser.email) {
 
 async function submitCode(code = '481209') {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
+}
+
+async function completeSignIn(email?: string) {
+  await submitEmail(email);
+  await submitCode();
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
 }
 
 beforeEach(() => {
@@ -58,6 +65,21 @@ it("sends the digits of a pasted code, the trimmed email and the guest's prefere
   expect(requests).toMatchObject([
     { body: { email: 'camille@example.org', code: '481209', preferences: { stepFree: true } } },
   ]);
+});
+
+it.each([
+  ['keeps the device ID between sessions', () => AsyncStorage.removeItem('vialo.accountId'), 1],
+  ['creates a new device ID after a reinstall', () => AsyncStorage.clear(), 2],
+])('%s', async (_name, changeStorage, expectedIdCount) => {
+  const { requests } = mockApi('createAccessToken', GRANT);
+  await renderApp({ route: SIGN_IN_ROUTE });
+  await completeSignIn();
+
+  await changeStorage();
+  await restartApp({ route: SIGN_IN_ROUTE });
+  await completeSignIn();
+
+  expect(new Set(requests.map(({ body }) => body.deviceId)).size).toBe(expectedIdCount);
 });
 
 it('refuses a malformed email without a request', async () => {
@@ -118,8 +140,7 @@ it('resumes the action that a guest started', async () => {
   const { user } = await renderApp({ route: STOP_ROUTE });
 
   await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
-  await submitEmail();
-  await submitCode();
+  await completeSignIn();
 
   await waitFor(() => expect(requests).toMatchObject([{ body: { refId: commerceStop.id } }]));
   expect(screen.getByRole('heading', { name: 'Commerce' })).toBeOnTheScreen();
@@ -131,8 +152,7 @@ it('keeps the label when a guest stars a stop that their account has renamed', a
   const { user } = await renderApp({ route: STOP_ROUTE });
 
   await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
-  await submitEmail();
-  await submitCode();
+  await completeSignIn();
 
   await waitFor(() => expect(requests).toMatchObject([{ body: { label: 'Gym' } }]));
 });
@@ -144,8 +164,7 @@ it('resumes an action that was refused with 401', async () => {
   await user.press(await screen.findByRole('button', { name: 'Add to favourites' }));
   await screen.findByRole('heading', { name: 'Sign in again' });
   const { requests } = mockApi('saveFavourite', buildStopFavourite());
-  await submitEmail();
-  await submitCode();
+  await completeSignIn();
 
   await waitFor(() =>
     expect(requests).toMatchObject([{ headers: { authorization: 'Bearer new-token' } }]),
@@ -173,8 +192,7 @@ it("removes the expired account's data when another account signs in", async () 
   mockApi('createAccessToken', OTHER_ACCOUNT_GRANT);
   mockApiProblem('listFavourites', 500, 'internal_error');
   await user.press(signInButton);
-  await submitEmail('another@example.org');
-  await submitCode();
+  await completeSignIn('another@example.org');
   await screen.findByRole('heading', { name: 'Where to?' });
 
   expect(screen.queryByText('Gym')).not.toBeOnTheScreen();
@@ -199,8 +217,7 @@ describe('after a 401', () => {
     await screen.findByRole('heading', { name: 'Sign in again' });
     const { requests } = mockApi('purchaseTickets', buildPurchase({ tickets: [buildTicket()] }));
 
-    await submitEmail();
-    await submitCode();
+    await completeSignIn();
 
     expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
     const [{ body, headers }] = refusedMock.requests;
@@ -219,8 +236,7 @@ describe('after a 401', () => {
     await confirmDeletion();
     mockApiProblem('deleteAccount', 409, 'balance_due', { balanceCents: 1250 });
 
-    await submitEmail();
-    await submitCode();
+    await completeSignIn();
 
     expect(await screen.findByText(/You still owe €12.50/)).toBeOnTheScreen();
   });
@@ -230,8 +246,7 @@ describe('after a 401', () => {
     const { requests } = mockApi('deleteAccount', undefined);
     mockApi('createAccessToken', OTHER_ACCOUNT_GRANT);
 
-    await submitEmail('another@example.org');
-    await submitCode();
+    await completeSignIn('another@example.org');
 
     expect(await screen.findByText(/You signed in to another account/)).toBeOnTheScreen();
     expect(requests).toEqual([]);
