@@ -6,6 +6,7 @@ import { insertSubscribers } from '../../dev/seed/insert-subscribers.ts';
 import { pushDevices } from '../../src/db/schema/push-devices.ts';
 import { users } from '../../src/db/schema/users.ts';
 import { fanOutDisruption } from '../../src/modules/disruptions/fan-out.ts';
+import { endDisruption } from '../../src/modules/disruptions/staff-disruptions.ts';
 import { enqueueUserPush } from '../../src/modules/notifications/push-queue.ts';
 import { createSubscriber, publishDisruption } from '../support/disruptions.ts';
 import { createTestApp } from '../support/test-app.ts';
@@ -186,6 +187,17 @@ describe('faults', () => {
     await publishAndDeliver({ endAt: addHours(clock.now(), 1) });
 
     clock.advance(3_600_000);
+    await runQueuedJobs(context);
+
+    expect(listPushes(pushToken)).toEqual([]);
+  });
+
+  it('drops a push whose disruption was ended by staff during the outage', async () => {
+    const { pushToken } = await createSubscriber(testApp);
+    faults.set('push', { mode: 'fail', requestCount: 1 });
+    const { id } = await publishAndDeliver();
+
+    await endDisruption(context, 'staff@example.org', id);
     await runQueuedJobs(context);
 
     expect(listPushes(pushToken)).toEqual([]);
