@@ -40,7 +40,7 @@ export function sendHttpRequest(
   server: { url: string },
   method: string,
   path: string,
-  { headers = {}, body = undefined } = {},
+  { headers, body }: { headers?: Record<string, string>; body?: object } = {},
 ) {
   return fetch(server.url + path, {
     method,
