@@ -61,9 +61,9 @@ describe('failed statement', () => {
     clock.set('2027-04-03T00:00:00Z');
 
     await Promise.all([
-      customer.payBalance(key),
-      customer.payBalance(key),
-      customer.payBalance(),
+      customer.payBalance(key, 180),
+      customer.payBalance(key, 180),
+      customer.payBalance(randomUUID(), 180),
       runScheduledJob(testApp, 'retry-declined-payments'),
     ]);
 
@@ -104,6 +104,22 @@ describe('failed statement', () => {
     }
 
     expect(retryDates).toEqual(['2027-04-02', '2027-04-04', '2027-04-08', '2027-04-15']);
+  });
+});
+
+describe('"Pay now"', () => {
+  it('charges nothing when the balance differs from the amount shown', async () => {
+    const customer = await createCustomer(testApp, { isPostpaid: true });
+    await customer.sendPurchase({ quantity: 2 });
+
+    const response = await customer.payBalance(randomUUID(), 180);
+
+    expect(formatProblem(response)).toBe('409 balance_changed');
+    expect(customer.getChargeAmounts()).toEqual([]);
+    expect(await customer.getJson('/billing')).toMatchObject({
+      balanceCents: 360,
+      isPaymentInProgress: false,
+    });
   });
 });
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sumBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { createAdjustableClock } from '../../dev/adjustable-clock.ts';
@@ -87,8 +88,8 @@ describe('month close', () => {
     await Promise.all([
       runMonthClose(testApp),
       runMonthClose(testApp),
-      customers[0].payBalance(),
-      customers[1].payBalance(),
+      customers[0].payBalance(randomUUID(), 180),
+      customers[1].payBalance(randomUUID(), 180),
     ]);
     await runMonthClose(testApp);
 

@@ -49,6 +49,12 @@ export async function createCustomer(testApp: TestApp, options: CustomerOptions 
     return sendRequest('POST', '/tickets', { productId, quantity: 1, ...body }, key);
   }
 
+  /** `shownCents` defaults to the current balance. */
+  async function payBalance(key?: string, shownCents?: number) {
+    const expectedAmountCents = shownCents ?? (await getJson('/billing')).balanceCents;
+    return sendRequest('POST', '/payments', { expectedAmountCents }, key);
+  }
+
   async function getStatement(month = '2027-03') {
     const { statements } = await getJson('/statements');
     return getJson(`/statements/${statements.find((statement) => statement.month === month).id}`);
@@ -72,7 +78,7 @@ export async function createCustomer(testApp: TestApp, options: CustomerOptions 
     ) => sendRequest('POST', `/tickets/${ticketId}/validations`, { id, validatedAt }),
     refundTicket: (ticketId: string) => sendRequest('POST', `/tickets/${ticketId}/refund`),
     moveTickets: () => sendRequest('PUT', '/ticket-device'),
-    payBalance: (key?: string) => sendRequest('POST', '/payments', {}, key),
+    payBalance,
     getChargeAmounts: () =>
       simulators.payments.store.listCharges(traveller.userId).map((charge) => charge.amountCents),
     getNetChargedCents: () => simulators.payments.store.getNetChargedCents(traveller.userId),

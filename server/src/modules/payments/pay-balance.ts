@@ -13,11 +13,12 @@ import { getBalance, lockBillingAccount } from './billing-account.ts';
 import { claimLines } from './claim-lines.ts';
 import { executePayments, reconcilePayments } from './execute-payments.ts';
 import { createGatewayId, type Payment } from './payment.ts';
+import type { BalancePaymentBody } from './schemas.ts';
 
 const OPERATION = 'payBalance';
 
 interface BalancePaymentRequest extends IdempotencyScope {
-  body: { paymentMethodId?: string };
+  body: BalancePaymentBody;
 }
 
 /** Returns null for a replayed request. */
@@ -32,18 +33,22 @@ async function claimBalance(
 
   const account = await lockBillingAccount(transaction, request.userId);
   const card = await getCard(transaction, account, request.body.paymentMethodId);
+  const { balanceCents, isPaymentInProgress } = await getBalance(transaction, request.userId);
   const [payment] = await claimLines(context, transaction, [account], {
     purpose: 'balance',
     paymentId,
     paymentMethodId: card.id,
     shouldClaim: () => true,
   });
-  if (payment) return payment;
+  const { expectedAmountCents } = request.body;
+  if (payment?.amountCents === expectedAmountCents) return payment;
 
-  const { isPaymentInProgress } = await getBalance(transaction, request.userId);
-  throw isPaymentInProgress
-    ? new ApiError(409, 'payment_in_progress', 'A pending payment has claimed the balance')
-    : new ApiError(409, 'nothing_to_pay', 'The account has no unsettled line');
+  // Each refusal rolls the claim back.
+  if (isPaymentInProgress)
+    throw new ApiError(409, 'payment_in_progress', 'A pending payment has claimed the balance');
+  if (!payment) throw new ApiError(409, 'nothing_to_pay', 'The account has no unsettled line');
+  const detail = `expectedAmountCents=${expectedAmountCents} differs from balanceCents=${balanceCents}`;
+  throw new ApiError(409, 'balance_changed', detail, { balanceCents });
 }
 
 async function getPaymentByKey(context: AppContext, scope: IdempotencyScope): Promise<Payment> {

@@ -19,6 +19,9 @@ export const paymentOutcomeSchema = z.object({
 
 export const balancePaymentBodySchema = paymentChoiceSchema
   .pick({ paymentMethodId: true })
+  .extend({
+    expectedAmountCents: z.int().describe('The balance shown to the user; a mismatch is refused'),
+  })
   .meta({ id: 'BalancePaymentRequest' });
 
 export const paymentSchema = z
@@ -47,4 +50,5 @@ export const billingSummarySchema = z
   .meta({ id: 'BillingSummary' });
 
 export type PaymentChoice = z.infer<typeof paymentChoiceSchema>;
+export type BalancePaymentBody = z.infer<typeof balancePaymentBodySchema>;
 export type BillingSummary = z.infer<typeof billingSummarySchema>;
