@@ -200,6 +200,63 @@ describe('the previous phone after a move', () => {
     expect(response.json()).toMatchObject({ state: 'active', tripsLeft: 0, validations: [{}, {}] });
   });
 
+  it.each(['validateTicket', 'refundTicket'])(
+    'is billed once for its trip after %s on the new phone',
+    async (action) => {
+      const { customer, otherPhone, ticket } = await createMovedTicket(SINGLE);
+      await otherPhone[action](ticket.id);
+      const id = randomUUID();
+
+      await Promise.all(
+        [1, 2].map(() => customer.validateTicket(ticket.id, '2027-03-16T09:59:00Z', id)),
+      );
+
+      expect(await customer.getJson('/billing')).toMatchObject({ balanceCents: 180 });
+    },
+  );
+
+  it('is billed only for the trips that it took from a refunded ticket', async () => {
+    const { customer, otherPhone, ticket } = await createMovedTicket();
+    await otherPhone.refundTicket(ticket.id);
+
+    await customer.validateTicket(ticket.id, '2027-03-16T07:30:00Z');
+    await customer.validateTicket(ticket.id, '2027-03-16T09:30:00Z');
+
+    expect(await customer.getJson('/billing')).toMatchObject({ balanceCents: 340 });
+    expect((await otherPhone.getJson('/tickets')).tickets).toEqual([]);
+  });
+
+  it('returns a refunded pass to the Wallet once it is billed', async () => {
+    const { customer, otherPhone, ticket } = await createMovedTicket('Day pass');
+    await otherPhone.refundTicket(ticket.id);
+
+    await customer.validateTicket(ticket.id, '2027-03-16T09:59:00Z');
+
+    expect((await otherPhone.getJson('/tickets')).tickets).toMatchObject([{ state: 'active' }]);
+    expect(formatProblem(await otherPhone.refundTicket(ticket.id))).toBe(
+      '409 ticket_already_validated',
+    );
+  });
+
+  it('is not billed for a running pass that the new phone validated again', async () => {
+    const { customer, otherPhone, ticket } = await createMovedTicket('Day pass');
+    await otherPhone.validateTicket(ticket.id);
+
+    const response = await customer.validateTicket(ticket.id, '2027-03-16T09:59:00Z');
+
+    expect(response.statusCode).toBe(200);
+    expect(await customer.getJson('/billing')).toMatchObject({ balanceCents: 0 });
+  });
+
+  it('is refused more validations than the ticket had trips', async () => {
+    const { customer, ticket } = await createMovedTicket(SINGLE);
+    await customer.validateTicket(ticket.id, '2027-03-16T07:30:00Z');
+
+    const response = await customer.validateTicket(ticket.id, '2027-03-16T09:30:00Z');
+
+    expect(formatProblem(response)).toBe('409 no_trips_left');
+  });
+
   it('is refused a validation made after the move', async () => {
     const { customer, ticket } = await createMovedTicket();
 

@@ -5,9 +5,10 @@ import { tickets, validations } from '../../db/schema/tickets.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { AppContext } from '../context.ts';
 import { lockBillingAccount } from '../payments/billing-account.ts';
+import { billLateValidation } from './bill-late-validation.ts';
 import { applyFareCap } from './fare-cap-days.ts';
 import type { ValidationEvent } from './schemas.ts';
-import { getDeviceBinding, wasRevokedSince, type UserDevice } from './ticket-device.ts';
+import { findRevocationTime, getDeviceBinding, type UserDevice } from './ticket-device.ts';
 import { getTicketRecord, type TicketRecord } from './ticket-records.ts';
 
 export type Validation = typeof validations.$inferSelect;
@@ -57,11 +58,7 @@ async function assertCanValidate(
   transaction: Transaction,
   device: UserDevice,
   ticket: TicketRecord,
-  event: ValidationEvent,
 ): Promise<void> {
-  // A validation made before a move is accepted, whatever the new device has done since.
-  if (await wasRevokedSince(transaction, device, max([event.validatedAt, ticket.purchasedAt])))
-    return;
   const binding = await getDeviceBinding(transaction, device.userId);
   if (binding.deviceId !== device.deviceId) {
     throw new ApiError(
@@ -74,6 +71,24 @@ async function assertCanValidate(
     throw new ApiError(409, 'ticket_refunded', `Ticket "${ticket.id}" is refunded`);
   if (ticket.tripsLeft === 0)
     throw new ApiError(409, 'no_trips_left', `Ticket "${ticket.id}" has tripsLeft=0`);
+}
+
+/** Returns the ticket whose trip `event` spends, and throws when `event` is refused. */
+async function authorizeValidation(
+  context: AppContext,
+  transaction: Transaction,
+  ticket: TicketRecord,
+  event: ValidationEvent & { device: UserDevice },
+): Promise<TicketRecord> {
+  const validatedAt = max([event.validatedAt, ticket.purchasedAt]);
+  const revokedAt = await findRevocationTime(transaction, event.device);
+  if (!revokedAt || validatedAt > revokedAt) {
+    await assertCanValidate(transaction, event.device, ticket);
+    return ticket;
+  }
+  // A validation made before a move is accepted, whatever the new device has done since.
+  if (ticket.tripsLeft > 0) return ticket;
+  return billLateValidation(context, transaction, ticket, { id: event.id, validatedAt, revokedAt });
 }
 
 /** Idempotent by `event.id`. */
@@ -90,7 +105,10 @@ export async function uploadValidation(
     if (stored?.ticketId === ticket.id) return;
     if (stored)
       throw new ApiError(409, 'validation_id_reused', `id="${event.id}" belongs to another ticket`);
-    await assertCanValidate(transaction, device, ticket, event);
-    await insertValidation(context, transaction, ticket, event);
+    const paidTicket = await authorizeValidation(context, transaction, ticket, {
+      ...event,
+      device,
+    });
+    await insertValidation(context, transaction, paidTicket, event);
   });
 }

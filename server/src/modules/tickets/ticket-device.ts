@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.ts';
 import { revokedTicketDevices, ticketDevices } from '../../db/schema/tickets.ts';
 import { ApiError } from '../../http/problem.ts';
@@ -103,18 +103,17 @@ export async function releaseTickets(context: AppContext, device: UserDevice): P
   });
 }
 
-export async function wasRevokedSince(
+/** Returns when `device` last lost the tickets, or null if it never has. */
+export async function findRevocationTime(
   queryable: Queryable,
   device: UserDevice,
-  time: Date,
-): Promise<boolean> {
+): Promise<Date | null> {
   const { userId, deviceId, revokedAt } = revokedTicketDevices;
-  const condition = and(
-    eq(userId, device.userId),
-    eq(deviceId, device.deviceId),
-    gte(revokedAt, time),
-  );
-  return (await queryable.$count(revokedTicketDevices, condition)) > 0;
+  const [row] = await queryable
+    .select({ revokedAt: max(revokedAt) })
+    .from(revokedTicketDevices)
+    .where(and(eq(userId, device.userId), eq(deviceId, device.deviceId)));
+  return row?.revokedAt ?? null;
 }
 
 export async function resetMoveCount(queryable: Queryable, userId: string): Promise<void> {
