@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { runQueuedJobs } from '../../dev/run-jobs.ts';
 import { seedAccounts } from '../../dev/seed/seed-accounts.ts';
 import { getCardToken } from '../../dev/simulators/payments/test-cards.ts';
-import { statements } from '../../src/db/schema/statements.ts';
+import { statementLines, statements } from '../../src/db/schema/statements.ts';
 import { billSession } from '../../src/modules/payments/bill-session.ts';
 import { exportBillingData } from '../../src/modules/payments/export-billing-data.ts';
 import {
@@ -189,5 +189,41 @@ describe('account deletion', () => {
       /Lilas|"4417"|validatedAt/,
     );
     expect(simulators.mail.listMessages(customer.email)).toEqual([]);
+  });
+
+  it('changes nothing on a closed statement except its destinations', async () => {
+    const customer = await createCustomer(testApp, { isPostpaid: true });
+    for (const [service, kind, description, note] of [
+      ['bike', 'fare', 'Bike · 14 min', '2 km'],
+      ['taxi', 'fare', 'Taxi to 12 rue des Lilas', '4 km'],
+      ['carpool', 'fee', 'Cancellation fee', 'Carpool to 12 rue des Lilas'],
+    ]) {
+      const charge = {
+        userId: customer.userId,
+        sessionId: randomUUID(),
+        service,
+        kind,
+        amountCents: 100,
+        description: { en: description, fr: description },
+        note: { en: note, fr: note },
+      };
+      await context.database.transaction((transaction) =>
+        billSession(context, transaction, charge),
+      );
+    }
+    await runMonthClose(testApp);
+
+    await deleteAccount(customer);
+
+    const lines = await context.database
+      .select()
+      .from(statementLines)
+      .where(eq(statementLines.userId, customer.userId))
+      .orderBy(statementLines.sequence);
+    expect(lines.map((line) => [line.description.en, line.note.en, line.amountCents])).toEqual([
+      ['Bike · 14 min', '2 km', 100],
+      ['Taxi', '4 km', 100],
+      ['Cancellation fee', 'Carpool', 100],
+    ]);
   });
 });

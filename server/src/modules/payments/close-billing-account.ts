@@ -14,7 +14,26 @@ import {
   updateBillingAccount,
 } from './billing-account.ts';
 
-const ANONYMOUS_DESCRIPTION = { en: 'Details deleted', fr: 'Détails supprimés' };
+/** The services whose rides are described by their destination. */
+const ANONYMOUS_RIDES = [
+  { service: 'taxi', ride: { en: 'Taxi', fr: 'Taxi' } },
+  { service: 'carpool', ride: { en: 'Carpool', fr: 'Covoiturage' } },
+] as const;
+
+/** A destination can be a home address, so it is the one part of a line that is not kept. */
+async function eraseDestinations(transaction: Transaction, userId: string): Promise<void> {
+  for (const { service, ride } of ANONYMOUS_RIDES) {
+    const isRideLine = and(eq(statementLines.userId, userId), eq(statementLines.service, service));
+    await transaction
+      .update(statementLines)
+      .set({ description: ride })
+      .where(and(isRideLine, eq(statementLines.kind, 'fare')));
+    await transaction
+      .update(statementLines)
+      .set({ note: ride })
+      .where(and(isRideLine, ne(statementLines.kind, 'fare')));
+  }
+}
 
 async function erasePersonalData(
   transaction: Transaction,
@@ -33,11 +52,7 @@ async function erasePersonalData(
     .update(payments)
     .set({ cardToken: '', card: { brand: '', last4: '' } })
     .where(eq(payments.userId, userId));
-  // The descriptions of rides can contain addresses.
-  await transaction
-    .update(statementLines)
-    .set({ description: ANONYMOUS_DESCRIPTION, note: null })
-    .where(and(eq(statementLines.userId, userId), ne(statementLines.service, 'ticket')));
+  await eraseDestinations(transaction, userId);
   for (const table of [cardSetups, tickets, fareCapDays, ticketDevices]) {
     await transaction.delete(table).where(eq(table.userId, userId));
   }
