@@ -19,3 +19,15 @@ export const getFont = memoize((weight: FontWeight): Font => {
   for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint);
   return font;
 });
+
+/** Replaces each run of characters that the font lacks, which would print as empty boxes. */
+export function replaceMissingGlyphs(text: string, replacement: string): string {
+  const font = getFont('Regular');
+  return text
+    .normalize()
+    .replace(/\S/gu, (character) =>
+      font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) ? character : '\uFFFD',
+    )
+    .replace(/\uFFFD(\s*\uFFFD)*/g, replacement)
+    .trim();
+}

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import tokens from '@vialo/design-tokens/tokens.json' with { type: 'json' };
 import { compact, sumBy, upperFirst } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
-import { getFont, type FontWeight, type PdfDocument } from './pdf-fonts.ts';
+import { getFont, replaceMissingGlyphs, type FontWeight, type PdfDocument } from './pdf-fonts.ts';
 import type { ServiceTotal, StatementDetail } from './schemas.ts';
 import type { StatementDocument } from './statement-pdf.ts';
 
@@ -78,7 +78,7 @@ function drawHeader(document: PdfDocument, { user, issuer }: StatementDocument):
   applyStyle(document, STYLES.brand).text('Vialo', MARGIN, MARGIN);
   applyStyle(document, STYLES.caption).text(issuer, { width: columnWidth - CARD_PADDING });
   const issuerBottom = document.y;
-  const recipient = compact([user.displayName, user.email]).join('\n');
+  const recipient = compact([replaceMissingGlyphs(user.displayName, ''), user.email]).join('\n');
   applyStyle(document, STYLES.body).text(recipient, MARGIN + columnWidth, MARGIN + 8, {
     width: columnWidth,
     align: 'right',
@@ -138,11 +138,11 @@ function drawService(
     drawRow(
       document,
       STYLES.body,
-      [line.description[language], formatMoney(line.amountCents)],
+      [replaceMissingGlyphs(line.description[language], '…'), formatMoney(line.amountCents)],
       DATE_WIDTH,
     );
-    if (line.note)
-      applyStyle(document, STYLES.caption).text(line.note[language], document.x, document.y + 1);
+    const note = replaceMissingGlyphs(line.note?.[language] ?? '', '…');
+    if (note) applyStyle(document, STYLES.caption).text(note, document.x, document.y + 1);
     drawSeparator(document);
   }
 }
