@@ -1,5 +1,6 @@
 import { captureException } from '@sentry/react-native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { max } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountId } from '@/shared/auth';
@@ -11,6 +12,7 @@ import { showToast } from '@/shared/ui';
 import { expiryStore, validationStore } from './localRecords';
 import { readQrSeed } from './qrSeeds';
 import { applyLocalState, type WalletTicket } from './ticketState';
+import { getCachedWallet } from './walletQuery';
 
 // A second tap can arrive before the first one has rendered, so the stores decide.
 function isStillUnused(ticket: WalletTicket): boolean {
@@ -21,6 +23,12 @@ function isStillUnused(ticket: WalletTicket): boolean {
   return applyLocalState(ticket, localState, getNow()).state === 'unused';
 }
 
+// A device clock that fell behind while offline would backdate the validation and shorten a pass.
+function getValidationTime(queryClient: QueryClient): Date {
+  const now = getNow();
+  return max([now, getCachedWallet(queryClient)?.receivedAt ?? now]);
+}
+
 /** Stores a validation on the device, without any request, then calls `onValidated`. */
 export function useValidateTicket(
   ticket: WalletTicket,
@@ -29,6 +37,7 @@ export function useValidateTicket(
   const { t } = useTranslation('wallet');
   const { crypto, secureStorage } = useDeviceServices();
   const accountId = useAccountId();
+  const queryClient = useQueryClient();
 
   const { mutate, isPending } = useMutation({
     scope: { id: 'validation' },
@@ -40,7 +49,7 @@ export function useValidateTicket(
         return;
       }
       if (!isStillUnused(pressedTicket)) return;
-      const validatedAt = getNow().toISOString();
+      const validatedAt = getValidationTime(queryClient).toISOString();
       await validationStore.saveRecord({
         id: crypto.createUuid(),
         accountId,

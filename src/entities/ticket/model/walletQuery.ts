@@ -10,13 +10,18 @@ import {
   type Wallet,
 } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
+import { getNow } from '@/shared/clock';
 import { useDeviceServices, type SecureStorage } from '@/shared/device';
 
 import { removeFalseExpiries } from './localRecords';
 import { addQrSeeds, replaceQrSeeds } from './qrSeeds';
 import type { WalletTicket } from './ticketState';
 
-export type CachedWallet = Omit<Wallet, 'tickets'> & { tickets: WalletTicket[] };
+export type CachedWallet = Omit<Wallet, 'tickets'> & {
+  tickets: WalletTicket[];
+  /** In server time, because the response has just corrected the app's clock. */
+  receivedAt: string;
+};
 
 const queryKey = getGetWalletQueryKey();
 
@@ -28,7 +33,7 @@ function omitSeeds(tickets: Ticket[]): WalletTicket[] {
 async function receiveWallet(secureStorage: SecureStorage, wallet: Wallet): Promise<CachedWallet> {
   await replaceQrSeeds(secureStorage, wallet.tickets);
   await removeFalseExpiries(wallet.tickets);
-  return { ...wallet, tickets: omitSeeds(wallet.tickets) };
+  return { ...wallet, tickets: omitSeeds(wallet.tickets), receivedAt: getNow().toISOString() };
 }
 
 /** Replaces the generated `useGetWallet`, which would put the seeds in the query cache. */

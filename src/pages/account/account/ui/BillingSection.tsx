@@ -7,6 +7,7 @@ import {
   ServiceBar,
   useBillingSummary,
   useCardLabel,
+  useOfflineAgeText,
   usePaymentMethods,
   useSavePostpaidConsent,
 } from '@/entities/billing';
@@ -27,7 +28,8 @@ function RunningMonthCard(): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatMoney, formatMonthName } = useFormatters();
   const navigation = useAppNavigation();
-  const { data: summary, isLoading } = useBillingSummary();
+  const { data: summary, dataUpdatedAt, isLoading } = useBillingSummary();
+  const ageText = useOfflineAgeText(dataUpdatedAt);
 
   function openStatements(): void {
     navigation.navigate('Statements');
@@ -56,7 +58,7 @@ function RunningMonthCard(): ReactElement {
   const total = formatMoney(summary.currentStatement?.totalCents ?? 0);
   return (
     <Card
-      aria-label={joinSpoken([t('statement.listTitle'), period, total])}
+      aria-label={joinSpoken([t('statement.listTitle'), period, total, ageText])}
       className="gap-2"
       onPress={openStatements}
     >
@@ -72,6 +74,11 @@ function RunningMonthCard(): ReactElement {
         </Text>
       </View>
       <ServiceBar services={summary.currentStatement?.services ?? []} />
+      {ageText ? (
+        <Text variant="caption" color="text-secondary">
+          {ageText}
+        </Text>
+      ) : null}
     </Card>
   );
 }

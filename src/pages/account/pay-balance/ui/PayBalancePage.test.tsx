@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockApi, renderApp } from '@test';
+import { mockApi, mockApiProblem, renderApp } from '@test';
 import { buildPayment, mockBilling, secondCard, visaCard } from '@test/walletBuilders';
 
 const route = { name: 'PayBalance' } as const;
@@ -22,7 +22,22 @@ it('pays a declined statement with another card', async () => {
   expect(
     await screen.findByText('We charged €17.00 to your Mastercard ending in 0002.'),
   ).toBeOnTheScreen();
-  expect(requests).toMatchObject([{ body: { paymentMethodId: secondCard.id } }]);
+  expect(requests).toMatchObject([
+    { body: { paymentMethodId: secondCard.id, expectedAmountCents: 1700 } },
+  ]);
+});
+
+it('shows the new amount when the balance has changed', async () => {
+  mockBilling({ summary });
+  mockApiProblem('payBalance', 409, 'balance_changed');
+  const { user } = await renderApp({ route, isSignedIn: true });
+  await screen.findByText('Visa ···· 4417');
+  mockBilling({ summary: { ...summary, balanceCents: 3160 } });
+
+  await user.press(screen.getByRole('button', { name: 'Pay now' }));
+
+  expect(await screen.findByText(/^Your balance has changed/)).toBeOnTheScreen();
+  expect(await screen.findByText('€31.60')).toBeOnTheScreen();
 });
 
 it('waits for a payment that is already in progress', async () => {

@@ -32,7 +32,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
           amount: formatMoney(payment.amountCents),
           card: getCardLabel(payment.card),
         })
-      : t('errors.nothing_to_pay');
+      : t('balance.settledMessage');
     return (
       <SuccessScreen
         title={t('balance.paidTitle')}
@@ -66,7 +66,12 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
         label={t('balance.payNow')}
         pendingLabel={t('checkout.paying')}
         isDisabled={isPaidElsewhere}
-        onPress={() => checkout.submit({}, t('balance.paymentDescription', { amount }))}
+        onPress={() =>
+          checkout.submit(
+            { expectedAmountCents: summary.balanceCents },
+            t('balance.paymentDescription', { amount }),
+          )
+        }
       />
     </ActionBar>
   );

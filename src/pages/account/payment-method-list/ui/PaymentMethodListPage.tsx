@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BalanceCard, QueryFallback, usePaymentMethods } from '@/entities/billing';
+import {
+  BalanceCard,
+  QueryFallback,
+  useOfflineAgeText,
+  usePaymentMethods,
+} from '@/entities/billing';
 import { AddCardRow, useAddCard } from '@/features/checkout';
 import type { PaymentMethodList } from '@/shared/api';
 import { EmptyState, Icon, ListCard, NavigationHeader, Screen, Text } from '@/shared/ui';
@@ -44,8 +49,12 @@ function CardList({
 export function PaymentMethodListPage(): ReactElement {
   const { t } = useTranslation('wallet');
   const query = usePaymentMethods();
+  const ageText = useOfflineAgeText(query.dataUpdatedAt);
   return (
-    <Screen header={<NavigationHeader title={t('card.listTitle')} />} onRefresh={query.refetch}>
+    <Screen
+      header={<NavigationHeader title={t('card.listTitle')} overline={ageText} />}
+      onRefresh={query.refetch}
+    >
       {query.data ? <CardList list={query.data} /> : <QueryFallback query={query} />}
       <BalanceCard />
       <View className="flex-row gap-2 px-1">

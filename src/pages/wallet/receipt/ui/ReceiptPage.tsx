@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback, StatementLineRow, useReceipt } from '@/entities/billing';
+import { QueryFallback, StatementLineRow, useOfflineAgeText, useReceipt } from '@/entities/billing';
 import { RefreshErrorNotice } from '@/entities/live-data';
 import { getPersistOptions, useListReports, type Receipt, type ReportPage } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
@@ -105,13 +105,17 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
   );
   const receipt = receiptQuery.data;
   const reports = reportQuery.data?.reports ?? [];
+  const ageText = useOfflineAgeText(receiptQuery.dataUpdatedAt);
 
   function refetchAll(): Promise<unknown> {
     return Promise.all([receiptQuery.refetch(), reportQuery.refetch()]);
   }
 
   return (
-    <Screen header={<NavigationHeader title={t('receipt.title')} />} onRefresh={refetchAll}>
+    <Screen
+      header={<NavigationHeader title={t('receipt.title')} overline={ageText} />}
+      onRefresh={refetchAll}
+    >
       {receipt ? (
         <>
           <RefreshErrorNotice

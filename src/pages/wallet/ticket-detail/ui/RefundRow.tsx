@@ -4,11 +4,28 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateBilling } from '@/entities/billing';
 import { removeTicket, uploadPendingValidations, type WalletTicket } from '@/entities/ticket';
-import { getErrorMessage, getGetWalletQueryKey, refundTicket, useIsOffline } from '@/shared/api';
+import {
+  ApiError,
+  getErrorMessage,
+  getGetWalletQueryKey,
+  refundTicket,
+  useIsOffline,
+} from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
 import { useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { ConfirmDialog, Icon, ListRow, showToast } from '@/shared/ui';
+
+/** Rejects only when the server has refused the refund. */
+async function requestRefund(ticketId: string): Promise<'done' | 'unconfirmed'> {
+  try {
+    await refundTicket(ticketId);
+    return 'done';
+  } catch (error) {
+    if (error instanceof ApiError && error.status !== undefined && error.status < 500) throw error;
+    return 'unconfirmed';
+  }
+}
 
 export function RefundRow({ ticket }: { ticket: WalletTicket }): ReactElement {
   const { t } = useTranslation('wallet');
@@ -24,19 +41,22 @@ export function RefundRow({ ticket }: { ticket: WalletTicket }): ReactElement {
   const { mutate, isPending } = useMutation({
     async mutationFn() {
       await uploadPendingValidations();
-      await refundTicket(ticket.id);
+      return requestRefund(ticket.id);
     },
-    async onSuccess() {
+    // A ticket that may be refunded must not be validated offline. A refresh restores it if it is not.
+    async onSuccess(outcome) {
       setIsConfirming(false);
       navigation.goBack();
-      showToast({ tone: 'success', message: t('refund.done', { amount }) });
+      showToast({
+        tone: outcome === 'done' ? 'success' : 'neutral',
+        message: t(`refund.${outcome}`, { amount }),
+      });
       await removeTicket(queryClient, ticket.id);
       void invalidateBilling(queryClient);
     },
     onError(error) {
       setIsConfirming(false);
       showToast({ tone: 'danger', message: getErrorMessage(error) });
-      // After a timeout the refund may have succeeded.
       void queryClient.invalidateQueries({ queryKey: getGetWalletQueryKey() });
     },
   });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockApi, renderApp, setNetworkConnected } from '@test';
+import { mockApi, mockApiNetworkError, renderApp, restartApp, setNetworkConnected } from '@test';
 import { buildActiveTicket, buildTicket, mockWallet } from '@test/walletBuilders';
 
 async function openTicket(ticket) {
@@ -22,6 +22,23 @@ it('refunds an unused ticket after a confirmation', async () => {
 
   expect(await screen.findByText('Ticket refunded: €17.00')).toBeOnTheScreen();
   expect(requests).toMatchObject([{ params: { id: ticket.id } }]);
+});
+
+it('withholds a ticket whose refund has no response, until the server lists it again', async () => {
+  const ticket = buildTicket();
+  mockWallet({ tickets: [ticket] });
+  const { user } = await renderApp({ route: { name: 'Wallet' }, isSignedIn: true });
+  await user.press(await screen.findByRole('button', { name: /^10 trips/ }));
+  await user.press(await screen.findByRole('button', { name: /^Refund this ticket/ }));
+  mockApiNetworkError('refundTicket');
+  mockApiNetworkError('getWallet');
+
+  await user.press(screen.getByRole('button', { name: 'Refund €17.00' }));
+
+  expect(await screen.findByText('No tickets to use')).toBeOnTheScreen();
+  mockWallet({ tickets: [ticket] });
+  await restartApp({ route: { name: 'Wallet' }, isOffline: false });
+  expect(await screen.findByRole('button', { name: 'Validate, 10 trips' })).toBeOnTheScreen();
 });
 
 it('does not refund a ticket that was validated', async () => {

@@ -179,6 +179,17 @@ describe('validation', () => {
     expect(screen.queryByText('Show ticket')).not.toBeOnTheScreen();
   });
 
+  it('is not backdated by a clock that fell behind while offline', async () => {
+    const { user } = await renderWallet();
+    await findButton('Validate, 10 trips');
+    setNetworkConnected(false);
+    jest.setSystemTime(addMinutes(TEST_NOW, -180));
+
+    await user.press(await findButton('Validate, 10 trips'));
+
+    expect(await screen.findByLabelText('Valid until, 09:41')).toBeOnTheScreen();
+  });
+
   it('is active again when the server overrules a clock that was ahead', async () => {
     await renderWallet({ tickets: [buildActiveTicket()] });
     await screen.findByText('Show ticket');

@@ -169,6 +169,7 @@ export const billing = {
       'It’s due on {{date}}. Pay it now, and it won’t be charged again with your statement.',
     inProgress: 'Your bank hasn’t confirmed it yet. You don’t need to do anything.',
     paidTitle: 'You’re all paid up',
+    settledMessage: 'Your balance is settled. Your statements show what was charged.',
     paidMessage: 'We charged {{amount}} to your {{card}}.',
   },
 } as const;

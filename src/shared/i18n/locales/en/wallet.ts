@@ -93,6 +93,8 @@ export const wallet = {
     confirm: 'Refund {{amount}}',
     cancel: 'Keep ticket',
     done: 'Ticket refunded: {{amount}}',
+    unconfirmed:
+      'We couldn’t confirm the refund. If it failed, your ticket will be back in your Wallet.',
   },
   move: {
     title: 'Your tickets are on another phone',
@@ -103,12 +105,14 @@ export const wallet = {
     offline: 'Moving tickets needs a connection.',
     confirmTitle: 'Move your tickets here?',
     confirmMessage:
-      'They stop working on your other phone straight away, even a ticket that is in use.',
+      'They stop working on your other phone straight away, even a ticket that is in use. Trips you validated there offline still count, and are billed if the ticket has none left.',
     confirm: 'Move tickets',
     done: 'Your tickets are now on this phone',
   },
   fareCap: {
     title: 'Best price today',
+    pending_one: '{{count}} validation will be counted once it’s sent.',
+    pending_other: '{{count}} validations will be counted once they’re sent.',
     ofCap: 'of {{amount}}',
     remaining: '{{amount}} to go, then your next trips are credited.',
     reached: 'Day pass price reached. Your next trips today are credited back.',
@@ -131,6 +135,7 @@ export const wallet = {
   },
   ...billing,
   errors: {
+    balance_changed: 'Your balance has changed. Nothing was charged. Check the new amount.',
     balance_due: 'This is your only card. Pay your balance or add another card first.',
     card_authentication_required:
       'Your bank needs you to approve this card. Add it again to do so.',

@@ -174,6 +174,7 @@ export const billing: Translation<typeof english> = {
       'Il sera prélevé le {{date}}. Si vous le réglez maintenant, il ne le sera pas avec votre relevé.',
     inProgress: 'Votre banque ne l’a pas encore confirmé. Vous n’avez rien à faire.',
     paidTitle: 'Tout est réglé',
+    settledMessage: 'Votre solde est à jour. Vos relevés détaillent les montants débités.',
     paidMessage: 'Nous avons débité {{amount}} sur votre {{card}}.',
   },
 };

@@ -96,6 +96,7 @@ export const wallet: Translation<typeof english> = {
       'Il sera retiré de vos titres. La somme de {{amount}} revient sur votre carte, ou est déduite de votre relevé s’il n’est pas encore payé.',
     confirm: 'Rembourser {{amount}}',
     cancel: 'Garder le titre',
+    unconfirmed: 'Remboursement non confirmé. S’il a échoué, votre titre réapparaîtra.',
     done: 'Titre remboursé : {{amount}}',
   },
   move: {
@@ -108,12 +109,14 @@ export const wallet: Translation<typeof english> = {
     offline: 'Le transfert demande une connexion.',
     confirmTitle: 'Transférer vos titres ici ?',
     confirmMessage:
-      'Ils cessent aussitôt de fonctionner sur l’autre téléphone, même un titre en cours de validité.',
+      'Ils cessent aussitôt de fonctionner sur l’autre téléphone, même un titre en cours de validité. Les voyages qui y ont été validés hors ligne restent décomptés, ou facturés si le titre est épuisé.',
     confirm: 'Transférer',
     done: 'Vos titres sont sur ce téléphone',
   },
   fareCap: {
     title: 'Meilleur prix',
+    pending_one: '{{count}} validation sera comptée dès son envoi.',
+    pending_other: '{{count}} validations seront comptées dès leur envoi.',
     ofCap: 'sur {{amount}}',
     remaining: 'Encore {{amount}}, et vos trajets suivants sont recrédités.',
     reached: 'Prix du pass journée atteint. Vos prochains trajets du jour vous sont recrédités.',
@@ -137,6 +140,7 @@ export const wallet: Translation<typeof english> = {
   },
   ...billing,
   errors: {
+    balance_changed: 'Votre solde a changé. Rien n’a été débité. Vérifiez le nouveau montant.',
     balance_due: 'C’est votre seule carte. Réglez votre solde ou ajoutez d’abord une autre carte.',
     card_authentication_required:
       'Votre banque vous demande d’approuver cette carte. Ajoutez-la à nouveau.',
