@@ -31,6 +31,12 @@ describe('getFarePrice for 61 min and 10 km', () => {
       150,
     ],
     ['stops at the maximum', [PER_HALF_HOUR, { type: 'MAX', amount: 3 }], 300],
+    ['adds the distance to the maximum', [PER_HALF_HOUR, PER_KM, { type: 'MAX', amount: 3 }], 690],
+    [
+      'limits the whole of a fare without a time rate',
+      [FIXED, PER_KM, { type: 'MAX', amount: 3 }],
+      300,
+    ],
   ])('%s', (_name, parts, expectedCents) => {
     expect(getPrice(parts).priceCents).toBe(expectedCents);
   });

@@ -1,6 +1,7 @@
+import { secondsInDay } from 'date-fns/constants';
 import { clamp, partition, sumBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { JournalTotal, Price } from './partner-gateway.ts';
+import type { Fare, FarePart, JournalTotal, Price } from './partner-gateway.ts';
 
 const MAX_AMOUNT = 100_000;
 /** In seconds or metres. */
@@ -35,8 +36,6 @@ const journalSchema = z.array(
   }),
 );
 
-type FarePart = z.infer<typeof farePartSchema>;
-
 interface Usage {
   durationSeconds: number;
   distanceMeters: number | null;
@@ -69,6 +68,27 @@ function getPartAmount(part: FarePart, usage: Usage): number {
   return Math.ceil(quantity / (UNIT_SIZES[unitType] * (units || 1))) * amount;
 }
 
+export function isTimeRate({ type, unitType }: FarePart): boolean {
+  return type === 'FLEX' && (unitType === 'SECOND' || unitType === 'MINUTE' || unitType === 'HOUR');
+}
+
+/** `maxAmount` limits the time rates of each 24 h, or the whole of a fare that has none. */
+function getSubtotal(parts: FarePart[], usage: Usage, maxAmount: number): number {
+  const [timeRates, otherParts] = partition(parts, isTimeRate);
+  const otherAmount = sumBy(otherParts, (part) => getPartAmount(part, usage));
+  if (timeRates.length === 0) return Math.min(otherAmount, maxAmount);
+
+  function getTimeAmount(durationSeconds: number): number {
+    const amount = sumBy(timeRates, (part) => getPartAmount(part, { ...usage, durationSeconds }));
+    return Math.min(amount, maxAmount);
+  }
+
+  if (maxAmount === Infinity) return otherAmount + getTimeAmount(usage.durationSeconds);
+  const fullDayCount = Math.floor(usage.durationSeconds / secondsInDay);
+  const lastDayAmount = getTimeAmount(usage.durationSeconds % secondsInDay);
+  return otherAmount + fullDayCount * getTimeAmount(secondsInDay) + lastDayAmount;
+}
+
 function getPerKmCents(parts: FarePart[]): number | null {
   for (const { amount, unitType, units } of parts) {
     if (amount > 0 && (unitType === 'KM' || unitType === 'MILE'))
@@ -78,17 +98,13 @@ function getPerKmCents(parts: FarePart[]): number | null {
 }
 
 /** Returns null for a fare without parts, whose price is unknown and not zero. */
-export function getFarePrice(
-  fare: z.infer<typeof fareSchema>,
-  usage: Usage,
-  currency: string,
-): Price | null {
+export function getFarePrice(fare: Fare, usage: Usage, currency: string): Price | null {
   assertCurrency(fare.parts, currency);
   const [maximums, parts] = partition(fare.parts, ({ type }) => type === 'MAX');
   if (parts.length === 0) return null;
-  const subtotal = sumBy(parts, (part) => getPartAmount(part, usage));
+  const subtotal = getSubtotal(parts, usage, Math.min(...maximums.map(({ amount }) => amount)));
   const percent = sumBy(parts, (part) => (part.unitType === 'PERCENTAGE' ? part.amount : 0));
-  const total = Math.min(subtotal * (1 + percent / 100), ...maximums.map(({ amount }) => amount));
+  const total = subtotal * (1 + percent / 100);
   return {
     priceCents: Math.max(0, toCents(total)),
     isEstimate: fare.estimated || parts.some(({ type }) => type === 'FLEX'),

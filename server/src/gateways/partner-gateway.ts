@@ -46,6 +46,23 @@ export interface PlanningQuery {
   seatCount?: number;
 }
 
+/** Amounts are decimals, as in TOMP. */
+export interface FarePart {
+  amount: number;
+  currencyCode?: string | null;
+  type?: 'FIXED' | 'FLEX' | 'MAX' | null;
+  unitType?: 'SECOND' | 'MINUTE' | 'HOUR' | 'KM' | 'MILE' | 'PERCENTAGE' | null;
+  units?: number | null;
+  scaleType?: 'MINUTE' | 'HOUR' | 'KM' | 'MILE' | null;
+  scaleFrom?: number | null;
+  scaleTo?: number | null;
+}
+
+export interface Fare {
+  estimated: boolean;
+  parts: FarePart[];
+}
+
 export interface Price {
   priceCents: number;
   isEstimate: boolean;
@@ -71,6 +88,7 @@ export interface PartnerBooking {
   availableCount: number | null;
   distanceMeters: number | null;
   waitMin: number | null;
+  fare: Fare | null;
   price: Price | null;
   cancellationFeeCents: number;
 }

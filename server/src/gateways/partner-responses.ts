@@ -125,7 +125,7 @@ function toPartnerBooking(
   const startAt = leg.departureTime ?? booking.departureTime ?? null;
   const endAt = leg.arrivalTime ?? booking.arrivalTime ?? null;
   const distanceMeters = leg.distance ?? null;
-  const fare = booking.pricing ?? leg.pricing;
+  const fare = booking.pricing ?? leg.pricing ?? null;
   // An open-ended ride is quoted for its first interval.
   const durationSeconds = startAt && endAt ? differenceInSeconds(endAt, startAt) : 1;
   return {
@@ -145,6 +145,7 @@ function toPartnerBooking(
     availableCount: leg.assetType.nrAvailable ?? null,
     distanceMeters,
     waitMin: booking.extraData?.safeWaitTime ?? null,
+    fare,
     price: fare ? getFarePrice(fare, { durationSeconds, distanceMeters }, currency) : null,
     cancellationFeeCents: toCents(booking.extraData?.cancellationFee ?? 0),
   };

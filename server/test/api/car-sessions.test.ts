@@ -31,6 +31,12 @@ describe('car offers', () => {
     });
   });
 
+  it('applies the daily maximum to each 24 h', async () => {
+    const [offer] = await listOffers(testApp, 'car', getPeriod(60, 49 * 60));
+
+    expect(offer.priceCents).toBe(2 * 4500 + 450);
+  });
+
   it('marks a car as booked for an overlapping period only', async () => {
     const { endAt } = await (await createRider(testApp)).startSession('car', getPeriod(60, 60));
 
@@ -141,12 +147,46 @@ describe('picking up a car', () => {
 });
 
 describe('extending a rental', () => {
+  function getQuote(rider, session, extensionMin) {
+    const endAt = addMinutes(session.endAt, extensionMin).toISOString();
+    return rider.getJson(`/sessions/${session.id}/extension-quote?endAt=${endAt}`);
+  }
+
+  it.each([
+    [1, 1575],
+    [24 * 60, 4500 + 1350],
+  ])('quotes %i more min at %i cents in total', async (extensionMin, priceCents) => {
+    const rider = await createRider(testApp);
+
+    const quote = await getQuote(rider, await rider.startCarRental(), extensionMin);
+
+    expect(quote).toEqual({ priceCents, isEstimate: true, perKmCents: 39 });
+  });
+
+  it('quotes a booking with a fixed fare from a new planning', async () => {
+    const rider = await createRider(testApp);
+    const session = await rider.startCarRental();
+    getBooking(testApp, session).pricing = { amountCents: 1350, isEstimate: false };
+
+    expect((await getQuote(rider, session, 60)).priceCents).toBe(1800);
+  });
+
+  it('keeps the end when the price exceeds the accepted one', async () => {
+    const rider = await createRider(testApp);
+    const session = await rider.startCarRental();
+
+    const response = await rider.extendBooking(session, addMinutes(session.endAt, 60), 1799);
+
+    expect(formatProblem(response)).toBe('409 price_changed');
+    expect(getBooking(testApp, session).endAt.toISOString()).toBe(session.endAt);
+  });
+
   it('moves the end and updates the estimate', async () => {
     const rider = await createRider(testApp);
     const session = await rider.startCarRental();
     const endAt = addMinutes(session.endAt, 60).toISOString();
 
-    expect((await rider.sendAction(session, 'extend', { endAt })).json()).toMatchObject({
+    expect((await rider.extendBooking(session, endAt, 1800)).json()).toMatchObject({
       endAt,
       priceCents: 1800,
     });
@@ -159,9 +199,7 @@ describe('extending a rental', () => {
     const rider = await createRider(testApp);
     const session = await rider.startCarRental();
 
-    const response = await rider.sendAction(session, 'extend', {
-      endAt: addMinutes(session.startAt, durationMin),
-    });
+    const response = await rider.extendBooking(session, addMinutes(session.startAt, durationMin));
 
     expect(formatProblem(response)).toBe(expectedProblem);
   });
@@ -171,9 +209,7 @@ describe('extending a rental', () => {
     const session = await rider.startCarRental();
     await (await createRider(testApp)).startSession('car', getPeriod(180, 60));
 
-    const response = await rider.sendAction(session, 'extend', {
-      endAt: addMinutes(session.endAt, 30),
-    });
+    const response = await rider.extendBooking(session, addMinutes(session.endAt, 30));
 
     expect(formatProblem(response)).toBe('409 extension_unavailable');
   });

@@ -106,11 +106,12 @@ describe('POST /sessions', () => {
   });
 
   it.each([
-    ['fee', { cancellationFeeCents: 501 }],
-    ['price', { pricing: { amountCents: 9000, isEstimate: true } }],
-  ])('refuses when the %s has risen since the offer', async (_name, changes) => {
-    const { sendBooking } = await prepareBooking('taxi');
-    const { operator } = simulators.partners.partners.taxi;
+    ['fee', 'taxi', { cancellationFeeCents: 501 }],
+    ['price', 'taxi', { pricing: { amountCents: 9000, isEstimate: true } }],
+    ['price', 'car', { pricing: { amountCents: 1351, isEstimate: true } }],
+  ])('refuses when the %s of a %s has risen since the offer', async (_name, service, changes) => {
+    const { sendBooking } = await prepareBooking(service);
+    const { operator } = simulators.partners.partners[service];
     const { findOptions } = operator;
     operator.findOptions = (request) =>
       findOptions(request).map((option) => ({ ...option, ...changes }));

@@ -171,6 +171,50 @@ describe('the final price', () => {
   });
 });
 
+describe('a ride whose end the partner never reports', () => {
+  async function startRide(service, ...stepIds) {
+    const rider = await createRider(testApp);
+    const session = await rider.startSession(service);
+    await advanceRide(testApp, session, ...stepIds);
+    return { rider, session };
+  }
+
+  it.each([
+    ['taxi', 12, ['assign-taxi-driver', 'start-taxi-ride']],
+    ['carpool', 24, ['start-carpool-ride']],
+  ])('goes to staff when a %s has run for %i h', async (service, timeoutHours, stepIds) => {
+    const { rider, session } = await startRide(service, ...stepIds);
+
+    await runPollingJob(testApp, service, timeoutHours * HOUR_MS - MINUTE_MS);
+    expect((await rider.getJson('/reports')).reports).toEqual([]);
+    await runPollingJob(testApp, service);
+    expect((await rider.getJson('/reports')).reports).toMatchObject([
+      { kind: 'missing_price', heldCents: session.priceCents },
+    ]);
+  });
+
+  it('goes to staff while the partner is unreachable', async () => {
+    const { rider, session } = await startRide('taxi', 'assign-taxi-driver');
+    faults.set('partners', { mode: 'fail' });
+
+    await runPollingJob(testApp, 'taxi', 13 * HOUR_MS);
+
+    expect(await rider.getSession(session)).toMatchObject({
+      endReason: 'end_not_reported',
+      isUnderReview: true,
+    });
+  });
+
+  it('is billed as usual when the last read finds it finished', async () => {
+    const { rider, session } = await startRide('carpool', 'start-carpool-ride');
+    partners.carpool.store.finishBooking(getBooking(testApp, session), 250);
+
+    await runPollingJob(testApp, 'carpool', 24 * HOUR_MS);
+
+    expect(await rider.listCharges()).toEqual(['fare 250']);
+  });
+});
+
 describe('an account with a session', () => {
   it('cannot be deleted until the session is finished', async () => {
     const { rider, session } = await startBikeRide();

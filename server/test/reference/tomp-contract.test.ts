@@ -66,7 +66,7 @@ async function runEveryFlow() {
   await rider.cancelSession(await rider.startSession('carpool'));
   const car = await rider.startCarRental();
   await listOffers(testApp, 'car');
-  await rider.sendAction(car, 'extend', { endAt: addHours(car.endAt, 1) });
+  await rider.extendBooking(car, addHours(car.endAt, 1));
   await rider.sendAction(car, 'return');
 }
 

@@ -89,6 +89,8 @@ export async function createRider(testApp: TestApp, options = {}) {
     sendAction,
     cancelSession: (session, acceptedFeeCents = 0) =>
       sendAction(session, 'cancel', { acceptedFeeCents }),
+    extendBooking: (session, endAt, acceptedPriceCents = 100_000) =>
+      sendAction(session, 'extend', { endAt, acceptedPriceCents }),
     getSession: ({ id }) => getJson(`/sessions/${id}`),
     /** Formats each line as "fare 100", oldest first. */
     listCharges: async () =>

@@ -25,7 +25,7 @@ function findMeetingPoint({ timetable }: Region, place: Place): Place {
   return { name, lat, lon };
 }
 
-/** Every property of a ride derives from its ID, so no ride is stored until it is booked. */
+/** These properties derive from the ID, so no ride is stored until it is booked. */
 function getRideProperties(rideId: string): {
   offsetMin: number;
   seatCapacity: number;
@@ -84,7 +84,7 @@ export function createCarpoolOperator({
         startAt,
         endAt: addSeconds(startAt, path.durationSeconds),
         asset: {
-          ...getCyclicItem(CARPOOL_CARS, carNumber),
+          ...getCyclicItem(CARPOOL_CARS, interval),
           id,
           licensePlate: formatLicensePlate('CV', carNumber),
         },

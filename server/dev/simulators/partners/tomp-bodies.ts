@@ -35,6 +35,7 @@ function toFareBody({ pricing }: Option, currencyCode: string): object {
       units: 1,
       unitType: 'KM',
     },
+    pricing.dailyMaxCents !== null && { type: 'MAX', ...toMoney(pricing.dailyMaxCents) },
   ]);
   return { estimated: true, parts };
 }

@@ -28,6 +28,7 @@ export const END_REASONS = [
   'no_taxi_found',
   'not_picked_up',
   'return_reported',
+  'end_not_reported',
   'partner_unavailable',
   'offer_unavailable',
   'price_changed',

@@ -25,8 +25,9 @@ type FailureReason = 'offer_unavailable' | 'price_changed' | 'partner_unavailabl
 type BookingResult = { session: MobilitySession; booking: PartnerBooking } | FailureReason;
 
 function isMoreExpensive(current: Quote, shown: Quote): boolean {
+  const tolerance = shown.service === 'taxi' && shown.isEstimate ? ESTIMATE_TOLERANCE : 1;
   return (
-    current.priceCents > shown.priceCents * (shown.isEstimate ? ESTIMATE_TOLERANCE : 1) ||
+    current.priceCents > shown.priceCents * tolerance ||
     (current.perKmCents ?? 0) > (shown.perKmCents ?? 0) ||
     current.cancellationFeeCents > shown.cancellationFeeCents
   );

@@ -8,21 +8,18 @@ import { idempotencyHeadersSchema, idempotencyParamsSchema } from '../../http/id
 import type { AppContext } from '../context.ts';
 import { registerCallbackRoutes } from './callback-routes.ts';
 import { createSession, lookUpSession } from './create-session.ts';
+import { extendCarBooking, quoteCarExtension } from './extend-car-booking.ts';
 import {
   cancellationSchema,
+  extensionQuerySchema,
+  extensionQuoteSchema,
   extensionSchema,
   returnReportSchema,
   sessionBodySchema,
   sessionListSchema,
   sessionSchema,
 } from './schemas.ts';
-import {
-  cancelSession,
-  extendCarBooking,
-  pickUpCar,
-  reportBikeReturn,
-  returnCar,
-} from './session-actions.ts';
+import { cancelSession, pickUpCar, reportBikeReturn, returnCar } from './session-actions.ts';
 import { getSession, listUnfinishedSessions, type SessionKey } from './session-records.ts';
 import { toSessionResponse } from './session-response.ts';
 import { isActive } from './state-machine.ts';
@@ -115,15 +112,6 @@ function registerActionRoutes(app: ApiInstance, context: AppContext): void {
   );
 
   app.post(
-    '/sessions/:id/extend',
-    { schema: { ...commonSchema, operationId: 'extendCarBooking', body: extensionSchema } },
-    async (request) => {
-      const session = await extendCarBooking(context, getSessionKey(request), request.body.endAt);
-      return toSessionResponse(context, session);
-    },
-  );
-
-  app.post(
     '/sessions/:id/return',
     { schema: { ...commonSchema, operationId: 'returnCar' } },
     async (request) => toSessionResponse(context, await returnCar(context, getSessionKey(request))),
@@ -139,9 +127,34 @@ function registerActionRoutes(app: ApiInstance, context: AppContext): void {
   );
 }
 
+function registerExtensionRoutes(app: ApiInstance, context: AppContext): void {
+  app.get(
+    '/sessions/:id/extension-quote',
+    {
+      schema: {
+        ...commonSchema,
+        operationId: 'getExtensionQuote',
+        querystring: extensionQuerySchema,
+        response: { 200: extensionQuoteSchema },
+      },
+    },
+    (request) => quoteCarExtension(context, getSessionKey(request), request.query.endAt),
+  );
+
+  app.post(
+    '/sessions/:id/extend',
+    { schema: { ...commonSchema, operationId: 'extendCarBooking', body: extensionSchema } },
+    async (request) => {
+      const session = await extendCarBooking(context, getSessionKey(request), request.body);
+      return toSessionResponse(context, session);
+    },
+  );
+}
+
 export function registerSessionRoutes(app: ApiInstance, context: AppContext): void {
   registerCreationRoutes(app, context);
   registerReadRoutes(app, context);
   registerActionRoutes(app, context);
+  registerExtensionRoutes(app, context);
   for (const service of MOBILITY_SERVICES) registerCallbackRoutes(app, context, service);
 }

@@ -21,7 +21,15 @@ export const cancellationSchema = z
   .object({ acceptedFeeCents: z.int().min(0).describe('The fee that the traveller was shown') })
   .meta({ id: 'SessionCancellation' });
 
-export const extensionSchema = z.object({ endAt: dateTimeSchema }).meta({ id: 'SessionExtension' });
+export const extensionQuerySchema = z.object({ endAt: dateTimeSchema });
+
+export const extensionQuoteSchema = rideTermsSchema
+  .pick({ priceCents: true, isEstimate: true, perKmCents: true })
+  .meta({ id: 'ExtensionQuote' });
+
+export const extensionSchema = extensionQuerySchema
+  .extend({ acceptedPriceCents: z.int().min(0).describe('The price that the traveller was shown') })
+  .meta({ id: 'SessionExtension' });
 
 export const returnReportSchema = z
   .object({ message: reportMessageSchema })
@@ -72,5 +80,6 @@ export const sessionListSchema = z
 
 export type SessionAction = z.infer<typeof actionSchema>;
 export type SessionBody = z.infer<typeof sessionBodySchema>;
+export type ExtensionBody = z.infer<typeof extensionSchema>;
 export type RunningCost = z.infer<typeof runningCostSchema>;
 export type SessionResponse = z.infer<typeof sessionSchema>;

@@ -1,43 +1,11 @@
 import type { MobilitySession } from '../../db/schema/sessions.ts';
-import { hasPartnerStatus, type PartnerClient } from '../../gateways/partner-gateway.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { AppContext } from '../context.ts';
-import { createPartnerClient, requirePartnerResult } from '../offers/partners.ts';
-import { authorizeSpending } from '../payments/authorize-spending.ts';
 import { transitionSession } from './apply-transition.ts';
-import { assertCarDuration } from './rules/car.ts';
-import type { SessionAction } from './schemas.ts';
+import { assertAllowed, runAction } from './run-action.ts';
 import { getPartnerIds, getSession, type SessionKey } from './session-records.ts';
-import {
-  followBooking,
-  isActive,
-  listActions,
-  recordReportedReturn,
-  type Transition,
-} from './state-machine.ts';
+import { followBooking, isActive, recordReportedReturn, type Transition } from './state-machine.ts';
 import { refreshSession, syncSession } from './sync-session.ts';
-
-const EXTENSION_REFUSAL_STATUSES = [400, 409];
-
-function assertAllowed(session: MobilitySession, action: SessionAction): void {
-  if (listActions(session).includes(action)) return;
-  const { service, state } = session;
-  const detail = `action="${action}" is not allowed for service="${service}" in state="${state}"`;
-  throw new ApiError(409, 'action_not_allowed', detail, { state });
-}
-
-/** Reads the booking first, so that a retry after a lost response finds its action already done. */
-async function runAction(
-  context: AppContext,
-  key: SessionKey,
-  performAction: (session: MobilitySession, partner: PartnerClient) => Promise<MobilitySession>,
-): Promise<MobilitySession> {
-  const session = await getSession(context.database, key);
-  return requirePartnerResult(context, async () => {
-    const partner = createPartnerClient(context, session);
-    return performAction(await syncSession(context, session, partner), partner);
-  });
-}
 
 export function pickUpCar(context: AppContext, key: SessionKey): Promise<MobilitySession> {
   return runAction(context, key, async (session, partner) => {
@@ -51,38 +19,6 @@ export function pickUpCar(context: AppContext, key: SessionKey): Promise<Mobilit
       });
     }
     await partner.sendLegEvent(getPartnerIds(session).legId, 'SET_IN_USE', now);
-    return syncSession(context, session, partner);
-  });
-}
-
-export function extendCarBooking(
-  context: AppContext,
-  key: SessionKey,
-  endAt: Date,
-): Promise<MobilitySession> {
-  return runAction(context, key, async (session, partner) => {
-    assertAllowed(session, 'extend');
-    if (session.endAt?.getTime() === endAt.getTime()) return session;
-    if (endAt <= context.clock.now() || (session.endAt && endAt < session.endAt)) {
-      const detail = `endAt=${endAt.toISOString()} is in the past or before the booking's end`;
-      throw new ApiError(422, 'car_end_too_early', detail);
-    }
-    assertCarDuration(session.startAt, endAt);
-    await context.database.transaction((transaction) =>
-      authorizeSpending(context, transaction, key.userId, {
-        payWith: session.paymentMethodId ? 'card' : undefined,
-      }),
-    );
-    try {
-      await partner.sendLegEvent(getPartnerIds(session).legId, 'TIME_EXTEND', endAt);
-    } catch (error) {
-      if (!hasPartnerStatus(error, EXTENSION_REFUSAL_STATUSES)) throw error;
-      throw new ApiError(
-        409,
-        'extension_unavailable',
-        `The car is not free until endAt=${endAt.toISOString()}`,
-      );
-    }
     return syncSession(context, session, partner);
   });
 }

@@ -199,12 +199,24 @@ export function recordReportedReturn(message: string, now: Date): Transition {
   };
 }
 
+export function isTimedOut({ service, startAt }: MobilitySession, now: Date): boolean {
+  const { timeoutHours } = RULES_BY_SERVICE[service];
+  return timeoutHours !== undefined && addHours(startAt, timeoutHours) <= now;
+}
+
+export function recordUnreportedEnd(endAt: Date): Transition {
+  return {
+    changes: { ...getCompletionFields(endAt), endReason: 'end_not_reported' },
+    report: { kind: 'missing_price' },
+  };
+}
+
 /** A 404 can come from a proxy during a deployment, so it ends a session only when it persists. */
 export function recordMissingBooking(session: MobilitySession, now: Date): Transition {
   const recheckUntil = session.recheckUntil ?? addMinutes(now, MISSING_BOOKING_TIMEOUT_MIN);
   if (now < recheckUntil) return { changes: { recheckUntil, tracking: null } };
   if (session.state !== 'in_progress') return recordCancellation(session, 0, now);
-  return { changes: getCompletionFields(now), report: { kind: 'missing_price' } };
+  return recordUnreportedEnd(now);
 }
 
 /** With a `partnerRef`, a booking may exist at the partner, and the next sync cancels it. */

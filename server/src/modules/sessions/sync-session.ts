@@ -13,7 +13,9 @@ import {
   followBooking,
   getBookingFields,
   isActive,
+  isTimedOut,
   recordMissingBooking,
+  recordUnreportedEnd,
   type Transition,
 } from './state-machine.ts';
 
@@ -67,6 +69,19 @@ async function readActiveBooking(
   return followBooking(session, { booking, tracking }, now);
 }
 
+/** Staff take over unless the partner now reports an end, also when it is unreachable. */
+async function readTimedOutBooking(
+  context: AppContext,
+  partner: PartnerClient,
+  session: MobilitySession,
+): Promise<Transition> {
+  const transition = await catchPartnerError(context, () =>
+    readActiveBooking(context, partner, session),
+  );
+  if (transition && !isActive({ ...session, ...transition.changes })) return transition;
+  return recordUnreportedEnd(session.endAt ?? session.startAt);
+}
+
 /** Cancels the booking of a failed session, in case the request succeeded at the partner. */
 async function releaseBooking(
   partner: PartnerClient,
@@ -101,6 +116,8 @@ async function readTransition(
   const now = context.clock.now();
   const isDue = session.nextSyncAt <= now;
   if (session.isPending) return isDue ? failCreation(session, 'partner_unavailable', now) : null;
+  if (isActive(session) && isTimedOut(session, now))
+    return readTimedOutBooking(context, partner, session);
   if (isActive(session)) return readActiveBooking(context, partner, session);
   if (session.state === 'failed') return releaseBooking(partner, session, now);
   if (session.amountCents === null)

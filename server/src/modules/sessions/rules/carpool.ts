@@ -3,6 +3,7 @@ import type { ServiceRules } from './service-rules.ts';
 
 export const carpoolRules: ServiceRules = {
   actions: { requested: ['cancel'], confirmed: ['cancel'] },
+  timeoutHours: 24,
 
   getPlanningQuery: ({ from, to, startAt, seatCount }) => ({ from, to, startAt, seatCount }),
 

@@ -13,6 +13,8 @@ export interface ServiceRules {
   startsAtCreation?: boolean;
   /** The partner reports the vehicle's ETA and position. */
   isTracked?: boolean;
+  /** A session that is still active this long after its start goes to staff. */
+  timeoutHours?: number;
   /** Returns the query that finds the quoted option again. */
   getPlanningQuery(quote: Quote): PlanningQuery;
   assertBookable?(quote: Quote, body: SessionBody, now: Date): void;

@@ -6,6 +6,7 @@ const DRIVER_SEARCH_TIMEOUT_MIN = 15;
 export const taxiRules: ServiceRules = {
   actions: { requested: ['cancel'], confirmed: ['cancel'] },
   isTracked: true,
+  timeoutHours: 12,
 
   getPlanningQuery: ({ from, to }) => ({ from, to }),
 
