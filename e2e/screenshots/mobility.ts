@@ -94,6 +94,7 @@ test('car', async ({ app, page, simulators, capture }) => {
   await getHeading(page, /^Return by/).waitFor();
   await capture('car-in-use');
   await pressButton(page, 'Extend');
+  await page.getByRole('button', { name: /^Extend until/, disabled: false }).waitFor();
   await capture('car-extend');
   await pressButton(page, /^Extend until/);
   await pressButton(page, 'Return car');

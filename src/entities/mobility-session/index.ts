@@ -14,7 +14,6 @@ export {
 export { getPickupEtaMin, isSessionActive } from './model/sessionState';
 export { useRideTimeText } from './model/useRideTimeText';
 export { useSessionStatus } from './model/useSessionStatus';
-export { useTariff } from './model/useTariff';
 export { useVehicleText } from './model/useVehicleText';
 export { ActiveSessionBar } from './ui/ActiveSessionBar';
 export { ActiveSessionCards } from './ui/ActiveSessionCards';

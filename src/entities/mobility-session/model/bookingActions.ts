@@ -79,7 +79,8 @@ export function useStationBookingAction(): (station: BikeStation | CarStation) =
   return (station) => {
     const service = station.kind === 'bike_station' ? 'bike' : 'car';
     // A car station that is empty now can still be booked for later.
-    const hasNoBikes = station.kind === 'bike_station' && station.bikes === 0;
+    const hasNoBikes =
+      station.kind === 'bike_station' && (station.bikes === 0 || !station.isRenting);
     if (hasNoBikes || !services.includes(service)) return null;
     const { id, name, lat, lon } = station;
     return {

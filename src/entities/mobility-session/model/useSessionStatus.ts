@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRegion, type MobilitySession } from '@/shared/api';
 import { useNow } from '@/shared/clock';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 
 import { getPickupEtaMin } from './sessionState';
 import { useRideTimeText } from './useRideTimeText';
@@ -11,13 +11,15 @@ import { useVehicleText } from './useVehicleText';
 
 interface SessionStatus {
   title: string;
+  /** Set when `title` has an abbreviated unit. */
+  spokenTitle?: string;
   subtitle: string;
 }
 
 /** Describes an unfinished session in two lines. */
 export function useSessionStatus(session: MobilitySession): SessionStatus {
   const { t } = useTranslation(['mobility', 'ui']);
-  const { formatArrivalTime, formatDuration } = useFormatters();
+  const { formatArrivalTime, formatDuration, formatSpokenDuration } = useFormatters();
   const { formatInlineDateTime, formatShortDateTime } = useRideTimeText();
   const { getVehicleName } = useVehicleText();
   const { liveDataMaxAgeMin } = useRegion().limits;
@@ -27,9 +29,10 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
 
   function getBikeStatus(): SessionStatus {
     if (state !== 'in_progress') return { title: t('bike.unlocking'), subtitle: from.label };
-    const duration = formatDuration(Math.max(1, differenceInMinutes(now, startAt)));
+    const durationMin = Math.max(1, differenceInMinutes(now, startAt));
     return {
-      title: joinDetails([getVehicleName(session), duration]),
+      title: joinDetails([getVehicleName(session), formatDuration(durationMin)]),
+      spokenTitle: joinSpoken([getVehicleName(session), formatSpokenDuration(durationMin)]),
       subtitle: t('bike.startedAt', { station: from.label, time: formatShortDateTime(startAt) }),
     };
   }
@@ -56,13 +59,14 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
     };
   }
 
-  function getPickupTitle(): string {
-    if (state === 'requested') return t('taxi.searching');
+  function getPickupTitles(): Omit<SessionStatus, 'subtitle'> {
+    if (state === 'requested') return { title: t('taxi.searching') };
     const etaMin = getPickupEtaMin(session, now, liveDataMaxAgeMin);
-    if (etaMin === null) return t('taxi.onTheWay');
-    return etaMin === 0
-      ? t('taxi.arriving')
-      : t('taxi.arrivesIn', { duration: formatDuration(etaMin) });
+    if (!etaMin) return { title: t(etaMin === null ? 'taxi.onTheWay' : 'taxi.arriving') };
+    return {
+      title: t('taxi.arrivesIn', { duration: formatDuration(etaMin) }),
+      spokenTitle: t('taxi.arrivesIn', { duration: formatSpokenDuration(etaMin) }),
+    };
   }
 
   if (state === 'completed') {
@@ -74,7 +78,7 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
   if (service === 'bike') return getBikeStatus();
   if (service === 'taxi' && state !== 'in_progress') {
     return {
-      title: getPickupTitle(),
+      ...getPickupTitles(),
       subtitle: from.label && t('taxi.waitAt', { address: from.label }),
     };
   }

@@ -15,13 +15,13 @@ const MAX_BAR_COUNT = 2;
 
 function SessionBar({ session }: { session: MobilitySession }): ReactElement {
   const navigation = useAppNavigation();
-  const { title, subtitle } = useSessionStatus(session);
+  const { title, spokenTitle = title, subtitle } = useSessionStatus(session);
   const fillColor = getLineFill(session.service);
   const textColor = getReadableTextColor(fillColor);
   return (
     <Pressable
       role="button"
-      aria-label={joinSpoken([title, subtitle])}
+      aria-label={joinSpoken([spokenTitle, subtitle])}
       onPress={() => navigation.navigate('MobilitySession', { sessionId: session.id })}
       className="min-h-14 flex-row items-center gap-3 rounded-card px-4 py-2 active:opacity-70"
       style={{ backgroundColor: fillColor }}

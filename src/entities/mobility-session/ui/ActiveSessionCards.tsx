@@ -11,14 +11,14 @@ import { useSessionStatus } from '../model/useSessionStatus';
 
 function SessionCard({ session }: { session: MobilitySession }): ReactElement {
   const navigation = useAppNavigation();
-  const { title, subtitle } = useSessionStatus(session);
+  const { title, spokenTitle = title, subtitle } = useSessionStatus(session);
   return (
     <Card isPadded={false} className="py-0.5">
       <ListRow
         leading={<ModeCircle mode={session.service} />}
         title={title}
         subtitle={subtitle}
-        aria-label={joinSpoken([title, subtitle])}
+        aria-label={joinSpoken([spokenTitle, subtitle])}
         hasChevron
         onPress={() => navigation.navigate('MobilitySession', { sessionId: session.id })}
       />

@@ -21,7 +21,7 @@ export interface StationChoice {
 }
 
 function hasVehicles(station: LiveStation): boolean {
-  return (station.kind === 'bike_station' ? station.bikes : station.cars) > 0;
+  return station.isRenting && (station.kind === 'bike_station' ? station.bikes : station.cars) > 0;
 }
 
 /** Without `initialStation`, selects the nearest station that has a vehicle, once. */

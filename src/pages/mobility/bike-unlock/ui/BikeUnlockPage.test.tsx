@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { mockApi, mockApiPending, mockApiProblem, renderApp, testRegion } from '@test';
+import { buildBikeJourney } from '@test/journeyBuilders';
 import { buildBikeStation } from '@test/liveBuilders';
-import { buildOffer, buildSession, mockActiveSession } from '@test/mobilityBuilders';
+import {
+  buildOffer,
+  buildSession,
+  mockActiveSession,
+  pickupLocation,
+} from '@test/mobilityBuilders';
 import { mockBilling } from '@test/walletBuilders';
 
 import { scanQrCode } from '../../../../../dev/fakeScanner';
@@ -109,6 +115,41 @@ it('warns that a bike picked at the station is far away', async () => {
   await user.press(await screen.findByRole('button', { name: 'Bike 2041' }));
 
   expect(await screen.findByText('This bike is 2 km away')).toBeOnTheScreen();
+});
+
+it('lists the bikes of the station whose card in Nearby opened it', async () => {
+  const station = buildBikeStation({ id: '2', name: 'Duchesse Anne', lat: position.lat + 0.003 });
+  mockApi('getNearby', { places: [buildBikeStation(), station], availableKinds: ['bike_station'] });
+  const { requests } = mockApi('findOffers', { offers: [buildOffer('bike')] });
+  const { user } = await renderPage({ route: { name: 'Nearby' } });
+
+  await user.press(await screen.findByText('Duchesse Anne'));
+  await user.press(await screen.findByRole('button', { name: 'Unlock bike' }));
+  await user.press(await screen.findByRole('tab', { name: 'Station' }));
+
+  expect(await screen.findByRole('button', { name: 'Bike 2041' })).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ body: { stationId: '2' } }]);
+});
+
+it('returns to the guided trip after unlocking its bike', async () => {
+  const session = buildSession('bike', { from: { ...pickupLocation, stationId: 'Calvaire' } });
+  mockApi('createSession', () => {
+    mockActiveSession(session);
+    return session;
+  });
+  const { user } = await renderPage({
+    route: { name: 'JourneyDetail', params: { journey: buildBikeJourney() } },
+    pushPermission: 'granted',
+  });
+  await user.press(await screen.findByRole('button', { name: 'Start' }));
+  await screen.findByRole('button', { name: 'End' });
+
+  await user.press(screen.getByRole('button', { name: 'Unlock bike' }));
+  await unlockBike(user);
+  await screen.findByText('Riding');
+  await user.press(screen.getByRole('button', { name: 'Minimise' }));
+
+  expect(await screen.findByRole('button', { name: 'Show ride' })).toBeOnTheScreen();
 });
 
 it('points to the ride in progress', async () => {

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTariff } from '@/entities/mobility-session';
-import type { Offer } from '@/shared/api';
+import { useListTariffs, type Offer } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
@@ -31,7 +30,7 @@ function TariffRow({
 export function TariffRows({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatDuration } = useFormatters();
-  const tariff = useTariff('bike');
+  const tariff = useListTariffs().data?.tariffs.find(({ service }) => service === 'bike');
   if (!tariff) return <TariffRow label={t('bike.tariff.from')} amountCents={offer.priceCents} />;
 
   const duration = formatDuration(tariff.intervalMin);

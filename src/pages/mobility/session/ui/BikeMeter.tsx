@@ -27,6 +27,7 @@ export function BikeMeter({
       <FigureTile
         value={amount}
         label={t('bike.costUntil', { duration: formatDuration(untilMin) })}
+        spokenLabel={t('bike.costUntil', { duration: formatSpokenDuration(untilMin) })}
       />
     );
   }

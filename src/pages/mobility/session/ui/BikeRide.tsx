@@ -18,6 +18,11 @@ import type { ActiveRideProps } from './sheetParts';
 const MAX_PIN_COUNT = 60;
 const FRAMED_STATION_COUNT = 3;
 
+/** Null for a station without a dock limit. */
+function getFreeDockCount({ isReturning, docks }: BikeStation): number | null {
+  return isReturning ? docks : 0;
+}
+
 function BikeHeading({ session }: { session: MobilitySession }): ReactElement {
   const { t } = useTranslation('mobility');
   const { getVehicleName } = useVehicleText();
@@ -51,16 +56,17 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
 
   const stations = query.stations?.filter((station) => station.kind === 'bike_station') ?? [];
   const returnStation =
-    stations.find(({ id }) => id === selectedId) ?? stations.find(({ docks }) => docks !== 0);
+    stations.find(({ id }) => id === selectedId) ??
+    stations.find((station) => getFreeDockCount(station) !== 0);
 
   function toPin(station: BikeStation): MapPin {
-    const { id, lat, lon, name, docks } = station;
+    const { id, lat, lon, name } = station;
     return {
       id,
       lat,
       lon,
       kind: 'dock',
-      count: docks ?? undefined,
+      count: getFreeDockCount(station) ?? undefined,
       label: joinSpoken([name, getCountText(station)]),
     };
   }

@@ -3,15 +3,21 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRideTimeText, useTariff } from '@/entities/mobility-session';
-import { extendCarBooking, getErrorMessage, useRegion, type MobilitySession } from '@/shared/api';
+import { useRideTimeText } from '@/entities/mobility-session';
+import {
+  extendCarBooking,
+  getErrorMessage,
+  useGetExtensionQuote,
+  useRegion,
+  type MobilitySession,
+} from '@/shared/api';
 import { getNow } from '@/shared/clock';
 import { useDeviceServices } from '@/shared/device';
 import { useFormatters } from '@/shared/lib';
 import { Button, Chip, FieldError, ModalSheet, showToast, Text } from '@/shared/ui';
 
-import { estimateExtendedPriceCents } from '../model/extensionEstimate';
 import { useSessionAction } from '../model/useSessionAction';
+import { ExtensionPrice } from './ExtensionPrice';
 
 const SHORTCUT_DURATIONS_MIN = [30, 60, 120];
 const DEFAULT_DURATION_MIN = 60;
@@ -26,9 +32,8 @@ export function ExtensionSheet({
   const { t } = useTranslation('mobility');
   const { DateTimePicker } = useDeviceServices();
   const { limits } = useRegion();
-  const { formatDuration, formatMoney, timeZone } = useFormatters();
+  const { formatDuration, formatSpokenDuration, timeZone } = useFormatters();
   const { formatInlineDateTime, formatShortDateTime } = useRideTimeText();
-  const tariff = useTariff('car');
   const currentEndAt = session.endAt ?? session.startAt;
   const latestEndAt = addHours(session.startAt, limits.maxCarDurationHours);
   // An overdue booking is extended from now.
@@ -36,8 +41,8 @@ export function ExtensionSheet({
   const [endAt, setEndAt] = useState(
     min([addMinutes(earliestEndAt, DEFAULT_DURATION_MIN), latestEndAt]),
   );
-  const extension = useSessionAction(session.id, () =>
-    extendCarBooking(session.id, { endAt: endAt.toISOString() }),
+  const extension = useSessionAction(session.id, (acceptedPriceCents: number) =>
+    extendCarBooking(session.id, { endAt: endAt.toISOString(), acceptedPriceCents }),
   );
 
   function findInputError(): string | null {
@@ -58,8 +63,21 @@ export function ExtensionSheet({
   }
 
   const inputError = findInputError();
-  const estimateCents =
-    tariff && !inputError ? estimateExtendedPriceCents(session, endAt, tariff) : null;
+  const quoteQuery = useGetExtensionQuote(
+    session.id,
+    { endAt: endAt.toISOString() },
+    { query: { enabled: inputError === null } },
+  );
+  const quote = inputError ? undefined : quoteQuery.data;
+
+  function submitExtension(): void {
+    if (!quote) return;
+    extension.mutate(quote.priceCents, {
+      onSuccess: handleSuccess,
+      onError: () => void quoteQuery.refetch(),
+    });
+  }
+
   const errorMessage = inputError ?? (extension.error && getErrorMessage(extension.error));
   return (
     <ModalSheet
@@ -70,19 +88,14 @@ export function ExtensionSheet({
         <Button
           label={t('car.extend.confirm', { time: formatShortDateTime(endAt) })}
           isPending={extension.isPending}
-          isDisabled={extension.isDisabled || inputError !== null}
-          onPress={() => extension.mutate(undefined, { onSuccess: handleSuccess })}
+          isDisabled={extension.isDisabled || !quote}
+          onPress={submitExtension}
         />
       }
     >
-      <View>
-        <Text>{t('car.extend.currentEnd', { time: formatInlineDateTime(currentEndAt) })}</Text>
-        <Text variant="caption" color="text-secondary">
-          {estimateCents
-            ? t('car.extend.estimate', { amount: formatMoney(estimateCents) })
-            : t('car.extend.sameRate')}
-        </Text>
-      </View>
+      <Text color="text-secondary">
+        {t('car.extend.currentEnd', { time: formatInlineDateTime(currentEndAt) })}
+      </Text>
       <View className="flex-row flex-wrap gap-x-2">
         {SHORTCUT_DURATIONS_MIN.map((durationMin) => {
           const shortcutEndAt = addMinutes(earliestEndAt, durationMin);
@@ -90,6 +103,7 @@ export function ExtensionSheet({
             <Chip
               key={durationMin}
               label={`+${formatDuration(durationMin)}`}
+              aria-label={`+${formatSpokenDuration(durationMin)}`}
               isSelected={isEqual(shortcutEndAt, endAt)}
               onPress={() => changeEndAt(shortcutEndAt)}
             />
@@ -102,6 +116,7 @@ export function ExtensionSheet({
         timeZone={timeZone}
         minimumDate={earliestEndAt}
       />
+      {inputError === null && <ExtensionPrice query={quoteQuery} />}
       {errorMessage ? <FieldError message={errorMessage} /> : null}
     </ModalSheet>
   );

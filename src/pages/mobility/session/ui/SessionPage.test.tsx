@@ -26,6 +26,7 @@ const cancelled = {
   endReason: 'cancelled_by_user',
   amountCents: 0,
 };
+const quote = { priceCents: 1800, isEstimate: true, perKmCents: 39 };
 const carInUse = buildSession('car', { state: 'in_progress', actions: ['return', 'extend'] });
 
 async function renderSession(session) {
@@ -36,9 +37,10 @@ async function renderSession(session) {
 }
 
 describe('bike', () => {
-  it('shows the ride time, the cost and the nearest station with a free dock', async () => {
+  it('shows the ride time, the cost and the nearest open station with a free dock', async () => {
     const places = [
       buildBikeStation({ docks: 0 }),
+      buildBikeStation({ id: '3', isReturning: false }),
       buildBikeStation({ id: '2', name: 'Duchesse Anne', lat: 47.23, docks: 11 }),
     ];
     mockApi('getNearby', { places, availableKinds: ['bike_station'] });
@@ -46,7 +48,7 @@ describe('bike', () => {
 
     expect(await screen.findByText('Duchesse Anne · 11 docks')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ride time, 13 minutes')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Until 30 min, €1.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Until 30 minutes, €1.00')).toBeOnTheScreen();
   });
 
   it('shows an outdated cost as a lower bound', async () => {
@@ -90,14 +92,41 @@ describe('car', () => {
     expect(await screen.findByRole('heading', { name: 'Return by 12:00' })).toBeOnTheScreen();
   });
 
-  it('extends the booking', async () => {
-    mockApi('extendCarBooking', ({ body }) => ({ ...carInUse, ...body }));
+  it('extends the booking at the quoted price', async () => {
+    mockApi('getExtensionQuote', quote);
+    const { requests } = mockApi('extendCarBooking', ({ body }) => ({ ...carInUse, ...body }));
     const { pressButton } = await renderSession(carInUse);
 
     await pressButton('Extend');
+    await screen.findByText('About €18.00, plus €0.39 a km');
     await pressButton('Extend until 13:00');
 
     expect(await screen.findByRole('heading', { name: 'Return by 13:00' })).toBeOnTheScreen();
+    expect(requests).toMatchObject([{ body: { acceptedPriceCents: 1800 } }]);
+  });
+
+  it('cannot be extended without a quote', async () => {
+    mockApiProblem('getExtensionQuote', 503, 'partner_unavailable');
+    const { pressButton } = await renderSession(carInUse);
+
+    await pressButton('Extend');
+
+    expect(await screen.findByText('Service unavailable, try again')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Extend until 13:00' })).toBeDisabled();
+  });
+
+  it('shows the new price when it has risen since the quote', async () => {
+    mockApi('getExtensionQuote', quote);
+    mockApiProblem('extendCarBooking', 409, 'price_changed');
+    const { pressButton } = await renderSession(carInUse);
+    await pressButton('Extend');
+    await screen.findByText(/€18.00/);
+
+    mockApi('getExtensionQuote', { ...quote, priceCents: 2000 });
+    await pressButton('Extend until 13:00');
+
+    expect(await screen.findByText(/€20.00/)).toBeOnTheScreen();
+    expect(screen.getByText(/^The price has just changed/)).toBeOnTheScreen();
   });
 
   it('can be returned again after a partner error', async () => {
@@ -123,7 +152,9 @@ describe('taxi', () => {
       buildSession('taxi', { state: 'confirmed', vehicle, tracking }),
     );
 
-    expect(await screen.findByText('Your taxi arrives in 4 min')).toBeOnTheScreen();
+    expect(await screen.findByText('Your taxi arrives in 4 min')).toHaveAccessibleName(
+      'Your taxi arrives in 4 minutes',
+    );
     expect(screen.getByLabelText('Grey Toyota Corolla, Number plate AB-1')).toBeOnTheScreen();
     expect(device.mapHost.getState().pins).toMatchObject([{ kind: 'taxi', ...position }]);
   });

@@ -5,9 +5,14 @@ import { View } from 'react-native';
 import { ModeCircle } from '@/entities/line';
 import { useVehicleText } from '@/entities/mobility-session';
 import type { JourneyLocation, MobilitySession } from '@/shared/api';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { IconButton, IconCircle, ListRow, Text } from '@/shared/ui';
+
+import { usePriceText } from '../model/usePriceText';
+
+/** A larger number plate would wrap. */
+const MAX_PLATE_FONT_SCALE = 1.4;
 
 export interface ActiveRideProps {
   session: MobilitySession;
@@ -17,12 +22,18 @@ export interface ActiveRideProps {
 
 interface RideHeadingProps {
   title: string;
+  spokenTitle?: string;
   subtitle: string;
   /** Adds a button that plans the way there. */
   meetingPoint?: JourneyLocation;
 }
 
-export function RideHeading({ title, subtitle, meetingPoint }: RideHeadingProps): ReactElement {
+export function RideHeading({
+  title,
+  spokenTitle,
+  subtitle,
+  meetingPoint,
+}: RideHeadingProps): ReactElement {
   const { t } = useTranslation('mobility');
   const navigation = useAppNavigation();
 
@@ -36,7 +47,7 @@ export function RideHeading({ title, subtitle, meetingPoint }: RideHeadingProps)
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text role="heading" variant="title" aria-live="polite">
+        <Text role="heading" variant="title" aria-label={spokenTitle} aria-live="polite">
           {title}
         </Text>
         <Text variant="caption" color="text-secondary">
@@ -78,7 +89,9 @@ export function VehicleRow({ session }: { session: MobilitySession }): ReactElem
       trailing={
         plate ? (
           <View className="max-w-[45%] rounded-control bg-surface-muted px-2.5 py-1.5">
-            <Text weight="bold">{plate}</Text>
+            <Text weight="bold" maxFontSizeMultiplier={MAX_PLATE_FONT_SCALE}>
+              {plate}
+            </Text>
           </View>
         ) : null
       }
@@ -88,11 +101,9 @@ export function VehicleRow({ session }: { session: MobilitySession }): ReactElem
 
 export function PriceRow({ session }: { session: MobilitySession }): ReactElement {
   const { t } = useTranslation('mobility');
-  const { formatMoney } = useFormatters();
-  const { priceCents, isEstimate, perKmCents, paymentMethodId } = session;
-  const amount = formatMoney(priceCents);
-  const price = isEstimate ? t('price.about', { amount }) : amount;
-  const title = perKmCents ? t('price.perKm', { price, rate: formatMoney(perKmCents) }) : price;
+  const formatPrice = usePriceText();
+  const { paymentMethodId } = session;
+  const title = formatPrice(session);
   const subtitle = t(paymentMethodId ? 'price.onCard' : 'price.onStatement');
   return (
     <ListRow
@@ -111,13 +122,19 @@ interface FigureTileProps {
   value: string;
   label: string;
   spokenValue?: string;
+  spokenLabel?: string;
 }
 
-export function FigureTile({ value, label, spokenValue = value }: FigureTileProps): ReactElement {
+export function FigureTile({
+  value,
+  label,
+  spokenValue = value,
+  spokenLabel = label,
+}: FigureTileProps): ReactElement {
   return (
     <View
       accessible
-      aria-label={joinSpoken([label, spokenValue])}
+      aria-label={joinSpoken([spokenLabel, spokenValue])}
       className="flex-1 rounded-control bg-surface-muted px-3.5 py-3"
     >
       <Text variant="title" isTabular>

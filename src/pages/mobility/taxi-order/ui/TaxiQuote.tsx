@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ModeCircle } from '@/entities/line';
 import { getErrorMessage, type Offer } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { ListRow, Notice, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
 
 function QuoteSkeleton(): ReactElement {
@@ -25,29 +25,34 @@ function QuoteSkeleton(): ReactElement {
 
 function QuoteRow({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
-  const { formatArrivalTime, formatDistance, formatDuration, formatMoney } = useFormatters();
+  const { formatArrivalTime, formatDistance, formatDuration, formatMoney, formatSpokenDuration } =
+    useFormatters();
   const { waitMin, endAt, distanceMeters } = offer;
+  const arrival = endAt && t('session.arriveAt', { time: formatArrivalTime(endAt) });
+  const price = formatMoney(offer.priceCents);
+  const priceLabel = t(offer.isEstimate ? 'taxi.estimatedFare' : 'taxi.fixedFare');
+
+  function getTitle(formatWait: (minutes: number) => string): string {
+    return waitMin === null
+      ? t('ui:mode.taxi')
+      : t('taxi.wait', { duration: formatWait(Math.max(1, waitMin)) });
+  }
+
   return (
-    <View accessible className="-my-1.5">
+    <View className="-my-1.5">
       <ListRow
         isInset={false}
         leading={<ModeCircle mode="taxi" />}
-        title={
-          waitMin === null
-            ? t('ui:mode.taxi')
-            : t('taxi.wait', { duration: formatDuration(Math.max(1, waitMin)) })
-        }
-        subtitle={joinDetails([
-          endAt && t('session.arriveAt', { time: formatArrivalTime(endAt) }),
-          distanceMeters !== null && formatDistance(distanceMeters),
-        ])}
+        title={getTitle(formatDuration)}
+        subtitle={joinDetails([arrival, distanceMeters !== null && formatDistance(distanceMeters)])}
+        aria-label={joinSpoken([getTitle(formatSpokenDuration), arrival, priceLabel, price])}
         trailing={
-          <View className="items-end">
+          <View className="max-w-[40%] items-end">
             <Text variant="title" isTabular>
-              {formatMoney(offer.priceCents)}
+              {price}
             </Text>
-            <Text variant="micro" weight="regular" color="text-secondary">
-              {t(offer.isEstimate ? 'taxi.estimatedFare' : 'taxi.fixedFare')}
+            <Text variant="micro" weight="regular" color="text-secondary" className="text-right">
+              {priceLabel}
             </Text>
           </View>
         }

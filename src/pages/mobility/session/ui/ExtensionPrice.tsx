@@ -1,0 +1,41 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage, type ExtensionQuote } from '@/shared/api';
+import { Notice, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
+
+import { usePriceText } from '../model/usePriceText';
+
+export function ExtensionPrice({
+  query: { data: quote, error, isFetching, refetch },
+}: {
+  query: UseQueryResult<ExtensionQuote, unknown>;
+}): ReactElement {
+  const { t } = useTranslation(['mobility', 'ui']);
+  const formatPrice = usePriceText();
+
+  if (error && !quote) {
+    const action = {
+      label: t('ui:action.retry'),
+      onPress: () => void refetch(),
+      isPending: isFetching,
+    };
+    return <Notice tone="danger" title={getErrorMessage(error)} action={action} />;
+  }
+  return (
+    <View accessible aria-live="polite">
+      <Text variant="caption" color="text-secondary">
+        {t('car.extend.total')}
+      </Text>
+      {quote ? (
+        <Text variant="heading">{formatPrice(quote)}</Text>
+      ) : (
+        <SkeletonGroup>
+          <Skeleton className="h-[23px] w-3/5" />
+        </SkeletonGroup>
+      )}
+    </View>
+  );
+}
