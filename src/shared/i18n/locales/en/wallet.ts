@@ -158,6 +158,7 @@ export const wallet = {
     statement_not_found: 'This statement isn’t in your account.',
     storage_unavailable: 'Nothing was charged. Free up some storage on your phone and try again.',
     ticket_already_validated: 'A ticket can’t be refunded once it has been validated.',
+    ticket_not_found: 'This ticket isn’t in your account.',
     tickets_on_other_device: 'Your tickets are on another phone. Move them here first.',
   },
 } as const;

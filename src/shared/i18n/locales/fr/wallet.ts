@@ -164,6 +164,7 @@ export const wallet: Translation<typeof english> = {
     storage_unavailable:
       'Rien n’a été débité. Libérez de l’espace sur votre téléphone et réessayez.',
     ticket_already_validated: 'Un titre déjà validé n’est pas remboursable.',
+    ticket_not_found: 'Ce titre ne figure pas dans votre compte.',
     tickets_on_other_device: 'Vos titres sont sur un autre téléphone. Transférez-les d’abord ici.',
   },
 };
