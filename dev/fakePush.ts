@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { registerPushToken } from '@/app/device/registerPushToken';
+import { uploadPushToken } from '@/app/device/uploadPushToken';
 import { listDisruptions } from '@/shared/api';
 import type { PushGateway, PushMessage } from '@/shared/device';
 import { getLanguage } from '@/shared/i18n';
@@ -63,7 +63,7 @@ export const fakePush: PushGateway = {
   }),
 
   async register(pushToken) {
-    await registerPushToken(pushToken);
+    await uploadPushToken(pushToken);
     useFakePushStore.setState({ registeredToken: pushToken.token });
   },
 

@@ -5,7 +5,7 @@ import type { PushGateway, PushMessage } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
 
 import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
-import { registerPushToken } from './registerPushToken';
+import { uploadPushToken } from './uploadPushToken';
 
 // Without a handler, a notification that arrives in the foreground is not shown.
 Notifications.setNotificationHandler({
@@ -52,7 +52,7 @@ export const pushGateway: PushGateway = {
     return { platform: Platform.OS === 'android' ? 'android' : 'ios', token: String(data) };
   },
 
-  register: registerPushToken,
+  register: uploadPushToken,
 
   async unregister() {
     await Notifications.dismissAllNotificationsAsync();

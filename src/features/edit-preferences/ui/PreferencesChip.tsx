@@ -5,8 +5,8 @@ import { usePreferencesStore } from '@/entities/preferences';
 import { useRegion } from '@/shared/api';
 import { Chip } from '@/shared/ui';
 
+import { formatPreferences } from '../model/formatPreferences';
 import { getModeOptions } from '../model/modeOptions';
-import { summarizePreferences } from '../model/summarizePreferences';
 import { PreferencesSheet } from './PreferencesSheet';
 
 export function PreferencesChip(): ReactElement {
@@ -14,7 +14,7 @@ export function PreferencesChip(): ReactElement {
   const region = useRegion();
   const preferences = usePreferencesStore((state) => state.preferences);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const summary = summarizePreferences(t, preferences, getModeOptions(region));
+  const summary = formatPreferences(t, preferences, getModeOptions(region));
   return (
     <>
       <Chip

@@ -9,7 +9,7 @@ interface SignOut {
   step: 'confirm' | 'unsynced';
   isOpen: boolean;
   isPending: boolean;
-  open: () => void;
+  openDialog: () => void;
   confirm: () => void;
   cancel: () => void;
 }
@@ -53,10 +53,17 @@ export function useSignOut(): SignOut {
     },
   });
 
-  function open(): void {
+  function openDialog(): void {
     setStep('confirm');
     setIsOpen(true);
   }
 
-  return { step, isOpen, isPending, open, confirm: () => mutate(), cancel: () => setIsOpen(false) };
+  return {
+    step,
+    isOpen,
+    isPending,
+    openDialog,
+    confirm: () => mutate(),
+    cancel: () => setIsOpen(false),
+  };
 }

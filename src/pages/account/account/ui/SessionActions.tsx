@@ -9,14 +9,14 @@ import { useSignOut } from '../model/useSignOut';
 export function SessionActions(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
-  const { step, isOpen, isPending, open, confirm, cancel } = useSignOut();
+  const { step, isOpen, isPending, openDialog, confirm, cancel } = useSignOut();
   return (
     <>
       <ListCard>
         <ListRow
           leading={<Icon name="logout" size={22} />}
           title={t('signOut.label')}
-          onPress={open}
+          onPress={openDialog}
         />
         <ListRow
           leading={<Icon name="trash-can-outline" size={22} color="danger" />}

@@ -6,11 +6,7 @@ import { joinDetails } from '@/shared/lib';
 
 import type { ModeOption } from './modeOptions';
 
-function summarizeModes(
-  t: TFunction<'plan'>,
-  modes: PreferenceMode[],
-  options: ModeOption[],
-): string {
+function formatModes(t: TFunction<'plan'>, modes: PreferenceMode[], options: ModeOption[]): string {
   const allowedNames: string[] = [];
   const excludedNames: string[] = [];
   for (const { mode } of options) {
@@ -27,7 +23,7 @@ function summarizeModes(
   return t('preferences.summary.modeCount', { modeCount: allowedNames.length });
 }
 
-export function summarizePreferences(
+export function formatPreferences(
   t: TFunction<'plan'>,
   preferences: Preferences,
   options: ModeOption[],
@@ -35,7 +31,7 @@ export function summarizePreferences(
   const { optimize, modes, maxWalkMin, stepFree } = preferences;
   return joinDetails([
     t(`label.${optimize}`),
-    summarizeModes(t, modes, options),
+    formatModes(t, modes, options),
     maxWalkMin !== DEFAULT_PREFERENCES.maxWalkMin &&
       t('preferences.summary.maxWalk', { minutes: maxWalkMin }),
     stepFree && t('preferences.stepFree').toLowerCase(),
