@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import type { ReceivedEmail } from './mail-simulator.ts';
+import type { ReceivedEmail } from './received-email.ts';
 
 const listQuerySchema = z.object({ to: z.string().optional() });
 const attachmentParamsSchema = z.object({ id: z.coerce.number(), index: z.coerce.number() });

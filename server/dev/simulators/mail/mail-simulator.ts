@@ -5,20 +5,9 @@ import { SMTPServer } from 'smtp-server';
 import { z } from 'zod';
 import type { Simulator, SimulatorSetup } from '../simulator.ts';
 import { registerInboxRoutes } from './inbox-routes.ts';
+import { toReceivedEmail, type ReceivedEmail } from './received-email.ts';
 
 const MAX_MESSAGE_COUNT = 200;
-
-export interface ReceivedEmail {
-  id: number;
-  to: string;
-  subject: string;
-  text: string;
-  html: string;
-  /** The sign-in code, when the email has one. */
-  code: string | null;
-  attachments: { filename: string; contentType: string; content: Buffer }[];
-  receivedAt: Date;
-}
 
 export interface MailSimulator extends Simulator {
   /** Lists the inbox from the newest email to the oldest. */
@@ -83,25 +72,6 @@ function createSmtpServer(
   });
   // A client that disconnects in mid-message emits 'error', which ends the process if unhandled.
   return server.on('error', (error) => setup.print(`SMTP simulator: ${error.message}`));
-}
-
-function toReceivedEmail(
-  mail: ParsedMail,
-  envelope: Pick<ReceivedEmail, 'id' | 'to' | 'receivedAt'>,
-): ReceivedEmail {
-  const { subject = '', text = '' } = mail;
-  return {
-    ...envelope,
-    subject,
-    text,
-    html: mail.html || '',
-    code: subject.match(/^\d{6}\b/)?.[0] ?? null,
-    attachments: mail.attachments.map(({ filename = '', contentType, content }) => ({
-      filename,
-      contentType,
-      content,
-    })),
-  };
 }
 
 function createSmtpError(responseCode: number, message: string): Error {
