@@ -1,4 +1,6 @@
-import type { LocalizedText } from '../db/schema/users.ts';
+import type { Language, LocalizedText } from '../db/schema/users.ts';
+
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'French' };
 
 export function fillMissingLanguage(en: string, fr: string): LocalizedText {
   return { en: en || fr, fr: fr || en };

@@ -7,10 +7,9 @@ import { Actions, Button, Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import type { FormState } from '../form-state.ts';
 import { formatCount } from '../format-count.ts';
+import { LANGUAGE_NAMES } from '../localized-fields.ts';
 import { PeriodText } from '../period-form.tsx';
 import { LineBadges, SeverityBadge } from './badges.tsx';
-
-const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', fr: 'French' };
 
 interface PreviewPageProps {
   preview: DisruptionPreview;
