@@ -17,7 +17,7 @@ export interface IngestSimulator extends Simulator {
 }
 
 interface Sender {
-  push(): Promise<void>;
+  pushRecords(): Promise<void>;
   scenarios: Scenario[];
 }
 
@@ -41,7 +41,7 @@ function createCarParkSender({ region, clock, apiUrl }: SimulatorSetup): Sender 
   ]);
   const fullCarParkIds = new Set<string>();
 
-  async function push(): Promise<void> {
+  async function pushRecords(): Promise<void> {
     const counts = simulateCarParkCounts(facilities, clock.now(), region.timeZone).map((carPark) =>
       fullCarParkIds.has(carPark.id) ? { ...carPark, free: 0 } : carPark,
     );
@@ -57,18 +57,18 @@ function createCarParkSender({ region, clock, apiUrl }: SimulatorSetup): Sender 
       const { id, name } = findByName(facilities, values.name ?? '');
       const wasFull = fullCarParkIds.delete(id);
       if (!wasFull) fullCarParkIds.add(id);
-      await push();
+      await pushRecords();
       return wasFull ? `${name} has free spaces again.` : `${name} is now full.`;
     },
   };
-  return { push, scenarios: [fillScenario] };
+  return { pushRecords, scenarios: [fillScenario] };
 }
 
 function createTrafficSender({ region, clock, apiUrl }: SimulatorSetup): Sender {
   const sites = listIncidentSites(region);
   let incidents = createInitialIncidents(sites, clock.now());
 
-  async function push(): Promise<void> {
+  async function pushRecords(): Promise<void> {
     const updatedAt = clock.now();
     await sendBatch(apiUrl, 'incidents', { incidents });
     for (const speeds of chunk(
@@ -90,7 +90,7 @@ function createTrafficSender({ region, clock, apiUrl }: SimulatorSetup): Sender 
         clock.now(),
       );
       incidents = [accident, ...incidents.filter(({ id }) => id !== accident.id)];
-      await push();
+      await pushRecords();
       return `An accident is slowing ${accident.road}.`;
     },
   };
@@ -102,11 +102,11 @@ function createTrafficSender({ region, clock, apiUrl }: SimulatorSetup): Sender 
         ...incident,
         endAt: max([incident.startAt, clock.now()]),
       }));
-      await push();
+      await pushRecords();
       return 'All simulated incidents have ended.';
     },
   };
-  return { push, scenarios: [reportScenario, clearScenario] };
+  return { pushRecords, scenarios: [reportScenario, clearScenario] };
 }
 
 /** The operator's car park and traffic systems, which push to the API's ingest routes. */
@@ -117,7 +117,7 @@ export function createIngestSimulator(setup: SimulatorSetup): IngestSimulator {
   async function pushAll(): Promise<void> {
     // This simulator receives no requests, so any fault mode suspends its pushes.
     if (setup.faults.take('ingest')) return;
-    for (const sender of senders) await sender.push();
+    for (const sender of senders) await sender.pushRecords();
   }
 
   return {
