@@ -1,4 +1,4 @@
-import { hashKey } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -21,10 +21,6 @@ const useSyncStore = create<SyncState>()(
   ),
 );
 
-function isSamePreferences(first: Preferences, second: Preferences | null): boolean {
-  return hashKey([first]) === hashKey([second]);
-}
-
 function resetPreferences(): void {
   useSyncStore.setState({ syncedPreferences: null });
   setPreferences(DEFAULT_PREFERENCES);
@@ -45,12 +41,11 @@ export function usePreferencesSync(): void {
   // `dataUpdatedAt` retries a failed upload after each refresh of the account.
   useEffect(() => {
     if (!accountPreferences || !isSignedIn) return;
-    const hasLocalEdit =
-      syncedPreferences !== null && !isSamePreferences(preferences, syncedPreferences);
+    const hasLocalEdit = syncedPreferences !== null && !isEqual(preferences, syncedPreferences);
 
-    if (hasLocalEdit && !isSamePreferences(preferences, accountPreferences)) {
+    if (hasLocalEdit && !isEqual(preferences, accountPreferences)) {
       if (!isOffline) mutate({ preferences });
-    } else if (!isSamePreferences(accountPreferences, syncedPreferences)) {
+    } else if (!isEqual(accountPreferences, syncedPreferences)) {
       useSyncStore.setState({ syncedPreferences: accountPreferences });
       setPreferences(accountPreferences);
     }
