@@ -22,6 +22,7 @@ export const testRegion: Region = {
     minCarDurationHours: 1,
     maxCarDurationHours: 72,
     maxCarpoolSeatCount: 4,
+    maxReportMessageLength: 1000,
     creditLimitCents: 15_000,
   },
 };

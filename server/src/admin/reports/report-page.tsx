@@ -18,6 +18,7 @@ import { Actions, Button, Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import { formatAmount } from '../fares/fare-forms.ts';
 import type { FormState } from '../form-state.ts';
+import { LANGUAGE_NAMES } from '../localized-fields.ts';
 import { formatMonth } from '../statements/statement-labels.tsx';
 import { TravellerLink } from '../travellers/traveller-link.tsx';
 import { KindBadge, Outcome, REASON_LABELS, REPORTS_PATH } from './report-labels.tsx';
@@ -27,8 +28,6 @@ export interface ReportPageProps {
   maxAmountCents: number;
   form?: FormState;
 }
-
-const LANGUAGE_NAMES = { en: 'English', fr: 'French' };
 
 const EXPLANATIONS: Partial<Record<ReportRecord['kind'], string>> = {
   bike_return:

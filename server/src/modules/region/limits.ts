@@ -1,4 +1,4 @@
-import { LIVE_DATA_MAX_AGE_MIN } from '../../realtime/polled-source.ts';
+import { LIVE_DATA_MAX_AGE_MIN } from '../../realtime/max-age.ts';
 
 /** Product limits. The server enforces them, and the app reads them from `GET /region`. */
 export const LIMITS = {
@@ -11,4 +11,5 @@ export const LIMITS = {
   minCarDurationHours: 1,
   maxCarDurationHours: 72,
   maxCarpoolSeatCount: 4,
+  maxReportMessageLength: 1000,
 };

@@ -31,6 +31,7 @@ const regionSchema = z
       minCarDurationHours: z.int(),
       maxCarDurationHours: z.int(),
       maxCarpoolSeatCount: z.int(),
+      maxReportMessageLength: z.int(),
       creditLimitCents: z.int(),
     }),
   })

@@ -1,9 +1,14 @@
 import { z } from 'zod';
 import { REPORT_KINDS, REPORT_REASONS, reports } from '../../db/schema/reports.ts';
 import { dateTimeSchema, localizedTextSchema } from '../../http/schemas.ts';
+import { LIMITS } from '../region/limits.ts';
 import { historyQuerySchema } from '../statements/schemas.ts';
 
-export const reportMessageSchema = z.string().trim().max(1000).describe('May be empty');
+export const reportMessageSchema = z
+  .string()
+  .trim()
+  .max(LIMITS.maxReportMessageLength)
+  .describe('May be empty');
 
 const reasonSchema = z.enum(REPORT_REASONS).meta({ id: 'ReportReason' });
 

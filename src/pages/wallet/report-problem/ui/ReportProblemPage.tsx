@@ -9,6 +9,7 @@ import {
   getListReportsQueryKey,
   ReportReason,
   useCreateReport,
+  useRegion,
 } from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
 import type { ScreenProps } from '@/shared/navigation';
@@ -25,14 +26,13 @@ import {
   TextField,
 } from '@/shared/ui';
 
-const MAX_MESSAGE_LENGTH = 1000;
-
 export function ReportProblemPage({
   navigation,
   route,
 }: ScreenProps<'ReportProblem'>): ReactElement {
   const { t } = useTranslation('wallet');
   const { lineId } = route.params;
+  const { maxReportMessageLength } = useRegion().limits;
   const line = useReceipt(lineId).data?.line;
   const queryClient = useQueryClient();
   const requireSignIn = useRequireSignIn();
@@ -89,7 +89,7 @@ export function ReportProblemPage({
         hint={t('report.nextStep')}
         value={message}
         onChangeText={setMessage}
-        maxLength={MAX_MESSAGE_LENGTH}
+        maxLength={maxReportMessageLength}
         multiline
       />
       <DiscardGuard hasUnsavedInput={!isSuccess && message.trim() !== ''} />
