@@ -1,21 +1,28 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format, isSameDay } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTicketText } from '@/entities/ticket';
+import { usePendingValidations, useTicketText } from '@/entities/ticket';
 import type { FareCap } from '@/shared/api';
 import { joinSpoken, useFormatters } from '@/shared/lib';
 import { Card, IconCircle, ListRow, Text } from '@/shared/ui';
 
-function FareCapCard({ fareCap }: { fareCap: FareCap }): ReactElement {
+interface FareCapCardProps {
+  fareCap: FareCap;
+  /** Today's validations that the server has not received, and so has not counted. */
+  pendingCount: number;
+}
+
+function FareCapCard({ fareCap, pendingCount }: FareCapCardProps): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatMoney } = useFormatters();
   const { formatNetwork } = useTicketText();
   const { capCents, countedCents, creditedCents } = fareCap;
   const spentCents = Math.min(countedCents, capCents);
   const cap = t('fareCap.ofCap', { amount: formatMoney(capCents) });
+  const pendingText = pendingCount > 0 && t('fareCap.pending', { count: pendingCount });
 
   function getMessage(): string {
     if (spentCents < capCents)
@@ -32,6 +39,7 @@ function FareCapCard({ fareCap }: { fareCap: FareCap }): ReactElement {
         formatNetwork(fareCap),
         `${formatMoney(spentCents)} ${cap}`,
         getMessage(),
+        pendingText,
       ])}
       isPadded={false}
       className="px-4 pb-3.5 pt-1.5"
@@ -63,6 +71,11 @@ function FareCapCard({ fareCap }: { fareCap: FareCap }): ReactElement {
       >
         {getMessage()}
       </Text>
+      {pendingText ? (
+        <Text variant="caption" color="text-secondary">
+          {pendingText}
+        </Text>
+      ) : null}
     </Card>
   );
 }
@@ -75,8 +88,14 @@ export function FareCapCards({
   fareCaps: FareCap[];
   now: Date;
 }): ReactElement[] {
-  const today = format(now, 'yyyy-MM-dd', { in: tz(useFormatters().timeZone) });
+  const zoneOptions = { in: tz(useFormatters().timeZone) };
+  const today = format(now, 'yyyy-MM-dd', zoneOptions);
+  const pendingCount = usePendingValidations().filter(({ validatedAt }) =>
+    isSameDay(validatedAt, now, zoneOptions),
+  ).length;
   return fareCaps
     .filter(({ date }) => date === today)
-    .map((fareCap, index) => <FareCapCard key={index} fareCap={fareCap} />);
+    .map((fareCap, index) => (
+      <FareCapCard key={index} fareCap={fareCap} pendingCount={pendingCount} />
+    ));
 }
