@@ -65,6 +65,7 @@ test(
       await passStops(fixtures, ride);
       await approachEnd(fixtures, ride);
       await expectInstruction(page, `Get off at the next stop, ${ride.toName}`);
+      await expect(page.getByRole('button', { name: /^Buy/ })).toBeInViewport();
     }
     await moveTraveller(fixtures, journey.to, journey.arriveAt);
 

@@ -1,3 +1,4 @@
+import { addCard, buyTickets } from '../support/billing';
 import { test } from '../support/fixtures';
 import {
   approachEnd,
@@ -22,8 +23,13 @@ test('trip guidance', async ({ app, page, simulators, capture }) => {
   await capture('leave');
 
   await page.getByRole('button', { name: /Turn on trip alerts/ }).click();
+  await app.signIn();
+  await addCard(app, page);
+  await buyTickets(app, 'Single · 1 hour');
   await moveTraveller(fixtures, ride.from, ride.startAt);
   await capture('board');
+  await page.getByRole('button', { name: /^Validate/ }).click();
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
   await moveTraveller(fixtures, stop, stop.arriveAt);
   await capture('ride');
   await approachEnd(fixtures, ride);

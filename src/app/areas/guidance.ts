@@ -12,4 +12,7 @@ export const guidanceArea: AppArea = {
     },
   ],
   Effects: TripTracker,
+  openPush({ reminderId }, navigation) {
+    if (reminderId) navigation.navigate('TripGuidance', undefined, { pop: true });
+  },
 };

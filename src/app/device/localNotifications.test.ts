@@ -1,8 +1,14 @@
+import { startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { localNotifications } from './localNotifications';
 
+jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'org.example.app' } } }));
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
@@ -34,7 +40,7 @@ it('schedules each notification after a whole, positive number of seconds', asyn
   expect(pendingRequests).toMatchObject([
     {
       identifier: 'alight-1',
-      content: { title: 'Title', body: 'Body' },
+      content: { title: 'Title', body: 'Body', data: { reminderId: 'alight-1' } },
       trigger: { seconds: 90, channelId: 'guidance' },
     },
     { identifier: 'leave-0', trigger: { seconds: 1 } },
@@ -68,4 +74,33 @@ it('creates the Android channel for the permission request', async () => {
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
     Platform.OS === 'android' ? 1 : 0,
   );
+});
+
+describe('the exact alarm settings', () => {
+  function setPlatform(system: 'android' | 'ios', version: number) {
+    jest.replaceProperty(Platform, 'OS', system);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('open at the page of this app from Android 12', async () => {
+    setPlatform('android', 31);
+
+    await localNotifications.openExactAlarmSettings?.();
+
+    expect(startActivityAsync).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      { data: 'package:org.example.app' },
+    );
+  });
+
+  it.each([
+    ['android', 30],
+    ['ios', 31],
+  ] as const)('do not exist on %s version %i', (system, version) => {
+    setPlatform(system, version);
+
+    expect(localNotifications.openExactAlarmSettings).toBeNull();
+  });
 });

@@ -25,7 +25,13 @@ async function writeSchedule(notifications: LocalNotification[]): Promise<void> 
   for (const { id, title, body, delaySeconds } of notifications) {
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
+      content: {
+        title,
+        body,
+        data: { reminderId: id },
+        sound: true,
+        interruptionLevel: 'timeSensitive',
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         // iOS rejects an interval of zero.
@@ -60,8 +66,8 @@ export const localNotifications: LocalNotifications = {
     return write;
   },
 
-  openExactAlarmSettings:
-    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL
-      ? openExactAlarmSettings
-      : null,
+  get openExactAlarmSettings() {
+    const needsPermission = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+    return needsPermission ? openExactAlarmSettings : null;
+  },
 };

@@ -143,6 +143,18 @@ it('follows a traveller who boards an earlier vehicle', () => {
   expect(getInstructionAt(replayTrace(tramLegs, trace), '08:48')).toBe('2 stops');
 });
 
+it('ignores a position on the route hours before departure', () => {
+  const timeMs = toEpochMs('06:30');
+
+  const progress = advanceProgress(tramLegs, createProgress(toEpochMs('06:00')), timeMs, {
+    ...toLatLon([0, 0]),
+    accuracyMeters: 10,
+    timeMs,
+  });
+
+  expect(progress).toMatchObject({ legIndex: 0, distanceMeters: 0, lagMs: 0 });
+});
+
 it('keeps the measured lag of a late vehicle through a tunnel', () => {
   const lateTrace = createTrace([
     ...tramWaypoints.slice(0, 2),

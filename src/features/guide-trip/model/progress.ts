@@ -14,6 +14,7 @@ import {
 export const MAX_FIX_AGE_MS = 45_000;
 const MAX_FIX_ERROR_METERS = 100;
 const MIN_LEAD_ALLOWANCE_MS = 90_000;
+const MAX_EARLY_START_MS = 30 * 60_000;
 const LEG_END_RADIUS_METERS = 30;
 const MAX_BACKWARD_NOISE_METERS = 80;
 /** After a longer pause the app was in the background, and the scheduled reminder was the alert. */
@@ -119,6 +120,12 @@ function holdForAlighting(legs: Leg[], previous: TripProgress, next: TripProgres
   return wasAlerted ? next : { ...previous, distanceMeters: lengthMeters };
 }
 
+/** Long before departure, a traveller who crosses the route is not yet following it. */
+function isBeforeTracking(legs: Leg[], progress: TripProgress, nowMs: number): boolean {
+  const isAtOrigin = progress.legIndex === 0 && progress.distanceMeters === 0;
+  return isAtOrigin && getRouteTimeMs(legs, progress) - nowMs > MAX_EARLY_START_MS;
+}
+
 /**
  * Advances `previous` to `nowMs`, by position when `fix` is usable and by timetable otherwise.
  * The result is never behind `previous`.
@@ -131,6 +138,7 @@ export function advanceProgress(
 ): TripProgress {
   const isFixUsable =
     fix !== null &&
+    !isBeforeTracking(legs, previous, nowMs) &&
     nowMs - fix.timeMs <= MAX_FIX_AGE_MS &&
     (fix.accuracyMeters ?? 0) <= MAX_FIX_ERROR_METERS;
   const next =

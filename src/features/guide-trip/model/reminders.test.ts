@@ -51,6 +51,15 @@ it('adds the lag measured by position when the vehicle has no live data', () => 
   ]);
 });
 
+it('drops the alighting reminder of a cancelled ride', () => {
+  const legs = buildTrainLegs('08:40').map((leg) => ({
+    ...leg,
+    transit: leg.transit && { ...leg.transit, isCancelled: true },
+  }));
+
+  expect(updateAboard([buildAlightReminder('08:37')], legs, '08:10')).toEqual([]);
+});
+
 it.each([
   {
     behaviour: 'moves a pending reminder with a delay',

@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit/array';
+
 import type { Leg } from '@/shared/api';
 import { getEpochMs } from '@/shared/lib';
 
@@ -24,8 +26,13 @@ function getAlightReminderTimeMs(leg: Leg): number {
   return Math.max(lastStopExitMs, getEpochMs(leg.endAt) - MAX_ALIGHT_LEAD_MS);
 }
 
+/** The traveller cannot follow the journey from a cancelled ride onwards. */
+function listFeasibleLegs(legs: Leg[], { legIndex }: TripProgress): Leg[] {
+  return takeWhile(legs, (leg, index) => index < legIndex || !leg.transit?.isCancelled);
+}
+
 function listReminders(legs: Leg[], progress: TripProgress): Reminder[] {
-  return legs.flatMap((leg, legIndex) => {
+  return listFeasibleLegs(legs, progress).flatMap((leg, legIndex) => {
     const reminders: Reminder[] = [];
     if (legIndex < progress.legIndex) return reminders;
     if (legIndex === 0 && progress.distanceMeters === 0) {

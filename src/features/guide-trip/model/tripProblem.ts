@@ -6,6 +6,8 @@ import type { TripProgress } from './progress';
 import { hasStartedLeg } from './routePoint';
 
 const MISSED_DEPARTURE_MARGIN_MS = 60_000;
+/** Covers the age of live times, and the time that a vehicle takes to leave the stop's radius. */
+const MISSED_BOARDING_MARGIN_MS = 3 * 60_000;
 
 function isProblemAhead(
   { kind, legIndex }: JourneyProblem,
@@ -29,6 +31,19 @@ function findMissedDeparture(legs: Leg[], progress: TripProgress): JourneyProble
   return legIndex === -1 ? null : { kind: 'change_missed', legIndex };
 }
 
+/** Needs live times, since a vehicle without them may only be late. */
+function findMissedBoarding(
+  legs: Leg[],
+  { legIndex, distanceMeters, matchedAtMs }: TripProgress,
+): JourneyProblem | null {
+  const leg = legs[legIndex];
+  const isMissed =
+    leg?.transit?.isRealtime &&
+    !hasStartedLeg(leg, distanceMeters) &&
+    getEpochMs(leg.startAt) + MISSED_BOARDING_MARGIN_MS < matchedAtMs;
+  return isMissed ? { kind: 'change_missed', legIndex } : null;
+}
+
 /** The problem that makes the rest of the trip impossible, if any. */
 export function findTripProblem({
   journey: { legs },
@@ -37,5 +52,5 @@ export function findTripProblem({
 }: Pick<ActiveTrip, 'journey' | 'problem' | 'progress'>): JourneyProblem | null {
   return problem && isProblemAhead(problem, legs, progress)
     ? problem
-    : findMissedDeparture(legs, progress);
+    : (findMissedBoarding(legs, progress) ?? findMissedDeparture(legs, progress));
 }

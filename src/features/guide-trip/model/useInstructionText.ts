@@ -22,12 +22,15 @@ function findVehicleMode(leg: Leg): (typeof VEHICLE_MODES)[number] | undefined {
   return VEHICLE_MODES.find((mode) => mode === leg.mode);
 }
 
-export function useInstructionText({
-  journey,
-  progress,
-}: ActiveTrip): InstructionText & Pick<Instruction, 'kind' | 'leg'> {
+/** With `isSpoken`, units are written in full for a screen reader. */
+export function useInstructionText(
+  { journey, progress }: ActiveTrip,
+  { isSpoken = false } = {},
+): InstructionText & Pick<Instruction, 'kind' | 'leg'> {
   const { t } = useTranslation(['guidance', 'plan']);
-  const { formatDuration, formatDistance, formatTime, formatDay } = useFormatters();
+  const { formatTime, formatDay, ...formatters } = useFormatters();
+  const formatDuration = isSpoken ? formatters.formatSpokenDuration : formatters.formatDuration;
+  const formatDistance = isSpoken ? formatters.formatSpokenDistance : formatters.formatDistance;
   const { formatAvailability, formatDirection } = useJourneyText();
   const getLineLabel = useLineLabel();
 

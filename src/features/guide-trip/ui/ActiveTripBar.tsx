@@ -19,6 +19,7 @@ export function ActiveTripBar({ trip }: { trip: ActiveTrip }): ReactElement {
   const { formatArrivalTime } = useFormatters();
   const { formatProblem } = useJourneyText();
   const { icon, title, kind } = useInstructionText(trip);
+  const spoken = useInstructionText(trip, { isSpoken: true });
   const { fillColor, textColor } = useTripColors(trip);
   const { journey, progress } = trip;
   const problem = findTripProblem(trip);
@@ -44,7 +45,7 @@ export function ActiveTripBar({ trip }: { trip: ActiveTrip }): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={joinSpoken([t('activeTrip'), title, ...summary])}
+      aria-label={joinSpoken([t('activeTrip'), spoken.title, ...summary])}
       onPress={openGuidance}
       className="flex-row items-center gap-3 rounded-card px-4 py-3 active:opacity-70"
       style={{ backgroundColor: fillColor }}

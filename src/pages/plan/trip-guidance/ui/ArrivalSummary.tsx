@@ -20,7 +20,7 @@ export function ArrivalSummary({
   trip: ActiveTrip;
 }): ReactElement {
   const { t } = useTranslation('guidance');
-  const { formatArrivalTime, formatDuration } = useFormatters();
+  const { formatArrivalTime, formatDuration, formatSpokenDuration } = useFormatters();
   const remainingLegs = journey.legs.slice(progress.legIndex);
   const hasArrived = remainingLegs.length === 0;
   const arrivalMs = getExpectedArrivalMs(journey, progress);
@@ -38,7 +38,12 @@ export function ArrivalSummary({
         </Text>
         {delayMinutes !== null && <DelayBadge delayMinutes={delayMinutes} />}
         {!hasArrived && (
-          <Text variant="caption" color="text-secondary" className="grow text-right">
+          <Text
+            variant="caption"
+            color="text-secondary"
+            className="grow text-right"
+            aria-label={t('timeLeft', { duration: formatSpokenDuration(remainingMinutes) })}
+          >
             {t('timeLeft', { duration: formatDuration(remainingMinutes) })}
           </Text>
         )}

@@ -19,13 +19,14 @@ export function InstructionBanner({ trip, onHeightChange }: InstructionBannerPro
   const isFocused = useIsFocused();
   const { shadows } = useTheme();
   const { kind, icon, title, detail } = useInstructionText(trip);
+  const spoken = useInstructionText(trip, { isSpoken: true });
   const { fillColor, textColor } = useTripColors(trip);
   // The offline banner replaces the top inset, and is then the view behind the status bar.
   const isBehindStatusBar = isFocused && insets.top > 0;
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+    AccessibilityInfo.announceForAccessibility(spoken.title);
+  }, [spoken.title]);
 
   useEffect(() => {
     if (kind === 'alight') triggerHaptic('warning');
@@ -36,7 +37,7 @@ export function InstructionBanner({ trip, onHeightChange }: InstructionBannerPro
     <View
       accessible
       role="heading"
-      aria-label={joinSpoken([title, detail])}
+      aria-label={joinSpoken([spoken.title, spoken.detail])}
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       className="flex-row items-center gap-3.5 rounded-b-sheet px-5 pb-5"
       style={{

@@ -35,7 +35,7 @@ export function TripActions({
   if (remainingLegs.length === 0) return <Button label={t('done')} onPress={finishTrip} />;
 
   return (
-    <View className="flex-row flex-wrap gap-2.5">
+    <View className="flex-row flex-wrap-reverse gap-2.5">
       <Button
         label={t('end.action')}
         variant="secondary"

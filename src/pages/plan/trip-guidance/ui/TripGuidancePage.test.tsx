@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, mockApi, renderApp, setDeviceState } from '@test';
+import { advanceTime, mockApi, openNotification, renderApp, setDeviceState } from '@test';
 import {
   buildBikeJourney,
   buildJourney,
@@ -82,6 +82,18 @@ it('shows one instruction at a time as the position advances', async () => {
   expect(screen.getByText('You’ve arrived')).toBeOnTheScreen();
 });
 
+it('labels the instruction with its units in full', async () => {
+  await startGuidance();
+
+  expect(screen.getByLabelText(/^Leave in 3 minutes, Walk to/)).toBeOnTheScreen();
+});
+
+it('offers a guest the ticket for the next ride', async () => {
+  await startGuidance();
+
+  expect(screen.getByRole('button', { name: /^Buy/ })).toBeOnTheScreen();
+});
+
 it('follows the timetable without the location permission', async () => {
   await startGuidance(buildTramJourney(), { locationPermission: 'denied' });
 
@@ -109,6 +121,21 @@ it('schedules the reminders once notifications are allowed', async () => {
   ]);
 });
 
+it('asks once for the exact alarm permission where the system has one', async () => {
+  const { user, device } = await renderApp({
+    route: { name: 'JourneyDetail', params: { journey: buildTramJourney() } },
+    pushPermission: 'granted',
+  });
+  const openSettings = jest.fn(async () => {});
+  device.localNotifications.openExactAlarmSettings = openSettings;
+  await user.press(await screen.findByRole('button', { name: 'Start' }));
+
+  await user.press(await screen.findByRole('button', { name: /Get alerts on time/ }));
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Get alerts on time')).not.toBeOnTheScreen();
+});
+
 it('reschedules the alighting reminder with live times', async () => {
   const { getSchedule } = await startGuidance(busJourney);
   const legs = busJourney.legs.map((leg) => ({ ...leg, endAt: toDateTime('09:14:30') }));
@@ -121,6 +148,16 @@ it('reschedules the alighting reminder with live times', async () => {
   await screen.findByText('Arrive 09:15');
 
   expect(Math.round((getSchedule()?.at(-1)?.delaySeconds ?? 0) / 60)).toBe(30);
+});
+
+it('reopens when the user taps a reminder', async () => {
+  const { user } = await startGuidance();
+  await user.press(screen.getByRole('button', { name: 'Hide guidance' }));
+  await screen.findByRole('button', { name: 'Resume' });
+
+  openNotification({ title: 'Title', body: 'Body', data: { reminderId: 'leave-0' } });
+
+  expect(await screen.findByRole('button', { name: 'End' })).toBeOnTheScreen();
 });
 
 it('cancels the reminders when the user ends the trip', async () => {
@@ -158,6 +195,21 @@ it('replans from the position of a traveller who missed the departure', async ()
   expect(screen.getByText('You’ll miss Tram 1 at Chantiers Navals')).toBeOnTheScreen();
   await screen.findByRole('button', { name: 'Take this route' });
   expect(requests[0]?.body).toMatchObject({ from: toLatLon([0, -200]) });
+});
+
+it('replans for a traveller who is still at the stop after a live departure', async () => {
+  mockApi('searchJourneys', buildJourneyPage([taxiJourney]));
+  const legs = busJourney.legs.map((leg) => ({
+    ...leg,
+    startAt: toDateTime('08:42'),
+    transit: leg.transit && { ...leg.transit, isRealtime: true },
+  }));
+  await startGuidance({ ...busJourney, legs });
+
+  await moveTo('08:45:10', [10, -300]);
+
+  expect(screen.getByText('You’ll miss Bus C1 at Graslin')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Take this route' })).toBeOnTheScreen();
 });
 
 it('redirects a cyclist to another station when the docks fill up', async () => {

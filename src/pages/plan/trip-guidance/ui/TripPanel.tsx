@@ -21,7 +21,7 @@ function ProblemAlert({ message }: { message: string }): ReactElement {
   return <Notice tone="danger" title={message} />;
 }
 
-/** The part of the guidance sheet that is visible while it is collapsed. */
+/** The collapsed sheet's content, in order of priority, since large text can push its end out. */
 export function TripPanel({ trip }: { trip: ActiveTrip }): ReactElement {
   const { formatProblem } = useJourneyText();
   const isOffline = useIsOffline();
@@ -42,9 +42,9 @@ export function TripPanel({ trip }: { trip: ActiveTrip }): ReactElement {
     <>
       <ArrivalSummary trip={trip} />
       <TicketExpiryNotice trip={trip} />
+      <TripActions trip={trip} variant="primary" />
       {isUnderway && isOffline && <StaleDataNotice ageMs={progress.updatedAtMs - refreshedAtMs} />}
       {isUnderway && <PermissionNotice />}
-      <TripActions trip={trip} variant="primary" />
     </>
   );
 }

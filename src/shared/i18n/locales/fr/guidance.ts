@@ -46,20 +46,20 @@ export const guidance: Translation<typeof english> = {
   },
   end: {
     action: 'Arrêter',
-    title: 'Arrêter ce trajet ?',
+    title: 'Arrêter ce trajet ?',
     message: 'Le guidage et ses alertes s’arrêteront. Vos titres et réservations sont conservés.',
     confirm: 'Arrêter le trajet',
     cancel: 'Continuer',
   },
   replace: {
-    title: 'Démarrer ce trajet ?',
+    title: 'Démarrer ce trajet ?',
     message: 'Le guidage du trajet en cours s’arrêtera.',
     confirm: 'Démarrer ce trajet',
   },
   finished: {
     title: 'Aucun trajet en cours',
     message: 'Ouvrez un trajet et touchez Démarrer pour un guidage pas à pas.',
-    action: 'Préparer un trajet',
+    action: 'Chercher un trajet',
   },
   permission: {
     notificationsTitle: 'Activer les alertes de trajet',
@@ -67,20 +67,20 @@ export const guidance: Translation<typeof english> = {
     notificationsBlocked:
       'Les notifications sont désactivées. Activez-les dans les réglages pour savoir quand descendre.',
     exactAlarmsTitle: 'Recevoir les alertes à l’heure',
-    exactAlarmsMessage: 'Autorisez « Alarmes et rappels », sinon Android peut les retarder.',
+    exactAlarmsMessage: 'Autorisez « Alarmes et rappels », sinon Android peut les retarder.',
     locationTitle: 'Guidage selon les horaires',
     locationMessage: 'Autorisez la localisation pour un guidage qui suit votre position.',
   },
   reminder: {
     channel: 'Alertes de trajet',
     leaveTitle: 'Bientôt l’heure de partir',
-    leaveForRide: 'Partez vers {{time}} : {{line}} depuis {{stop}}.',
+    leaveForRide: 'Partez vers {{time}} : {{line}} depuis {{stop}}.',
     leaveOnFoot: 'Partez vers {{time}} pour {{destination}}.',
     alightTitle: 'Votre arrêt devrait être le prochain',
     alightBody: 'Le {{line}} devrait bientôt arriver à {{stop}}. Préparez-vous à descendre.',
   },
   ticketExpiry: {
     title: 'Votre titre expire à {{expiry}}',
-    message: 'Vous prenez le {{line}} à {{boarding}} : il vous faudra un autre voyage.',
+    message: 'Vous prenez le {{line}} à {{boarding}} : il vous faudra un autre voyage.',
   },
 };
