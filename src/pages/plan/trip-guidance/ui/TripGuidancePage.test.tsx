@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceTime, mockApi, openNotification, renderApp, setDeviceState } from '@test';
 import {
@@ -155,7 +155,7 @@ it('reopens when the user taps a reminder', async () => {
   await user.press(screen.getByRole('button', { name: 'Hide guidance' }));
   await screen.findByRole('button', { name: 'Resume' });
 
-  openNotification({ title: 'Title', body: 'Body', data: { reminderId: 'leave-0' } });
+  act(() => openNotification({ title: 'Title', body: 'Body', data: { reminderId: 'leave-0' } }));
 
   expect(await screen.findByRole('button', { name: 'End' })).toBeOnTheScreen();
 });
