@@ -2,5 +2,4 @@ export const map = {
   cluster: 'places, zoom in',
   failure: 'The map couldn’t be shown.',
   reload: 'Reload map',
-  errors: {},
 } as const;

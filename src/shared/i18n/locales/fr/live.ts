@@ -65,7 +65,7 @@ export const live: Translation<typeof english> = {
     changeTo: 'correspondance avec {{lines}}',
     removed: {
       title: 'Ligne introuvable',
-      action: 'Chercher un itinéraire',
+      action: 'Chercher un trajet',
     },
   },
   nearby: {

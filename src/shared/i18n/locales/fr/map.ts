@@ -5,5 +5,4 @@ export const map: Translation<typeof english> = {
   cluster: 'lieux, zoomer',
   failure: 'La carte n’a pas pu s’afficher.',
   reload: 'Recharger la carte',
-  errors: {},
 };
