@@ -9,7 +9,7 @@ const TOAST_DURATION_MS = 4_500;
 
 test.use({ serverName: 'wallet' });
 
-function press(page: Page, name: string | RegExp): Promise<void> {
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -20,34 +20,34 @@ function waitForText(page: Page, text: string): Promise<void> {
 test('first purchase', async ({ app, capture, page, simulators }) => {
   await app.open('/wallet');
   await capture('wallet-guest', MAIN);
-  await press(page, 'Buy a ticket');
+  await pressButton(page, 'Buy a ticket');
   await page.getByRole('radio', { name: /^10 trips/ }).click();
   await capture('buy-guest');
   await app.signIn();
   await waitForText(page, 'Add a card to continue');
   await capture('buy-no-card');
-  await press(page, 'Add a card to continue');
+  await pressButton(page, 'Add a card to continue');
   await completeCardPage(page);
 
   await simulators.runScenario('decline-next-payment');
-  await press(page, 'Pay €17.00');
+  await pressButton(page, 'Pay €17.00');
   await waitForText(page, 'Your card was declined');
   await capture('buy-declined');
   await simulators.setFault('api', { mode: 'fail', match: 'POST /tickets', requestCount: 1 });
-  await press(page, 'Pay €17.00');
+  await pressButton(page, 'Pay €17.00');
   await waitForText(page, 'This order didn’t reach us');
   await capture('buy-not-received');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await capture('wallet-not-received');
-  await press(page, 'Discard');
+  await pressButton(page, 'Discard');
   await capture('wallet-empty');
 
-  await press(page, 'Buy a ticket');
+  await pressButton(page, 'Buy a ticket');
   await app.setDeviceState({ isOffline: true });
   await capture('buy-offline');
   await app.setDeviceState({ isOffline: false });
   await simulators.runScenario('hold-next-payment');
-  await press(page, 'Pay €1.80');
+  await pressButton(page, 'Pay €1.80');
   await waitForText(page, 'You can leave this screen');
   await capture('buy-pending');
   await simulators.runScenario('complete-processing-payments');
@@ -59,45 +59,45 @@ test('first purchase', async ({ app, capture, page, simulators }) => {
 test('tickets', async ({ app, capture, page, simulators }) => {
   await app.open('/wallet');
   await app.signIn('camille@vialo.test');
-  await press(page, /^Single · 1 hour, 2 tickets/);
+  await pressButton(page, /^Single · 1 hour, 2 tickets/);
   await capture('ticket-detail', MAIN);
-  await press(page, 'Refund this ticket');
+  await pressButton(page, 'Refund this ticket');
   await capture('ticket-refund');
-  await press(page, 'Keep ticket');
-  await press(page, 'Back');
+  await pressButton(page, 'Keep ticket');
+  await pressButton(page, 'Back');
 
-  await press(page, 'Validate, 10 trips');
+  await pressButton(page, 'Validate, 10 trips');
   await page.getByRole('timer').waitFor();
   await simulators.advanceClock(13);
   await app.refetchQueries();
   await capture('validation', MAIN);
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await waitForText(page, 'Best price today');
   await capture('wallet', MAIN);
-  await press(page, 'Buy a ticket');
+  await pressButton(page, 'Buy a ticket');
   await page.getByRole('radio', { name: /^10 trips/ }).click();
   await capture('buy', MAIN);
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
 
   await app.setDeviceState({ isOffline: true });
-  await press(page, 'Validate, Single');
+  await pressButton(page, 'Validate, Single');
   await capture('validation-companion');
-  await press(page, 'Validate another');
+  await pressButton(page, 'Validate another');
   await page.getByRole('timer').waitFor();
   await capture('validation-offline-group');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await capture('wallet-offline');
 
   await app.setDeviceState({ isOffline: false });
-  await press(page, /^Show ticket, 10 trips/);
+  await pressButton(page, /^Show ticket, 10 trips/);
   await simulators.advanceClock(61);
   await app.refetchQueries();
   await capture('validation-ended');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await app.signIn('camille@vialo.test');
   await app.refetchQueries();
   await capture('wallet-other-phone', MAIN);
-  await press(page, 'Move tickets to this phone');
+  await pressButton(page, 'Move tickets to this phone');
   await capture('wallet-move');
 });
 
@@ -106,29 +106,29 @@ test('statements and receipts', async ({ app, browser, capture, page, server, si
   await app.signIn('camille@vialo.test');
   await waitForText(page, 'March so far');
   await capture('account', MAIN);
-  await press(page, /^Statements/);
+  await pressButton(page, /^Statements/);
   await waitForText(page, 'February 2027');
   await capture('statements');
-  await press(page, /^February 2027/);
+  await pressButton(page, /^February 2027/);
   await waitForText(page, 'Best price');
   await capture('statement', MAIN);
   await page.getByText('Billed with this statement').evaluate((row) => row.scrollIntoView());
   await capture('statement-totals');
 
   await app.openTab('Wallet');
-  await press(page, 'See all');
+  await pressButton(page, 'See all');
   await waitForText(page, 'March 2027');
   await capture('history');
-  await press(page, /^4 × Single/);
+  await pressButton(page, /^4 × Single/);
   await waitForText(page, 'Report a problem');
   await capture('receipt', MAIN);
-  await press(page, 'Report a problem');
+  await pressButton(page, 'Report a problem');
   await page.getByRole('radio', { name: 'I didn’t get what I paid for' }).click();
   await page
     .getByLabel('Tell us more')
     .fill('The tram stopped after one station and I had to walk.');
   await capture('report', MAIN);
-  await press(page, 'Send report');
+  await pressButton(page, 'Send report');
   await waitForText(page, 'Under review');
   await capture('receipt-report-open');
 
@@ -137,7 +137,7 @@ test('statements and receipts', async ({ app, browser, capture, page, server, si
   await backOffice.getByRole('link', { name: '4 × Single' }).click();
   await backOffice.getByLabel('Answer').fill('We’re sorry. We have credited that trip.');
   await backOffice.getByLabel('Credit').fill('1.80');
-  await press(backOffice, 'Send answer');
+  await pressButton(backOffice, 'Send answer');
   await backOffice.getByLabel('Answer').waitFor({ state: 'detached' });
   await backOffice.close();
   await app.refetchQueries();
@@ -149,12 +149,12 @@ test('declined statement', async ({ app, capture, page }) => {
   await app.signIn('declined@vialo.test');
   await waitForText(page, 'Settle your balance');
   await capture('buy-blocked');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
   await app.openTab('Account');
   await capture('account-blocked');
-  await press(page, /^Your payment was declined/);
+  await pressButton(page, /^Your payment was declined/);
   await capture('pay-now', MAIN);
-  await press(page, /^Add a card/);
+  await pressButton(page, /^Add a card/);
   await completeCardPage(page);
   await waitForText(page, 'You’re all paid up');
   await capture('pay-now-success');
@@ -163,33 +163,33 @@ test('declined statement', async ({ app, capture, page }) => {
 test('payment methods', async ({ app, capture, page }) => {
   await app.open('/account');
   await app.signIn();
-  await press(page, /^Statements/);
+  await pressButton(page, /^Statements/);
   await waitForText(page, 'No statements yet');
   await capture('statements-empty');
-  await press(page, 'Back');
-  await press(page, /^Payment method/);
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Payment method/);
   await capture('cards-empty');
-  await press(page, 'Back');
+  await pressButton(page, 'Back');
   await addCard(app, page);
   await addCard(app, page, 'declines');
   await page.getByRole('switch', { name: 'Pay once a month' }).click();
   await capture('postpaid-consent', MAIN);
-  await press(page, 'Agree and turn on');
-  await press(page, /^Payment method/);
+  await pressButton(page, 'Agree and turn on');
+  await pressButton(page, /^Payment method/);
   await buyTickets(app, '30-day pass');
   await page.waitForTimeout(TOAST_DURATION_MS);
   await capture('cards', MAIN);
-  await press(page, 'Pay now');
+  await pressButton(page, 'Pay now');
   await capture('pay-now-early');
-  await press(page, 'Close');
+  await pressButton(page, 'Close');
 
   await buyTickets(app, '30-day pass', 2);
   await app.openTab('Wallet');
-  await press(page, 'Buy a ticket');
+  await pressButton(page, 'Buy a ticket');
   await waitForText(page, 'limit reached');
   await capture('buy-credit-limit');
-  await press(page, 'Close');
-  await press(page, 'Validate');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Validate');
   await page.getByRole('timer').waitFor();
   await capture('validation-pass', MAIN);
 });
