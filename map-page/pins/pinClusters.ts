@@ -47,7 +47,7 @@ export function createClusterQuery(pins: MapPin[]): ClusterQuery {
     const result: ClusterResult = { placedPins: [], clusters: [] };
     for (const { properties, geometry } of index.getClusters(box, zoom)) {
       if (!('cluster_id' in properties)) {
-        result.placedPins.push(positionPin(properties.pin));
+        result.placedPins.push(placePin(properties.pin));
         continue;
       }
       const { cluster_id: clusterId, point_count: pinCount } = properties;
@@ -65,7 +65,7 @@ export function createClusterQuery(pins: MapPin[]): ClusterQuery {
   };
 }
 
-export function positionPin(pin: MapPin): PlacedPin {
+export function placePin(pin: MapPin): PlacedPin {
   return { pin, point: pin, offsetPixels: 0 };
 }
 
