@@ -3,6 +3,10 @@ import { mapValues, pickBy, range } from 'es-toolkit';
 import type { Random } from '../../dev/demo-region/random.ts';
 import openApiDocument from '../../openapi.json' with { type: 'json' };
 
+export const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 1);
+/** Per route. */
+export const FUZZ_REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 40);
+
 const BAD_VALUES = [
   ...[undefined, null, true, [], {}, [null], { toString: 1 }, Array(200_000).fill({})],
   ...[0, -1, 0.5, 90, -90.01, 180, 181, 2 ** 31, Number.MAX_SAFE_INTEGER, 1e308, 5e-324],
@@ -42,6 +46,12 @@ const BAD_VALUES = [
     '2199-12-31T23:59:59Z',
     '9999-12-31T23:59:59Z',
   ],
+];
+
+/** In the formats of the back office's date, month, amount and position fields. */
+const BAD_FORM_VALUES = [
+  ...['2027-02-30T08:00', '2027-03-28T02:30', '0000-01-01T00:00', '2199-12-31T23:59', '2999-12'],
+  ...['10000,00', '0.001', '99.9, 999.9', '0.0, 0.0'],
 ];
 
 export function listOperations() {
@@ -116,10 +126,16 @@ function replaceRandomMember(request, random: Random) {
   container[key] = random.pickItem(random.getBoolean(0.6) ? sameTypeValues : BAD_VALUES);
 }
 
+function formatParameter(value) {
+  return typeof value === 'string' ? value.toWellFormed() : (JSON.stringify(value) ?? '');
+}
+
 function encodeParameter(value) {
-  return encodeURIComponent(
-    typeof value === 'string' ? value.toWellFormed() : (JSON.stringify(value) ?? ''),
-  );
+  return encodeURIComponent(formatParameter(value));
+}
+
+export function pickBadText(random: Random) {
+  return formatParameter(random.pickItem([...BAD_VALUES, ...BAD_FORM_VALUES]));
 }
 
 /** Generates `app.inject` options from the operation's schemas. Four in five have one bad value. */
