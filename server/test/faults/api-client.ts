@@ -12,7 +12,7 @@ function isDefinitive({ status, body }) {
 }
 
 /**
- * Returns a function that sends a request as the app does: a retry has the same Idempotency-Key,
+ * Returns a function that sends a request with retries. A retry has the same Idempotency-Key,
  * and goes to the other process. It resolves to null when no attempt got a definitive response.
  */
 export function createApiClient({ servers }: Cluster, headers: object) {

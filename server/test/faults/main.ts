@@ -13,8 +13,8 @@ import { countStoredRecords, findViolations } from './invariants.ts';
 import { createTraveller } from './traveller.ts';
 import { runWorkload } from './workload.ts';
 
-const FULL_SIZE = { roundCount: 18, travellerCount: 32, minRecordCount: 2000 };
-const SHORT_SIZE = { roundCount: 3, travellerCount: 12, minRecordCount: 80 };
+const FULL_SIZE = { roundCount: 18, travellerCount: 32, minRecordCount: 2000, minKillCount: 20 };
+const SHORT_SIZE = { roundCount: 3, travellerCount: 12, minRecordCount: 80, minKillCount: 5 };
 const PRINTED_VIOLATION_COUNT = 3;
 
 const { values: options } = parseArgs({
@@ -30,6 +30,26 @@ const size = options.short ? SHORT_SIZE : FULL_SIZE;
 function printCounts(title: string, counts: [string, unknown][]) {
   console.log(`\n${title}`);
   for (const [name, count] of counts) console.log(`${String(count).padStart(7)}  ${name}`);
+}
+
+/** The invariants also hold for a run that did nothing, so each count has a minimum. */
+function findInsufficientCounts(counts) {
+  const actualCounts = {
+    ...counts,
+    records: counts.purchases + counts.bookings + counts.validations,
+  };
+  const minCounts = {
+    records: size.minRecordCount,
+    'killed processes': size.minKillCount,
+    bookings: 1,
+    validations: 1,
+    charges: 1,
+    'completed rides': 1,
+    'closed statements': 1,
+  };
+  return Object.entries(minCounts)
+    .filter(([name, minCount]) => (actualCounts[name] ?? 0) < minCount)
+    .map(([name, minCount]) => `${name}: count=${actualCounts[name]} is below ${minCount}`);
 }
 
 /** Returns the reasons for which the test fails. */
@@ -60,10 +80,7 @@ async function runFaultTest(stack: DevelopmentStack, cluster: Cluster) {
   const failures = Object.entries(violations).flatMap(([name, items]) =>
     items.slice(0, PRINTED_VIOLATION_COUNT).map((item) => `${name}: ${item}`),
   );
-  const recordCount = counts.purchases + counts.bookings + counts.validations;
-  if (recordCount < size.minRecordCount)
-    failures.push(`recordCount=${recordCount} is below ${size.minRecordCount}`);
-  return failures;
+  return [...failures, ...findInsufficientCounts({ ...counts, ...injector.counts })];
 }
 
 const databaseUrl = generateTemporaryDatabaseUrl();
