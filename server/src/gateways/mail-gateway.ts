@@ -1,7 +1,10 @@
 import { createTransport } from 'nodemailer';
 
 // A sign-in request waits for the SMTP server, and the app gives up after 15 s.
-const SMTP_TIMEOUT_MS = 6000;
+const CONNECTION_TIMEOUT_MS = 6000;
+// A server that is slow to acknowledge a message still delivers it, so a short timeout would make
+// each retry a duplicate (RFC 5321, 4.5.3.2.6). A batch of statements must still fit in its lease.
+const REPLY_TIMEOUT_MS = 45_000;
 const ADDRESS_REFUSAL_PATTERN = /^(501|55[0136])[ -]/;
 // Servers also answer RCPT TO with a refusal of the sender (5.1.7, 5.1.8) or of relaying (5.7.x),
 // some without an enhanced status. Those emails must be retried once the configuration is fixed.
@@ -30,10 +33,10 @@ export function createMailGateway(options: { smtpUrl: string; from: string }): M
     url: options.smtpUrl,
     // By default, Nodemailer sends the password in clear text to a server that omits STARTTLS.
     requireTLS: new URL(options.smtpUrl).password !== '',
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: 2 * SMTP_TIMEOUT_MS,
+    dnsTimeout: CONNECTION_TIMEOUT_MS,
+    connectionTimeout: CONNECTION_TIMEOUT_MS,
+    greetingTimeout: CONNECTION_TIMEOUT_MS,
+    socketTimeout: REPLY_TIMEOUT_MS,
   });
   return {
     async sendEmail(email) {
