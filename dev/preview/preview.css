@@ -7,14 +7,6 @@ textarea {
   outline: none;
 }
 
-/*
- * Chromium's software compositor culls the top of a WebGL canvas whose bottom is under an opaque
- * bar. A filter gives the frame its own render surface, which is drawn in full.
- */
-iframe[title='Map'] {
-  filter: opacity(1);
-}
-
 .system-bars {
   position: fixed;
   inset: 0;

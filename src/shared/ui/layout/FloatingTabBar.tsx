@@ -70,7 +70,7 @@ export function FloatingTabBar({
     >
       <View className="rounded-full" style={{ boxShadow: shadows.floating }}>
         <View className="overflow-hidden rounded-full border border-border">
-          <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />
+          <BlurView intensity={60} tint={scheme} style={[StyleSheet.absoluteFill, styles.blur]} />
           <View
             role="tablist"
             className="flex-row p-[3px]"
@@ -92,4 +92,7 @@ export function FloatingTabBar({
   );
 }
 
-const styles = StyleSheet.create({ container: { pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+  blur: { borderRadius: 999, overflow: 'hidden' },
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { TextButton, type Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
@@ -46,6 +46,7 @@ export function NavigationHeader({
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View
       className={`min-h-14 flex-row items-center gap-0.5 py-1 pl-1 ${trailing ? 'pr-1.5' : 'pr-4'}`}
@@ -58,7 +59,7 @@ export function NavigationHeader({
       />
       <View className="flex-1">
         {overline ? (
-          <Text variant="caption" color="text-secondary" numberOfLines={1}>
+          <Text variant="caption" color="text-secondary" numberOfLines={fontScale > 1 ? 2 : 1}>
             {overline}
           </Text>
         ) : null}

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View, type AccessibilityProps } from 'react-native';
+import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
+
+/** With larger text, a value beside the title would break the title's words. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
 
 export interface RowContentProps {
   title: ReactNode;
@@ -36,6 +39,7 @@ export function ListRow({
   isInset = true,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
   const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${isInset ? 'px-4' : ''} ${isDisabled ? 'opacity-50' : ''}`;
   const content = (
     <>
@@ -55,8 +59,13 @@ export function ListRow({
               </Text>
             )
           : subtitle}
+        {value && isValueStacked ? (
+          <Text variant="caption" color="text-secondary">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text variant="caption" color="text-secondary" className="max-w-[45%] text-right">
           {value}
         </Text>

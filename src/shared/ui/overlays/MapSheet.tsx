@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionBar } from '../layout/ActionBar';
 import { useBottomClearance } from '../layout/useBottomClearance';
+import { useTheme } from '../theme/theme';
 import { SHEET_PROPS, SheetHandle } from './sheetProps';
 import { useBackButton } from './useBackButton';
 
@@ -73,6 +74,7 @@ export function MapSheet({
   children,
 }: MapSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { shadows } = useTheme();
   const bottomClearance = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
@@ -103,6 +105,7 @@ export function MapSheet({
       {footer && (
         <View
           className="absolute inset-x-0 bottom-0"
+          style={{ boxShadow: shadows.floating }}
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         >
           <ActionBar>{footer}</ActionBar>
