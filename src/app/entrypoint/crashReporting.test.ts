@@ -22,6 +22,7 @@ it.each([
   ['Unexpected {"lat":47.21432}', 'Unexpected {"lat":[redacted]}'],
   ['GET /geocoding/search?query=12+rue&lat=47.2', 'GET /geocoding/search[redacted]'],
   ['Unexpected {"qrSeed":"c2VlZA"}', 'Unexpected {[redacted]}'],
+  ['Unexpected {"code":"123456"}', 'Unexpected {[redacted]}'],
 ])('scrubs the message %j', (message, expected) => {
   expect(scrubEvent({ message })).toEqual({ message: expected });
 });

@@ -8,7 +8,7 @@ const SENSITIVE_TEXT_PATTERNS = [
   /[^\s"'<>:/@]+(@|%40)[\w-]+(\.[\w-]+)*\.[a-z]{2,}/gi,
   // Query strings hold typed addresses and positions.
   /\?[^\s"']*=[^\s"']*/g,
-  /"\w*(token|seed)"\s*:\s*"[^"]*"/gi,
+  /"(\w*(token|seed)|code)"\s*:\s*"[^"]*"/gi,
   // Three decimals locate a person within about 100 m; the lookbehind excludes timestamps.
   /(?<![\d.]|\d:)-?\d{1,3}\.\d{3,}/g,
 ];
