@@ -1,5 +1,12 @@
 export { addAlpha, getContrastRatio, getReadableTextColor } from './color';
 export { FormattersProvider, useFormatters } from './format/FormattersProvider';
 export { triggerHaptic } from './haptics';
-export { joinDetails, joinSpoken } from './text';
-export { ceilToMinute, formatTimer, getDelayMinutes, getEpochMs, getMinutesUntil } from './time';
+export { foldText, joinDetails, joinSpoken } from './text';
+export {
+  ceilToMinute,
+  formatTimer,
+  getDelayMinutes,
+  getEpochMs,
+  getMinutesUntil,
+  MAX_COUNTDOWN_MINUTES,
+} from './time';

@@ -8,3 +8,11 @@ export function joinDetails(parts: OptionalText[]): string {
 export function joinSpoken(parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Removes case and accents, for matching typed text. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}

@@ -1,5 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
+/** A later time is shown as a clock time instead of a countdown. */
+export const MAX_COUNTDOWN_MINUTES = 59;
+
 /** A `Date`, an ISO 8601 string with an offset, or epoch milliseconds. */
 export type Instant = Date | string | number;
 

@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FavouriteRow, useFavourites } from '@/entities/favourite';
 import type { JourneyLocation } from '@/shared/api';
+import { foldText } from '@/shared/lib';
 import { ListCard, SectionHeader } from '@/shared/ui';
 
 const MAX_ROW_COUNT = 5;
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s'’-]/g, '')
-    .toLowerCase();
+  return foldText(text).replace(/[\s'’-]/g, '');
 }
 
 interface FavouriteLocationsProps {

@@ -1,4 +1,4 @@
-import type { Favourite } from '../../api';
+import type { Favourite } from '../../api/generated/endpoints.schemas';
 
 /** The kind of action that sign-in interrupts; it selects the explanation that is shown. */
 export type SignInReason = 'account' | 'booking' | 'expired' | 'favourite' | 'ticket';

@@ -1,4 +1,4 @@
-import type { TransitMode } from '../../api';
+import type { TransitMode } from '../../api/generated/endpoints.schemas';
 
 export type LiveRoutes = {
   Nearby: undefined;

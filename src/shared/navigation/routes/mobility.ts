@@ -1,4 +1,4 @@
-import type { JourneyLocation } from '../../api';
+import type { JourneyLocation } from '../../api/generated/endpoints.schemas';
 
 export interface VehicleStation {
   id: string;

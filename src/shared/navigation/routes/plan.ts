@@ -1,4 +1,8 @@
-import type { Journey, JourneyLocation, PreferenceMode } from '../../api';
+import type {
+  Journey,
+  JourneyLocation,
+  PreferenceMode,
+} from '../../api/generated/endpoints.schemas';
 
 /** `current` stands for the device's position at the time of each search. */
 export type JourneyEndpoint = JourneyLocation | 'current';

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 
 import { getDepartureDelayMinutes, useJourneyText } from '@/entities/journey';
 import type { Leg } from '@/shared/api';
-import { getMinutesUntil, useFormatters } from '@/shared/lib';
+import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 import { getDelayTone, LiveIcon, Span, Text } from '@/shared/ui';
-
-const MAX_COUNTDOWN_MINUTES = 59;
 
 interface FirstBoardingProps {
   leg: Leg;

@@ -1,15 +1,10 @@
+import { foldText } from '@/shared/lib';
+
 const WORD_PATTERN = /[^\s\-–'’,./()]+/g;
 
 export interface TextSegment {
   text: string;
   isMatch: boolean;
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** The words of `text`, without case or accents. */
