@@ -1,3 +1,4 @@
+import { formatServiceTime } from '../../../src/routing/timetable/calendar.ts';
 import { TIME_ZONE } from '../definition/geography.ts';
 import { SCHEDULES, SERVICE_DAYS, type Schedule } from '../definition/schedules.ts';
 import { listSegments, subdivideLine, type Point } from '../layout/vector.ts';
@@ -55,12 +56,6 @@ function getStopId({ station, platform }: PatternStop): string {
 function getHeadsign({ stops }: Pattern, mode: Mode): string {
   const { name } = stops.at(-1)!.station;
   return mode === 'train' ? name.replace('Gare de ', '') : name;
-}
-
-function formatTime(seconds: number): string {
-  return [seconds / 3600, (seconds / 60) % 60, seconds % 60]
-    .map((part) => String(Math.floor(part)).padStart(2, '0'))
-    .join(':');
 }
 
 function formatCoordinates(point: Point, columnPrefix: string): Row {
@@ -154,7 +149,7 @@ function createTrips(route: Route, routeIndex: number): { trip: Row; stopTimes: 
     const offsetMinutes = (2 * routeIndex + 3 * directionId) % 7;
     return listTripStarts(SCHEDULES[route.schedule], offsetMinutes).map(
       ({ serviceId, startSeconds }) => {
-        const tripId = `${route.id}-${directionId}-${serviceId}-${formatTime(startSeconds).slice(0, 5).replace(':', '')}`;
+        const tripId = `${route.id}-${directionId}-${serviceId}-${formatServiceTime(startSeconds).slice(0, 5).replace(':', '')}`;
         return {
           trip: {
             route_id: route.id,
@@ -167,8 +162,8 @@ function createTrips(route: Route, routeIndex: number): { trip: Row; stopTimes: 
           },
           stopTimes: relativeStopTimes.map(({ stopId, arrival, departure }, index) => ({
             trip_id: tripId,
-            arrival_time: formatTime(startSeconds + arrival),
-            departure_time: formatTime(startSeconds + departure),
+            arrival_time: formatServiceTime(startSeconds + arrival),
+            departure_time: formatServiceTime(startSeconds + departure),
             stop_id: stopId,
             stop_sequence: index + 1,
           })),
