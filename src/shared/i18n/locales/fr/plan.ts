@@ -3,7 +3,7 @@ import type { plan as english } from '../en/plan';
 
 export const plan: Translation<typeof english> = {
   form: {
-    title: 'Où allez-vous ?',
+    title: 'Où allez-vous ?',
     from: { label: 'De', title: 'Départ', placeholder: 'Choisir un départ' },
     to: { label: 'À', title: 'Destination', placeholder: 'Choisir une destination' },
     currentLocation: 'Ma position',
@@ -44,7 +44,7 @@ export const plan: Translation<typeof english> = {
     departures: 'Départs de {{stop}}',
     introTitle: 'Cherchez à {{region}} et au-delà',
     introMessage: 'Saisissez une adresse, un arrêt, un lieu ou une commune.',
-    emptyTitle: 'Aucun résultat pour « {{query}} »',
+    emptyTitle: 'Aucun résultat pour « {{query}} »',
     emptyMessage: 'Vérifiez l’orthographe, ajoutez la commune ou choisissez le lieu sur la carte.',
     kind: {
       stop: 'Arrêt',
@@ -161,9 +161,9 @@ export const plan: Translation<typeof english> = {
     free: 'Gratuit',
     unknown: 'Tarif inconnu',
     partial: 'Dès {{amount}}',
-    partialHint: 'Cette estimation est partielle : Vialo ne connaît pas le tarif de chaque étape.',
+    partialHint: 'Cette estimation est partielle : Vialo ne connaît pas le tarif de chaque étape.',
     roundTripHint:
-      'L’autopartage est estimé en aller-retour : vous ramenez la voiture à sa station.',
+      'L’autopartage est estimé en aller-retour : vous ramenez la voiture à sa station.',
   },
   leg: {
     walk: '{{duration}} à pied',
@@ -224,10 +224,10 @@ export const plan: Translation<typeof english> = {
   share: {
     action: 'Partager ce trajet',
     title: 'Mon trajet vers {{destination}}',
-    ride: '{{time}} {{line}} : {{from}} → {{to}}',
+    ride: '{{time}} {{line}} : {{from}} → {{to}}',
     failed: 'Le partage est indisponible pour le moment.',
     invalidTitle: 'Ce lien ne fonctionne pas',
     invalidMessage: 'Il est peut-être incomplet. Redemandez-le, ou préparez le trajet vous-même.',
-    planJourney: 'Préparer un trajet',
+    planJourney: 'Chercher un trajet',
   },
 };

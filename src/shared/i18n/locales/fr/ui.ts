@@ -10,8 +10,8 @@ export const ui: Translation<typeof english> = {
     expandSheet: 'Agrandir le panneau',
     collapseSheet: 'Réduire le panneau',
     retry: 'Réessayer',
-    decrease: 'Diminuer : {{label}}',
-    increase: 'Augmenter : {{label}}',
+    decrease: 'Diminuer : {{label}}',
+    increase: 'Augmenter : {{label}}',
   },
   state: {
     loading: 'Chargement',
