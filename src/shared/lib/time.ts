@@ -1,3 +1,4 @@
+import { differenceInMilliseconds } from 'date-fns';
 import { millisecondsInMinute } from 'date-fns/constants';
 
 /** A later time is shown as a clock time instead of a countdown. */
@@ -16,7 +17,7 @@ export function ceilToMinute(instant: Instant): number {
 
 /** Positive when late, negative when early. */
 export function getDelayMinutes(scheduledAt: Instant, expectedAt: Instant): number {
-  const delayMs = getEpochMs(expectedAt) - getEpochMs(scheduledAt);
+  const delayMs = differenceInMilliseconds(expectedAt, scheduledAt);
   // `|| 0` normalizes the -0 that Math.round returns for a small negative delay.
   return Math.round(delayMs / millisecondsInMinute) || 0;
 }
