@@ -119,7 +119,10 @@ it('warns that a bike picked at the station is far away', async () => {
 
 it('lists the bikes of the station whose card in Nearby opened it', async () => {
   const station = buildBikeStation({ id: '2', name: 'Duchesse Anne', lat: position.lat + 0.003 });
-  mockApi('getNearby', { places: [buildBikeStation(), station], availableKinds: ['bike_station'] });
+  mockApi('getNearby', ({ query }) => ({
+    places: query.kinds.includes('bike_station') ? [buildBikeStation(), station] : [],
+    availableKinds: ['bike_station'],
+  }));
   const { requests } = mockApi('findOffers', { offers: [buildOffer('bike')] });
   const { user } = await renderPage({ route: { name: 'Nearby' } });
 
