@@ -5,6 +5,8 @@ interface CsvHandler {
   rejectLine: (line: string, lineNumber: number) => void;
 }
 
+type ParsedText = Pick<Papa.ParseResult<string[]>, 'data' | 'errors'>;
+
 const LINE_FEED = 0x0a;
 const MAX_QUOTED_VALUE_BYTES = 256 * 1024;
 const decoder = new TextDecoder('utf-8', { fatal: true });
@@ -47,7 +49,15 @@ export async function parseCsv(chunks: AsyncIterable<Buffer>, handler: CsvHandle
   parseBlock(Buffer.concat(pendingChunks), true);
 }
 
-function parseText(text: string): Papa.ParseResult<string[]> {
-  // Values are trimmed later, so this newline also reads CRLF and files that mix both.
-  return Papa.parse<string[]>(text, { delimiter: ',', newline: '\n' });
+function parseText(text: string): ParsedText {
+  let parsed: ParsedText = { data: [], errors: [] };
+  Papa.parse<string[]>(text, {
+    delimiter: ',',
+    // Values are trimmed later, so this newline also reads CRLF and files that mix both.
+    newline: '\n',
+    chunk: (result: ParsedText) => (parsed = result),
+    complete: () => {},
+  });
+  // A parser retains its rows until a major garbage collection, unless they are moved out of it.
+  return { data: parsed.data.splice(0), errors: parsed.errors };
 }
