@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { findEndWalks } from './end-walks.ts';
 import { isMostlyWalking, isNoBetterThanWalking } from './filters.ts';
 import type { Itinerary } from './itinerary.ts';
 import { findDirectBike, findDockWalks } from './modes/bike.ts';
@@ -20,8 +21,15 @@ export interface Plan {
 
 export function planItineraries(planner: Planner, request: PlanRequest): Plan {
   const { preferences, cursor, timeMode } = request;
-  const dockWalks = preferences.modes.includes('bike') ? findDockWalks(planner, request) : null;
+  const endWalks = {
+    forward: findEndWalks(planner, request, 'forward'),
+    reverse: findEndWalks(planner, request, 'reverse'),
+  };
+  const dockWalks = preferences.modes.includes('bike')
+    ? findDockWalks(planner, request, endWalks)
+    : null;
   const streetOptions: StreetOptions = {
+    endWalks,
     dockWalks,
     directWalk: findDirectWalk(planner, request),
     directBike: dockWalks && !cursor ? findDirectBike(planner, request, dockWalks) : null,
@@ -45,13 +53,13 @@ export function planItineraries(planner: Planner, request: PlanRequest): Plan {
 function listDirectItineraries(
   planner: Planner,
   request: PlanRequest,
-  { directWalk, directBike }: StreetOptions,
+  { endWalks, directWalk, directBike }: StreetOptions,
 ): Itinerary[] {
   const { modes } = request.preferences;
   const vehicleItineraries = compact([
     directBike,
     modes.includes('taxi') && findDirectTaxi(planner, request),
-    modes.includes('car') && findDirectCar(planner, request),
+    modes.includes('car') && findDirectCar(planner, request, endWalks.forward.carStations),
     modes.includes('carpool') && findDirectCarpool(planner, request),
   ]).filter(
     (itinerary) =>

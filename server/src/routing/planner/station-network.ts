@@ -25,7 +25,10 @@ export function createStationNetworkProvider(
   stopTargets: Record<StreetProfile, StreetTargets>,
 ): StationNetworkProvider {
   let current: { stations: LatLon[]; network: StationNetwork } | undefined;
+  const emptyNetwork = createStationNetwork(streetRouter, stopTargets, []);
   return (stations) => {
+    // A search that excludes the service has no stations, and must not discard the travel times.
+    if (stations.length === 0) return emptyNetwork;
     if (!current || !hasSameLocations(current.stations, stations)) {
       current = { stations, network: createStationNetwork(streetRouter, stopTargets, stations) };
     }

@@ -1,7 +1,7 @@
 import { getDistanceMeters, type LatLon } from '../geo.ts';
 import { WALK_SPEED_METERS_PER_SECOND } from '../streets/street-graph.ts';
 import type { StreetPath } from '../streets/street-path.ts';
-import type { LinkedPoint, StreetTargets } from '../streets/street-targets.ts';
+import type { LinkedPoint } from '../streets/street-targets.ts';
 import {
   createItinerary,
   scheduleFrom,
@@ -20,11 +20,6 @@ export interface SegmentEnds<Point = NamedPoint> {
   to: Point;
 }
 
-export interface TargetWalk {
-  targetIndex: number;
-  walk: StreetSegment;
-}
-
 export function getJourneyEnd(request: PlanRequest, direction: Direction): NamedPoint {
   return direction === 'forward' ? request.from : request.to;
 }
@@ -36,28 +31,6 @@ export function orderEnds<Point>(
   farther: Point,
 ): SegmentEnds<Point> {
   return direction === 'forward' ? { from: nearer, to: farther } : { from: farther, to: nearer };
-}
-
-/** Finds the walks within the walk limit between one end of the journey and `points`. */
-export function findTargetWalks(
-  planner: Planner,
-  request: PlanRequest,
-  direction: Direction,
-  { points, targets }: { points: NamedPoint[]; targets: StreetTargets },
-): TargetWalk[] {
-  const point = getJourneyEnd(request, direction);
-  const maxDurationSeconds = getMaxWalkSeconds(request.preferences);
-  const search = planner.streetRouter.searchTargets({
-    point,
-    direction,
-    targets,
-    maxDurationSeconds,
-  });
-  return search.reachedTargets.map(({ targetIndex, durationSeconds }) => {
-    const { from, to } = orderEnds(direction, point, points[targetIndex]!);
-    const getPath = (): StreetPath => search.getPath(targetIndex);
-    return { targetIndex, walk: { mode: 'walk', from, to, durationSeconds, getPath } };
-  });
 }
 
 export function findWalk(

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { getDistanceMeters } from '../geo.ts';
+import type { EndWalks } from './end-walks.ts';
 import { addAlternative } from './feeder-alternative.ts';
 import { getLongestWaitSeconds, isNeedlesslyLong } from './filters.ts';
 import type { Itinerary } from './itinerary.ts';
@@ -18,6 +19,7 @@ const MIN_SERVICE_GAP_SECONDS = 3600;
 const MIN_RAIL_JOURNEY_METERS = 15_000;
 
 export interface StreetOptions {
+  endWalks: Record<Direction, EndWalks>;
   dockWalks: DockWalks | null;
   directWalk: Itinerary | null;
   directBike: Itinerary | null;
@@ -31,10 +33,11 @@ export interface StreetOptions {
 export function findTransitOptions(
   planner: Planner,
   request: PlanRequest,
-  { dockWalks, directWalk, directBike }: StreetOptions,
+  streetOptions: StreetOptions,
 ): TransitPage | null {
-  const [access, ...otherAccess] = listFeeders(planner, request, 'forward', dockWalks);
-  const [egress, ...otherEgress] = listFeeders(planner, request, 'reverse', dockWalks);
+  const { directWalk, directBike } = streetOptions;
+  const [access, ...otherAccess] = listFeeders(planner, request, 'forward', streetOptions);
+  const [egress, ...otherEgress] = listFeeders(planner, request, 'reverse', streetOptions);
   if (!access || !egress) return null;
   const combinations: StopConnections[] = [
     { access, egress },
@@ -63,9 +66,9 @@ function listFeeders(
   planner: Planner,
   request: PlanRequest,
   direction: Direction,
-  dockWalks: DockWalks | null,
+  { endWalks, dockWalks }: StreetOptions,
 ): StopConnection[][] {
-  const walks = findWalkConnections(planner, request, direction);
+  const walks = findWalkConnections(planner, request, endWalks[direction].stops);
   const dockWalk = dockWalks?.[direction];
   const needsTaxi = walks.length === 0 && request.preferences.modes.includes('taxi');
   return [

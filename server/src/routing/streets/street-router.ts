@@ -17,7 +17,7 @@ import { findStraightWalk } from './straight-walk.ts';
 import type { StreetGraph, StreetProfile, Weights } from './street-graph.ts';
 import type { StreetPath } from './street-path.ts';
 import { linkEndpoint, linkTargets } from './street-targets.ts';
-import type { LinkContext, StreetTargets } from './street-targets.ts';
+import type { LinkContext, LinkedPoint, StreetTargets } from './street-targets.ts';
 
 interface PathQuery {
   from: LatLon;
@@ -32,7 +32,6 @@ interface TargetQuery {
   point: LatLon;
   /** `forward` travels from `point` to the targets, and `reverse` from the targets to `point`. */
   direction: 'forward' | 'reverse';
-  targets: StreetTargets;
   maxDurationSeconds: number;
   roadSpeeds?: RoadSpeeds | null;
 }
@@ -44,7 +43,7 @@ export interface ReachedTarget {
 }
 
 /** The result of a bounded search. It stays valid while the router runs other searches. */
-interface TargetSearch {
+export interface TargetSearch {
   reachedTargets: ReachedTarget[];
   getPath: (targetIndex: number) => StreetPath;
 }
@@ -53,7 +52,9 @@ export interface StreetRouter {
   linkPoint: (point: LatLon, profile: StreetProfile) => StreetLink | null;
   linkTargets: (points: readonly LatLon[], profile: StreetProfile) => StreetTargets;
   findPath: (query: PathQuery) => StreetPath | null;
-  searchTargets: (query: TargetQuery) => TargetSearch;
+  searchTargets: (query: TargetQuery & { targets: StreetTargets }) => TargetSearch;
+  /** Serves one or more target sets of the same profile with a single search. */
+  searchTargetSets: (query: TargetQuery, targetSets: StreetTargets[]) => TargetSearch[];
 }
 
 interface RouterContext extends LinkContext {
@@ -71,7 +72,8 @@ export function createStreetRouter(graph: StreetGraph): StreetRouter {
     linkPoint: (point, profile) => linkEndpoint(context, point, profile).link,
     linkTargets: (points, profile) => linkTargets(context, points, profile),
     findPath: (query) => findPath(context, query),
-    searchTargets: (query) => searchTargets(context, query),
+    searchTargets: (query) => searchTargetSets(context, query, [query.targets])[0]!,
+    searchTargetSets: (query, targetSets) => searchTargetSets(context, query, targetSets),
   };
 }
 
@@ -99,19 +101,29 @@ function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
   return search.goalArrival && buildPath(context.graph, search, search.goalArrival, [from, to]);
 }
 
-function searchTargets(context: RouterContext, query: TargetQuery): TargetSearch {
-  const { targets, maxDurationSeconds } = query;
-  const { profile } = targets;
-  const isReverse = query.direction === 'reverse';
+function searchTargetSets(
+  context: RouterContext,
+  query: TargetQuery,
+  targetSets: StreetTargets[],
+): TargetSearch[] {
+  const { profile } = targetSets[0]!;
   const point = linkEndpoint(context, query.point, profile);
   const search = runSearch(context.buffers, {
     weights: getWeights(context.graph, profile, query.roadSpeeds),
     sources: point.link ? [point.link] : [],
-    isReverse,
-    maxDurationSeconds,
+    isReverse: query.direction === 'reverse',
+    maxDurationSeconds: query.maxDurationSeconds,
   });
   const tree = copyTree(search);
+  return targetSets.map((targets) => collectTargets(context, { point, search, tree }, targets));
+}
 
+function collectTargets(
+  context: RouterContext,
+  { point, search, tree }: { point: LinkedPoint; search: Search; tree: SearchTree },
+  targets: StreetTargets,
+): TargetSearch {
+  const { isReverse, maxDurationSeconds } = search;
   const reachedTargets: ReachedTarget[] = [];
   const results = new Map<number, StreetPath | Arrival>();
   const rangeMeters = maxDurationSeconds * search.weights.maxSpeedMetersPerSecond;
@@ -120,7 +132,7 @@ function searchTargets(context: RouterContext, query: TargetQuery): TargetSearch
     rangeMeters,
   )) {
     const target = targets.points[targetIndex]!;
-    const straightWalk = isWalkProfile(profile)
+    const straightWalk = isWalkProfile(targets.profile)
       ? findStraightWalk(...orderEnds(point, target, isReverse), context.countRiverCrossings)
       : null;
     const result = straightWalk ?? (target.link && findArrival(search, target.link));

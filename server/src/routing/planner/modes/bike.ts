@@ -1,17 +1,13 @@
 import { getDistanceMeters } from '../../geo.ts';
 import type { ReachedTarget } from '../../streets/street-router.ts';
+import type { EndWalks, TargetWalk } from '../end-walks.ts';
 import type { Itinerary, NamedPoint, SharingStation, StreetSegment } from '../itinerary.ts';
 import type { PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
 import { getTransitModes, getWalkProfile } from '../preferences.ts';
 import type { Direction } from '../station-network.ts';
 import { isServedBy, type StopConnection } from '../stop-connection.ts';
-import {
-  getKnownPath,
-  orderEnds,
-  scheduleAtRequestedTime,
-  type TargetWalk,
-} from '../street-segments.ts';
+import { getKnownPath, orderEnds, scheduleAtRequestedTime } from '../street-segments.ts';
 import { canRent, canReturn, findStationWalk } from './sharing-stations.ts';
 
 /** Below this, unlocking and docking take longer than the ride saves. */
@@ -30,11 +26,15 @@ interface BikeFeeder {
   durationSeconds: number;
 }
 
-export function findDockWalks(planner: Planner, request: PlanRequest): DockWalks {
+export function findDockWalks(
+  planner: Planner,
+  request: PlanRequest,
+  endWalks: Record<Direction, EndWalks>,
+): DockWalks {
   const findDockWalk = (direction: Direction): TargetWalk | undefined =>
     findStationWalk(planner, request, direction, {
       stations: request.bikeStations,
-      network: planner.getBikeNetwork(request.bikeStations),
+      walks: endWalks[direction].bikeStations,
       isUsable: (station) =>
         direction === 'forward' ? canRent(request, station) : canReturn(request, station),
       metersPerSecond: STRAIGHT_LINE_METERS_PER_SECOND,

@@ -1,3 +1,4 @@
+import type { TargetWalk } from '../end-walks.ts';
 import { createItinerary, scheduleFrom, type Itinerary, type StreetSegment } from '../itinerary.ts';
 import { isNearTerm, type PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
@@ -10,10 +11,14 @@ const BOOKING_STEP_SECONDS = 5 * 60;
 /** Time to fill in the booking, so that the lead time still holds on confirmation. */
 const CONFIRMATION_SECONDS = 2 * 60;
 
-export function findDirectCar(planner: Planner, request: PlanRequest): Itinerary | null {
+export function findDirectCar(
+  planner: Planner,
+  request: PlanRequest,
+  walks: TargetWalk[],
+): Itinerary | null {
   const stationWalk = findStationWalk(planner, request, 'forward', {
     stations: request.carStations,
-    network: planner.getCarNetwork(request.carStations),
+    walks,
     isUsable: (station) => canRent(request, station),
     metersPerSecond: STRAIGHT_LINE_METERS_PER_SECOND,
   });

@@ -1,15 +1,16 @@
 import { minBy } from 'es-toolkit';
 import { getDistanceMeters } from '../../geo.ts';
+import type { TargetWalk } from '../end-walks.ts';
 import type { SharingStation } from '../itinerary.ts';
 import { isNearTerm, type PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
 import { getWalkProfile } from '../preferences.ts';
-import type { Direction, StationNetwork } from '../station-network.ts';
-import { findTargetWalks, orderEnds, type TargetWalk } from '../street-segments.ts';
+import type { Direction } from '../station-network.ts';
+import { orderEnds } from '../street-segments.ts';
 
 interface StationChoice {
   stations: SharingStation[];
-  network: StationNetwork;
+  walks: TargetWalk[];
   isUsable: (station: SharingStation) => boolean;
   /** The vehicle's speed along a straight line. */
   metersPerSecond: number;
@@ -20,15 +21,11 @@ export function findStationWalk(
   planner: Planner,
   request: PlanRequest,
   direction: Direction,
-  { stations, network, isUsable, metersPerSecond }: StationChoice,
+  { stations, walks, isUsable, metersPerSecond }: StationChoice,
 ): TargetWalk | undefined {
   const profile = getWalkProfile(request.preferences);
   const { from: nearEnd, to: farEnd } = orderEnds(direction, request.from, request.to);
-  if (stations.length === 0 || !planner.streetRouter.linkPoint(nearEnd, profile)) return undefined;
-  const walks = findTargetWalks(planner, request, direction, {
-    points: stations,
-    targets: network.getTargets(profile),
-  });
+  if (walks.length === 0 || !planner.streetRouter.linkPoint(nearEnd, profile)) return undefined;
   return minBy(
     walks.filter(({ targetIndex }) => isUsable(stations[targetIndex]!)),
     ({ targetIndex, walk }) =>

@@ -1,10 +1,10 @@
+import type { TargetWalk } from '../end-walks.ts';
 import type { Itinerary } from '../itinerary.ts';
 import type { PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
-import { getTransitModes, getWalkProfile } from '../preferences.ts';
-import type { Direction } from '../station-network.ts';
+import { getTransitModes } from '../preferences.ts';
 import { isServedBy, type StopConnection } from '../stop-connection.ts';
-import { findTargetWalks, findWalk, scheduleAtRequestedTime } from '../street-segments.ts';
+import { findWalk, scheduleAtRequestedTime } from '../street-segments.ts';
 
 export function findDirectWalk(planner: Planner, request: PlanRequest): Itinerary | null {
   const walk = findWalk(planner, request, request);
@@ -18,14 +18,12 @@ export function findDirectWalk(planner: Planner, request: PlanRequest): Itinerar
 }
 
 export function findWalkConnections(
-  planner: Planner,
+  { timetable }: Planner,
   request: PlanRequest,
-  direction: Direction,
+  stopWalks: TargetWalk[],
 ): StopConnection[] {
-  const { timetable, stopTargets } = planner;
   const modes = getTransitModes(request.preferences);
-  const targets = stopTargets[getWalkProfile(request.preferences)];
-  return findTargetWalks(planner, request, direction, { points: timetable.stops, targets })
+  return stopWalks
     .filter(({ targetIndex }) => isServedBy(timetable, targetIndex, modes))
     .map(({ targetIndex, walk }) => ({
       stopIndex: targetIndex,
