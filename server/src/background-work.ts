@@ -1,4 +1,5 @@
 import type { AppContext } from './modules/context.ts';
+import { warmUpPlanner } from './modules/journeys/warm-up-planner.ts';
 
 const CACHE_REFRESH_INTERVAL_MS = 15_000;
 
@@ -13,11 +14,13 @@ export async function refreshCaches(context: AppContext): Promise<void> {
 
 /** Starts the planner threads and the periodic refreshes. Returns a function that stops the latter. */
 export function startBackgroundWork(context: AppContext): () => void {
-  context.planner.start();
+  const logFailure = (message: string) => (error: unknown) =>
+    context.logger.warn({ err: error }, message);
+  const warmUp = (): Promise<void> =>
+    warmUpPlanner(context).catch(logFailure('Planner warm-up failed'));
+  void warmUp();
   const refreshTimer = setInterval(() => {
-    refreshCaches(context).catch((error: unknown) =>
-      context.logger.warn({ err: error }, 'Cache refresh failed'),
-    );
+    void refreshCaches(context).catch(logFailure('Cache refresh failed')).then(warmUp);
   }, CACHE_REFRESH_INTERVAL_MS);
   return () => {
     clearInterval(refreshTimer);

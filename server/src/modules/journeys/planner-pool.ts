@@ -6,11 +6,15 @@ import type { PlannerTask } from './plan-page.ts';
 
 /** Bounds the wait for a thread to a fraction of a second. */
 const MAX_QUEUED_TASKS_PER_THREAD = 64;
+/** A quarter of V8's default, which is enough for the garbage of a search. */
+const YOUNG_GENERATION_MB = 12;
+/** When every core is busy, the main thread goes first. */
+const NICE_INCREMENT = 5;
 
 export interface PlannerPool {
-  /** Starts the threads, which otherwise start with the first task. */
-  start(): void;
-  /** Resolves to a `JourneyPage` as JSON text. */
+  /** Throws a 503 error when the queue is full, as `run` does. */
+  assertCapacity(): void;
+  /** Resolves to a `JourneyPage` as JSON text. The first task starts the threads. */
   run(task: PlannerTask): Promise<string>;
   close(): Promise<void>;
 }
@@ -30,17 +34,22 @@ export function createPlannerPool(
       minThreads: threadCount,
       maxThreads: threadCount,
       recordTiming: false,
+      resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
+      niceIncrement: NICE_INCREMENT,
     }));
   }
 
+  function assertCapacity(): void {
+    if (getThreads().queueSize < threadCount * MAX_QUEUED_TASKS_PER_THREAD) return;
+    throw new ApiError(503, 'service_unavailable', 'Every planner thread is busy', {
+      retryAfterSeconds: 1,
+    });
+  }
+
   return {
-    start: getThreads,
+    assertCapacity,
     async run(task) {
-      if (getThreads().queueSize >= threadCount * MAX_QUEUED_TASKS_PER_THREAD) {
-        throw new ApiError(503, 'service_unavailable', 'Every planner thread is busy', {
-          retryAfterSeconds: 1,
-        });
-      }
+      assertCapacity();
       return getThreads().run(task);
     },
     close: async () => threads?.destroy(),

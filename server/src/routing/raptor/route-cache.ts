@@ -1,5 +1,5 @@
 import { SECONDS_PER_DAY } from '../timetable/calendar.ts';
-import { hasLiveRuns } from '../timetable/realtime-snapshot.ts';
+import { hasSameLiveRuns } from '../timetable/realtime-snapshot.ts';
 import type { Timetable } from '../timetable/timetable.ts';
 import { buildStationGraph, type StationGraph } from './lower-bounds.ts';
 import { packRouteTable, type RouteTable } from './route-table.ts';
@@ -38,7 +38,7 @@ export function createRouteCache(timetable: Timetable): (query: TransitQuery) =>
   };
 }
 
-/** Reuses the routes of the patterns that neither the previous nor the new snapshot affects. */
+/** Reuses the routes of the patterns whose live runs have not changed. */
 function buildEntry(
   timetable: Timetable,
   view: SearchView,
@@ -46,9 +46,7 @@ function buildEntry(
 ): CacheEntry {
   const routesByPattern = timetable.patterns.map((pattern, patternIndex) => {
     const isUnchanged =
-      previous &&
-      !hasLiveRuns(view.realtime, pattern) &&
-      !hasLiveRuns(previous.table.view.realtime, pattern);
+      previous && hasSameLiveRuns(previous.table.view.realtime, view.realtime, pattern);
     return isUnchanged
       ? previous.routesByPattern[patternIndex]!
       : buildRoutes(timetable, view, patternIndex);

@@ -93,16 +93,40 @@ export function getLiveProfile(snapshot: RealtimeSnapshot, row: number): Int32Ar
   return timeProfiles.subarray(2 * stopOffsets[row]!, 2 * stopOffsets[row + 1]!);
 }
 
-function getPatternDeviations(snapshot: RealtimeSnapshot, pattern: Pattern): Int32Array {
+/** Returns the first row of the runs of `pattern`, and the row after its last. */
+function findPatternRows(snapshot: RealtimeSnapshot, pattern: Pattern): [number, number] {
   const { firstTripIndex, tripCount } = pattern;
-  return snapshot.deviationSeconds.subarray(
+  return [
     findFirstRow(snapshot, firstTripIndex * SERVICE_DAY_LIMIT),
     findFirstRow(snapshot, (firstTripIndex + tripCount) * SERVICE_DAY_LIMIT),
-  );
+  ];
 }
 
-export function hasLiveRuns(snapshot: RealtimeSnapshot, pattern: Pattern): boolean {
-  return getPatternDeviations(snapshot, pattern).length > 0;
+function listPatternColumns(
+  snapshot: RealtimeSnapshot,
+  pattern: Pattern,
+): (Float64Array | Int32Array | Uint8Array)[] {
+  const { runKeys, runStatuses, stopOffsets, stopStatuses, timeProfiles } = snapshot;
+  const [firstRow, endRow] = findPatternRows(snapshot, pattern);
+  return [
+    runKeys.subarray(firstRow, endRow),
+    runStatuses.subarray(firstRow, endRow),
+    stopStatuses.subarray(stopOffsets[firstRow], stopOffsets[endRow]),
+    timeProfiles.subarray(2 * stopOffsets[firstRow]!, 2 * stopOffsets[endRow]!),
+  ];
+}
+
+/** True when both snapshots give the runs of `pattern` the same times and cancellations. */
+export function hasSameLiveRuns(
+  left: RealtimeSnapshot,
+  right: RealtimeSnapshot,
+  pattern: Pattern,
+): boolean {
+  const rightColumns = listPatternColumns(right, pattern);
+  return listPatternColumns(left, pattern).every((column, columnIndex) => {
+    const other = rightColumns[columnIndex]!;
+    return column.length === other.length && column.every((value, index) => value === other[index]);
+  });
 }
 
 /** Lists the runs of `pattern` that may be under way in `range`, allowing for live delays. */
@@ -112,7 +136,9 @@ export function listExpectedRuns(
   pattern: Pattern,
   { fromTime, toTime }: TimeRange,
 ): ScheduledRun[] {
-  const marginSeconds = getPatternDeviations(snapshot, pattern).reduce((a, b) => Math.max(a, b), 0);
+  const marginSeconds = snapshot.deviationSeconds
+    .subarray(...findPatternRows(snapshot, pattern))
+    .reduce((a, b) => Math.max(a, b), 0);
   return listPatternRuns(timetable, pattern, {
     fromTime: fromTime - marginSeconds,
     toTime: toTime + marginSeconds,
