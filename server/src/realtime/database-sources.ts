@@ -10,7 +10,8 @@ import {
   type Incident,
   type SpeedMeasurement,
 } from '../db/schema/road-data.ts';
-import { LIVE_DATA_MAX_AGE_MIN, type SourceDefinition } from './polled-source.ts';
+import { LIVE_DATA_MAX_AGE_MIN } from './max-age.ts';
+import type { SourceDefinition } from './polled-source.ts';
 
 export function defineCarParkSource(database: Database): SourceDefinition<CarPark> {
   return {

@@ -2,8 +2,8 @@ import { min, subMinutes } from 'date-fns';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
+import { LIVE_DATA_MAX_AGE_MIN } from './max-age.ts';
 
-export const LIVE_DATA_MAX_AGE_MIN = 5;
 export const POLL_TIMEOUT_MS = 10_000;
 
 type SourceKind =

@@ -43,7 +43,9 @@ async function readRegionFile(filePath: string): Promise<RegionFile> {
 }
 
 function moveToSharedMemory(container: object): void {
-  for (const [key, value] of Object.entries(container) as [string, unknown][]) {
+  // Object.keys would allocate a string for each index of an array.
+  for (const key of Array.isArray(container) ? container.keys() : Object.keys(container)) {
+    const value: unknown = Reflect.get(container, key);
     if (types.isTypedArray(value)) Reflect.set(container, key, copyToSharedMemory(value));
     else if (typeof value === 'object' && value !== null) moveToSharedMemory(value);
   }
