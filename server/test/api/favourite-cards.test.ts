@@ -4,7 +4,7 @@ import { ApiError } from '../../src/http/problem.ts';
 import { signInTraveller } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
 
-const { app, context, clock } = await createTestApp();
+const { app, context, clock, faults } = await createTestApp();
 
 const UNIVERSITY = { lat: 47.02712, lon: 2.00589, label: 'Université' };
 const GRAND_SUD = { lat: 46.97696, lon: 2.0114, label: 'Grand Sud' };
@@ -89,14 +89,12 @@ it.each([
 it.each([STOP, LINE])(
   'marks the card of a $kind that has left the timetable',
   async (favourite) => {
-    await context.database
-      .insert(favourites)
-      .values({
-        ...favourite,
-        refId: 'belrive:removed',
-        userId: traveller.userId,
-        createdAt: clock.now(),
-      });
+    await context.database.insert(favourites).values({
+      ...favourite,
+      refId: 'belrive:removed',
+      userId: traveller.userId,
+      createdAt: clock.now(),
+    });
 
     expect(await getCards([])).toMatchObject([{ status: 'unavailable', departures: [] }]);
   },
@@ -111,4 +109,13 @@ it('keeps the departures of other cards when the planner is busy', async () => {
     { status: 'search_failed' },
     { status: 'ready' },
   ]);
+});
+
+it('sends no request to the carpool partner', async () => {
+  // The first matching request would remove this fault.
+  faults.set('partners', { mode: 'fail', match: '/carpool/', requestCount: 1 });
+
+  await getCards([HOME], UNIVERSITY);
+
+  expect(faults.get('partners')).toBeDefined();
 });

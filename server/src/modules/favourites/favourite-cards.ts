@@ -1,4 +1,4 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { minBy, sortBy, without } from 'es-toolkit';
 import { ApiError } from '../../http/problem.ts';
 import { getDistanceMeters, type LatLon } from '../../routing/geo.ts';
 import type { Preferences } from '../../routing/planner/preferences.ts';
@@ -110,7 +110,8 @@ async function getJourneys(
     const { journeys } = await searchJourneys(context, {
       from,
       to,
-      preferences,
+      // Cards are polled, and each carpool search sends `from` and `to` to the partner.
+      preferences: { ...preferences, modes: without(preferences.modes, 'carpool') },
       timeMode: 'depart_at',
     });
     return { status: 'ready', journeys: selectNextJourneys(journeys) };
