@@ -7,7 +7,7 @@ import { EmptyState } from '@/shared/ui';
 import { FallbackLayout } from './FallbackLayout';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'ui']);
   return (
     <FallbackLayout>
       <EmptyState
@@ -15,7 +15,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement
         color="danger"
         title={t('crash.title')}
         message={t('crash.message')}
-        action={{ label: t('actions.tryAgain'), onPress: () => resetErrorBoundary() }}
+        action={{ label: t('ui:action.retry'), onPress: () => resetErrorBoundary() }}
       />
     </FallbackLayout>
   );

@@ -13,13 +13,13 @@ const QUERY_OPTIONS = { gcTime, meta: { ...meta, isAccountIndependent: true } };
 
 /** Times and prices need the region's time zone and currency, so no screen renders without it. */
 export function RegionProvider({ children }: PropsWithChildren): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'ui']);
   const isRestoring = useIsRestoring();
   const { data: region, isError, refetch } = useGetRegion({ query: QUERY_OPTIONS });
 
   if (isRestoring) return null;
   if (!region) {
-    const retryAction = { label: t('actions.tryAgain'), onPress: () => void refetch() };
+    const retryAction = { label: t('ui:action.retry'), onPress: () => void refetch() };
     return (
       <FallbackLayout>
         {isError ? (

@@ -1,8 +1,6 @@
 import type { Departure } from '@/shared/api';
 import { useNow } from '@/shared/clock';
-import { getMinutesUntil, useFormatters } from '@/shared/lib';
-
-const MAX_COUNTDOWN_MINUTES = 59;
+import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 
 interface DepartureTime {
   /** Null from one hour, where a clock time is easier to read. */

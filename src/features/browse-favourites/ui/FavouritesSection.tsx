@@ -57,7 +57,7 @@ function FirstFavouritePrompt(): ReactElement {
 
 /** Home, Work and a live card for every other favourite. */
 export function FavouritesSection(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'ui']);
   const navigation = useAppNavigation();
   const hasAccount = useAccountId() !== null;
   const { favourites, query } = useFavourites();
@@ -76,7 +76,7 @@ export function FavouritesSection(): ReactElement {
         <Notice
           tone="neutral"
           title={getErrorMessage(query.error)}
-          action={{ label: t('common:actions.tryAgain'), onPress: query.refetch }}
+          action={{ label: t('ui:action.retry'), onPress: query.refetch }}
         />
       );
     }

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useJourneyText } from '@/entities/journey';
 import { getModeIcon, useLineLabel } from '@/entities/line';
 import type { Leg } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 import type { IconName } from '@/shared/ui';
 
 import type { ActiveTrip } from './activeTripStore';
 import { getInstruction, type Instruction } from './instruction';
 
-const MAX_COUNTDOWN_MINUTES = 59;
 const VEHICLE_MODES = ['bike', 'car', 'taxi', 'carpool'] as const;
 
 interface InstructionText {

@@ -7,7 +7,7 @@ import { getErrorMessage } from '@/shared/api';
 import { IconCircle, ListCard, ListRow, ListSkeleton, Notice, SectionHeader } from '@/shared/ui';
 
 function LineAlertList(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'ui']);
   const { favourites, query } = useFavourites();
   const lineFavourites = favourites.filter(({ kind }) => kind === 'line');
 
@@ -17,7 +17,7 @@ function LineAlertList(): ReactElement {
       <Notice
         tone="neutral"
         title={getErrorMessage(query.error)}
-        action={{ label: t('common:actions.tryAgain'), onPress: query.refetch }}
+        action={{ label: t('ui:action.retry'), onPress: query.refetch }}
       />
     );
   }

@@ -6,7 +6,7 @@ export const common = {
     Wallet: 'Wallet',
     Account: 'Account',
   },
-  actions: { save: 'Save', tryAgain: 'Try again' },
+  actions: { save: 'Save' },
   offline: {
     noNetwork: 'You’re offline.',
     apiUnreachable: 'Can’t reach Vialo.',

@@ -9,7 +9,7 @@ export const common: Translation<typeof english> = {
     Wallet: 'Titres',
     Account: 'Compte',
   },
-  actions: { save: 'Enregistrer', tryAgain: 'Réessayer' },
+  actions: { save: 'Enregistrer' },
   offline: {
     noNetwork: 'Vous êtes hors ligne.',
     apiUnreachable: 'Vialo est injoignable.',
