@@ -1,6 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { getModeColor } from '@/entities/line';
 import { StationSheet } from '@/entities/vehicle-station';
@@ -18,6 +19,9 @@ import {
 
 import type { StationChoice } from '../model/useStationChoice';
 
+/** Above this scale, a station's name would break mid-word beside the button. */
+const MAX_ROW_FONT_SCALE = 1.4;
+
 interface StationFieldProps {
   choice: StationChoice;
   onChange?: () => void;
@@ -26,6 +30,7 @@ interface StationFieldProps {
 export function StationField({ choice, onChange }: StationFieldProps): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
   const { formatDistance } = useFormatters();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   const { service, station, query, position } = choice;
 
   if (!station) {
@@ -44,20 +49,22 @@ export function StationField({ choice, onChange }: StationFieldProps): ReactElem
   const distance =
     position &&
     t('station.distance', { distance: formatDistance(getDistanceMeters(position, station)) });
+  const changeButton = (
+    <TextButton
+      label={t('station.change')}
+      aria-label={t('station.changeSpoken')}
+      onPress={() => choice.setIsSheetOpen(true)}
+    />
+  );
   return (
     <Card isPadded={false}>
       <ListRow
         leading={<IconCircle name="map-marker" color={getModeColor(service)} />}
         title={station.name}
         subtitle={upperFirst(joinDetails([distance, service === 'car' && t('car.roundTrip')]))}
-        trailing={
-          <TextButton
-            label={t('station.change')}
-            aria-label={t('station.changeSpoken')}
-            onPress={() => choice.setIsSheetOpen(true)}
-          />
-        }
+        trailing={!isStacked && changeButton}
       />
+      {isStacked && changeButton}
       <StationSheet
         isOpen={choice.isSheetOpen}
         countKind={`${service}s`}
