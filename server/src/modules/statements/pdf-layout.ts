@@ -3,7 +3,7 @@ import tokens from '@vialo/design-tokens/tokens.json' with { type: 'json' };
 import { compact, sumBy, upperFirst } from 'es-toolkit';
 import PDFDocument from 'pdfkit';
 import { getFont, replaceMissingGlyphs, type FontWeight, type PdfDocument } from './pdf-fonts.ts';
-import type { ServiceTotal, StatementDetail } from './schemas.ts';
+import type { ServiceTotal } from './schemas.ts';
 import type { StatementDocument } from './statement-pdf.ts';
 
 interface TextStyle {
