@@ -17,7 +17,7 @@ export const BOOKING_STATES = [
 
 export type MobilityService = (typeof MOBILITY_SERVICES)[number];
 export type BookingState = (typeof BOOKING_STATES)[number];
-export type LegEvent = 'SET_IN_USE' | 'TIME_EXTEND' | 'FINISH';
+type LegEvent = 'SET_IN_USE' | 'TIME_EXTEND' | 'FINISH';
 
 export interface RideLocation extends LatLon {
   /** Empty when the location has no name. */

@@ -1,7 +1,7 @@
 export { fetchOffers, findSelectedOffer, useOffers } from './model/offers';
 export { useBookingHandlers } from './model/useBookingHandlers';
 export { useRideLocations } from './model/useRideLocations';
-export { useStationChoice, type StationChoice } from './model/useStationChoice';
+export { useStationChoice } from './model/useStationChoice';
 export { ActiveRideNotice } from './ui/ActiveRideNotice';
 export { DateTimeSheet } from './ui/DateTimeSheet';
 export { OfferResults } from './ui/OfferResults';

@@ -8,7 +8,7 @@ export interface VehicleStation {
 }
 
 /** A missing `from` is the device's position, and a missing `departAt` is now. */
-export interface RideRequest {
+interface RideRequest {
   from?: JourneyLocation;
   to?: JourneyLocation;
   departAt?: string;
