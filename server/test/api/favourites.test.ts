@@ -108,14 +108,12 @@ it('refuses a ninth place, but still updates a saved one', async () => {
 });
 
 it.each([STOP, LINE])('marks a $kind that has left the timetable', async (favourite) => {
-  await context.database
-    .insert(favourites)
-    .values({
-      ...favourite,
-      refId: 'belrive:removed',
-      userId: traveller.userId,
-      createdAt: clock.now(),
-    });
+  await context.database.insert(favourites).values({
+    ...favourite,
+    refId: 'belrive:removed',
+    userId: traveller.userId,
+    createdAt: clock.now(),
+  });
 
   expect(await listFavourites()).toMatchObject([{ label: favourite.label, isAvailable: false }]);
 });

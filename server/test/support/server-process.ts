@@ -4,8 +4,6 @@ import { createInterface } from 'node:readline';
 
 const SERVER_DIRECTORY = new URL('../..', import.meta.url);
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
-
 /** Starts a server entry point on a free loopback port, and resolves once it listens. */
 export async function spawnServer(
   nodeArguments: string[],

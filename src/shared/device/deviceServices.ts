@@ -25,7 +25,7 @@ export interface NetworkMonitor {
   subscribe(onChange: (isConnected: boolean) => void): () => void;
 }
 
-export interface SharedFile {
+interface SharedFile {
   fileName: string;
   mimeType: string;
   content: string | Uint8Array<ArrayBuffer>;

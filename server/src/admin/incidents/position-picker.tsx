@@ -34,13 +34,11 @@ export function registerPositionSearch(app: ApiInstance, { geocoder, region }: A
     const { data: position } = positionSchema.safeParse(query);
     const choices = position
       ? [describePosition(geocoder, position)]
-      : geocoder
-          .searchLocations(query, region.center)
-          .map((location) => ({
-            value: formatPosition(location),
-            label: location.name,
-            hint: location.locality ?? undefined,
-          }));
+      : geocoder.searchLocations(query, region.center).map((location) => ({
+          value: formatPosition(location),
+          label: location.name,
+          hint: location.locality ?? undefined,
+        }));
     return sendFragment(reply, <SearchResults name="position" type="radio" choices={choices} />);
   });
 }

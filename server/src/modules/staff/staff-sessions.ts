@@ -52,13 +52,11 @@ export async function createStaffSession(
   now: Date,
 ): Promise<string> {
   const token = generateToken();
-  await database
-    .insert(staffSessions)
-    .values({
-      tokenHash: hashToken(token),
-      staffMemberId,
-      expiresAt: addHours(now, SESSION_LIFETIME_HOURS),
-    });
+  await database.insert(staffSessions).values({
+    tokenHash: hashToken(token),
+    staffMemberId,
+    expiresAt: addHours(now, SESSION_LIFETIME_HOURS),
+  });
   return token;
 }
 

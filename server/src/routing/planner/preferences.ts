@@ -1,3 +1,4 @@
+import type { WalkProfile } from '../streets/street-graph.ts';
 import { TRANSIT_MODES, type TransitMode } from '../timetable/timetable.ts';
 
 export const PREFERENCE_MODES = [
@@ -26,8 +27,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   optimize: 'fastest',
   stepFree: false,
 };
-
-export type WalkProfile = 'walk' | 'stepFree';
 
 export function getWalkProfile({ stepFree }: Preferences): WalkProfile {
   return stepFree ? 'stepFree' : 'walk';

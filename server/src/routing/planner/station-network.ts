@@ -1,8 +1,7 @@
 import type { LatLon } from '../geo.ts';
-import type { StreetProfile } from '../streets/street-graph.ts';
+import type { StreetProfile, WalkProfile } from '../streets/street-graph.ts';
 import type { ReachedTarget, StreetRouter } from '../streets/street-router.ts';
 import type { StreetTargets } from '../streets/street-targets.ts';
-import type { WalkProfile } from './preferences.ts';
 
 /** `forward` leaves a point, as from the origin. `reverse` leads to it, as to the destination. */
 export type Direction = 'forward' | 'reverse';
@@ -11,7 +10,7 @@ const MAX_FEEDER_RIDE_SECONDS = 20 * 60;
 const MAX_WALK_TO_STOP_SECONDS = 4 * 60;
 
 /** Travel times that depend only on where the stations are. Each is computed on first use. */
-export interface StationNetwork {
+interface StationNetwork {
   getTargets(profile: StreetProfile): StreetTargets;
   getStationsInBikeRange(stationIndex: number, direction: Direction): ReachedTarget[];
   getStopsInWalkRange(stationIndex: number, profile: WalkProfile): ReachedTarget[];

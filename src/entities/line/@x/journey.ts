@@ -1,4 +1,4 @@
-export { getLineFill, getModeColor, getModeIcon } from '../model/modes';
+export { getLineFill, getModeIcon } from '../model/modes';
 export { useLineLabel } from '../model/useLineLabel';
 export { LineBadge } from '../ui/LineBadge';
 export { getBadgeStyle, getLineStroke } from '../model/lineContrast';
