@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { formatProblem } from '../support/customer.ts';
 import { DEMO_LOCATIONS, listModes, requestJourneys } from '../support/journeys.ts';
 import {
@@ -56,6 +56,16 @@ describe('a journey search', () => {
       priceCents: leg.costCents,
       freeSeats: leg.carpool.seats,
     });
+  });
+
+  it('tells the partner the origin only to about 100 m', async () => {
+    const fetchSpy = vi.spyOn(globalThis, 'fetch');
+    onTestFinished(() => fetchSpy.mockRestore());
+
+    await requestJourneys(app, search);
+
+    const [, { body }] = fetchSpy.mock.calls.find(([url]) => String(url).includes('/planning/'));
+    expect(JSON.parse(body).from.coordinates).toEqual({ lat: 47.028, lng: 2.006 });
   });
 
   it('does not call the partner for a later page', async () => {

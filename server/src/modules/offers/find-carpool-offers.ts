@@ -1,6 +1,7 @@
 import { fromUnixTime } from 'date-fns';
+import { round } from 'es-toolkit';
 import type { PlanningQuery } from '../../gateways/partner-gateway.ts';
-import { getDistanceMeters } from '../../routing/geo.ts';
+import { getDistanceMeters, type LatLon } from '../../routing/geo.ts';
 import type { CarpoolOffer } from '../../routing/planner/itinerary.ts';
 import type { PlanRequest } from '../../routing/planner/plan-request.ts';
 import type { AppContext } from '../context.ts';
@@ -14,13 +15,17 @@ const MIN_DISTANCE_METERS = 2000;
 const STRAIGHT_LINE_METERS_PER_SECOND = 10;
 const ARRIVAL_WINDOW_SECONDS = 60 * 60;
 
-/** The labels stay private: the partner receives only the coordinates of a search. */
+/** A search is not a booking, so the partner learns no address: no label, and about 100 m of precision. */
+function toCoarseLocation({ lat, lon }: LatLon): PlanningQuery['from'] {
+  return { lat: round(lat, 3), lon: round(lon, 3), label: '' };
+}
+
 function getPlanningQuery({ from, to, timeMode, time, now }: CarpoolSearch): PlanningQuery {
   const driveSeconds = Math.round(getDistanceMeters(from, to) / STRAIGHT_LINE_METERS_PER_SECOND);
   const startTime = timeMode === 'depart_at' ? time : time - driveSeconds - ARRIVAL_WINDOW_SECONDS;
   return {
-    from: { lat: from.lat, lon: from.lon, label: '' },
-    to: { lat: to.lat, lon: to.lon, label: '' },
+    from: toCoarseLocation(from),
+    to: toCoarseLocation(to),
     startAt: fromUnixTime(Math.max(startTime, now)),
   };
 }
