@@ -5,4 +5,4 @@ export { useJourneyLayers } from './model/useJourneyLayers';
 export { useJourneyText } from './model/useJourneyText';
 export { JourneyTimeline } from './ui/JourneyTimeline';
 export { LegBar } from './ui/LegBar';
-export { StaleDataNotice } from './ui/StaleDataNotice';
+export { StaleDataNotice, StaleResponseNotice } from './ui/StaleDataNotice';

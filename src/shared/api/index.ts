@@ -5,3 +5,4 @@ export * from './generated/endpoints.schemas';
 export { getPersistOptions, usePollingOptions } from './queryOptions';
 export { RegionContext, useRegion } from './region';
 export { configureApi, httpClient } from './sendRequest';
+export { useIsLiveDataExpired } from './useIsLiveDataExpired';

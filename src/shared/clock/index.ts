@@ -1,4 +1,5 @@
 export { getNow, recordServerTime, useClockStore } from './serverClock';
-export { useDataAgeMs } from './useDataAgeMs';
+export { useClockValue } from './useClockValue';
+export { useDataAgeValue } from './useDataAgeValue';
 export { useIsScreenActive } from './useIsScreenActive';
 export { useNow } from './useNow';

@@ -1,5 +1,6 @@
 export { addAlpha, getContrastRatio, getReadableTextColor } from './color';
 export { FormattersProvider, useFormatters } from './format/FormattersProvider';
+export { useStartOfToday } from './format/useStartOfToday';
 export { triggerHaptic } from './haptics';
 export { foldText, joinDetails, joinSpoken } from './text';
 export {

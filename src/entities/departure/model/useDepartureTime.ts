@@ -1,5 +1,5 @@
 import type { Departure } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 
 interface DepartureTime {
@@ -10,10 +10,11 @@ interface DepartureTime {
 }
 
 export function useDepartureTime({ expectedAt }: Departure): DepartureTime {
-  const now = useNow();
   const { formatDay } = useFormatters();
-  const minutesToGo = Math.max(0, getMinutesUntil(expectedAt, now));
-  if (minutesToGo <= MAX_COUNTDOWN_MINUTES) return { minutesToGo, day: null };
-  const day = formatDay(expectedAt, now);
-  return { minutesToGo: null, day: day === formatDay(now, now) ? null : day };
+  return useClockValue((now) => {
+    const minutesToGo = Math.max(0, getMinutesUntil(expectedAt, now));
+    if (minutesToGo <= MAX_COUNTDOWN_MINUTES) return { minutesToGo, day: null };
+    const day = formatDay(expectedAt, now);
+    return { minutesToGo: null, day: day === formatDay(now, now) ? null : day };
+  });
 }

@@ -1,8 +1,7 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 
-import { useRegion, type Departure } from '@/shared/api';
-import { useDataAgeMs, useNow } from '@/shared/clock';
+import { useIsLiveDataExpired, type Departure } from '@/shared/api';
+import { useClockValue } from '@/shared/clock';
 import { getEpochMs } from '@/shared/lib';
 
 /** One polling interval: the next response tells whether the vehicle has left or is later still. */
@@ -16,15 +15,15 @@ export function useUpcomingDepartures(
   departures: Departure[] | undefined,
   dataUpdatedAt: number,
 ): Departure[] {
-  const now = useNow();
-  const maxAgeMs = useRegion().limits.liveDataMaxAgeMin * millisecondsInMinute;
-  const isExpired = useDataAgeMs(dataUpdatedAt) > maxAgeMs;
+  const isExpired = useIsLiveDataExpired(dataUpdatedAt);
   const currentDepartures = useMemo(
     () => (departures && isExpired ? removeLiveData(departures) : (departures ?? [])),
     [departures, isExpired],
   );
-  return currentDepartures.filter(
-    ({ expectedAt }) => getEpochMs(expectedAt) + DEPARTED_GRACE_MS >= now.getTime(),
+  return useClockValue((now) =>
+    currentDepartures.filter(
+      ({ expectedAt }) => getEpochMs(expectedAt) + DEPARTED_GRACE_MS >= now.getTime(),
+    ),
   );
 }
 

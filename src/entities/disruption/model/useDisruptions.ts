@@ -8,7 +8,7 @@ import {
   type Disruption,
   type DisruptionList,
 } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { useLanguage } from '@/shared/i18n';
 
 import { selectDisruptions, type DisruptionTarget } from './selectDisruptions';
@@ -23,9 +23,10 @@ export function useDisruptions(): UseQueryResult<DisruptionList> {
 
 export function useTargetDisruptions(target: DisruptionTarget, lookaheadHours = 0): Disruption[] {
   const { data } = useDisruptions();
-  const now = useNow(30_000);
-  return selectDisruptions(data?.disruptions ?? [], target, {
-    startAt: now,
-    endAt: addHours(now, lookaheadHours),
-  });
+  return useClockValue((now) =>
+    selectDisruptions(data?.disruptions ?? [], target, {
+      startAt: now,
+      endAt: addHours(now, lookaheadHours),
+    }),
+  );
 }

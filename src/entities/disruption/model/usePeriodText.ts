@@ -2,16 +2,15 @@ import { isAfter } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import type { Disruption } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 
 /** Returns the next boundary of the disruption's period, such as "Until 18:00". */
 export function usePeriodText({ startAt, endAt }: Disruption): string {
   const { t } = useTranslation('account');
   const { formatDate, formatTime } = useFormatters();
-  const now = useNow(30_000);
 
-  function formatBoundary(boundary: 'from' | 'until', instant: string): string {
+  function formatBoundary(boundary: 'from' | 'until', instant: string, now: Date): string {
     const date = formatDate(instant);
     const time = formatTime(instant);
     return date === formatDate(now)
@@ -19,6 +18,8 @@ export function usePeriodText({ startAt, endAt }: Disruption): string {
       : t(`disruption.${boundary}Date`, { date, time });
   }
 
-  if (startAt && isAfter(startAt, now)) return formatBoundary('from', startAt);
-  return endAt ? formatBoundary('until', endAt) : t('disruption.openEnded');
+  return useClockValue((now) => {
+    if (startAt && isAfter(startAt, now)) return formatBoundary('from', startAt, now);
+    return endAt ? formatBoundary('until', endAt, now) : t('disruption.openEnded');
+  });
 }

@@ -2,13 +2,14 @@ import { millisecondsToMinutes } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDataAgeValue } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { Notice } from '@/shared/ui';
 
-export function StaleDataNotice({ ageMs }: { ageMs: number }): ReactElement {
+export function StaleDataNotice({ ageMinutes }: { ageMinutes: number }): ReactElement {
   const { t } = useTranslation('plan');
   const { formatDuration } = useFormatters();
-  const age = formatDuration(Math.max(1, millisecondsToMinutes(ageMs)));
+  const age = formatDuration(Math.max(1, ageMinutes));
   return (
     <Notice
       tone="warning"
@@ -17,4 +18,9 @@ export function StaleDataNotice({ ageMs }: { ageMs: number }): ReactElement {
       message={t('journey.staleMessage')}
     />
   );
+}
+
+export function StaleResponseNotice({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactElement {
+  const ageMinutes = useDataAgeValue(dataUpdatedAt, millisecondsToMinutes);
+  return <StaleDataNotice ageMinutes={ageMinutes} />;
 }

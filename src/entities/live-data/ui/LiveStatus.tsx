@@ -10,7 +10,7 @@ import { useLastUpdatedText } from '../model/useLastUpdatedText';
 
 export function LiveStatus({ updatedAt }: { updatedAt: string | number }): ReactElement {
   const { t } = useTranslation('live');
-  const lastUpdatedText = useLastUpdatedText({ isOffline: useIsOffline() })(updatedAt);
+  const lastUpdatedText = useLastUpdatedText(updatedAt, { isOffline: useIsOffline() });
   return (
     <View className="flex-row items-center gap-1">
       {lastUpdatedText ? <Icon name="history" size={14} color="warning" /> : <LiveIcon />}

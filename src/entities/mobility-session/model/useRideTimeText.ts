@@ -1,5 +1,4 @@
-import { useNow } from '@/shared/clock';
-import { useFormatters } from '@/shared/lib';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 
 type Instant = Date | string | number;
 
@@ -8,17 +7,17 @@ interface RideTimeText {
   formatInlineDay: (instant: Instant) => string;
   /** "today 14:00". */
   formatInlineDateTime: (instant: Instant) => string;
-  /** Omits the day when it is that of `reference`, which defaults to now. */
+  /** Omits the day when it is that of `reference`, which defaults to today. */
   formatShortDateTime: (instant: Instant, reference?: Instant) => string;
 }
 
 /** Formats times for the middle of a sentence. */
 export function useRideTimeText(): RideTimeText {
   const { formatDate, formatDay, formatTime, getDayOffset } = useFormatters();
-  const now = useNow();
+  const today = useStartOfToday();
 
   function formatInlineDay(instant: Instant): string {
-    const day = formatDay(instant, now);
+    const day = formatDay(instant, today);
     return day === formatDate(instant) ? day : day.toLowerCase();
   }
 
@@ -29,7 +28,7 @@ export function useRideTimeText(): RideTimeText {
   return {
     formatInlineDay,
     formatInlineDateTime,
-    formatShortDateTime: (instant, reference = now) =>
+    formatShortDateTime: (instant, reference = today) =>
       getDayOffset(instant, reference) === 0 ? formatTime(instant) : formatInlineDateTime(instant),
   };
 }

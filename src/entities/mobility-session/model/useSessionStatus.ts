@@ -2,7 +2,7 @@ import { differenceInMinutes } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { useRegion, type MobilitySession } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 
 import { getPickupEtaMin } from './sessionState';
@@ -23,11 +23,10 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
   const { formatInlineDateTime, formatShortDateTime } = useRideTimeText();
   const { getVehicleName } = useVehicleText();
   const { liveDataMaxAgeMin } = useRegion().limits;
-  const now = useNow();
   const { service, state, from, to, startAt, endAt } = session;
   const bookingTitle = joinDetails([t(`ui:mode.${service}`), formatInlineDateTime(startAt)]);
 
-  function getBikeStatus(): SessionStatus {
+  function getBikeStatus(now: Date): SessionStatus {
     if (state !== 'in_progress') return { title: t('bike.unlocking'), subtitle: from.label };
     const durationMin = Math.max(1, differenceInMinutes(now, startAt));
     return {
@@ -59,7 +58,7 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
     };
   }
 
-  function getPickupTitles(): Omit<SessionStatus, 'subtitle'> {
+  function getPickupTitles(now: Date): Omit<SessionStatus, 'subtitle'> {
     if (state === 'requested') return { title: t('taxi.searching') };
     const etaMin = getPickupEtaMin(session, now, liveDataMaxAgeMin);
     if (!etaMin) return { title: t(etaMin === null ? 'taxi.onTheWay' : 'taxi.arriving') };
@@ -69,25 +68,27 @@ export function useSessionStatus(session: MobilitySession): SessionStatus {
     };
   }
 
-  if (state === 'completed') {
+  return useClockValue((now) => {
+    if (state === 'completed') {
+      return {
+        title: bookingTitle,
+        subtitle: t(session.isUnderReview ? 'summary.underReview' : 'summary.pricePending'),
+      };
+    }
+    if (service === 'bike') return getBikeStatus(now);
+    if (service === 'taxi' && state !== 'in_progress') {
+      return {
+        ...getPickupTitles(now),
+        subtitle: from.label && t('taxi.waitAt', { address: from.label }),
+      };
+    }
+    if (state === 'requested')
+      return { title: bookingTitle, subtitle: t('session.awaitingConfirmation') };
+    if (service === 'car') return getCarStatus();
+    if (state === 'in_progress') return getOnBoardStatus();
     return {
       title: bookingTitle,
-      subtitle: t(session.isUnderReview ? 'summary.underReview' : 'summary.pricePending'),
+      subtitle: from.label && t('carpool.meetAt', { address: from.label }),
     };
-  }
-  if (service === 'bike') return getBikeStatus();
-  if (service === 'taxi' && state !== 'in_progress') {
-    return {
-      ...getPickupTitles(),
-      subtitle: from.label && t('taxi.waitAt', { address: from.label }),
-    };
-  }
-  if (state === 'requested')
-    return { title: bookingTitle, subtitle: t('session.awaitingConfirmation') };
-  if (service === 'car') return getCarStatus();
-  if (state === 'in_progress') return getOnBoardStatus();
-  return {
-    title: bookingTitle,
-    subtitle: from.label && t('carpool.meetAt', { address: from.label }),
-  };
+  });
 }

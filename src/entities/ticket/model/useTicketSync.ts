@@ -5,7 +5,6 @@ import { useEffect, useState } from 'react';
 import { invalidateBilling } from '@/entities/billing/@x/ticket';
 import { getGetWalletQueryKey, releaseTickets, useIsOffline } from '@/shared/api';
 import { useIsSignedIn, useSignOutHandler } from '@/shared/auth';
-import { useNow } from '@/shared/clock';
 import { useDeviceServices } from '@/shared/device';
 
 import { clearLocalRecords, loadLocalRecords } from './localRecords';
@@ -50,7 +49,7 @@ export function useTicketSync(): void {
   const [isReleased, setIsReleased] = useState(false);
   // Fetching the Wallet after the release would bind the tickets to this device again.
   const { data: wallet } = useWalletQuery({ subscribed: !isReleased });
-  useLocalTickets(wallet, useNow());
+  useLocalTickets(wallet);
   useValidationUploads();
 
   useEffect(() => {

@@ -12,7 +12,7 @@ interface TicketText {
   /** "1 hour" or "30 days". */
   formatValidity: (product: Product) => string;
   /** The time, with its date unless it is on the day of `now`. */
-  formatInstant: (instant: string | number, now: Date) => string;
+  formatInstant: (instant: string | number, now: Date | number) => string;
 }
 
 export function useTicketText(): TicketText {

@@ -1,8 +1,8 @@
 import { captureException } from '@sentry/react-native';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
-import { useIsScreenActive, useNow } from '@/shared/clock';
+import { useClockValue, useIsScreenActive } from '@/shared/clock';
 
 import { expiryStore, recordExpiries, validationStore } from './localRecords';
 import { applyLocalState, type WalletTicket } from './ticketState';
@@ -11,15 +11,15 @@ import { useWalletQuery, type CachedWallet } from './walletQuery';
 /** Applies the local state to `wallet`, and records each expiry that this makes visible. */
 export function useLocalTickets(
   wallet: CachedWallet | undefined,
-  now: Date,
+  tickIntervalMs?: number,
 ): WalletTicket[] | undefined {
   const validations = validationStore.useRecords();
   const expiries = expiryStore.useRecords();
-  const tickets = useMemo(() => {
+  const tickets = useClockValue((now) => {
     if (!validations.isLoaded || !expiries.isLoaded) return undefined;
     const localState = { validations: validations.records, expiries: expiries.records };
     return wallet?.tickets.map((ticket) => applyLocalState(ticket, localState, now));
-  }, [expiries, now, validations, wallet]);
+  }, tickIntervalMs);
 
   useEffect(() => {
     if (tickets) recordExpiries(tickets).catch(captureException);
@@ -33,17 +33,23 @@ export interface WalletState {
   tickets: WalletTicket[] | undefined;
 }
 
-export function useWallet(now: Date, pollingIntervalMs?: number): WalletState {
+interface WalletOptions {
+  pollingIntervalMs?: number;
+  /** The interval at which tickets are checked for expiry. */
+  tickIntervalMs?: number;
+}
+
+export function useWallet({ pollingIntervalMs, tickIntervalMs }: WalletOptions = {}): WalletState {
   const query = useWalletQuery({
     subscribed: useIsScreenActive(),
     refetchInterval: pollingIntervalMs,
   });
-  return { query, tickets: useLocalTickets(query.data, now) };
+  return { query, tickets: useLocalTickets(query.data, tickIntervalMs) };
 }
 
 /** Returns the active and unused tickets that this device holds. */
 export function useUsableTickets(): WalletTicket[] {
-  const { query, tickets = [] } = useWallet(useNow());
+  const { query, tickets = [] } = useWallet();
   if (query.data?.isOnOtherDevice) return [];
   return tickets.filter(({ state }) => state === 'active' || state === 'unused');
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLastUpdatedText } from '@/entities/live-data/@x/vehicle-station';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { getDistanceMeters, type MapPoint } from '@/shared/map';
-import { ErrorState, ListSkeleton, ModalSheet, RadioRow } from '@/shared/ui';
+import { ErrorState, ListSkeleton, ModalSheet } from '@/shared/ui';
 
-import { useCountText, type CountKind } from '../model/useCountText';
+import type { CountKind } from '../model/useCountText';
 import type { LiveStation, StationQuery } from '../model/useVehicleStations';
+import { StationOption } from './StationOption';
 
 /** A bike is taken or returned close by, but a car can be booked across town. */
 const MAX_ROW_COUNTS: Record<CountKind, number> = { bikes: 8, docks: 8, cars: 60 };
@@ -34,27 +33,14 @@ export function StationSheet({
   onClose,
 }: StationSheetProps): ReactElement {
   const { t } = useTranslation('mobility');
-  const { formatDistance, formatSpokenDistance } = useFormatters();
-  const getCountText = useCountText(countKind);
-  const getLastUpdatedText = useLastUpdatedText();
 
   function renderStation(station: LiveStation): ReactElement {
-    const details = [getCountText(station), getLastUpdatedText(station.updatedAt)];
-    const distanceMeters = position && getDistanceMeters(position, station);
     return (
-      <RadioRow
+      <StationOption
         key={station.id}
-        isInset={false}
-        title={station.name}
-        subtitle={joinDetails([
-          distanceMeters !== null && formatDistance(distanceMeters),
-          ...details,
-        ])}
-        aria-label={joinSpoken([
-          station.name,
-          distanceMeters !== null && formatSpokenDistance(distanceMeters),
-          ...details,
-        ])}
+        station={station}
+        countKind={countKind}
+        distanceMeters={position && getDistanceMeters(position, station)}
         isSelected={station.id === selectedId}
         onPress={() => {
           onSelect(station);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useLegBookingAction } from '@/entities/mobility-session';
 import { findTicketForLeg, useUsableTickets, type WalletTicket } from '@/entities/ticket';
 import type { Leg } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, joinDetails, useFormatters } from '@/shared/lib';
 import { useAppNavigation, useOpenTab } from '@/shared/navigation';
 import type { Action } from '@/shared/ui';
@@ -13,13 +13,17 @@ const VALIDATION_LEAD_MINUTES = 15;
 
 export type LegAction = { ticket: WalletTicket } | Action;
 
-/** Returns a function that gives what the traveller must do to take a leg, if anything. */
-export function useLegAction(): (leg: Leg) => LegAction | null {
+/** Returns a function that gives what the traveller must do to take one of `legs`, if anything. */
+export function useLegAction(legs: Leg[]): (leg: Leg) => LegAction | null {
   const { t } = useTranslation('plan');
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const now = useNow();
+  const imminentStartTimes = useClockValue((now) =>
+    legs
+      .map(({ startAt }) => startAt)
+      .filter((startAt) => getMinutesUntil(startAt, now) <= VALIDATION_LEAD_MINUTES),
+  );
   const tickets = useUsableTickets();
   const getBookingAction = useLegBookingAction();
 
@@ -37,8 +41,7 @@ export function useLegAction(): (leg: Leg) => LegAction | null {
     if (leg.bookable !== 'ticket') return getBookingAction(leg);
     const ticket = findTicketForLeg(tickets, leg);
     if (!ticket) return getPurchaseAction(leg);
-    if (ticket.state === 'active' || getMinutesUntil(leg.startAt, now) <= VALIDATION_LEAD_MINUTES)
-      return { ticket };
+    if (ticket.state === 'active' || imminentStartTimes.includes(leg.startAt)) return { ticket };
     return {
       icon: 'wallet-outline',
       label: t('ticket.inWallet'),

@@ -1,5 +1,4 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
 import { useEffect } from 'react';
 
 import { useAccount } from '@/entities/account';
@@ -8,27 +7,24 @@ import {
   getListFavouriteCardsQueryKey,
   getPersistOptions,
   listFavouriteCards,
+  useIsLiveDataExpired,
   useIsOffline,
   usePollingOptions,
-  useRegion,
   type FavouriteCard,
 } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
-import { useDataAgeMs } from '@/shared/clock';
 
 export interface FavouriteCards {
   findCard: (favouriteId: string) => FavouriteCard | undefined;
   /** False while offline and when the last response is too old to be presented as live. */
   isLive: boolean;
-  /** Null before the first response. */
-  ageMs: number | null;
+  hasData: boolean;
   isFetching: boolean;
   updatedAt: number;
 }
 
 /** Polls the next departures and journeys of all favourites with one request. */
 export function useFavouriteCards(hasFavourites: boolean): FavouriteCards {
-  const { limits } = useRegion();
   const { position } = useRegionPosition();
   const { data: account } = useAccount();
   const isOffline = useIsOffline();
@@ -55,12 +51,11 @@ export function useFavouriteCards(hasFavourites: boolean): FavouriteCards {
     if (needsRefetch) void refetch();
   }, [needsRefetch, refetch]);
 
-  const ageMs = useDataAgeMs(dataUpdatedAt);
-  const isLive = !isOffline && ageMs <= minutesToMilliseconds(limits.liveDataMaxAgeMin);
+  const isLive = !useIsLiveDataExpired(dataUpdatedAt) && !isOffline;
 
   function findCard(favouriteId: string): FavouriteCard | undefined {
     return data?.cards.find((card) => card.favouriteId === favouriteId);
   }
 
-  return { findCard, isLive, ageMs: data ? ageMs : null, isFetching, updatedAt: dataUpdatedAt };
+  return { findCard, isLive, hasData: data !== undefined, isFetching, updatedAt: dataUpdatedAt };
 }

@@ -7,6 +7,7 @@ import { SessionExpiredNotice } from '@/entities/account';
 import { findFavourite, getShortcut, SHORTCUTS, useFavourites } from '@/entities/favourite';
 import { getErrorMessage } from '@/shared/api';
 import { useAccountId } from '@/shared/auth';
+import { useDataAgeValue } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { useAppNavigation, useOpenTab } from '@/shared/navigation';
 import {
@@ -24,15 +25,16 @@ import { useFavouriteCards } from '../model/useFavouriteCards';
 import { LiveFavouriteCard } from './LiveFavouriteCard';
 import { ShortcutTile } from './ShortcutTile';
 
-function DataAge({ ageMs }: { ageMs: number }): ReactElement {
+function DataAge({ dataUpdatedAt }: { dataUpdatedAt: number }): ReactElement {
   const { t } = useTranslation('account');
   const { formatDuration } = useFormatters();
+  const ageMinutes = useDataAgeValue(dataUpdatedAt, millisecondsToMinutes);
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon name="history" size={16} color="warning" />
       <Text variant="caption" color="warning" className="flex-1">
         {t('favourites.updatedAgo', {
-          age: formatDuration(Math.max(1, millisecondsToMinutes(ageMs))),
+          age: formatDuration(Math.max(1, ageMinutes)),
         })}
       </Text>
     </View>
@@ -83,7 +85,7 @@ export function FavouritesSection(): ReactElement {
     if (listedFavourites.length === 0) return <FirstFavouritePrompt />;
     return (
       <>
-        {!cards.isLive && cards.ageMs !== null && <DataAge ageMs={cards.ageMs} />}
+        {!cards.isLive && cards.hasData && <DataAge dataUpdatedAt={cards.updatedAt} />}
         {listedFavourites.map((favourite) => (
           <LiveFavouriteCard key={favourite.id} favourite={favourite} cards={cards} />
         ))}

@@ -5,8 +5,7 @@ import { Pressable, View } from 'react-native';
 import { isRide, LegBar, useJourneyText } from '@/entities/journey';
 import { useLineLabel } from '@/entities/line';
 import type { Journey } from '@/shared/api';
-import { useNow } from '@/shared/clock';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
 export function JourneyOption({
@@ -27,8 +26,9 @@ export function JourneyOption({
   } = useFormatters();
   const { formatTimeRange } = useJourneyText();
   const getLineLabel = useLineLabel();
-  const now = useNow();
-  const day = formatDate(journey.departAt) !== formatDate(now) && formatDay(journey.departAt, now);
+  const today = useStartOfToday();
+  const day =
+    formatDate(journey.departAt) !== formatDate(today) && formatDay(journey.departAt, today);
   // A direct journey can start at any time, so its mode says more than the time of the search.
   const directLabel = journey.directMode && getLineLabel(journey.directMode);
   const spokenLabel = joinSpoken([

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { DepartureRow, useUpcomingDepartures } from '@/entities/departure';
 import type { Favourite, Journey } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { useAppNavigation } from '@/shared/navigation';
 import { Card, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
 
@@ -47,12 +47,13 @@ function EmptyCardBody({ favourite, cards }: LiveFavouriteCardProps): ReactEleme
 export function LiveFavouriteCard({ favourite, cards }: LiveFavouriteCardProps): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
-  const now = useNow();
   const card = cards.findCard(favourite.id);
   // An update time of 0 expires the live data, so offline rows show the schedule.
   const departures = useUpcomingDepartures(card?.departures, cards.isLive ? cards.updatedAt : 0);
-  const journeys = (card?.journeys ?? []).filter(
-    ({ departAt, directMode }) => directMode !== null || differenceInMinutes(now, departAt) < 1,
+  const journeys = useClockValue((now) =>
+    (card?.journeys ?? []).filter(
+      ({ departAt, directMode }) => directMode !== null || differenceInMinutes(now, departAt) < 1,
+    ),
   );
 
   function openJourney(journey: Journey): void {

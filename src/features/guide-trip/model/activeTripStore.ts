@@ -1,3 +1,4 @@
+import { minutesToMilliseconds } from 'date-fns';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -72,7 +73,8 @@ export function advanceTrip(fix: PositionFix | null, limits: Region['limits']): 
   updateTrip((trip, nowMs) => {
     if (nowMs > getExpectedArrivalMs(trip.journey, trip.progress) + EXPIRY_AFTER_ARRIVAL_MS)
       return null;
-    const journey = expireLiveData(trip.journey, nowMs - trip.refreshedAtMs, limits);
+    const isExpired = nowMs - trip.refreshedAtMs > minutesToMilliseconds(limits.liveDataMaxAgeMin);
+    const journey = isExpired ? expireLiveData(trip.journey) : trip.journey;
     const progress = advanceProgress(journey.legs, trip.progress, nowMs, fix);
     return {
       ...trip,

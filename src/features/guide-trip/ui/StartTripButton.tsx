@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Journey } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { triggerHaptic } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ConfirmDialog } from '@/shared/ui';
@@ -12,15 +12,19 @@ import { startTrip, useActiveTrip } from '../model/activeTripStore';
 
 interface StartTripButtonProps {
   journey: Journey;
-  /** The age of the journey's live times. */
-  ageMs: number;
+  /** The device time at which the journey's live times were received. */
+  dataUpdatedAt: number;
   variant: 'primary' | 'secondary';
 }
 
-export function StartTripButton({ journey, ageMs, variant }: StartTripButtonProps): ReactElement {
+export function StartTripButton({
+  journey,
+  dataUpdatedAt,
+  variant,
+}: StartTripButtonProps): ReactElement {
   const { t } = useTranslation('guidance');
   const navigation = useAppNavigation();
-  const now = useNow();
+  const hasEnded = useClockValue((now) => isAfter(now, journey.arriveAt));
   const trip = useActiveTrip();
   const [isConfirming, setIsConfirming] = useState(false);
   const unfinishedJourney = trip?.journey.legs[trip.progress.legIndex] && trip.journey;
@@ -29,7 +33,7 @@ export function StartTripButton({ journey, ageMs, variant }: StartTripButtonProp
   function startGuidance(): void {
     setIsConfirming(false);
     triggerHaptic('success');
-    startTrip(journey, { ageMs });
+    startTrip(journey, { ageMs: Math.max(0, Date.now() - dataUpdatedAt) });
     navigation.navigate('TripGuidance');
   }
 
@@ -46,7 +50,7 @@ export function StartTripButton({ journey, ageMs, variant }: StartTripButtonProp
         icon="navigation"
         variant={variant}
         size="small"
-        isDisabled={!isCurrentTrip && isAfter(now, journey.arriveAt)}
+        isDisabled={!isCurrentTrip && hasEnded}
         onPress={handlePress}
       />
       <ConfirmDialog

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '@/shared/clock';
-import { useFormatters } from '@/shared/lib';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 import type { TravelTime } from '@/shared/navigation';
 import { Chip } from '@/shared/ui';
 
@@ -17,11 +16,11 @@ interface TimeChipProps {
 export function TimeChip({ time, onChange }: TimeChipProps): ReactElement {
   const { t } = useTranslation('plan');
   const { formatTime, formatDate, getDayOffset } = useFormatters();
-  const now = useNow();
+  const today = useStartOfToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function formatTravelTime({ timeMode, dateTime }: TravelTime): string {
-    const day = getDayOffset(dateTime, now) === 0 ? 'today' : 'otherDay';
+    const day = getDayOffset(dateTime, today) === 0 ? 'today' : 'otherDay';
     return t(`time.${day}.${timeMode}`, { date: formatDate(dateTime), time: formatTime(dateTime) });
   }
 

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { SeverityBadge } from '@/entities/disruption';
 import { LineBadge, useLineLabel } from '@/entities/line';
 import type { Disruption } from '@/shared/api';
-import { useNow } from '@/shared/clock';
-import { useFormatters } from '@/shared/lib';
+import { useClockValue } from '@/shared/clock';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { Badge, Card, Icon, ListCard, ListRow, SectionHeader, Text } from '@/shared/ui';
 
@@ -57,9 +57,9 @@ function AffectedStops({ stops }: Pick<Disruption, 'stops'>): ReactElement {
 export function DisruptionContent({ disruption }: { disruption: Disruption }): ReactElement {
   const { t } = useTranslation('account');
   const { formatDayAndTime } = useFormatters();
-  const now = useNow();
+  const today = useStartOfToday();
   const { body, endAt, lines, severity, startAt, stops, title } = disruption;
-  const hasEnded = endAt !== null && !isAfter(endAt, now);
+  const hasEnded = useClockValue((now) => endAt !== null && !isAfter(endAt, now));
 
   return (
     <>
@@ -83,13 +83,13 @@ export function DisruptionContent({ disruption }: { disruption: Disruption }): R
           <ListRow
             leading={<Icon name="clock-start" size={22} />}
             title={t('disruption.start')}
-            value={formatDayAndTime(startAt, now)}
+            value={formatDayAndTime(startAt, today)}
           />
         )}
         <ListRow
           leading={<Icon name="clock-end" size={22} />}
           title={t(hasEnded ? 'disruption.end' : 'disruption.expectedEnd')}
-          value={endAt ? formatDayAndTime(endAt, now) : t('disruption.openEnded')}
+          value={endAt ? formatDayAndTime(endAt, today) : t('disruption.openEnded')}
         />
       </ListCard>
       {lines.length > 0 && <AffectedLines lines={lines} />}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/shared/api';
-import { getNow, useNow } from '@/shared/clock';
+import { getNow, useClockValue } from '@/shared/clock';
 import { formatTimer } from '@/shared/lib';
 import { showToast, Text, TextButton } from '@/shared/ui';
 
@@ -20,9 +20,11 @@ export function ResendButton({
 }): ReactElement {
   const { t } = useTranslation('account');
   const sendCode = useSendCode();
-  const now = useNow(1_000);
-  const [sentAt, setSentAt] = useState(now);
-  const remainingSeconds = RESEND_DELAY_SECONDS - differenceInSeconds(now, sentAt);
+  const [sentAt, setSentAt] = useState(getNow);
+  const remainingSeconds = useClockValue(
+    (now) => Math.max(0, RESEND_DELAY_SECONDS - differenceInSeconds(now, sentAt)),
+    1_000,
+  );
 
   function resendCode(): void {
     sendCode.mutate(email, {

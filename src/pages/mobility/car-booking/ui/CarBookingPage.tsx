@@ -12,7 +12,7 @@ import {
 } from '@/features/book-ride';
 import { PaymentChoice, useCheckout } from '@/features/checkout';
 import { useRegion, type Offer } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { getNow, useClockValue } from '@/shared/clock';
 import type { ScreenProps } from '@/shared/navigation';
 import { NavigationHeader, Screen } from '@/shared/ui';
 
@@ -26,14 +26,13 @@ export function CarBookingPage({
 }: ScreenProps<'CarBooking'>): ReactElement {
   const { t } = useTranslation('mobility');
   const { limits } = useRegion();
-  const now = useNow();
   const checkout = useCheckout('createSession', useBookingHandlers());
   const stationChoice = useStationChoice('car', params.station);
-  const [period, setPeriod] = useState(() => getInitialPeriod(params, now, limits));
+  const [period, setPeriod] = useState(() => getInitialPeriod(params, getNow(), limits));
   const [selectedId, setSelectedId] = useState<string>();
 
   const { station } = stationChoice;
-  const periodError = findPeriodError(period, now, limits);
+  const periodError = useClockValue((now) => findPeriodError(period, now, limits));
   // The server quotes no invalid duration, so the list shows the cars for the suggested one.
   const { startAt, endAt } = clampDuration(period, limits);
   const query = useOffers(

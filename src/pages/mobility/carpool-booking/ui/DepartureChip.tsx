@@ -1,8 +1,9 @@
+import { isAfter } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeSheet } from '@/features/book-ride';
-import { useNow } from '@/shared/clock';
+import { getNow, useClockValue } from '@/shared/clock';
 import { joinSpoken, useFormatters } from '@/shared/lib';
 import { Chip } from '@/shared/ui';
 
@@ -15,10 +16,10 @@ interface DepartureChipProps {
 export function DepartureChip({ departAt, onChange }: DepartureChipProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatDayAndTime } = useFormatters();
-  const now = useNow();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const time = new Date(departAt ?? now);
-  const label = time > now ? formatDayAndTime(time, now) : t('carpool.now');
+  const label = useClockValue((now) =>
+    departAt && isAfter(departAt, now) ? formatDayAndTime(departAt, now) : t('carpool.now'),
+  );
 
   return (
     <>
@@ -31,7 +32,7 @@ export function DepartureChip({ departAt, onChange }: DepartureChipProps): React
       {isSheetOpen && (
         <DateTimeSheet
           title={t('carpool.departure')}
-          initialValue={time}
+          initialValue={new Date(departAt ?? getNow())}
           onApply={(value) => onChange(value.toISOString())}
           onClose={() => setIsSheetOpen(false)}
         />

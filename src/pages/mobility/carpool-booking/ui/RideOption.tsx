@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { RideStops, useRideTimeText, useVehicleText } from '@/entities/mobility-session';
 import type { Offer } from '@/shared/api';
-import { useNow } from '@/shared/clock';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { getDistanceMeters, type MapPoint } from '@/shared/map';
 import { Badge, Card, IconCircle, Text } from '@/shared/ui';
 
@@ -22,7 +21,7 @@ export function RideOption({ offer, origin, isSelected, onSelect }: RideOptionPr
   const { formatDay, formatDistance, formatMoney } = useFormatters();
   const { formatInlineDateTime } = useRideTimeText();
   const { getVehicleName } = useVehicleText();
-  const now = useNow();
+  const today = useStartOfToday();
   const { isAvailable, freeSeats, from, startAt } = offer;
   const driverName = offer.vehicle?.driverName;
   const price = formatMoney(offer.priceCents);
@@ -63,7 +62,7 @@ export function RideOption({ offer, origin, isSelected, onSelect }: RideOptionPr
         <RideStops ride={offer} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <Text variant="caption" color="text-secondary" className="shrink">
-            {joinDetails([formatDay(startAt, now), t('carpool.meetingDistance', { distance })])}
+            {joinDetails([formatDay(startAt, today), t('carpool.meetingDistance', { distance })])}
           </Text>
           <Badge label={seats} tone={isAvailable ? 'success' : 'neutral'} />
         </View>

@@ -48,7 +48,6 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { position } = useRegionPosition({ isWatching: true });
   const getCountText = useCountText('docks');
-  const getLastUpdatedText = useLastUpdatedText();
   const riderPoint = position ?? session.from;
   const query = useVehicleStations('bike_station', session.from, riderPoint);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -58,6 +57,7 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
   const returnStation =
     stations.find(({ id }) => id === selectedId) ??
     stations.find((station) => getFreeDockCount(station) !== 0);
+  const lastUpdatedText = useLastUpdatedText(returnStation?.updatedAt);
 
   function toPin(station: BikeStation): MapPin {
     const { id, lat, lon, name } = station;
@@ -94,10 +94,7 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
               ? joinDetails([returnStation.name, getCountText(returnStation)])
               : t('station.title.docks')
           }
-          subtitle={joinDetails([
-            t('bike.dockHint'),
-            returnStation && getLastUpdatedText(returnStation.updatedAt),
-          ])}
+          subtitle={joinDetails([t('bike.dockHint'), lastUpdatedText])}
           hasChevron
           onPress={() => setIsListOpen(true)}
         />

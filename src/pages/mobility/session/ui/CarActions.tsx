@@ -11,7 +11,7 @@ import {
   useIsOffline,
   type MobilitySession,
 } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { Button, ConfirmDialog, FieldError, showToast } from '@/shared/ui';
 
 import { useSessionAction } from '../model/useSessionAction';
@@ -21,7 +21,7 @@ import { ExtensionSheet } from './ExtensionSheet';
 function PickUpButton({ session: { id, startAt } }: { session: MobilitySession }): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatShortDateTime } = useRideTimeText();
-  const isEarly = isBefore(useNow(1000), startAt);
+  const isEarly = useClockValue((now) => isBefore(now, startAt), 1000);
   const pickup = useSessionAction(id, async () => {
     const session = await pickUpCar(id);
     if (session.state === 'in_progress') showToast({ tone: 'success', message: t('car.opened') });

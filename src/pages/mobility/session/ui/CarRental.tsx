@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getRideMap, RideScreen, useRideTimeText } from '@/entities/mobility-session';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { joinDetails, useFormatters } from '@/shared/lib';
 import { Divider, Notice } from '@/shared/ui';
 
@@ -15,15 +15,15 @@ export function CarRental({ session, notices }: ActiveRideProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatTime } = useFormatters();
   const { formatInlineDay, formatShortDateTime } = useRideTimeText();
-  const now = useNow();
   const { state, from, startAt, endAt } = session;
   const isInUse = state === 'in_progress';
-  const isOverdue = isInUse && endAt !== null && isBefore(endAt, now);
+  const isOverdue = useClockValue((now) => isInUse && endAt !== null && isBefore(endAt, now));
+  const isEarly = useClockValue((now) => isBefore(now, startAt));
 
   function getTitle(): string {
     if (state === 'requested') return t('session.awaitingConfirmation');
     if (isInUse && endAt) return t('car.returnBy', { time: formatShortDateTime(endAt) });
-    return t(isBefore(now, startAt) ? 'car.confirmed' : 'car.ready');
+    return t(isEarly ? 'car.confirmed' : 'car.ready');
   }
 
   function renderTime(label: string, time: string): ReactElement {

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import { ModeCircle } from '@/entities/line';
 import { BOOKING_ROUTE_NAMES, RideStops, useVehicleText } from '@/entities/mobility-session';
 import type { MobilitySession } from '@/shared/api';
-import { useNow } from '@/shared/clock';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, useFormatters, useStartOfToday } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { ActionBar, Button, Icon, ListCard, ListRow, NavigationHeader, Screen } from '@/shared/ui';
 
@@ -18,7 +17,7 @@ function RideDetails({ session }: { session: MobilitySession }): ReactElement {
   const { formatDay, formatDistance, formatDuration } = useFormatters();
   const { getVehicleName } = useVehicleText();
   const { service, state, from, to, startAt, endAt, distanceMeters } = session;
-  const day = formatDay(startAt, useNow());
+  const day = formatDay(startAt, useStartOfToday());
   const isCompleted = state === 'completed';
   const durationMin = Math.max(
     1,

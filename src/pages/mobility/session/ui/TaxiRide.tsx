@@ -10,7 +10,7 @@ import {
   useSessionStatus,
 } from '@/entities/mobility-session';
 import { useRegion, type SessionState } from '@/shared/api';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { getBounds } from '@/shared/map';
 import { Divider, ListRow, SegmentedProgress, Spinner, Text } from '@/shared/ui';
@@ -59,7 +59,8 @@ export function TaxiRide({ session, notices }: ActiveRideProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatDuration } = useFormatters();
   const status = useSessionStatus(session);
-  const etaMin = getPickupEtaMin(session, useNow(), useRegion().limits.liveDataMaxAgeMin);
+  const { liveDataMaxAgeMin } = useRegion().limits;
+  const etaMin = useClockValue((now) => getPickupEtaMin(session, now, liveDataMaxAgeMin));
   const { state, from, tracking } = session;
   const { camera, routes } = getRideMap(session);
   const position = tracking?.position;

@@ -2,9 +2,10 @@ import { useMemo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getModeIcon } from '@/entities/line';
-import { useLastUpdatedText } from '@/entities/live-data';
+import { isLiveAt } from '@/entities/live-data';
 import { useRegionPosition } from '@/entities/location';
-import type { LineDetail, LineDirection } from '@/shared/api';
+import { useRegion, type LineDetail, type LineDirection } from '@/shared/api';
+import { useClockValue } from '@/shared/clock';
 import { getRouteBounds, MapView, type MapPin, type MapRoute } from '@/shared/map';
 import { MAP_CONTROLS_HEIGHT } from '@/shared/ui';
 
@@ -18,19 +19,20 @@ interface LineMapProps {
 export function LineMap({ line, direction, color, coveredHeight }: LineMapProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { position } = useRegionPosition();
-  const getLastUpdatedText = useLastUpdatedText();
+  const { limits } = useRegion();
+  const liveVehicles = useClockValue((now) =>
+    direction.vehicles.filter(({ updatedAt }) => isLiveAt(updatedAt, now, limits)),
+  );
   const routes = useMemo(() => createRoutes(direction, color), [direction, color]);
   const bounds = useMemo(() => getRouteBounds(routes), [routes]);
-  const pins = direction.vehicles
-    .filter(({ updatedAt }) => getLastUpdatedText(updatedAt) === null)
-    .map(({ id, lat, lon }): MapPin => ({
-      id,
-      lat,
-      lon,
-      color,
-      kind: 'vehicle',
-      icon: getModeIcon(line.mode),
-    }));
+  const pins = liveVehicles.map(({ id, lat, lon }): MapPin => ({
+    id,
+    lat,
+    lon,
+    color,
+    kind: 'vehicle',
+    icon: getModeIcon(line.mode),
+  }));
 
   return (
     <MapView

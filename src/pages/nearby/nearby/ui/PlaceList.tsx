@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RefreshErrorNotice, useLastUpdatedText } from '@/entities/live-data';
+import { RefreshErrorNotice } from '@/entities/live-data';
 import { PositionNotice } from '@/entities/location';
 import type { NearbyPlace } from '@/shared/api';
 import type { MapPoint } from '@/shared/map';
@@ -32,7 +32,6 @@ export function PlaceList({
   onShowCityCenter,
 }: PlaceListProps): ReactElement {
   const { t } = useTranslation('live');
-  const getLastUpdatedText = useLastUpdatedText();
   const { places = [], isLoading, error, refetch } = nearby;
   const isEmpty = places.length === 0;
 
@@ -49,7 +48,6 @@ export function PlaceList({
             key={getPlaceKey(place)}
             place={place}
             distanceMeters={distanceMeters}
-            lastUpdatedText={'updatedAt' in place ? getLastUpdatedText(place.updatedAt) : null}
             onPress={() => onSelect(place)}
           />
         ))}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LineBadgeList } from '@/entities/line';
+import { useLastUpdatedText } from '@/entities/live-data';
 import type { NearbyPlace } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { IconCircle, ListRow } from '@/shared/ui';
@@ -14,18 +15,13 @@ const MAX_BADGE_COUNT = 3;
 interface PlaceRowProps {
   place: NearbyPlace;
   distanceMeters: number;
-  lastUpdatedText: string | null;
   onPress: () => void;
 }
 
-export function PlaceRow({
-  place,
-  distanceMeters,
-  lastUpdatedText,
-  onPress,
-}: PlaceRowProps): ReactElement {
+export function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): ReactElement {
   const { t } = useTranslation('live');
   const { formatDistance, formatSpokenDistance } = useFormatters();
+  const lastUpdatedText = useLastUpdatedText('updatedAt' in place ? place.updatedAt : undefined);
   const subtitle =
     place.kind === 'stop' ? (
       <LineBadgeList lines={place.lines} maxCount={MAX_BADGE_COUNT} />

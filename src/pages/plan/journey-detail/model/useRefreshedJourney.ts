@@ -3,15 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { expireLiveData } from '@/entities/journey';
 import {
   refreshJourney,
+  useIsLiveDataExpired,
   usePollingOptions,
-  useRegion,
   type Journey,
   type RefreshedJourney,
 } from '@/shared/api';
-import { useDataAgeMs } from '@/shared/clock';
 
 interface JourneyRefresh extends RefreshedJourney {
-  ageMs: number;
+  dataUpdatedAt: number;
   hasRefreshFailed: boolean;
 }
 
@@ -27,12 +26,11 @@ export function useRefreshedJourney(
     initialDataUpdatedAt: updatedAt,
     ...usePollingOptions(),
   });
-  const { limits } = useRegion();
-  const ageMs = useDataAgeMs(dataUpdatedAt);
+  const isExpired = useIsLiveDataExpired(dataUpdatedAt);
   return {
-    journey: expireLiveData(data.journey, ageMs, limits),
+    journey: isExpired ? expireLiveData(data.journey) : data.journey,
     problem: data.problem,
-    ageMs,
+    dataUpdatedAt,
     hasRefreshFailed: isError,
   };
 }

@@ -7,7 +7,7 @@ import { DisruptionNotices } from '@/entities/disruption';
 import { createJourneyFavourite } from '@/entities/favourite';
 import {
   JourneyTimeline,
-  StaleDataNotice,
+  StaleResponseNotice,
   useJourneyLayers,
   useJourneyText,
 } from '@/entities/journey';
@@ -45,13 +45,13 @@ export function JourneyDetailPage({
   const { position } = useUserLocation();
   const isStepFree = usePreferencesStore((state) => state.preferences.stepFree);
   const { formatProblem } = useJourneyText();
-  const { journey, problem, ageMs, hasRefreshFailed } = useRefreshedJourney(
+  const { journey, problem, dataUpdatedAt, hasRefreshFailed } = useRefreshedJourney(
     plannedJourney,
     updatedAt,
   );
   const to = useNamedDestination(journey.to, isToCurrentPosition);
   const shareJourney = useShareJourney({ ...journey, to }, isFromCurrentPosition);
-  const getLegAction = useLegAction();
+  const getLegAction = useLegAction(journey.legs);
   const firstAction = journey.legs.map(getLegAction).find(Boolean);
   const layers = useJourneyLayers(plannedJourney);
   const bounds = useMemo(() => getRouteBounds(plannedJourney.legs), [plannedJourney]);
@@ -94,7 +94,7 @@ export function JourneyDetailPage({
           <View className="grow">
             <StartTripButton
               journey={journey}
-              ageMs={ageMs}
+              dataUpdatedAt={dataUpdatedAt}
               variant={firstAction ? 'secondary' : 'primary'}
             />
           </View>
@@ -106,7 +106,7 @@ export function JourneyDetailPage({
             action={{ label: t('detail.otherJourneys'), onPress: navigation.goBack }}
           />
         )}
-        {hasRefreshFailed && <StaleDataNotice ageMs={ageMs} />}
+        {hasRefreshFailed && <StaleResponseNotice dataUpdatedAt={dataUpdatedAt} />}
         <DisruptionNotices target={{ legs: journey.legs }} />
         <JourneyTimeline
           journey={journey}

@@ -4,20 +4,24 @@ import { View } from 'react-native';
 
 import { getDepartureDelayMinutes, useJourneyText } from '@/entities/journey';
 import type { Leg } from '@/shared/api';
+import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 import { getDelayTone, LiveIcon, Span, Text } from '@/shared/ui';
 
-interface FirstBoardingProps {
-  leg: Leg;
-  now: Date;
-}
-
-export function FirstBoarding({ leg, now }: FirstBoardingProps): ReactElement {
+export function FirstBoarding({ leg }: { leg: Leg }): ReactElement {
   const { t } = useTranslation('plan');
   const { formatTime, formatDelay, formatDuration } = useFormatters();
   const { formatAvailability } = useJourneyText();
   const delayMinutes = getDepartureDelayMinutes(leg);
   const time = formatTime(leg.startAt);
+
+  const liveTime = useClockValue((now) => {
+    if (delayMinutes === null) return null;
+    if (delayMinutes) return `${time} (${formatDelay(delayMinutes)})`;
+    const minutes = getMinutesUntil(leg.startAt, now);
+    const hasCountdown = minutes >= 1 && minutes <= MAX_COUNTDOWN_MINUTES;
+    return hasCountdown ? t('time.in', { duration: formatDuration(minutes) }) : time;
+  });
 
   if (delayMinutes === null) {
     return (
@@ -27,20 +31,13 @@ export function FirstBoarding({ leg, now }: FirstBoardingProps): ReactElement {
     );
   }
 
-  function formatLiveTime(): string {
-    if (delayMinutes) return `${time} (${formatDelay(delayMinutes)})`;
-    const minutes = getMinutesUntil(leg.startAt, now);
-    const hasCountdown = minutes >= 1 && minutes <= MAX_COUNTDOWN_MINUTES;
-    return hasCountdown ? t('time.in', { duration: formatDuration(minutes) }) : time;
-  }
-
   const tone = getDelayTone(delayMinutes);
   return (
     <View className="flex-row items-center gap-1">
       <LiveIcon color={tone} />
       <Text variant="caption" color="text-secondary" numberOfLines={1} className="flex-1">
         <Span weight="semibold" color={tone}>
-          {formatLiveTime()}
+          {liveTime}
         </Span>{' '}
         {leg.fromName}
       </Text>

@@ -38,11 +38,10 @@ function Duration({ minutes }: { minutes: number }): ReactElement {
 
 interface JourneyCardProps {
   journey: Journey;
-  now: Date;
   onPress: () => void;
 }
 
-export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactElement {
+export function JourneyCard({ journey, onPress }: JourneyCardProps): ReactElement {
   const { formatTimeRange, formatChanges, formatCost, formatEmissions } = useJourneyText();
   const badges = useJourneyBadges(journey);
   const spokenJourney = useSpokenJourney(journey);
@@ -73,7 +72,7 @@ export function JourneyCard({ journey, now, onPress }: JourneyCardProps): ReactE
       <LegBar legs={journey.legs} />
       <View className="gap-0.5">
         <View className="flex-row items-center gap-3">
-          <View className="flex-1">{firstRide && <FirstBoarding leg={firstRide} now={now} />}</View>
+          <View className="flex-1">{firstRide && <FirstBoarding leg={firstRide} />}</View>
           <Text weight="semibold" isTabular className="max-w-[45%] text-right">
             {formatCost(journey)}
           </Text>

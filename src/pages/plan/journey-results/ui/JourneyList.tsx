@@ -3,16 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { expireLiveData, StaleDataNotice } from '@/entities/journey';
+import { expireLiveData, StaleResponseNotice } from '@/entities/journey';
 import {
   getErrorMessage,
+  useIsLiveDataExpired,
   useIsOffline,
-  useRegion,
   type Journey,
   type PreferenceRelaxation,
 } from '@/shared/api';
-import { useDataAgeMs, useNow } from '@/shared/clock';
-import { useFormatters } from '@/shared/lib';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 import type { TravelTime } from '@/shared/navigation';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
 
@@ -59,25 +58,24 @@ export function JourneyList({ results, time, onSelect, onRelax }: JourneyListPro
   const { formatDay, getDayOffset } = useFormatters();
   const bottomClearance = useBottomClearance();
   const refreshControl = useRefreshControl(results.needsPosition ? undefined : firstPage.refetch);
-  const { limits } = useRegion();
   const isOffline = useIsOffline();
-  const now = useNow();
-  const ageMs = useDataAgeMs(firstPage.dataUpdatedAt);
-  const journeys = results.journeys.map((journey) => expireLiveData(journey, ageMs, limits));
+  const today = useStartOfToday();
+  const isExpired = useIsLiveDataExpired(firstPage.dataUpdatedAt);
+  const journeys = isExpired ? results.journeys.map(expireLiveData) : results.journeys;
   const directJourneys = journeys.filter((journey) => journey.directMode !== null);
   const scheduledJourneys = journeys.filter((journey) => journey.directMode === null);
   const hasScheduledJourneys = scheduledJourneys.length > 0;
 
   function renderJourney({ item: journey, index }: { item: Journey; index: number }): ReactElement {
-    const previousDeparture = scheduledJourneys[index - 1]?.departAt ?? now;
+    const previousDeparture = scheduledJourneys[index - 1]?.departAt ?? today;
     return (
       <View className="gap-2 pb-2.5">
         {getDayOffset(journey.departAt, previousDeparture) !== 0 && (
           <Text role="heading" variant="heading">
-            {formatDay(journey.departAt, now)}
+            {formatDay(journey.departAt, today)}
           </Text>
         )}
-        <JourneyCard journey={journey} now={now} onPress={() => onSelect(journey)} />
+        <JourneyCard journey={journey} onPress={() => onSelect(journey)} />
       </View>
     );
   }
@@ -86,7 +84,7 @@ export function JourneyList({ results, time, onSelect, onRelax }: JourneyListPro
     <>
       {(isOffline || firstPage.isError || results.needsPosition) && (
         <View className="pb-2 pt-1">
-          <StaleDataNotice ageMs={ageMs} />
+          <StaleResponseNotice dataUpdatedAt={firstPage.dataUpdatedAt} />
         </View>
       )}
       {directJourneys.length > 0 && <DirectTiles journeys={directJourneys} onSelect={onSelect} />}
@@ -106,7 +104,7 @@ export function JourneyList({ results, time, onSelect, onRelax }: JourneyListPro
       ListEmptyComponent={
         <NoJourneys
           relaxation={firstPage.data?.relaxation ?? null}
-          searchTime={time?.dateTime ?? now}
+          searchTime={time?.dateTime ?? today}
           hasDirectJourneys={directJourneys.length > 0}
           onRelax={onRelax}
         />

@@ -19,6 +19,7 @@ import {
   buildTransitLeg,
   toDateTime,
 } from '@test/journeyBuilders';
+import { listRerenderedTexts } from '@test/listRerenderedTexts';
 
 const tramJourney = buildTramJourney();
 
@@ -140,6 +141,18 @@ describe('with live times', () => {
     await advanceTime(30_000);
 
     expect(await screen.findByText('08:50 (+2 min)')).toBeOnTheScreen();
+  });
+
+  it('re-renders only the countdown on a tick', async () => {
+    const liveJourney = buildTramJourney({}, { isRealtime: true });
+    mockApi('searchJourneys', buildJourneyPage([liveJourney, buildBusJourney('09:10', '09:20')]));
+    await renderResults();
+    await screen.findByText('08:45 – 09:00');
+    await advanceTime(1_000);
+
+    jest.setSystemTime(Date.now() + 60_000);
+
+    expect(await listRerenderedTexts(10_000)).toEqual([expect.stringMatching(/^In 7\smin$/)]);
   });
 
   it('stops presenting them as live after 5 min without an update', async () => {

@@ -16,7 +16,7 @@ const RELAXATION_ICONS = {
 
 interface NoJourneysProps {
   relaxation: PreferenceRelaxation | null;
-  searchTime: Date | string;
+  searchTime: number | string;
   hasDirectJourneys: boolean;
   onRelax: (relaxation: PreferenceRelaxation) => void;
 }

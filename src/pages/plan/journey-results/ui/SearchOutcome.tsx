@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { PositionNotice, useRegionPosition } from '@/entities/location';
 import { useIsOffline, type Journey, type PreferenceRelaxation } from '@/shared/api';
-import { useDataAgeMs } from '@/shared/clock';
+import { useDataAgeValue } from '@/shared/clock';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ErrorState } from '@/shared/ui';
 
@@ -33,7 +33,10 @@ export function SearchOutcome({
   const results = useJourneyResults(criteria);
   const { data, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch } =
     results.firstPage;
-  const isOutdated = useDataAgeMs(dataUpdatedAt) > MAX_INITIAL_DATA_AGE_MS && !isFetchedAfterMount;
+  const isOutdated = useDataAgeValue(
+    dataUpdatedAt,
+    (ageMs) => ageMs > MAX_INITIAL_DATA_AGE_MS && !isFetchedAfterMount,
+  );
   const isLoading = isFetching || (results.needsPosition && status === 'locating');
 
   function openJourney(journey: Journey): void {

@@ -10,16 +10,21 @@ import { LargeHeader, Screen } from '@/shared/ui';
 import { RecentSearches } from './RecentSearches';
 import { SearchForm } from './SearchForm';
 
+/** The trip changes on each tracking tick, which must not re-render the page. */
+function CurrentTrip(): ReactElement | null {
+  const trip = useActiveTrip();
+  return trip && <ActiveTripBar trip={trip} />;
+}
+
 export function PlanPage(): ReactElement {
   const { t } = useTranslation('plan');
   const queryClient = useQueryClient();
-  const trip = useActiveTrip();
   return (
     <Screen
       header={<LargeHeader title={t('form.title')} />}
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      {trip && <ActiveTripBar trip={trip} />}
+      <CurrentTrip />
       <ActiveSessionBar />
       <SearchForm />
       <FavouritesSection />

@@ -21,7 +21,7 @@ export function TripActions({
   const { t } = useTranslation('guidance');
   const openTab = useOpenTab();
   const [isConfirming, setIsConfirming] = useState(false);
-  const getLegAction = useLegAction();
+  const getLegAction = useLegAction(journey.legs);
   const remainingLegs = journey.legs.slice(progress.legIndex);
   const ride = remainingLegs.find(isRide);
   const action = ride && getLegAction(ride);

@@ -1,3 +1,4 @@
+import { millisecondsToMinutes } from 'date-fns';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -43,7 +44,9 @@ export function TripPanel({ trip }: { trip: ActiveTrip }): ReactElement {
       <ArrivalSummary trip={trip} />
       <TicketExpiryNotice trip={trip} />
       <TripActions trip={trip} variant="primary" />
-      {isUnderway && isOffline && <StaleDataNotice ageMs={progress.updatedAtMs - refreshedAtMs} />}
+      {isUnderway && isOffline && (
+        <StaleDataNotice ageMinutes={millisecondsToMinutes(progress.updatedAtMs - refreshedAtMs)} />
+      )}
       {isUnderway && <PermissionNotice />}
     </>
   );

@@ -1,7 +1,7 @@
 import tokens from '@vialo/design-tokens/tokens.json';
 
 import { useDisruptions } from '@/entities/disruption';
-import { useNow } from '@/shared/clock';
+import { useClockValue } from '@/shared/clock';
 import { getEpochMs } from '@/shared/lib';
 import type { MapPin } from '@/shared/map';
 
@@ -10,11 +10,12 @@ const PIN_STYLE = { kind: 'incident', icon: 'bus-alert', color: tokens.modes.tra
 /** Marks each current public transport disruption at its first stop. A pin's ID is the disruption's. */
 export function useDisruptionPins(): MapPin[] {
   const { data } = useDisruptions();
-  const now = useNow(60_000);
-  return (data?.disruptions ?? []).flatMap(({ id, title, startAt, stops: [stop] }) => {
-    const hasStarted = startAt === null || getEpochMs(startAt) <= now.getTime();
-    return stop && hasStarted
-      ? { ...PIN_STYLE, id, lat: stop.lat, lon: stop.lon, label: title }
-      : [];
-  });
+  const startedDisruptions = useClockValue((now) =>
+    (data?.disruptions ?? []).filter(
+      ({ startAt }) => startAt === null || getEpochMs(startAt) <= now.getTime(),
+    ),
+  );
+  return startedDisruptions.flatMap(({ id, title, stops: [stop] }) =>
+    stop ? { ...PIN_STYLE, id, lat: stop.lat, lon: stop.lon, label: title } : [],
+  );
 }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Incident } from '@/shared/api';
-import { getNow } from '@/shared/clock';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 
 interface IncidentText {
   title: string;
@@ -15,9 +14,10 @@ interface IncidentText {
 export function useIncidentText({ type, road, startAt, endAt, delayMin }: Incident): IncidentText {
   const { t } = useTranslation('live');
   const { formatDate, formatTime, formatDelay, formatSpokenDuration } = useFormatters();
+  const today = useStartOfToday();
 
   function formatInstant(instant: string): string {
-    const isToday = formatDate(instant) === formatDate(getNow());
+    const isToday = formatDate(instant) === formatDate(today);
     return isToday ? formatTime(instant) : `${formatDate(instant)}, ${formatTime(instant)}`;
   }
 

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useWallet } from '@/entities/ticket';
 import { MoveTicketsCard } from '@/features/move-tickets';
 import { getPersistOptions, useListProducts, type ProductList, type Purchase } from '@/shared/api';
-import { useNow } from '@/shared/clock';
 import type { ScreenProps } from '@/shared/navigation';
 import { EmptyState, ErrorState, ListSkeleton, NavigationHeader, Screen } from '@/shared/ui';
 
@@ -20,7 +19,7 @@ export function BuyTicketPage({ navigation, route }: ScreenProps<'BuyTicket'>): 
   const { data, error, isFetching, refetch } = useListProducts<ProductList>({
     query: PRODUCT_QUERY_OPTIONS,
   });
-  const wallet = useWallet(useNow()).query.data;
+  const wallet = useWallet().query.data;
   const [productId, setProductId] = useState(route.params?.productId);
   const [quantity, setQuantity] = useState(1);
   const [purchase, setPurchase] = useState<CompletedPurchase>();

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/entities/billing';
 import { TicketButton, useWallet } from '@/entities/ticket';
 import { MoveTicketsCard } from '@/features/move-tickets';
-import { useNow } from '@/shared/clock';
 import type { ScreenProps } from '@/shared/navigation';
 import {
   ActionBar,
@@ -21,7 +20,7 @@ import { TicketSummary } from './TicketSummary';
 
 export function TicketDetailPage({ navigation, route }: ScreenProps<'TicketDetail'>): ReactElement {
   const { t } = useTranslation('wallet');
-  const { query, tickets } = useWallet(useNow());
+  const { query, tickets } = useWallet();
   const ticket = tickets?.find(
     ({ id, state }) => id === route.params.ticketId && state !== 'expired',
   );

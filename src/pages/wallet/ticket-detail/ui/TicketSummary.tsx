@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Perforation, ProductIcon, useTicketText, type WalletTicket } from '@/entities/ticket';
-import { getNow } from '@/shared/clock';
 import { useLanguage } from '@/shared/i18n';
-import { useFormatters } from '@/shared/lib';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 import { Card, DetailRow, SegmentedProgress, Text, useTheme } from '@/shared/ui';
 
 export function TicketSummary({ ticket }: { ticket: WalletTicket }): ReactElement {
@@ -13,6 +12,7 @@ export function TicketSummary({ ticket }: { ticket: WalletTicket }): ReactElemen
   const language = useLanguage();
   const { colors } = useTheme();
   const { formatDayAndTime, formatLongDate, formatMoney } = useFormatters();
+  const today = useStartOfToday();
   const { formatNetwork, formatProduct, formatValidity } = useTicketText();
   const { activatedAt, product, purchasedAt, tripsLeft } = ticket;
   return (
@@ -40,7 +40,7 @@ export function TicketSummary({ ticket }: { ticket: WalletTicket }): ReactElemen
         {activatedAt ? (
           <DetailRow
             label={t('detail.lastValidation')}
-            value={formatDayAndTime(activatedAt, getNow())}
+            value={formatDayAndTime(activatedAt, today)}
           />
         ) : null}
         <DetailRow label={t('detail.purchasedAt')} value={formatLongDate(purchasedAt)} />

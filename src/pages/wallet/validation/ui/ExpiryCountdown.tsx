@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circle-timer';
 
 import { getSecondsLeft, getTimeLeft, type ActiveTicket } from '@/entities/ticket';
+import { useNow } from '@/shared/clock';
 import { formatTimer, useFormatters } from '@/shared/lib';
 import { Text, useTheme } from '@/shared/ui';
 
@@ -17,16 +18,11 @@ function toColorHex(color: string): ColorHex {
   return `#${color.slice(1)}`;
 }
 
-export function ExpiryCountdown({
-  ticket,
-  now,
-}: {
-  ticket: ActiveTicket;
-  now: Date;
-}): ReactElement {
+export function ExpiryCountdown({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatSpokenDuration } = useFormatters();
   const { colors } = useTheme();
+  const now = useNow(1_000);
   const secondsLeft = getSecondsLeft(ticket, now);
   const { count, unit } = getTimeLeft(ticket, now);
   const days = unit === 'days' ? t('ticket.days', { count }) : undefined;

@@ -1,10 +1,11 @@
 import { getUnixTime } from 'date-fns';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import type { ActiveTicket } from '@/entities/ticket';
+import { useClockValue, useNow } from '@/shared/clock';
 import { Notice, Text } from '@/shared/ui';
 
 import { getTimeStep, TIME_STEP_SECONDS } from '../model/qrPayload';
@@ -17,31 +18,42 @@ const HORIZONTAL_SPACING = 72;
 /** Four modules of the smallest symbol that holds a payload: version 6, with 41 modules a side. */
 const QUIET_ZONE_RATIO = 4 / 41;
 
-export function RotatingQrCode({ ticket, now }: { ticket: ActiveTicket; now: Date }): ReactElement {
+/** The code is passed as `children`, so that a tick of the countdown does not re-render it. */
+function RotationCountdown({ size, children }: PropsWithChildren<{ size: number }>): ReactElement {
   const { t } = useTranslation('wallet');
-  const payload = useQrPayload(ticket, getTimeStep(now));
-  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().width - HORIZONTAL_SPACING);
-  const codeSize = frameSize - 2 * FRAME_INSET;
-  const elapsedSeconds = getUnixTime(now) % TIME_STEP_SECONDS;
-
-  if (payload === null) return <Notice tone="warning" title={t('validation.missingCode')} />;
+  const elapsedSeconds = getUnixTime(useNow(1_000)) % TIME_STEP_SECONDS;
   return (
     <View className="items-center gap-2.5">
-      <ProgressFrame size={frameSize} elapsedSeconds={elapsedSeconds}>
-        {payload !== undefined && (
-          <View
-            accessible
-            accessibilityIgnoresInvertColors
-            role="img"
-            aria-label={t('validation.qrCode')}
-          >
-            <QRCode value={payload} size={codeSize} quietZone={codeSize * QUIET_ZONE_RATIO} />
-          </View>
-        )}
+      <ProgressFrame size={size} elapsedSeconds={elapsedSeconds}>
+        {children}
       </ProgressFrame>
       <Text aria-hidden variant="caption" color="text-secondary" isTabular>
         {t('validation.nextCode', { seconds: TIME_STEP_SECONDS - elapsedSeconds })}
       </Text>
     </View>
+  );
+}
+
+export function RotatingQrCode({ ticket }: { ticket: ActiveTicket }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const timeStep = useClockValue(getTimeStep, 1_000);
+  const payload = useQrPayload(ticket, timeStep);
+  const frameSize = Math.min(MAX_FRAME_SIZE, useWindowDimensions().width - HORIZONTAL_SPACING);
+  const codeSize = frameSize - 2 * FRAME_INSET;
+
+  if (payload === null) return <Notice tone="warning" title={t('validation.missingCode')} />;
+  return (
+    <RotationCountdown size={frameSize}>
+      {payload !== undefined && (
+        <View
+          accessible
+          accessibilityIgnoresInvertColors
+          role="img"
+          aria-label={t('validation.qrCode')}
+        >
+          <QRCode value={payload} size={codeSize} quietZone={codeSize * QUIET_ZONE_RATIO} />
+        </View>
+      )}
+    </RotationCountdown>
   );
 }

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Perforation, useTicketText, type ActiveTicket } from '@/entities/ticket';
+import { useStartOfToday } from '@/shared/lib';
 import { Badge, DetailRow, Text, useTheme } from '@/shared/ui';
 
 import { ExpiryCountdown } from './ExpiryCountdown';
 import { RotatingQrCode } from './RotatingQrCode';
 
-export function TicketCard({ ticket, now }: { ticket: ActiveTicket; now: Date }): ReactElement {
+export function TicketCard({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatInstant, formatNetwork, formatProduct } = useTicketText();
   const { colors } = useTheme();
+  const today = useStartOfToday();
   return (
     <View className="gap-4 rounded-sheet bg-surface p-5">
       <View className="items-center gap-1">
@@ -23,18 +25,18 @@ export function TicketCard({ ticket, now }: { ticket: ActiveTicket; now: Date })
           {formatNetwork(ticket.product)}
         </Text>
       </View>
-      <RotatingQrCode ticket={ticket} now={now} />
+      <RotatingQrCode ticket={ticket} />
       <Perforation color={colors['border-strong']} />
       <View className="flex-row items-center gap-4">
-        <ExpiryCountdown ticket={ticket} now={now} />
+        <ExpiryCountdown ticket={ticket} />
         <View className="flex-1 gap-1.5">
           <DetailRow
             label={t('validation.validatedAt')}
-            value={formatInstant(ticket.activatedAt, now)}
+            value={formatInstant(ticket.activatedAt, today)}
           />
           <DetailRow
             label={t('validation.validUntil')}
-            value={formatInstant(ticket.expiresAt, now)}
+            value={formatInstant(ticket.expiresAt, today)}
           />
           {ticket.product.trips > 1 && (
             <DetailRow label={t('ticket.tripsLeftLabel')} value={String(ticket.tripsLeft)} />

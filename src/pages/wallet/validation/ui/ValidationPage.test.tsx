@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { advanceTime, renderApp, restartApp } from '@test';
+import { listRerenderedTexts } from '@test/listRerenderedTexts';
 import { buildActiveTicket, buildTicket, mockWallet, singleProduct } from '@test/walletBuilders';
 
 const ticket = buildActiveTicket();
@@ -39,6 +40,16 @@ it('changes the code and counts down over 10 seconds', async () => {
 
   await waitFor(() => expect(getShownTimeStep()).toBe(timeStep + 1));
   expect(screen.getByText(/^46:4\d$/)).toBeOnTheScreen();
+});
+
+it('re-renders only the two countdowns on a tick', async () => {
+  await renderTicket();
+
+  expect(await listRerenderedTexts(1_000)).toEqual([
+    expect.stringMatching(/^New code in/),
+    expect.stringMatching(/^46:5\d$/),
+    'left',
+  ]);
 });
 
 it('holds full brightness until it is closed', async () => {

@@ -11,7 +11,7 @@ import {
   useWallet,
   type ActiveTicket,
 } from '@/entities/ticket';
-import { useIsScreenActive, useNow } from '@/shared/clock';
+import { useIsScreenActive } from '@/shared/clock';
 import { useDeviceServices } from '@/shared/device';
 import type { ScreenProps } from '@/shared/navigation';
 import { Icon, NavigationHeader, Text } from '@/shared/ui';
@@ -24,11 +24,10 @@ const TICK_INTERVAL_MS = 1_000;
 
 interface ActiveTicketScreenProps {
   ticket: ActiveTicket;
-  now: Date;
   pager: ReactElement | false;
 }
 
-function ActiveTicketScreen({ ticket, now, pager }: ActiveTicketScreenProps): ReactElement {
+function ActiveTicketScreen({ ticket, pager }: ActiveTicketScreenProps): ReactElement {
   const { t } = useTranslation('wallet');
   const { display } = useDeviceServices();
   const insets = useSafeAreaInsets();
@@ -52,7 +51,7 @@ function ActiveTicketScreen({ ticket, now, pager }: ActiveTicketScreenProps): Re
       />
       <ScrollView>
         <View className="gap-5 px-4 pt-1" style={{ paddingBottom: insets.bottom + 16 }}>
-          <TicketCard key={ticket.id} ticket={ticket} now={now} />
+          <TicketCard key={ticket.id} ticket={ticket} />
           <View className="flex-row items-center justify-center gap-2">
             <Icon name="wifi-off" size={18} customColor={TICKET_COLORS.text} />
             <Text customColor={TICKET_COLORS.text} className="shrink">
@@ -67,8 +66,7 @@ function ActiveTicketScreen({ ticket, now, pager }: ActiveTicketScreenProps): Re
 
 export function ValidationPage({ navigation, route }: ScreenProps<'Validation'>): ReactElement {
   const { ticketId } = route.params;
-  const now = useNow(TICK_INTERVAL_MS);
-  const wallet = useWallet(now);
+  const wallet = useWallet({ tickIntervalMs: TICK_INTERVAL_MS });
   const activeTickets = wallet.query.data?.isOnOtherDevice
     ? []
     : (wallet.tickets?.filter(isActiveTicket) ?? []);
@@ -82,5 +80,5 @@ export function ValidationPage({ navigation, route }: ScreenProps<'Validation'>)
       onSelect={(id) => navigation.setParams({ ticketId: id })}
     />
   );
-  return <ActiveTicketScreen ticket={ticket} now={now} pager={pager} />;
+  return <ActiveTicketScreen ticket={ticket} pager={pager} />;
 }

@@ -10,7 +10,8 @@ import {
   useTicketText,
   type ActiveTicket,
 } from '@/entities/ticket';
-import { addAlpha, joinSpoken } from '@/shared/lib';
+import { useClockValue } from '@/shared/clock';
+import { addAlpha, joinSpoken, useStartOfToday } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { Icon, Text } from '@/shared/ui';
 
@@ -18,20 +19,29 @@ const TEXT_COLOR = TICKET_COLORS.text;
 const SECONDARY_TEXT_COLOR = addAlpha(TEXT_COLOR, 0.88);
 const NOTCH_CLASS = 'h-5 w-5 rounded-full bg-background';
 
-export function ActiveTicketCard({
-  ticket,
-  now,
-}: {
-  ticket: ActiveTicket;
-  now: Date;
-}): ReactElement {
+function TimeLeft({ ticket }: { ticket: ActiveTicket }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const { count, unit } = useClockValue((now) => getTimeLeft(ticket, now));
+  return (
+    <View className="items-end">
+      <Text variant="display" customColor={TEXT_COLOR} isTabular>
+        {count > 0 ? count : '<1'}
+      </Text>
+      <Text variant="caption" customColor={SECONDARY_TEXT_COLOR}>
+        {t(`ticket.timeLeft.${unit}`, { count })}
+      </Text>
+    </View>
+  );
+}
+
+export function ActiveTicketCard({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatInstant, formatNetwork, formatProduct } = useTicketText();
   const navigation = useAppNavigation();
   const { product, expiresAt, tripsLeft } = ticket;
-  const { count, unit } = getTimeLeft(ticket, now);
+  const today = useStartOfToday();
   const name = formatProduct(product);
-  const until = t('ticket.until', { time: formatInstant(expiresAt, now) });
+  const until = t('ticket.until', { time: formatInstant(expiresAt, today) });
   const trips = product.trips > 1 && t('ticket.tripsLeft', { count: tripsLeft });
 
   return (
@@ -64,14 +74,7 @@ export function ActiveTicketCard({
             </Text>
             <Text customColor={SECONDARY_TEXT_COLOR}>{formatNetwork(product)}</Text>
           </View>
-          <View className="items-end">
-            <Text variant="display" customColor={TEXT_COLOR} isTabular>
-              {count > 0 ? count : '<1'}
-            </Text>
-            <Text variant="caption" customColor={SECONDARY_TEXT_COLOR}>
-              {t(`ticket.timeLeft.${unit}`, { count })}
-            </Text>
-          </View>
+          <TimeLeft ticket={ticket} />
         </View>
       </View>
       <View className="-mx-2.5 flex-row items-center gap-1.5">

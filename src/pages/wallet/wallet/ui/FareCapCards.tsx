@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { usePendingValidations, useTicketText } from '@/entities/ticket';
 import type { FareCap } from '@/shared/api';
-import { joinSpoken, useFormatters } from '@/shared/lib';
+import { joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Card, IconCircle, ListRow, Text } from '@/shared/ui';
 
 interface FareCapCardProps {
@@ -81,20 +81,15 @@ function FareCapCard({ fareCap, pendingCount }: FareCapCardProps): ReactElement 
 }
 
 /** A cached Wallet can hold the progress of an earlier day, which is left out. */
-export function FareCapCards({
-  fareCaps,
-  now,
-}: {
-  fareCaps: FareCap[];
-  now: Date;
-}): ReactElement[] {
+export function FareCapCards({ fareCaps }: { fareCaps: FareCap[] }): ReactElement[] {
   const zoneOptions = { in: tz(useFormatters().timeZone) };
-  const today = format(now, 'yyyy-MM-dd', zoneOptions);
+  const today = useStartOfToday();
+  const todayDate = format(today, 'yyyy-MM-dd', zoneOptions);
   const pendingCount = usePendingValidations().filter(({ validatedAt }) =>
-    isSameDay(validatedAt, now, zoneOptions),
+    isSameDay(validatedAt, today, zoneOptions),
   ).length;
   return fareCaps
-    .filter(({ date }) => date === today)
+    .filter(({ date }) => date === todayDate)
     .map((fareCap, index) => (
       <FareCapCard key={index} fareCap={fareCap} pendingCount={pendingCount} />
     ));

@@ -7,7 +7,6 @@ import { isActiveTicket, useWallet } from '@/entities/ticket';
 import { PendingRequestCards } from '@/features/checkout';
 import { MoveTicketsCard } from '@/features/move-tickets';
 import { useIsSignedIn } from '@/shared/auth';
-import { useNow } from '@/shared/clock';
 import { Skeleton, SkeletonGroup } from '@/shared/ui';
 
 import { ActiveTicketCard } from './ActiveTicketCard';
@@ -26,9 +25,8 @@ const SKELETON = (
 );
 
 export function WalletContent(): ReactElement {
-  const now = useNow();
   const isSignedIn = useIsSignedIn();
-  const { query, tickets } = useWallet(now, POLLING_INTERVAL_MS);
+  const { query, tickets } = useWallet({ pollingIntervalMs: POLLING_INTERVAL_MS });
   const wallet = query.data;
 
   if (!wallet || !tickets) {
@@ -47,7 +45,7 @@ export function WalletContent(): ReactElement {
       ) : (
         tickets
           .filter(isActiveTicket)
-          .map((ticket) => <ActiveTicketCard key={ticket.id} ticket={ticket} now={now} />)
+          .map((ticket) => <ActiveTicketCard key={ticket.id} ticket={ticket} />)
       )}
       <ActiveSessionCards />
       <PendingRequestCards serverPurchases={wallet.pendingPurchases} />
@@ -56,7 +54,7 @@ export function WalletContent(): ReactElement {
       ) : (
         <UnusedTickets tickets={tickets} />
       )}
-      <FareCapCards fareCaps={wallet.fareCaps} now={now} />
+      <FareCapCards fareCaps={wallet.fareCaps} />
       {isSignedIn && (
         <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
       )}
