@@ -38,6 +38,8 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      // `build:map` writes these files, so a fresh clone does not have them.
+      'import/no-unresolved': ['error', { ignore: ['/assets/map/'] }],
     },
   },
   {
