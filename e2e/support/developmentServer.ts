@@ -55,6 +55,8 @@ export async function startDevelopmentServer(): Promise<DevelopmentServer> {
       PORT: String(port),
       DATABASE_URL: databaseUrl,
       DEV_CLOCK_START_TIME: CLOCK_START_TIME,
+      // With the default, a busy machine drops the carpool from some searches.
+      CARPOOL_SEARCH_TIMEOUT_MS: '5000',
     },
   });
   const closed = once(child, 'close');

@@ -33,8 +33,15 @@ function removeError(query: DehydratedQuery): DehydratedQuery {
   };
 }
 
+// Writes are throttled, so even recent stored data can lack the last change before a restart.
+function markStale(query: DehydratedQuery): DehydratedQuery {
+  return { ...query, state: { ...query.state, isInvalidated: true } };
+}
+
 function serializeClient(client: PersistedClient): string {
-  const queries = keepMostRecentPerGroup(client.clientState.queries).map(removeError);
+  const queries = keepMostRecentPerGroup(client.clientState.queries)
+    .map(removeError)
+    .map(markStale);
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
