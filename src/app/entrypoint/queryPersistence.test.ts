@@ -1,6 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore } from '@tanstack/react-query-persist-client';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
 
 import { createPersistOptions } from './queryPersistence';
 
@@ -30,4 +33,22 @@ it('drops an unreadable cache and keeps the pending records', async () => {
   await expect(restoreCache('{"buster":"1","clientSt')).rejects.toThrow(/JSON/);
 
   expect(await AsyncStorage.getAllKeys()).toEqual(RECORD_KEYS);
+});
+
+it('restores data that was just stored as stale', async () => {
+  const queryOptions = {
+    gcTime: Infinity,
+    meta: { persistence: { group: 'sessions', maxCount: 1 } },
+  };
+  const savedClient = new QueryClient({ defaultOptions: { queries: queryOptions } });
+  const restoredClient = new QueryClient({ defaultOptions: { queries: queryOptions } });
+  savedClient.setQueryData(['sessions'], []);
+  await persistQueryClientSave({ queryClient: savedClient, ...createPersistOptions() });
+
+  await persistQueryClientRestore({ queryClient: restoredClient, ...createPersistOptions() });
+
+  expect(restoredClient.getQueryState(['sessions'])).toMatchObject({
+    data: [],
+    isInvalidated: true,
+  });
 });
