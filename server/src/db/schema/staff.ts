@@ -1,9 +1,19 @@
 import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
+export const STAFF_ROLES = [
+  'inspector',
+  'dispatcher',
+  'support',
+  'accountant',
+  'administrator',
+] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
 export const staffMembers = pgTable('staff_members', {
   id: uuid().primaryKey().defaultRandom(),
   /** Trimmed and in lower case. */
   email: text().notNull().unique(),
+  role: text({ enum: STAFF_ROLES }).notNull().default('inspector'),
   createdAt: timestamp({ withTimezone: true }).notNull(),
 });
 
