@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit';
 
 import type { MapHost } from '../device/mapHost';
 import type { AppMessage, MapState, PageMessage, RangeRequest } from './mapMessages';
