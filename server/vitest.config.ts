@@ -1,17 +1,38 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+// A worker opens up to 15 connections, and PostgreSQL accepts 100 by default.
+const MAX_WORKER_COUNT = 4;
+
+const options = {
+  execArgv: ['--import', new URL('test/support/worker-thread-loader.js', import.meta.url).href],
+  // Loading the server's modules takes longer than most test files do.
+  isolate: false,
+  testTimeout: 120_000,
+  hookTimeout: 300_000,
+};
+
+const databaseOptions = {
+  ...options,
+  globalSetup: 'test/support/global-setup.ts',
+  // A test database need not survive a crash of PostgreSQL.
+  env: { PGOPTIONS: '-c synchronous_commit=off' },
+};
 
 export default defineConfig({
   test: {
-    // Planner threads load TypeScript outside Vitest's own transform.
-    execArgv: ['--import', 'tsx'],
-    testTimeout: 120_000,
-    hookTimeout: 300_000,
+    // The default leaves one core idle. A project that inherited this would ignore --maxWorkers.
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
-      { extends: true, test: { name: 'unit', include: ['{src,dev}/**/*.test.{ts,tsx}'] } },
-      { extends: true, test: { name: 'api', isolate: false, include: ['test/api/**/*.test.ts'] } },
+      { test: { ...options, name: 'unit', include: ['{src,dev}/**/*.test.{ts,tsx}'] } },
+      { test: { ...databaseOptions, name: 'api', include: ['test/api/**/*.test.ts'] } },
       {
-        extends: true,
-        test: { name: 'reference', include: ['test/reference/**/*.test.ts'], testTimeout: 300_000 },
+        test: {
+          ...databaseOptions,
+          name: 'reference',
+          include: ['test/reference/**/*.test.ts'],
+          testTimeout: 300_000,
+        },
       },
     ],
   },

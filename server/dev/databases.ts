@@ -20,6 +20,15 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   });
 }
 
+/** PostgreSQL copies only a template that has no open connection. */
+export async function copyDatabase(templateUrl: string, databaseUrl: string): Promise<void> {
+  const template = pg.escapeIdentifier(getDatabaseName(templateUrl));
+  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  await runOnServer(databaseUrl, (client) =>
+    client.query(`CREATE DATABASE ${identifier} TEMPLATE ${template}`),
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   await runOnServer(databaseUrl, (client) =>

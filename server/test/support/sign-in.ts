@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { stringify } from 'node:querystring';
 import type { InjectOptions } from 'fastify';
 import { SESSION_COOKIE } from '../../src/admin/staff-authentication.ts';
+import type { StaffRole } from '../../src/db/schema/staff.ts';
 import type { Language } from '../../src/db/schema/users.ts';
 import type { ApiInstance } from '../../src/http/api-instance.ts';
 import { findOrCreateUser } from '../../src/modules/account/users.ts';
@@ -25,13 +26,17 @@ export async function signInTraveller(
   return { userId: user.id, email, deviceId, token, headers: { authorization: `Bearer ${token}` } };
 }
 
-export async function signInStaff(app: ApiInstance, context: AppContext) {
+export async function signInStaff(
+  app: ApiInstance,
+  context: AppContext,
+  role: StaffRole = 'administrator',
+) {
   const email = generateEmail();
-  await addStaffMember(context, 'Test setup', email);
+  await addStaffMember(context, 'Test setup', email, role);
   const staffMember = await findStaffMember(context.database, email);
   const token = await createStaffSession(context.database, staffMember!.id, context.clock.now());
   const client = createAdminClient(app, { [SESSION_COOKIE]: token });
-  await client.get('/admin/audit');
+  await client.get('/admin/sign-in');
   return { ...client, email, id: staffMember!.id };
 }
 

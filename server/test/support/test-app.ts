@@ -1,6 +1,6 @@
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, afterEach, inject } from 'vitest';
 import { createAdjustableClock } from '../../dev/adjustable-clock.ts';
-import { dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
+import { copyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
 import { prepareRegion } from '../../dev/prepare-region.ts';
 import { startStack, type DevelopmentStack, type StackOptions } from '../../dev/start-stack.ts';
 
@@ -21,6 +21,7 @@ interface TestAppOptions extends Pick<StackOptions, 'environment' | 'logDestinat
 export async function createTestApp(options: TestAppOptions = {}): Promise<TestApp> {
   const { startTime = TEST_START_TIME, regionConfigPath, ...stackOptions } = options;
   const databaseUrl = generateTemporaryDatabaseUrl();
+  await copyDatabase(inject('templateDatabaseUrl'), databaseUrl);
   const stack = await startStack({
     ...stackOptions,
     // On a busy machine, the default would drop carpool offers from some searches.
