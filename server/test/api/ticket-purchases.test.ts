@@ -31,8 +31,8 @@ describe('GET /products', () => {
 
     expect(products.slice(0, 3)).toMatchObject([
       { name: { en: SINGLE }, priceCents: 180, savingCents: 0, feedIds: ['belrive'] },
-      { name: { en: TEN_TRIPS }, priceCents: 1700, savingCents: 100 },
-      { name: { en: 'Day pass', fr: 'Pass journée' }, savingCents: 0 },
+      { name: { en: TEN_TRIPS }, priceCents: 1700, savingCents: 100, capCents: 640 },
+      { name: { en: 'Day pass', fr: 'Pass journée' }, savingCents: 0, capCents: null },
     ]);
   });
 });

@@ -1,5 +1,6 @@
 import type { ApiInstance } from '../../http/api-instance.ts';
 import type { AppContext } from '../context.ts';
+import { findDayPass } from './fare-cap.ts';
 import { getSavingCents } from './fare-table.ts';
 import { productListSchema, tariffListSchema } from './schemas.ts';
 
@@ -20,6 +21,7 @@ export function registerFareRoutes(app: ApiInstance, context: AppContext): void 
         products: table.products.map((product) => ({
           ...product,
           savingCents: getSavingCents(table, product),
+          capCents: findDayPass(table.products, product)?.priceCents ?? null,
         })),
       };
     },

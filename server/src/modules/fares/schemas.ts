@@ -20,6 +20,10 @@ const listedProductSchema = z
   .object({
     ...productSchema.shape,
     savingCents: z.int().describe('Compared with as many single tickets'),
+    capCents: z
+      .int()
+      .nullable()
+      .describe('The daily fare cap of its trips; null when no day pass covers it'),
   })
   .meta({ id: 'ListedProduct' });
 
