@@ -77,25 +77,13 @@ strong + .line-badges {
   font-weight: 600;
 }
 
-.verdict,
 .empty-state {
   display: grid;
   gap: 8px;
   justify-items: center;
   padding: 28px 16px;
-  border-radius: var(--radius-card);
   text-align: center;
-}
-
-.verdict > .icon {
-  width: 88px;
-  height: 88px;
-}
-
-.verdict h2 {
-  font-size: 2.5rem;
-  line-height: 1.15;
-  letter-spacing: -0.02em;
+  text-wrap: balance;
 }
 
 .icon-circle {
@@ -111,13 +99,20 @@ strong + .line-badges {
   margin-top: 8px;
 }
 
+.centered-form {
+  width: min(100%, 24rem);
+  margin: 0 auto;
+  padding-bottom: 16px;
+}
+
 .statistics {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(9rem, 100%), 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 16px;
 }
 
 .statistics .card {
+  flex: 1 1 9rem;
   gap: 4px;
 }
 
@@ -161,6 +156,13 @@ time,
 
 progress {
   width: 100%;
+}
+
+blockquote {
+  padding: 12px 16px;
+  border-radius: var(--radius-control);
+  background: var(--color-surface-muted);
+  white-space: pre-line;
 }
 
 .multiline {

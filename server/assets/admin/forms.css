@@ -56,12 +56,27 @@
 
 .button:active,
 .icon-button:active,
+.choice:active,
 form[aria-busy] .button {
-  opacity: 0.65;
+  opacity: 0.7;
 }
 
 form[aria-busy] .button {
   cursor: progress;
+}
+
+.button[aria-busy]::before {
+  content: '';
+  box-sizing: border-box;
+  width: 1.1em;
+  height: 1.1em;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+}
+
+.button[aria-busy] .icon {
+  display: none;
 }
 
 .standalone .actions {
@@ -130,9 +145,13 @@ input[autocomplete='one-time-code'] {
 }
 
 .choice-group {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(8.75rem, 100%), 1fr));
   gap: 8px;
+}
+
+.choice-group:has(small) {
+  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
 }
 
 .choice {
@@ -210,12 +229,7 @@ input[autocomplete='one-time-code'] {
 
 @media (width < 48rem) {
   .page .actions > *,
-  .page-header .actions,
-  .choice-group .choice {
+  .page-header .actions {
     flex: 1 1 auto;
-  }
-
-  .choice-group .choice:not(:has(small)) {
-    flex-basis: 40%;
   }
 }

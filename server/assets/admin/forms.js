@@ -1,30 +1,32 @@
-let hasUnsavedText =
-  document.querySelector('[data-unsaved], form:has(textarea) .field-error') !== null;
+let hasUnsavedInput = document.querySelector('form[data-unsaved]') !== null;
 
 document.querySelector('[aria-invalid="true"]')?.focus();
 
 document.addEventListener('input', ({ target }) => {
-  if (target.name && target.form?.querySelector('textarea')) hasUnsavedText = true;
+  if (target.name && target.closest('[data-confirms-discard]')) hasUnsavedInput = true;
   target.closest('.field')?.querySelector('.field-error')?.remove();
   target.ariaInvalid = null;
 });
 
 document.addEventListener('submit', (event) => {
-  const form = event.target;
-  const { confirmation } = form.dataset;
+  const { target: form, submitter } = event;
+  const { confirmation, confirmsDiscard } = form.dataset;
   if (form.ariaBusy || (confirmation && !window.confirm(confirmation))) {
     event.preventDefault();
     return;
   }
-  hasUnsavedText = false;
-  if (form.method === 'post') form.ariaBusy = 'true';
+  if (confirmsDiscard) hasUnsavedInput = false;
+  // Staff can cancel the navigation in the unload prompt, and the form would then stay busy.
+  if (hasUnsavedInput) return;
+  form.ariaBusy = 'true';
+  if (submitter) submitter.ariaBusy = 'true';
 });
 
 window.addEventListener('beforeunload', (event) => {
-  if (hasUnsavedText) event.preventDefault();
+  if (hasUnsavedInput) event.preventDefault();
 });
 
 // The back/forward cache restores a page as it was left, with its form still busy.
 window.addEventListener('pageshow', () => {
-  for (const form of document.forms) form.ariaBusy = null;
+  for (const element of document.querySelectorAll('[aria-busy]')) element.ariaBusy = null;
 });

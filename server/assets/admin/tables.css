@@ -4,6 +4,23 @@ table {
 }
 
 th,
+td {
+  position: relative;
+}
+
+td > div > a:hover {
+  text-decoration: underline;
+}
+
+/* Extends a link's target to its cell, and to at least 44 px. */
+td > div > a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  min-height: 44px;
+}
+
+th,
 td::before {
   font: 600 var(--font-caption);
   color: var(--color-text-secondary);
@@ -38,7 +55,7 @@ td::before {
     padding-bottom: 0;
   }
 
-  .numeric {
+  .align-right {
     text-align: right;
   }
 
@@ -46,7 +63,7 @@ td::before {
     align-items: flex-start;
   }
 
-  .numeric form {
+  .align-right form {
     align-items: flex-end;
   }
 
@@ -86,11 +103,15 @@ td::before {
     flex: 1;
   }
 
+  td .actions {
+    margin-top: 4px;
+  }
+
   td + td {
     text-align: right;
   }
 
-  td + td:not([data-header=''])::before {
+  td + td[data-header]::before {
     content: attr(data-header);
   }
 

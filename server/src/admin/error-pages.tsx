@@ -2,15 +2,45 @@ import { mdiAlertCircleOutline, mdiLockOutline } from '@mdi/js';
 import type { FastifyInstance } from 'fastify';
 import type { JSX } from 'preact';
 import { ApiError, toApiError } from '../http/problem.ts';
-import { LinkButton } from './components/form.tsx';
+import { LinkButton } from './components/buttons.tsx';
 import { StandalonePage } from './components/page.tsx';
 import { sendPage } from './responses.tsx';
 
-const TEXTS_BY_STATUS: Record<number, { title: string; advice: string }> = {
-  403: {
-    title: 'This form has expired',
-    advice: 'Nothing was changed. Go back, reload the page and try again.',
+interface ErrorTexts {
+  title: string;
+  advice: string;
+}
+
+const DEFAULT_TEXTS: ErrorTexts = {
+  title: 'This couldn’t be done',
+  advice: 'Nothing was changed. Go back, reload the page and try again.',
+};
+
+const TEXTS_BY_CODE: Record<string, ErrorTexts> = {
+  role_not_permitted: {
+    title: 'You can’t open this page',
+    advice: 'It isn’t part of your role. An administrator can change your role.',
   },
+  own_staff_account: {
+    title: 'This is your own access',
+    advice: 'Only another administrator can change or remove it.',
+  },
+  last_administrator: {
+    title: 'One administrator must stay',
+    advice: 'Make someone else an administrator first.',
+  },
+  month_not_ended: {
+    title: 'This month hasn’t ended',
+    advice: 'A month can be closed from midnight on the 1st of the next.',
+  },
+  report_already_resolved: {
+    title: 'This report has already been answered',
+    advice: 'Your answer wasn’t sent. The first one is under “Answered reports”.',
+  },
+};
+
+const TEXTS_BY_STATUS: Record<number, ErrorTexts> = {
+  403: { ...DEFAULT_TEXTS, title: 'This form has expired' },
   404: {
     title: 'Page not found',
     advice: 'The link is wrong, or what it pointed to no longer exists.',
@@ -36,23 +66,21 @@ export function registerErrorPages(app: FastifyInstance): void {
     return sendPage(reply, page, apiError.status);
   });
 
-  app.get('/admin/*', (request, reply) => {
-    if (request.url === '/admin/') return reply.redirect('/admin');
+  app.get('/admin/', { config: { isPublic: true } }, (_request, reply) => reply.redirect('/admin'));
+  app.get('/admin/*', () => {
     throw new ApiError(404, 'not_found', 'No page matches the path');
   });
 }
 
 function ErrorPage({ error, requestId }: { error: ApiError; requestId: string }): JSX.Element {
-  const { title, advice } = TEXTS_BY_STATUS[error.status] ?? {
-    title: 'This couldn’t be done',
-    advice: error.message,
-  };
+  const { title, advice } =
+    TEXTS_BY_CODE[error.code] ?? TEXTS_BY_STATUS[error.status] ?? DEFAULT_TEXTS;
   return (
     <StandalonePage title={title} icon={mdiAlertCircleOutline}>
       <p class="secondary">{advice}</p>
       {error.status === 500 && <small>Reference: {requestId}</small>}
       <LinkButton href="/admin" variant="secondary">
-        Go to the overview
+        Go to the home page
       </LinkButton>
     </StandalonePage>
   );

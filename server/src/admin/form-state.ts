@@ -11,6 +11,8 @@ const formValuesSchema = z.record(
 export interface FormState {
   values: z.infer<typeof formValuesSchema>;
   errors?: Record<string, string>;
+  /** The values come from a request, so they are stored nowhere. */
+  isSubmitted?: true;
 }
 
 /** `data` is null when the body is invalid; render `form` again to keep the input. */
@@ -20,10 +22,10 @@ export function parseForm<Data>(
 ): { data: Data | null; form: FormState } {
   const values = formValuesSchema.safeParse(body).data ?? {};
   const result = schema.safeParse(values);
-  if (result.success) return { data: result.data, form: { values } };
+  if (result.success) return { data: result.data, form: { values, isSubmitted: true } };
   const errors: Record<string, string> = {};
   for (const issue of result.error.issues) errors[String(issue.path[0])] ??= issue.message;
-  return { data: null, form: { values, errors } };
+  return { data: null, form: { values, errors, isSubmitted: true } };
 }
 
 /** A browser omits an unchecked checkbox. */
@@ -43,6 +45,10 @@ export function createTextSchema(maxLength: number): z.ZodType<string> {
     .overwrite((text) => text.replaceAll('\r\n', '\n'))
     .max(maxLength, `Use at most ${maxLength} characters.`)
     .default('');
+}
+
+export function createRequiredTextSchema(maxLength: number): z.ZodType<string> {
+  return createTextSchema(maxLength).refine(Boolean, 'Fill in this field.');
 }
 
 /** Reads the value of a `datetime-local` input in the region's time zone. */

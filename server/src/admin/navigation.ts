@@ -11,13 +11,15 @@ import {
   mdiTrafficCone,
   mdiViewDashboardOutline,
 } from '@mdi/js';
+import type { StaffRole } from '../db/schema/staff.ts';
+import { canAccessRoute } from './access.ts';
 
-interface NavigationSection {
+interface NavigationGroup {
   title: string;
   links: { label: string; path: string; icon: string }[];
 }
 
-export const NAVIGATION: NavigationSection[] = [
+export const NAVIGATION: NavigationGroup[] = [
   {
     title: 'Network',
     links: [
@@ -45,3 +47,10 @@ export const NAVIGATION: NavigationSection[] = [
     ],
   },
 ];
+
+export function getNavigation(role: StaffRole): NavigationGroup[] {
+  return NAVIGATION.map(({ title, links }) => ({
+    title,
+    links: links.filter(({ path }) => canAccessRoute(role, path)),
+  })).filter(({ links }) => links.length > 0);
+}

@@ -9,7 +9,7 @@ export function sendPage(reply: FastifyReply, page: JSX.Element, status = 200): 
   const value = {
     path: reply.request.routeOptions.url ?? '',
     csrfToken: reply.generateCsrf(),
-    staffEmail: reply.request.staffMember?.email,
+    staffMember: reply.request.staffMember,
     notice: takeNotice(reply),
     region: reply.server.adminRegion,
   };

@@ -14,6 +14,7 @@ import { createTestApp } from '../support/test-app.ts';
 const testApp = await createTestApp({ environment: { RATE_LIMIT_PER_MINUTE: '1000000' } });
 const { app, context } = testApp;
 const staff = await signInStaff(app, context);
+const colleague = { id: (await signInStaff(app, context)).id };
 const rider = await createRider(testApp);
 const { lineId } = await rider.buyTicket();
 const reportBody = { lineId, reason: 'service_not_received', message: 'The tram never came.' };
@@ -69,7 +70,8 @@ const ROUTES = [
   ['POST', '/payments/refunds/:id/mark-paid', unknownRecord, {}],
   ['GET', '/reports', {}, { state: 'open', cursor: '1' }],
   ['POST', '/reports/:id', report, { answer: 'We are sorry.', amount: '0.10' }],
-  ['POST', '/staff', {}, { email: generateEmail() }],
+  ['POST', '/staff', {}, { email: generateEmail(), role: 'inspector' }],
+  ['POST', '/staff/:id/role', colleague, { role: 'support' }],
   ['POST', '/staff/:id/remove', unknownRecord, {}],
   ['GET', '/statements/:month', pastMonth, { closing: 'true' }],
   ['GET', '/statements/:month/lines.csv', pastMonth, {}],

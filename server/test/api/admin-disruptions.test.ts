@@ -79,6 +79,7 @@ describe('publishing', () => {
   it.each([
     [{ lineIds: [] }, 'Choose at least one line.'],
     [{ lineIds: 'belrive:unknown' }, 'A line has left the timetable.'],
+    [{ stopIds: 'belrive:stade' }, 'A stop isn’t served by any of these lines.'],
     [{ titleEn: ' ' }, 'Enter a title in at least one language.'],
     [{ titleEn: 'x'.repeat(101) }, 'Use at most 100 characters.'],
     [{ startAt: '2027-02-30T08:00', endAt: '2027-04-01T08:00' }, 'Enter a date and a time.'],

@@ -65,6 +65,17 @@ it('takes an ended incident off the traffic map', async () => {
   expect(await findOnTrafficMap()).toBeUndefined();
 });
 
+it('does not revive an incident that a colleague has ended, and keeps the input', async () => {
+  await postForm();
+  await staff.post(`/admin/incidents/${id}/end`);
+
+  const { statusCode, body } = await postForm({ delayMin: '15' });
+
+  expect(statusCode).toBe(409);
+  expect(body).toContain('value="15"');
+  expect(await findOnTrafficMap()).toBeUndefined();
+});
+
 it.each([
   [{ position: [] }, 'Choose where the incident is.'],
   [{ position: '1.97963, 47.02107' }, 'The latitude comes first.'],

@@ -86,10 +86,15 @@ it('rejects a new validation of a ticket without trips', async () => {
   expect(await getVerdict(createPayload())).toBe('Used up');
 });
 
-it('rejects a wrong seed and an unknown ticket as forged', async () => {
+it('rejects a wrong seed as forged', async () => {
   const { createPayload } = await validateOffline();
 
   expect(await getVerdict(createPayload({}, '00'.repeat(32)))).toBe('Forged');
+});
+
+it('rejects an unknown ticket as forged', async () => {
+  const { createPayload } = await validateOffline();
+
   expect(await getVerdict(createPayload({ ticketId: randomUUID() }))).toBe('Forged');
 });
 

@@ -13,7 +13,7 @@ let client;
 let email;
 beforeEach(async () => {
   email = generateEmail();
-  await addStaffMember(context, 'Test setup', email);
+  await addStaffMember(context, 'Test setup', email, 'administrator');
   client = createAdminClient(app);
   await client.get('/admin/sign-in');
 });
@@ -103,4 +103,10 @@ it('answers an unknown page with an HTML error page', async () => {
 
   expect(response.statusCode).toBe(404);
   expect(response.body).toContain('<h1>Page not found</h1>');
+});
+
+it('keeps the requested page when the address is changed', async () => {
+  const { body } = await client.post('/admin/sign-in', { email, next: '/admin/fares' });
+
+  expect(body).toContain('href="/admin/sign-in?next=%2Fadmin%2Ffares"');
 });

@@ -24,6 +24,12 @@ export function registerAuditPages(app: ApiInstance, context: AppContext): void 
   });
 }
 
+/** An entry stores a traveller's ID, which staff cannot read, so it is shown as a link. */
+function EntryDetail({ detail }: Pick<AuditEntry, 'detail'>): JSX.Element {
+  const userId = /^Traveller ([\da-f-]{36})$/.exec(detail)?.[1];
+  return userId ? <a href={`/admin/travellers/${userId}`}>Open the account</a> : <>{detail}</>;
+}
+
 function AuditPage({
   entries,
   nextPagePath,
@@ -43,7 +49,9 @@ function AuditPage({
               renderCell: ({ action, detail }) => (
                 <>
                   <strong>{action}</strong>
-                  <small>{detail}</small>
+                  <small>
+                    <EntryDetail detail={detail} />
+                  </small>
                 </>
               ),
             },

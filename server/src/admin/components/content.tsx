@@ -51,19 +51,10 @@ export function Badge({ tone = 'neutral', children }: ParentProps & { tone?: Ton
   return <span class={`badge tone-${tone}`}>{children}</span>;
 }
 
-/** With a `title`, the notice is a verdict that is readable at arm's length. */
-export function Notice({
-  tone,
-  title,
-  children,
-}: ParentProps & { tone: Tone; title?: string }): JSX.Element {
+export function Notice({ tone, children }: ParentProps & { tone: Tone }): JSX.Element {
   return (
-    <div
-      class={`${title ? 'verdict' : 'notice'} tone-${tone}`}
-      role={tone === 'danger' ? 'alert' : 'status'}
-    >
+    <div class={`notice tone-${tone}`} role={tone === 'danger' ? 'alert' : 'status'}>
       <Icon path={TONE_ICONS[tone]} />
-      {title && <h2>{title}</h2>}
       <div>{children}</div>
     </div>
   );
@@ -136,7 +127,7 @@ export function Money({ cents }: { cents: number }): JSX.Element {
   const { currency } = usePageContext().region;
   return (
     <span class="money">
-      {(cents / 100).toLocaleString('en-GB', { style: 'currency', currency })}
+      {(cents / 100).toLocaleString('en-GB', { style: 'currency', currency }).replace('-', '−')}
     </span>
   );
 }

@@ -1,6 +1,7 @@
 import { mdiAlertCircleOutline } from '@mdi/js';
 import { createElement, type ComponentChildren, type JSX } from 'preact';
 import { useId } from 'preact/hooks';
+import { usePageContext } from '../page-context.ts';
 import { useField } from './form.tsx';
 import { Icon } from './icon.tsx';
 
@@ -17,11 +18,10 @@ export interface Choice {
 }
 
 interface TextFieldProps extends FieldProps {
-  type?: 'text' | 'email' | 'search' | 'datetime-local' | 'month';
+  type?: 'text' | 'email' | 'datetime-local';
   inputMode?: 'numeric' | 'decimal';
   autocomplete?: string;
   autofocus?: boolean;
-  placeholder?: string;
 }
 
 interface ControlAttributes {
@@ -41,6 +41,11 @@ export function TextField({ name, label, hint, ...inputAttributes }: TextFieldPr
       }
     </Field>
   );
+}
+
+export function AmountField({ label, ...props }: FieldProps): JSX.Element {
+  const { currency } = usePageContext().region;
+  return <TextField {...props} label={`${label} (${currency})`} inputMode="decimal" />;
 }
 
 export function TextAreaField(props: FieldProps): JSX.Element {

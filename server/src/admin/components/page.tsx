@@ -1,10 +1,22 @@
 import { mdiChevronLeft, mdiLogout, mdiMenu } from '@mdi/js';
 import type { ComponentChildren, JSX } from 'preact';
-import { NAVIGATION } from '../navigation.ts';
-import { usePageContext } from '../page-context.ts';
+import { getSectionPath } from '../access.ts';
+import { getNavigation } from '../navigation.ts';
+import { usePageContext, useStaffMember } from '../page-context.ts';
+import { ROLE_LABELS } from '../staff/role-labels.ts';
 import { Notice } from './content.tsx';
 import { Form } from './form.tsx';
 import { Icon } from './icon.tsx';
+
+const STYLE_SHEET_NAMES = [
+  'tokens',
+  'layout',
+  'navigation',
+  'content',
+  'tables',
+  'forms',
+  'motion',
+];
 
 interface DocumentProps {
   title: string;
@@ -96,7 +108,7 @@ function Document({ title, refreshSeconds, children }: DocumentProps): JSX.Eleme
         {refreshSeconds && <meta http-equiv="refresh" content={String(refreshSeconds)} />}
         <title>{`${title} · Vialo back office`}</title>
         <link rel="icon" href="/admin/assets/logo.svg" />
-        {['tokens', 'layout', 'content', 'tables', 'forms'].map((name) => (
+        {STYLE_SHEET_NAMES.map((name) => (
           <link rel="stylesheet" href={`/admin/assets/${name}.css`} />
         ))}
         <script type="module" src="/admin/assets/forms.js" />
@@ -120,13 +132,13 @@ function Brand(): JSX.Element {
 }
 
 function Sidebar(): JSX.Element {
-  const { path, staffEmail } = usePageContext();
-  const sectionPath = path.split('/').slice(0, 3).join('/');
+  const { email, role } = useStaffMember();
+  const sectionPath = getSectionPath(usePageContext().path);
   return (
     <aside id="sidebar" class="sidebar" popover="auto">
       <Brand />
       <nav aria-label="Back office">
-        {NAVIGATION.map(({ title, links }) => (
+        {getNavigation(role).map(({ title, links }) => (
           <>
             <p class="navigation-title">{title}</p>
             {links.map((link) => (
@@ -139,7 +151,10 @@ function Sidebar(): JSX.Element {
         ))}
       </nav>
       <footer>
-        <small>{staffEmail}</small>
+        <div>
+          <strong>{ROLE_LABELS[role].label}</strong>
+          <small>{email}</small>
+        </div>
         <Form action="/admin/sign-out">
           <button class="icon-button" aria-label="Sign out" title="Sign out">
             <Icon path={mdiLogout} />

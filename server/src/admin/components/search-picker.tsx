@@ -1,11 +1,17 @@
 import { mdiMagnify } from '@mdi/js';
 import type { JSX } from 'preact';
 import { useId } from 'preact/hooks';
+import { z } from 'zod';
 import { ChoiceInput, FieldMessage, type Choice, type FieldProps } from './fields.tsx';
 import { useField } from './form.tsx';
 import { Icon } from './icon.tsx';
 
 const MAX_RESULT_COUNT = 12;
+const MAX_QUERY_LENGTH = 100;
+
+export const searchRouteOptions = {
+  schema: { querystring: z.object({ query: z.string().max(MAX_QUERY_LENGTH).default('') }) },
+};
 
 interface ChoiceListProps {
   name: string;
@@ -44,7 +50,7 @@ export function SearchPicker({
         <input
           type="search"
           autocomplete="off"
-          maxLength={100}
+          maxLength={MAX_QUERY_LENGTH}
           placeholder={searchLabel}
           aria-label={searchLabel}
           aria-invalid={Boolean(error)}

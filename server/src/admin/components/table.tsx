@@ -1,10 +1,10 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { LinkButton } from './form.tsx';
+import { LinkButton } from './buttons.tsx';
 
 export interface Column<Row> {
-  header: string;
+  /** Omitted for the column of a row's buttons. */
+  header?: string;
   renderCell: (row: Row) => ComponentChildren;
-  /** Aligns the column to the right. */
   isNumeric?: boolean;
 }
 
@@ -24,9 +24,9 @@ export function Table<Row>({ rows, columns, empty, nextPagePath }: TableProps<Ro
       <table>
         <thead>
           <tr>
-            {columns.map(({ header, isNumeric }) => (
-              <th scope="col" class={isNumeric ? 'numeric' : undefined}>
-                {header}
+            {columns.map((column) => (
+              <th scope="col" class={getAlignmentClass(column)}>
+                {column.header ?? <span class="visually-hidden">Actions</span>}
               </th>
             ))}
           </tr>
@@ -34,9 +34,9 @@ export function Table<Row>({ rows, columns, empty, nextPagePath }: TableProps<Ro
         <tbody>
           {rows.map((row) => (
             <tr>
-              {columns.map(({ header, renderCell, isNumeric }) => (
-                <td data-header={header} class={isNumeric ? 'numeric' : undefined}>
-                  <div>{renderCell(row)}</div>
+              {columns.map((column) => (
+                <td data-header={column.header} class={getAlignmentClass(column)}>
+                  <div>{column.renderCell(row)}</div>
                 </td>
               ))}
             </tr>
@@ -52,4 +52,8 @@ export function Table<Row>({ rows, columns, empty, nextPagePath }: TableProps<Ro
       )}
     </>
   );
+}
+
+function getAlignmentClass<Row>({ header, isNumeric }: Column<Row>): string | undefined {
+  return isNumeric || !header ? 'align-right' : undefined;
 }

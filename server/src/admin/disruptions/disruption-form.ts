@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { DISRUPTION_SEVERITIES, type Disruption } from '../../db/schema/disruptions.ts';
 import type { AppContext } from '../../modules/context.ts';
 import type { DisruptionDraft } from '../../modules/disruptions/staff-disruptions.ts';
+import { findStations } from '../../modules/disruptions/timetable-lookup.ts';
+import { listStationLines } from '../../routing/timetable/lookups.ts';
+import type { Timetable } from '../../routing/timetable/timetable.ts';
 import {
   checkboxGroupSchema,
   checkboxSchema,
@@ -50,6 +53,10 @@ export function parseDisruptionForm(
       path: ['titleEn'],
       error: 'Enter a title in at least one language.',
       when: () => true,
+    })
+    .refine((selection) => isEveryStopServed(region.timetable, selection), {
+      path: ['stopIds'],
+      error: 'A stop isn’t served by any of these lines. Check the selection.',
     });
 
   const { data, form } = parseForm(schema, body);
@@ -73,4 +80,14 @@ export function toDisruptionForm(disruption: Disruption, timeZone: string): Form
   return {
     values: { lineIds, stopIds, severity, ...texts, ...toPeriodValues(disruption, timeZone) },
   };
+}
+
+/** Stops in different towns share names, so the wrong one is easy to pick. */
+function isEveryStopServed(
+  timetable: Timetable,
+  { lineIds, stopIds }: Pick<Disruption, 'lineIds' | 'stopIds'>,
+): boolean {
+  return findStations(timetable, stopIds).every((station) =>
+    listStationLines(timetable, station).some(({ id }) => lineIds.includes(id)),
+  );
 }

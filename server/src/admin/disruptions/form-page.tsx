@@ -1,9 +1,10 @@
 import type { JSX } from 'preact';
 import { DISRUPTION_SEVERITIES } from '../../db/schema/disruptions.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
+import { FormActions } from '../components/buttons.tsx';
 import { Card, Columns, Notice } from '../components/content.tsx';
 import { CheckboxField, ChoiceGroup, TextAreaField, TextField } from '../components/fields.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import type { FormState } from '../form-state.ts';
 import { PeriodFields } from '../period-form.tsx';
@@ -32,7 +33,7 @@ export function DisruptionFormPage({
       parent={{ label: 'Disruptions', path: '/admin/disruptions' }}
     >
       {warning && <Notice tone="warning">{warning}</Notice>}
-      <Form action={`/admin/disruptions/${id}/preview`} state={form}>
+      <Form action={`/admin/disruptions/${id}/preview`} state={form} confirmsDiscard>
         <Card title="What is affected">
           <LinePicker timetable={timetable} />
           <StopPicker timetable={timetable} />
@@ -47,12 +48,7 @@ export function DisruptionFormPage({
             hint="Otherwise the change appears in the app without a push."
           />
         )}
-        <Actions>
-          <Button>Preview</Button>
-          <LinkButton href="/admin/disruptions" variant="secondary">
-            Cancel
-          </LinkButton>
-        </Actions>
+        <FormActions submitLabel="Preview" cancelPath="/admin/disruptions" />
       </Form>
     </Page>
   );

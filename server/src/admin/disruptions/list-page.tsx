@@ -3,9 +3,10 @@ import type { JSX } from 'preact';
 import type { Disruption, DisruptionRow } from '../../db/schema/disruptions.ts';
 import { findLines } from '../../modules/disruptions/timetable-lookup.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
+import { LinkButton } from '../components/buttons.tsx';
 import { Card, EmptyState } from '../components/content.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
+import { RowActions } from '../components/row-actions.tsx';
 import { Table, type Column } from '../components/table.tsx';
 import { formatCount } from '../format-count.ts';
 import { PeriodText } from '../period-form.tsx';
@@ -56,10 +57,7 @@ export function DisruptionListPage({
       <Card title="Current and upcoming">
         <Table
           rows={published}
-          columns={[
-            ...staffColumns,
-            { header: '', isNumeric: true, renderCell: (row) => <RowActions disruption={row} /> },
-          ]}
+          columns={[...staffColumns, { renderCell: (row) => <DisruptionActions {...row} /> }]}
           empty={
             <EmptyState icon={mdiCheckCircleOutline} title="Nothing published by staff">
               When a line is disrupted, publish it here to alert the people who use it.
@@ -92,18 +90,16 @@ export function NewDisruptionButton(): JSX.Element {
   );
 }
 
-function RowActions({ disruption: { id, title } }: { disruption: Disruption }): JSX.Element {
+function DisruptionActions({ id, title }: Disruption): JSX.Element {
   return (
-    <Actions>
-      <LinkButton href={`/admin/disruptions/${id}/edit`} variant="secondary">
-        Edit
-      </LinkButton>
-      <Form
-        action={`/admin/disruptions/${id}/end`}
-        confirmation={`End “${title.en}” now? It will disappear from the app.`}
-      >
-        <Button variant="danger">End</Button>
-      </Form>
-    </Actions>
+    <RowActions
+      subject={title.en}
+      edit={{ label: 'Edit', path: `/admin/disruptions/${id}/edit` }}
+      remove={{
+        label: 'End',
+        path: `/admin/disruptions/${id}/end`,
+        confirmation: `End “${title.en}” now? It will disappear from the app.`,
+      }}
+    />
   );
 }

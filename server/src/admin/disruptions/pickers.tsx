@@ -2,37 +2,29 @@ import type { JSX } from 'preact';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import type { AppContext } from '../../modules/context.ts';
 import { findLines, findStations } from '../../modules/disruptions/timetable-lookup.ts';
+import { createLineSearch } from '../../modules/lines/line-search.ts';
 import type { Line, Station, Timetable } from '../../routing/timetable/timetable.ts';
 import type { Choice } from '../components/fields.tsx';
 import { useField } from '../components/form.tsx';
-import { SearchPicker, SearchResults } from '../components/search-picker.tsx';
+import { SearchPicker, SearchResults, searchRouteOptions } from '../components/search-picker.tsx';
 import { sendFragment } from '../responses.tsx';
-import { searchByName, searchRouteOptions } from '../search-by-name.ts';
 import { LineBadge } from './badges.tsx';
+import { searchStations } from './search-stations.ts';
 
 const LINE_SEARCH_PATH = '/admin/disruptions/line-choices';
 const STOP_SEARCH_PATH = '/admin/disruptions/stop-choices';
 const MAX_HINT_LINE_COUNT = 6;
 
 export function registerPickerRoutes(app: ApiInstance, { region }: AppContext): void {
+  const searchLines = createLineSearch(region.timetable.lines);
+
   app.get(LINE_SEARCH_PATH, searchRouteOptions, ({ query }, reply) => {
-    const lines = searchByName(region.timetable.lines, query.query, (line) => [
-      line.shortName,
-      line.mode,
-      line.longName,
-      line.agencyName,
-    ]);
-    return sendFragment(
-      reply,
-      <SearchResults name="lineIds" type="checkbox" choices={lines.map(toLineChoice)} />,
-    );
+    const choices = searchLines(query.query).map(toLineChoice);
+    return sendFragment(reply, <SearchResults name="lineIds" type="checkbox" choices={choices} />);
   });
 
   app.get(STOP_SEARCH_PATH, searchRouteOptions, ({ query }, reply) => {
-    const stations = searchByName(region.timetable.stations, query.query, ({ name, aliases }) => [
-      name,
-      ...aliases,
-    ]);
+    const stations = searchStations(region.timetable.stations, query.query);
     const choices = stations.map((station) => toStopChoice(region.timetable, station));
     return sendFragment(reply, <SearchResults name="stopIds" type="checkbox" choices={choices} />);
   });

@@ -1,9 +1,10 @@
 import type { JSX } from 'preact';
 import { LANGUAGES, type Language } from '../../db/schema/users.ts';
 import type { DisruptionPreview } from '../../modules/disruptions/preview-disruption.ts';
+import { Actions, Button } from '../components/buttons.tsx';
 import { Card, Columns, DetailList, Notice } from '../components/content.tsx';
 import { HiddenField } from '../components/fields.tsx';
-import { Actions, Button, Form } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import type { FormState } from '../form-state.ts';
 import { formatCount } from '../format-count.ts';
@@ -50,12 +51,10 @@ export function DisruptionPreviewPage({
       <Notice tone="brand">
         {shouldNotify ? describeRecipients(preview) : 'No push will be sent for this change.'}
       </Notice>
-      <Form action={`/admin/disruptions/${draft.id}`} state={form}>
-        <div hidden data-unsaved>
-          {fieldNames.map((name) => (
-            <HiddenField name={name} />
-          ))}
-        </div>
+      <Form action={`/admin/disruptions/${draft.id}`} state={form} confirmsDiscard>
+        {fieldNames.map((name) => (
+          <HiddenField name={name} />
+        ))}
         <Actions>
           <Button>{isPublished ? 'Save changes' : 'Publish'}</Button>
           <Button variant="secondary" formAction={`/admin/disruptions/${draft.id}/edit`}>

@@ -1,19 +1,21 @@
-import { union, uniq } from 'es-toolkit';
+import { union } from 'es-toolkit';
 import type { ComponentChildren, JSX } from 'preact';
 import type { EmissionFactor, Product, Tariff } from '../../modules/fares/fare-table.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';
+import { FormActions } from '../components/buttons.tsx';
 import { Card, Columns } from '../components/content.tsx';
 import {
+  AmountField,
   CheckboxField,
   ChoiceGroup,
   TextField,
   type Choice,
   type FieldProps,
 } from '../components/fields.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
+import { getFeedName } from '../feed-names.ts';
 import type { FormState } from '../form-state.ts';
-import { usePageContext } from '../page-context.ts';
 import { MODE_NAMES } from './mode-names.ts';
 
 interface FormPageProps {
@@ -27,22 +29,12 @@ interface FormPageProps {
 function FormPage({ title, description, path, form, children }: FormPageProps): JSX.Element {
   return (
     <Page title={title} description={description} parent={{ label: 'Fares', path: '/admin/fares' }}>
-      <Form action={`/admin/fares/${path}`} state={form}>
+      <Form action={`/admin/fares/${path}`} state={form} confirmsDiscard>
         {children}
-        <Actions>
-          <Button>Save</Button>
-          <LinkButton href="/admin/fares" variant="secondary">
-            Cancel
-          </LinkButton>
-        </Actions>
+        <FormActions submitLabel="Save" cancelPath="/admin/fares" />
       </Form>
     </Page>
   );
-}
-
-function AmountField({ label, ...props }: FieldProps): JSX.Element {
-  const { currency } = usePageContext().region;
-  return <TextField {...props} label={`${label} (${currency})`} inputMode="decimal" />;
 }
 
 function LocalizedFields({ name, label, hint }: FieldProps): JSX.Element {
@@ -55,16 +47,13 @@ function LocalizedFields({ name, label, hint }: FieldProps): JSX.Element {
 }
 
 /** Includes the product's feeds that have left the region, so that saving does not drop them. */
-function getFeedChoices({ feeds, lines }: Timetable, product?: Product): Choice[] {
-  return union(
-    feeds.map((feed) => feed.id),
-    product?.feedIds ?? [],
-  ).map((feedId, feedIndex) => {
-    const agencyNames = uniq(
-      lines.filter((line) => line.feedIndex === feedIndex).map((line) => line.agencyName),
-    );
-    return { value: feedId, label: feedId, hint: agencyNames.slice(0, 2).join(', ') || 'No lines' };
-  });
+function getFeedChoices(timetable: Timetable, product?: Product): Choice[] {
+  const feedIds = timetable.feeds.map(({ id }) => id);
+  return union(feedIds, product?.feedIds ?? []).map((feedId) => ({
+    value: feedId,
+    label: getFeedName(timetable, feedId),
+    hint: feedIds.includes(feedId) ? `Feed “${feedId}”` : 'No longer in the region',
+  }));
 }
 
 export function ProductPage({

@@ -8,8 +8,8 @@ import {
   type FareTable,
   type Product,
 } from '../../modules/fares/fare-table.ts';
+import { LinkButton } from '../components/buttons.tsx';
 import { Badge, Card, EmptyState, Money } from '../components/content.tsx';
-import { LinkButton } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import { Table } from '../components/table.tsx';
 import { formatCount } from '../format-count.ts';
@@ -73,13 +73,13 @@ function ProductTable({ products }: { products: Product[] }): JSX.Element {
             </>
           ),
         },
-        { header: 'Network', renderCell: ({ networkName }) => networkName.en },
-        { header: 'Validity', renderCell: formatValidity },
         {
           header: 'Status',
           renderCell: ({ isOnSale }) =>
             isOnSale ? <Badge tone="success">On sale</Badge> : <Badge>Withdrawn</Badge>,
         },
+        { header: 'Network', renderCell: ({ networkName }) => networkName.en },
+        { header: 'Validity', renderCell: formatValidity },
         {
           header: 'Price',
           isNumeric: true,
@@ -106,7 +106,8 @@ function TariffTable({ table }: { table: FareTable }): JSX.Element {
           renderCell: ({ tariff }) =>
             tariff ? (
               <>
-                <Money cents={tariff.intervalCents} /> per {tariff.intervalMin} min
+                <Money cents={tariff.intervalCents} /> per{' '}
+                {tariff.intervalMin === 1 ? 'minute' : `${tariff.intervalMin} min`}
               </>
             ) : (
               <Badge tone="warning">Not set</Badge>

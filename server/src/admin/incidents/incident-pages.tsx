@@ -3,10 +3,12 @@ import { capitalize } from 'es-toolkit';
 import type { JSX } from 'preact';
 import { INCIDENT_TYPES, type Incident } from '../../db/schema/road-data.ts';
 import type { AppContext } from '../../modules/context.ts';
-import { Badge, Card, Columns, EmptyState, type Tone } from '../components/content.tsx';
+import { FormActions, LinkButton } from '../components/buttons.tsx';
+import { Badge, Card, Columns, EmptyState, Notice, type Tone } from '../components/content.tsx';
 import { ChoiceGroup, TextAreaField, TextField } from '../components/fields.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
+import { RowActions } from '../components/row-actions.tsx';
 import { Table } from '../components/table.tsx';
 import type { FormState } from '../form-state.ts';
 import { PeriodFields, PeriodText } from '../period-form.tsx';
@@ -26,6 +28,7 @@ interface FormPageProps {
   form: FormState;
   isPublished: boolean;
   geocoder: AppContext['geocoder'];
+  warning?: string;
 }
 
 export function IncidentListPage({ incidents }: { incidents: Incident[] }): JSX.Element {
@@ -58,9 +61,7 @@ export function IncidentListPage({ incidents }: { incidents: Incident[] }): JSX.
             },
             { header: 'Period', renderCell: (incident) => <PeriodText period={incident} /> },
             {
-              header: '',
-              isNumeric: true,
-              renderCell: (incident) => <RowActions incident={incident} />,
+              renderCell: (incident) => <IncidentActions {...incident} />,
             },
           ]}
           empty={
@@ -74,13 +75,20 @@ export function IncidentListPage({ incidents }: { incidents: Incident[] }): JSX.
   );
 }
 
-export function IncidentFormPage({ id, form, isPublished, geocoder }: FormPageProps): JSX.Element {
+export function IncidentFormPage({
+  id,
+  form,
+  isPublished,
+  geocoder,
+  warning,
+}: FormPageProps): JSX.Element {
   return (
     <Page
       title={isPublished ? 'Edit incident' : 'New incident'}
       parent={{ label: 'Road incidents', path: '/admin/incidents' }}
     >
-      <Form action={`/admin/incidents/${id}`} state={form}>
+      {warning && <Notice tone="warning">{warning}</Notice>}
+      <Form action={`/admin/incidents/${id}`} state={form} confirmsDiscard>
         <Card title="What and where">
           <ChoiceGroup
             name="type"
@@ -105,27 +113,26 @@ export function IncidentFormPage({ id, form, isPublished, geocoder }: FormPagePr
           </Columns>
         </Card>
         <PeriodFields />
-        <Actions>
-          <Button>{isPublished ? 'Save changes' : 'Publish'}</Button>
-          <LinkButton href="/admin/incidents" variant="secondary">
-            Cancel
-          </LinkButton>
-        </Actions>
+        <FormActions
+          submitLabel={isPublished ? 'Save changes' : 'Publish'}
+          cancelPath="/admin/incidents"
+        />
       </Form>
     </Page>
   );
 }
 
-function RowActions({ incident: { id, source, road } }: { incident: Incident }): JSX.Element {
+function IncidentActions({ id, source, road }: Incident): JSX.Element {
   if (source === 'ingest') return <small>From the road operator</small>;
   return (
-    <Actions>
-      <LinkButton href={`/admin/incidents/${id}/edit`} variant="secondary">
-        Edit
-      </LinkButton>
-      <Form action={`/admin/incidents/${id}/end`} confirmation={`End the incident on ${road} now?`}>
-        <Button variant="danger">End</Button>
-      </Form>
-    </Actions>
+    <RowActions
+      subject={road}
+      edit={{ label: 'Edit', path: `/admin/incidents/${id}/edit` }}
+      remove={{
+        label: 'End',
+        path: `/admin/incidents/${id}/end`,
+        confirmation: `End the incident on ${road} now?`,
+      }}
+    />
   );
 }

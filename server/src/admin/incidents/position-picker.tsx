@@ -5,9 +5,8 @@ import type { AppContext } from '../../modules/context.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import type { Choice } from '../components/fields.tsx';
 import { useField } from '../components/form.tsx';
-import { SearchPicker, SearchResults } from '../components/search-picker.tsx';
+import { SearchPicker, SearchResults, searchRouteOptions } from '../components/search-picker.tsx';
 import { sendFragment } from '../responses.tsx';
-import { searchRouteOptions } from '../search-by-name.ts';
 
 const SEARCH_PATH = '/admin/incidents/position-choices';
 

@@ -10,7 +10,7 @@ import {
   ExpiryNotice,
   ExpiryTable,
   formatRemainingDays,
-  getFeedExpiry,
+  listFeedExpiries,
 } from './timetable-expiry.tsx';
 
 export function registerOverviewPage(app: ApiInstance, context: AppContext): void {
@@ -19,14 +19,14 @@ export function registerOverviewPage(app: ApiInstance, context: AppContext): voi
   app.get('/admin', (_request, reply) => {
     const sources = liveData.getSourceHealth();
     const healthyCount = sources.filter(({ status }) => status === 'healthy').length;
-    const expiries = region.timetable.feeds.map((feed) => getFeedExpiry(feed, clock.now()));
+    const expiries = listFeedExpiries(region.timetable, clock.now());
     const remainingDays = Math.max(0, Math.min(...expiries.map((expiry) => expiry.remainingDays)));
     const statistics = [
       { label: 'Live sources', value: `${healthyCount} / ${sources.length}`, hint: 'up to date' },
       {
         label: 'Timetables',
         value: formatRemainingDays(remainingDays),
-        hint: 'until the first ends',
+        hint: 'before one expires',
       },
       { label: 'Disruptions', value: listDisruptions(context).length, hint: 'current or upcoming' },
       { label: 'Road incidents', value: liveData.getIncidents().length, hint: 'on the map now' },
@@ -41,7 +41,7 @@ export function registerOverviewPage(app: ApiInstance, context: AppContext): voi
         <ExpiryNotice expiries={expiries} />
         <Statistics items={statistics} />
         <Card title="Live sources">
-          <SourceTable sources={sources} />
+          <SourceTable sources={sources} timetable={region.timetable} />
         </Card>
         <Card title="Timetables">
           <ExpiryTable expiries={expiries} />

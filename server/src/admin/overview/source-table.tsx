@@ -1,7 +1,9 @@
 import type { JSX } from 'preact';
 import type { SourceHealth } from '../../realtime/polled-source.ts';
+import type { Timetable } from '../../routing/timetable/timetable.ts';
 import { Badge, DateTime, type Tone } from '../components/content.tsx';
 import { Table } from '../components/table.tsx';
+import { getFeedName } from '../feed-names.ts';
 
 const SOURCE_NAMES: Record<SourceHealth['kind'], string> = {
   trip_updates: 'Live times',
@@ -21,7 +23,13 @@ const STATUSES: Record<SourceHealth['status'], { label: string; tone: Tone; rank
   no_data: { label: 'No data yet', tone: 'neutral', rank: 3 },
 };
 
-export function SourceTable({ sources }: { sources: SourceHealth[] }): JSX.Element {
+export function SourceTable({
+  sources,
+  timetable,
+}: {
+  sources: SourceHealth[];
+  timetable: Timetable;
+}): JSX.Element {
   return (
     <Table
       rows={sources.toSorted((a, b) => STATUSES[a.status].rank - STATUSES[b.status].rank)}
@@ -30,7 +38,8 @@ export function SourceTable({ sources }: { sources: SourceHealth[] }): JSX.Eleme
           header: 'Source',
           renderCell: ({ kind, feedId, error }) => (
             <>
-              <strong>{SOURCE_NAMES[kind]}</strong> <span class="secondary">{feedId}</span>
+              <strong>{SOURCE_NAMES[kind]}</strong>
+              <small>{feedId && getFeedName(timetable, feedId)}</small>
               <small>{error}</small>
             </>
           ),

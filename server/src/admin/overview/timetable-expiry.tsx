@@ -2,27 +2,32 @@ import { tz } from '@date-fns/tz';
 import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 import type { JSX } from 'preact';
 import { formatServiceDate } from '../../routing/timetable/calendar.ts';
-import type { Feed } from '../../routing/timetable/timetable.ts';
+import type { Timetable } from '../../routing/timetable/timetable.ts';
 import { Badge, Notice } from '../components/content.tsx';
 import { Table } from '../components/table.tsx';
+import { getFeedName } from '../feed-names.ts';
 import { formatCount } from '../format-count.ts';
 
 const WARNING_DAYS = 14;
 
 interface FeedExpiry {
   feedId: string;
+  feedName: string;
   lastDate: string;
   remainingDays: number;
 }
 
-export function getFeedExpiry({ id, timeZone, lastServiceDay }: Feed, now: Date): FeedExpiry {
-  const options = { in: tz(timeZone) };
-  const lastDate = parseISO(formatServiceDate(lastServiceDay), options);
-  return {
-    feedId: id,
-    lastDate: format(lastDate, 'd MMM yyyy'),
-    remainingDays: differenceInCalendarDays(lastDate, now, options),
-  };
+export function listFeedExpiries(timetable: Timetable, now: Date): FeedExpiry[] {
+  return timetable.feeds.map(({ id, timeZone, lastServiceDay }) => {
+    const options = { in: tz(timeZone) };
+    const lastDate = parseISO(formatServiceDate(lastServiceDay), options);
+    return {
+      feedId: id,
+      feedName: getFeedName(timetable, id),
+      lastDate: format(lastDate, 'd MMM yyyy'),
+      remainingDays: differenceInCalendarDays(lastDate, now, options),
+    };
+  });
 }
 
 export function formatRemainingDays(remainingDays: number): string {
@@ -35,8 +40,8 @@ export function ExpiryNotice({ expiries }: { expiries: FeedExpiry[] }): JSX.Elem
   const hasExpired = dueExpiries.some(({ remainingDays }) => remainingDays < 0);
   return (
     <Notice tone={hasExpired ? 'danger' : 'warning'}>
-      A new timetable is needed for {dueExpiries.map(({ feedId }) => feedId).join(', ')}. Travellers
-      get no departures or journeys after a timetable’s last day.
+      A new timetable is needed for {dueExpiries.map(({ feedName }) => feedName).join(', ')}.
+      Travellers get no departures or journeys after a timetable’s last day.
     </Notice>
   );
 }
@@ -46,7 +51,15 @@ export function ExpiryTable({ expiries }: { expiries: FeedExpiry[] }): JSX.Eleme
     <Table
       rows={expiries}
       columns={[
-        { header: 'Feed', renderCell: ({ feedId }) => <strong>{feedId}</strong> },
+        {
+          header: 'Network',
+          renderCell: ({ feedId, feedName }) => (
+            <>
+              <strong>{feedName}</strong>
+              <small>Feed “{feedId}”</small>
+            </>
+          ),
+        },
         {
           header: 'Status',
           renderCell: ({ remainingDays }) => <ExpiryBadge remainingDays={remainingDays} />,

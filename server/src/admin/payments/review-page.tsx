@@ -1,8 +1,9 @@
 import { mdiCheck } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { PaymentReview } from '../../modules/payments/staff-review.ts';
+import { Actions, Button } from '../components/buttons.tsx';
 import { Card, DateTime, EmptyState, Money, Notice, Statistics } from '../components/content.tsx';
-import { Actions, Button, Form } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import { Table } from '../components/table.tsx';
 import { formatMonth } from '../statements/statement-labels.tsx';
@@ -38,12 +39,12 @@ function FailedStatements({ failedStatements, nextCursor }: PaymentReview): JSX.
             renderCell: ({ billedCents }) => <Money cents={billedCents ?? 0} />,
           },
           {
-            header: '',
-            isNumeric: true,
-            renderCell: ({ userId }) => (
+            renderCell: ({ userId, email }) => (
               <Form action={`/admin/payments/accounts/${userId}/retry`}>
                 <Actions>
-                  <Button variant="secondary">Retry charge</Button>
+                  <Button variant="secondary" subject={email ?? undefined}>
+                    Retry charge
+                  </Button>
                 </Actions>
               </Form>
             ),
@@ -69,7 +70,7 @@ function FailedRefunds({ failedRefunds }: PaymentReview): JSX.Element {
             renderCell: (row) => (
               <>
                 <TravellerLink {...row} />
-                <small>{row.paymentId}</small>
+                <small>Payment {row.paymentId}</small>
               </>
             ),
           },
@@ -80,18 +81,20 @@ function FailedRefunds({ failedRefunds }: PaymentReview): JSX.Element {
             renderCell: ({ amountCents }) => <Money cents={amountCents} />,
           },
           {
-            header: '',
-            isNumeric: true,
-            renderCell: ({ id }) => (
+            renderCell: ({ id, paymentId }) => (
               <Actions>
                 <Form action={`/admin/payments/refunds/${id}/retry`}>
-                  <Button variant="secondary">Retry refund</Button>
+                  <Button variant="secondary" subject={paymentId}>
+                    Retry refund
+                  </Button>
                 </Form>
                 <Form
                   action={`/admin/payments/refunds/${id}/mark-paid`}
                   confirmation="Has the traveller received this amount another way? It won’t be sent to their card."
                 >
-                  <Button variant="plain">Mark as paid</Button>
+                  <Button variant="secondary" subject={paymentId}>
+                    Mark as paid
+                  </Button>
                 </Form>
               </Actions>
             ),
@@ -117,7 +120,7 @@ function UnresolvedPayments({ unresolvedPayments }: PaymentReview): JSX.Element 
             renderCell: (row) => (
               <>
                 <TravellerLink {...row} />
-                <small>{row.id}</small>
+                <small>Payment {row.id}</small>
               </>
             ),
           },

@@ -4,6 +4,7 @@ import type { JSX } from 'preact';
 import type { MobilitySession } from '../../db/schema/sessions.ts';
 import type { ReportRecord } from '../../modules/reports/report-records.ts';
 import type { StatementLine } from '../../modules/statements/write-line.ts';
+import { Actions, Button } from '../components/buttons.tsx';
 import {
   Badge,
   Card,
@@ -13,12 +14,12 @@ import {
   Money,
   Notice,
 } from '../components/content.tsx';
-import { TextAreaField, TextField } from '../components/fields.tsx';
-import { Actions, Button, Form } from '../components/form.tsx';
+import { AmountField, TextAreaField } from '../components/fields.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
-import { formatAmount } from '../fares/fare-forms.ts';
 import type { FormState } from '../form-state.ts';
 import { LANGUAGE_NAMES } from '../localized-fields.ts';
+import { formatAmount } from '../number-fields.ts';
 import { formatMonth } from '../statements/statement-labels.tsx';
 import { TravellerLink } from '../travellers/traveller-link.tsx';
 import { KindBadge, Outcome, REASON_LABELS, REPORTS_PATH } from './report-labels.tsx';
@@ -46,8 +47,8 @@ function ReportCard({ user, kind, reason, message, createdAt }: ReportRecord): J
   ]);
   return (
     <Card title="Report" action={<KindBadge kind={kind} />}>
+      {message && <blockquote>{message}</blockquote>}
       <DetailList items={items} />
-      {message && <p class="multiline">“{message}”</p>}
     </Card>
   );
 }
@@ -106,6 +107,7 @@ function AnswerForm({ report, maxAmountCents, form }: ReportPageProps): JSX.Elem
       <Form
         action={`${REPORTS_PATH}/${id}`}
         state={form ?? { values: { amount: formatAmount(suggestedCents) } }}
+        confirmsDiscard
       >
         <TextAreaField
           name="answer"
@@ -113,18 +115,16 @@ function AnswerForm({ report, maxAmountCents, form }: ReportPageProps): JSX.Elem
           hint={`Sent by notification and email. The traveller’s language is ${LANGUAGE_NAMES[user.language]}.`}
         />
         {heldCents !== null && (
-          <TextField
+          <AmountField
             name="amount"
             label="Fare to charge"
-            inputMode="decimal"
             hint={`${limit} Enter 0 to make the ride free.`}
           />
         )}
         {heldCents === null && maxAmountCents > 0 && (
-          <TextField
+          <AmountField
             name="amount"
             label="Credit"
-            inputMode="decimal"
             hint={`${limit} Leave it empty to answer without one.`}
           />
         )}
@@ -146,7 +146,7 @@ function AnswerCard(report: ReportRecord): JSX.Element {
         </Badge>
       }
     >
-      <p class="multiline">{report.answer}</p>
+      <blockquote>{report.answer}</blockquote>
       <small>{report.resolvedAt && <DateTime value={report.resolvedAt} />}</small>
     </Card>
   );
@@ -159,7 +159,7 @@ export function ReportDetailPage(props: ReportPageProps): JSX.Element {
   return (
     <Page
       title={report.subject.en}
-      description={`Report ${report.sequence}`}
+      description={`Report no. ${report.sequence}`}
       parent={{ label: 'Reports', path: REPORTS_PATH }}
     >
       {explanation && <Notice tone="warning">{explanation}</Notice>}

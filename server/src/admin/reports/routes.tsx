@@ -13,8 +13,8 @@ import {
   type Resolution,
 } from '../../modules/reports/resolve-report.ts';
 import { historyQuerySchema } from '../../modules/statements/schemas.ts';
-import { createCentsSchema, createRequiredTextSchema, formatAmount } from '../fares/fare-forms.ts';
-import { allowBlank, parseForm } from '../form-state.ts';
+import { allowBlank, createRequiredTextSchema, parseForm } from '../form-state.ts';
+import { createCentsSchema, formatAmount } from '../number-fields.ts';
 import { redirectWithNotice, sendPage } from '../responses.tsx';
 import { getStaffMember } from '../staff-authentication.ts';
 import { QueuePage } from './queue-page.tsx';

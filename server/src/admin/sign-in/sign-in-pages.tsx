@@ -1,7 +1,9 @@
+import { stringify } from 'node:querystring';
 import { mdiAccountKeyOutline, mdiEmailOutline } from '@mdi/js';
 import type { JSX } from 'preact';
+import { Actions, Button, LinkButton } from '../components/buttons.tsx';
 import { HiddenField, TextField } from '../components/fields.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { StandalonePage } from '../components/page.tsx';
 import type { FormState } from '../form-state.ts';
 
@@ -39,7 +41,10 @@ export function CodePage({ form }: { form: FormState }): JSX.Element {
           <Button variant="plain" formAction="/admin/sign-in">
             Send a new code
           </Button>
-          <LinkButton variant="plain" href="/admin/sign-in">
+          <LinkButton
+            variant="plain"
+            href={`/admin/sign-in?${stringify({ next: form.values.next })}`}
+          >
             Change email
           </LinkButton>
         </Actions>

@@ -10,8 +10,10 @@ import type { JSX } from 'preact';
 import { STATEMENT_STATES } from '../../db/schema/statements.ts';
 import type { StateTotals } from '../../modules/statements/month-report.ts';
 import { getCloseTime, shiftMonth } from '../../modules/statements/months.ts';
+import { Actions, Button, LinkButton } from '../components/buttons.tsx';
 import { Card, DateTime, EmptyState, Money, Notice, Statistics } from '../components/content.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
+import { Icon } from '../components/icon.tsx';
 import { Page } from '../components/page.tsx';
 import { Table } from '../components/table.tsx';
 import { formatCount } from '../format-count.ts';
@@ -37,11 +39,24 @@ function isClosing({ totals, isCloseRequested }: MonthPageProps): boolean {
   );
 }
 
-function MonthLink({ month, icon }: { month: string; icon: string }): JSX.Element {
+function MonthLinks({ month, hasEnded }: MonthPageProps): JSX.Element {
+  const [previousMonth, nextMonth] = [shiftMonth(month, -1), shiftMonth(month, 1)];
   return (
-    <LinkButton href={`/admin/statements/${month}`} variant="secondary" icon={icon}>
-      {formatMonth(month)}
-    </LinkButton>
+    <>
+      <LinkButton
+        href={`/admin/statements/${previousMonth}`}
+        variant="secondary"
+        icon={mdiChevronLeft}
+      >
+        {formatMonth(previousMonth)}
+      </LinkButton>
+      {hasEnded && (
+        <LinkButton href={`/admin/statements/${nextMonth}`} variant="secondary">
+          {formatMonth(nextMonth)}
+          <Icon path={mdiChevronRight} />
+        </LinkButton>
+      )}
+    </>
   );
 }
 
@@ -168,18 +183,13 @@ function MonthReport(props: MonthPageProps): JSX.Element {
 }
 
 export function MonthPage(props: MonthPageProps): JSX.Element {
-  const { month, totals, hasEnded } = props;
+  const { month, totals } = props;
   return (
     <Page
       title={formatMonth(month)}
       description="Monthly statements of all travellers."
       refreshSeconds={isClosing(props) ? PROGRESS_REFRESH_SECONDS : undefined}
-      actions={
-        <>
-          <MonthLink month={shiftMonth(month, -1)} icon={mdiChevronLeft} />
-          {hasEnded && <MonthLink month={shiftMonth(month, 1)} icon={mdiChevronRight} />}
-        </>
-      }
+      actions={<MonthLinks {...props} />}
     >
       {totals.length > 0 ? (
         <MonthReport {...props} />

@@ -1,6 +1,4 @@
-import { mdiMagnify } from '@mdi/js';
 import { eq } from 'drizzle-orm';
-import type { JSX } from 'preact';
 import { z } from 'zod';
 import { users } from '../../db/schema/users.ts';
 import type { ApiInstance } from '../../http/api-instance.ts';
@@ -22,36 +20,14 @@ import {
   resetMoveCount,
 } from '../../modules/tickets/ticket-device.ts';
 import { countUsableTickets } from '../../modules/tickets/ticket-records.ts';
-import { Card } from '../components/content.tsx';
-import { TextField } from '../components/fields.tsx';
-import { Actions, Button, Form } from '../components/form.tsx';
-import { Page } from '../components/page.tsx';
-import { parseForm, type FormState } from '../form-state.ts';
+import { parseForm } from '../form-state.ts';
 import { redirectWithNotice, sendPage } from '../responses.tsx';
 import { getStaffMember } from '../staff-authentication.ts';
+import { SearchPage } from './search-page.tsx';
 import { TravellerPage, type TravellerPageProps } from './traveller-page.tsx';
 
 const PATH = '/admin/travellers';
 const LATEST_LINE_COUNT = 20;
-
-// The search is a POST, which keeps email addresses out of URLs and proxy logs.
-function SearchPage({ form }: { form?: FormState }): JSX.Element {
-  return (
-    <Page
-      title="Travellers"
-      description="Find an account to see its statements, or to let it move its tickets again."
-    >
-      <Card>
-        <Form action={PATH} state={form}>
-          <TextField name="email" label="Traveller’s email" type="email" autofocus />
-          <Actions>
-            <Button icon={mdiMagnify}>Find account</Button>
-          </Actions>
-        </Form>
-      </Card>
-    </Page>
-  );
-}
 
 async function loadTraveller(context: AppContext, userId: string): Promise<TravellerPageProps> {
   const { database, clock } = context;

@@ -5,6 +5,7 @@ import type { PaymentMethodList } from '../../modules/payment-methods/schemas.ts
 import type { BillingSummary } from '../../modules/payments/schemas.ts';
 import type { HistoryPage, StatementSummary } from '../../modules/statements/schemas.ts';
 import { MONTHLY_MOVE_LIMIT } from '../../modules/tickets/ticket-device.ts';
+import { Actions, Button, LinkButton } from '../components/buttons.tsx';
 import {
   Card,
   Columns,
@@ -14,7 +15,7 @@ import {
   Money,
   Notice,
 } from '../components/content.tsx';
-import { Actions, Button, Form, LinkButton } from '../components/form.tsx';
+import { Form } from '../components/form.tsx';
 import { Page } from '../components/page.tsx';
 import { Table } from '../components/table.tsx';
 import { formatMonth, StateBadge } from '../statements/statement-labels.tsx';
@@ -95,16 +96,17 @@ function StatementTable({ user, statements }: TravellerPageProps): JSX.Element {
           renderCell: ({ totalCents }) => <Money cents={totalCents} />,
         },
         {
-          header: '',
-          isNumeric: true,
-          renderCell: ({ id }) => (
-            <LinkButton
-              href={`/admin/travellers/${user.id}/statements/${id}`}
-              variant="plain"
-              icon={mdiDownload}
-            >
-              PDF
-            </LinkButton>
+          renderCell: ({ id, month }) => (
+            <Actions>
+              <LinkButton
+                href={`/admin/travellers/${user.id}/statements/${id}`}
+                variant="secondary"
+                icon={mdiDownload}
+                subject={formatMonth(month)}
+              >
+                PDF
+              </LinkButton>
+            </Actions>
           ),
         },
       ]}
@@ -118,7 +120,7 @@ function LineTable({ lines }: TravellerPageProps): JSX.Element {
       rows={lines}
       columns={[
         {
-          header: 'Line',
+          header: 'Description',
           renderCell: ({ description, note }) => (
             <>
               <strong>{description.en}</strong>
@@ -159,7 +161,7 @@ export function TravellerPage(props: TravellerPageProps): JSX.Element {
         <StatementTable {...props} />
       </Card>
       {lines.length > 0 && (
-        <Card title="Latest lines">
+        <Card title="Latest purchases and credits">
           <LineTable {...props} />
         </Card>
       )}

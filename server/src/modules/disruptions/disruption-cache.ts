@@ -1,8 +1,8 @@
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Clock } from '../../clock.ts';
 import type { Queryable } from '../../db/client.ts';
 import { disruptions, type DisruptionRow } from '../../db/schema/disruptions.ts';
-import { hasEnded } from './active-period.ts';
+import { hasEnded, isUnended } from './active-period.ts';
 
 /** An in-memory copy of the staff's disruptions, so they are served while PostgreSQL is down. */
 export interface DisruptionCache {
@@ -19,11 +19,10 @@ export function createDisruptionCache(database: Queryable, clock: Clock): Disrup
     getRows: () => snapshot.rows.filter((row) => !hasEnded(row, clock.now())),
     async refresh() {
       const sequence = ++refreshCount;
-      const hasNotEnded = or(isNull(disruptions.endAt), gt(disruptions.endAt, clock.now()));
       const rows = await database
         .select()
         .from(disruptions)
-        .where(and(eq(disruptions.source, 'staff'), hasNotEnded))
+        .where(and(eq(disruptions.source, 'staff'), isUnended(disruptions.endAt, clock.now())))
         .orderBy(disruptions.startAt);
       // A slow periodic refresh must not overwrite the refresh that follows a publication.
       if (sequence > snapshot.sequence) snapshot = { sequence, rows };

@@ -4,12 +4,10 @@ import type { Queryable, Transaction } from '../../db/client.ts';
 import { disruptions, type Disruption, type DisruptionRow } from '../../db/schema/disruptions.ts';
 import type { AppContext } from '../context.ts';
 import { recordAuditEntry } from '../staff/audit-log.ts';
-import { hasEnded } from './active-period.ts';
+import { hasEnded, type SaveOutcome } from './active-period.ts';
 import { enqueueFanOuts } from './fan-out.ts';
 
 export type DisruptionDraft = Omit<Disruption, 'source'>;
-
-type SaveOutcome = 'published' | 'updated' | 'already_ended';
 
 const isFromStaff = eq(disruptions.source, 'staff');
 

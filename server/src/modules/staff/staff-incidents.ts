@@ -1,6 +1,7 @@
-import { and, desc, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import { incidents, type Incident } from '../../db/schema/road-data.ts';
 import type { AppContext } from '../context.ts';
+import { hasEnded, isUnended, type SaveOutcome } from '../disruptions/active-period.ts';
 import { saveIncidents } from '../traffic/incidents.ts';
 import { recordAuditEntry } from './audit-log.ts';
 
@@ -11,7 +12,7 @@ export async function listUnendedIncidents({ database, clock }: AppContext): Pro
   return database
     .select()
     .from(incidents)
-    .where(hasNotEnded(clock.now()))
+    .where(isUnended(incidents.endAt, clock.now()))
     .orderBy(desc(incidents.startAt));
 }
 
@@ -23,18 +24,26 @@ export async function findStaffIncident(
   return incident;
 }
 
+/** Publishes a draft, or updates the incident that has its ID unless that incident has ended. */
 export async function saveStaffIncident(
   context: AppContext,
   staffEmail: string,
   draft: IncidentDraft,
-): Promise<void> {
-  await context.database.transaction(async (transaction) => {
-    const isNew = (await transaction.$count(incidents, isStaffIncident(draft.id))) === 0;
+): Promise<SaveOutcome> {
+  const outcome = await context.database.transaction(async (transaction) => {
+    const [stored] = await transaction
+      .select()
+      .from(incidents)
+      .where(isStaffIncident(draft.id))
+      .for('update');
+    if (stored && hasEnded(stored, context.clock.now())) return 'already_ended';
     await saveIncidents(transaction, [{ ...draft, source: 'staff' }]);
-    const action = isNew ? 'Published a road incident' : 'Edited a road incident';
+    const action = stored ? 'Edited a road incident' : 'Published a road incident';
     await recordAuditEntry(context, transaction, { staffEmail, action, detail: draft.road });
+    return stored ? 'updated' : 'published';
   });
   await context.liveData.refresh('incidents');
+  return outcome;
 }
 
 export async function endStaffIncident(
@@ -47,7 +56,7 @@ export async function endStaffIncident(
     const [incident] = await transaction
       .update(incidents)
       .set({ endAt: now })
-      .where(and(isStaffIncident(id), hasNotEnded(now)))
+      .where(and(isStaffIncident(id), isUnended(incidents.endAt, now)))
       .returning();
     if (!incident) return;
     await recordAuditEntry(context, transaction, {
@@ -61,8 +70,4 @@ export async function endStaffIncident(
 
 function isStaffIncident(id: string): SQL | undefined {
   return and(eq(incidents.id, id), eq(incidents.source, 'staff'));
-}
-
-function hasNotEnded(now: Date): SQL | undefined {
-  return or(isNull(incidents.endAt), gt(incidents.endAt, now));
 }

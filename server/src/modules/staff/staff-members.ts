@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
-import type { Queryable } from '../../db/client.ts';
-import { staffMembers, type StaffMember } from '../../db/schema/staff.ts';
+import { and, eq, ne } from 'drizzle-orm';
+import type { Queryable, Transaction } from '../../db/client.ts';
+import { staffMembers, type StaffMember, type StaffRole } from '../../db/schema/staff.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { AppContext } from '../context.ts';
 import { recordAuditEntry } from './audit-log.ts';
@@ -15,54 +15,97 @@ export async function findStaffMember(
   database: Queryable,
   email: string,
 ): Promise<StaffMember | undefined> {
-  const [staffMember] = await database
-    .select()
-    .from(staffMembers)
-    .where(eq(staffMembers.email, email));
-  return staffMember;
+  const [member] = await database.select().from(staffMembers).where(eq(staffMembers.email, email));
+  return member;
+}
+
+export async function getStaffMemberById(database: Queryable, id: string): Promise<StaffMember> {
+  const [member] = await database.select().from(staffMembers).where(eq(staffMembers.id, id));
+  if (!member) throw new ApiError(404, 'staff_member_not_found', `No staff member has id="${id}"`);
+  return member;
 }
 
 /** Returns false when `email` already belongs to a staff member. */
 export async function addStaffMember(
   context: StaffContext,
-  staffEmail: string,
+  actorEmail: string,
   email: string,
+  role: StaffRole,
 ): Promise<boolean> {
   return context.database.transaction(async (transaction) => {
-    const rows = await transaction
+    const { rowCount } = await transaction
       .insert(staffMembers)
-      .values({ email, createdAt: context.clock.now() })
-      .onConflictDoNothing()
-      .returning();
-    if (rows.length === 0) return false;
+      .values({ email, role, createdAt: context.clock.now() })
+      .onConflictDoNothing();
+    if (rowCount === 0) return false;
     await recordAuditEntry(context, transaction, {
-      staffEmail,
+      staffEmail: actorEmail,
       action: 'Added a staff member',
-      detail: email,
+      detail: `${email}: ${role}`,
     });
     return true;
+  });
+}
+
+export async function changeStaffRole(
+  context: StaffContext,
+  actorEmail: string,
+  member: StaffMember,
+  role: StaffRole,
+): Promise<void> {
+  await context.database.transaction(async (transaction) => {
+    if (role !== 'administrator') await assertAccessIsRevocable(transaction, actorEmail, member);
+    const { rowCount } = await transaction
+      .update(staffMembers)
+      .set({ role })
+      .where(and(eq(staffMembers.id, member.id), ne(staffMembers.role, role)));
+    if (rowCount === 0) return;
+    await recordAuditEntry(context, transaction, {
+      staffEmail: actorEmail,
+      action: 'Changed a role',
+      detail: `${member.email}: ${role}`,
+    });
   });
 }
 
 /** Also ends the member's sessions, by cascade. */
 export async function removeStaffMember(
   context: StaffContext,
-  staffEmail: string,
-  staffMemberId: string,
+  actorEmail: string,
+  member: StaffMember,
 ): Promise<void> {
   await context.database.transaction(async (transaction) => {
-    const [removed] = await transaction
+    await assertAccessIsRevocable(transaction, actorEmail, member);
+    const { rowCount } = await transaction
       .delete(staffMembers)
-      .where(eq(staffMembers.id, staffMemberId))
-      .returning();
-    if (!removed) return;
-    if (removed.email === staffEmail) {
-      throw new ApiError(409, 'own_staff_account', 'Only a colleague can remove your access.');
-    }
+      .where(eq(staffMembers.id, member.id));
+    if (rowCount === 0) return;
     await recordAuditEntry(context, transaction, {
-      staffEmail,
+      staffEmail: actorEmail,
       action: 'Removed a staff member',
-      detail: removed.email,
+      detail: member.email,
     });
   });
+}
+
+async function assertAccessIsRevocable(
+  transaction: Transaction,
+  actorEmail: string,
+  { id, email }: StaffMember,
+): Promise<void> {
+  if (email === actorEmail)
+    throw new ApiError(409, 'own_staff_account', `Staff member id="${id}" is the requester`);
+  // The row locks keep two administrators from revoking each other's access concurrently.
+  const administrators = await transaction
+    .select()
+    .from(staffMembers)
+    .where(eq(staffMembers.role, 'administrator'))
+    .orderBy(staffMembers.id)
+    .for('no key update');
+  if (administrators.length === 1 && administrators[0]?.id === id)
+    throw new ApiError(
+      409,
+      'last_administrator',
+      `Staff member id="${id}" is the last administrator`,
+    );
 }

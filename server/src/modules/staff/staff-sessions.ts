@@ -88,7 +88,7 @@ function renderCodeEmail(to: string, code: string): Email {
     subject: `${code} is your Vialo back office code`,
     heading: 'Your back office code',
     paragraphs: [
-      `Enter this code on the sign-in page. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+      `Enter this code on the sign-in page. It works once, for ${CODE_LIFETIME_MINUTES}\u00a0minutes.`,
     ],
     highlight: code,
     footnote: FOOTNOTE,
@@ -102,7 +102,7 @@ function renderNoAccessEmail(to: string): Email {
     subject: 'About your Vialo back office sign-in',
     heading: 'This address has no access',
     paragraphs: [
-      'The back office is for staff. Ask a colleague to add this address on the Staff page, then sign in again.',
+      'The back office is for staff. Ask an administrator to add this address on the Staff page, then sign in again.',
     ],
     footnote: FOOTNOTE,
   });
