@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { verifyAccessToken, type Authentication } from '../modules/auth/access-tokens.ts';
 import type { AppContext } from '../modules/context.ts';
 import { ApiError } from './problem.ts';
@@ -17,6 +17,7 @@ export function registerAuthentication(
   app.decorateRequest('authentication', null);
   app.addHook('onRequest', async (request, reply) => {
     if (request.routeOptions.config.isPublic) return;
+    forbidCaching(reply);
     const token = getBearerToken(request);
     request.authentication = token
       ? await verifyAccessToken(context.database, token, context.clock.now())
@@ -25,6 +26,11 @@ export function registerAuthentication(
     reply.header('www-authenticate', 'Bearer');
     throw new ApiError(401, 'unauthenticated', 'The bearer token is missing, unknown or expired');
   });
+}
+
+/** The phone's HTTP cache is on disk and outlives a sign-out, so it must get no personal data. */
+export function forbidCaching(reply: FastifyReply): FastifyReply {
+  return reply.header('cache-control', 'no-store');
 }
 
 export function getAuthentication(request: FastifyRequest): Authentication {

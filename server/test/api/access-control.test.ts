@@ -28,6 +28,7 @@ const PUBLIC_ROUTES = [
   'POST /offers',
   'POST /auth/codes',
   'POST /auth/tokens',
+  'GET /admin/',
   'GET /admin/assets/*',
   'GET /admin/assets/tokens.css',
   'GET /admin/sign-in',
@@ -35,6 +36,14 @@ const PUBLIC_ROUTES = [
   'POST /admin/sign-in/code',
   'POST /admin/sign-out',
 ];
+
+const PERMITTED_ROUTE_PATTERNS = {
+  inspector: / \/admin\/inspection\b/,
+  dispatcher: / \/admin($|\/(disruptions|incidents)\b)/,
+  support: / \/admin\/(reports|travellers)\b/,
+  accountant: / \/admin\/(fares|statements|payments|travellers)\b/,
+  administrator: / \/admin/,
+};
 
 // Collects the routes as they are registered, so that one which OpenAPI hides is checked too.
 const registrations = [];
@@ -115,3 +124,36 @@ it.each(routes.filter((route) => isAdminRoute(route) && !route.startsWith('GET')
     expect((await sendRequest(route, staff.cookies[SESSION_COOKIE])).statusCode).toBe(403);
   },
 );
+
+it.each(Object.entries(PERMITTED_ROUTE_PATTERNS))(
+  'lets the role %s access only %s',
+  async (role, permittedPattern) => {
+    const member = await signInStaff(app, context, role);
+    const adminRoutes = privateRoutes.filter(isAdminRoute);
+
+    // Without a CSRF token, a permitted POST is refused later, with another page, and changes nothing.
+    const responses = await Promise.all(
+      adminRoutes.map((route) => sendRequest(route, member.cookies[SESSION_COOKIE])),
+    );
+
+    const isRefused = ({ statusCode, body }) =>
+      statusCode === 303 || (statusCode === 403 && body.includes('It isn’t part of your role'));
+    expect(adminRoutes.filter((_, index) => !isRefused(responses[index]))).toEqual(
+      adminRoutes.filter((route) => permittedPattern.test(route)),
+    );
+  },
+);
+
+it("keeps every private API response out of the phone's HTTP cache", async () => {
+  const readRoutes = privateRoutes.filter(
+    (route) => route.startsWith('GET') && !isAdminRoute(route),
+  );
+
+  const responses = await Promise.all(
+    readRoutes.map((route) => sendRequest(route, traveller.token)),
+  );
+
+  expect(new Set(responses.map(({ headers }) => headers['cache-control']))).toEqual(
+    new Set(['no-store']),
+  );
+});

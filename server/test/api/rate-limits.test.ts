@@ -18,7 +18,7 @@ function sendThroughProxy(clientAddress, request = {}) {
   return app.inject({ url: '/region', remoteAddress: PROXY_ADDRESS, ...request, headers });
 }
 
-async function useUpLimit(clientAddress, request = {}) {
+async function exhaustLimit(clientAddress, request = {}) {
   const responses = await Promise.all(
     range(LIMIT).map(() => sendThroughProxy(clientAddress, request)),
   );
@@ -26,7 +26,7 @@ async function useUpLimit(clientAddress, request = {}) {
 }
 
 it('refuses the request after the limit, and says when to retry', async () => {
-  await useUpLimit('192.0.2.1');
+  await exhaustLimit('192.0.2.1');
 
   const response = await sendThroughProxy('192.0.2.1');
 
@@ -35,8 +35,8 @@ it('refuses the request after the limit, and says when to retry', async () => {
 });
 
 it('covers every route except the liveness check, also without a token', async () => {
-  await useUpLimit('192.0.2.2');
-  await useUpLimit('192.0.2.2', { url: '/me' });
+  await exhaustLimit('192.0.2.2');
+  await exhaustLimit('192.0.2.2', { url: '/me' });
   const routes = [
     ...listOperations(),
     ...['/unknown', '/admin', '/admin/sign-in', '/admin/assets/logo.svg'].map((path) => ({
@@ -57,26 +57,26 @@ it('covers every route except the liveness check, also without a token', async (
 });
 
 it('counts the clients of a trusted proxy separately', async () => {
-  await useUpLimit('192.0.2.3');
+  await exhaustLimit('192.0.2.3');
 
   expect((await sendThroughProxy('192.0.2.4')).statusCode).toBe(200);
 });
 
 it('ignores an address that the client put in X-Forwarded-For', async () => {
-  await useUpLimit('192.0.2.5');
+  await exhaustLimit('192.0.2.5');
 
   expect((await sendThroughProxy('198.51.100.1, 192.0.2.5')).statusCode).toBe(429);
 });
 
 it('ignores X-Forwarded-For from a peer that is not a trusted proxy', async () => {
   const request = { remoteAddress: '192.0.2.6' };
-  await useUpLimit('198.51.100.2', request);
+  await exhaustLimit('198.51.100.2', request);
 
   expect((await sendThroughProxy('198.51.100.3', request)).statusCode).toBe(429);
 });
 
 it('counts an IPv6 /64 as one address', async () => {
-  await useUpLimit('2001:db8::1');
+  await exhaustLimit('2001:db8::1');
 
   expect((await sendThroughProxy('2001:db8::2')).statusCode).toBe(429);
 });
@@ -85,8 +85,8 @@ it('gives each account behind a carrier address its own limit', async () => {
   const [first, second] = [await signInTraveller(context), await signInTraveller(context)];
   const getStatus = async ({ headers }) =>
     (await sendThroughProxy('192.0.2.7', { url: '/me', headers })).statusCode;
-  await useUpLimit('192.0.2.7');
-  await useUpLimit('192.0.2.7', { url: '/me', headers: first.headers });
+  await exhaustLimit('192.0.2.7');
+  await exhaustLimit('192.0.2.7', { url: '/me', headers: first.headers });
 
   expect([await getStatus(first), await getStatus(second)]).toEqual([429, 200]);
 });
@@ -95,7 +95,7 @@ it('counts sign-in codes across instances', async () => {
   const otherInstance = await buildApp(context);
   onTestFinished(() => otherInstance.close());
   const request = { method: 'POST', url: '/auth/codes', body: { email: generateEmail() } };
-  await useUpLimit('192.0.2.8', request);
+  await exhaustLimit('192.0.2.8', request);
 
   expect((await otherInstance.inject(request)).json().code).toBe('too_many_codes');
 });

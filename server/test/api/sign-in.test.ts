@@ -62,6 +62,12 @@ describe('sign-in', () => {
     expect(response.json()).toMatchObject({ email, paymentMethodId: null, postpaidEnabled: false });
   });
 
+  it("keeps the token out of the phone's HTTP cache", async () => {
+    const { headers } = await redeemCode(await requestCode());
+
+    expect(headers['cache-control']).toBe('no-store');
+  });
+
   it('ignores case and padding in the email address', async () => {
     const { userId } = await signInTraveller(context, { email });
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiInstance } from '../../http/api-instance.ts';
-import { getAuthentication } from '../../http/authentication.ts';
+import { forbidCaching, getAuthentication } from '../../http/authentication.ts';
 import { findOrCreateUser, toUserResponse } from '../account/users.ts';
 import type { AppContext } from '../context.ts';
 import { issueAccessToken, revokeAccessToken } from './access-tokens.ts';
@@ -56,7 +56,7 @@ export function registerAuthRoutes(app: ApiInstance, context: AppContext): void 
       await redeemSignInCode(context, { audience: 'traveller', email: profile.email }, code);
       const { user, isNewAccount } = await findOrCreateUser(database, profile, clock.now());
       const token = await issueAccessToken(database, { userId: user.id, deviceId }, clock.now());
-      return reply
+      return forbidCaching(reply)
         .status(201)
         .send({ token, user: await toUserResponse(database, user), isNewAccount });
     },

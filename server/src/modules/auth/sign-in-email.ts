@@ -7,14 +7,14 @@ const TEXTS = {
   en: {
     subjectSuffix: 'is your Vialo code',
     heading: 'Your sign-in code',
-    instruction: `Enter this code in the Vialo app. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
+    instruction: `Enter this code in the Vialo app. It works once, for ${CODE_LIFETIME_MINUTES}\u00a0minutes.`,
     footnote:
       'Didn’t ask for a code? You can ignore this email. Never share the code: Vialo staff will not ask for it.',
   },
   fr: {
     subjectSuffix: 'est votre code Vialo',
     heading: 'Votre code de connexion',
-    instruction: `Saisissez ce code dans l’application Vialo. Il est valable une seule fois, pendant ${CODE_LIFETIME_MINUTES} minutes.`,
+    instruction: `Saisissez ce code dans l’application Vialo. Il est valable une seule fois, pendant ${CODE_LIFETIME_MINUTES}\u00a0minutes.`,
     footnote:
       'Si vous n’avez pas demandé de code, ignorez cet e-mail. Ne communiquez jamais ce code\u00a0: l’équipe Vialo ne vous le demandera pas.',
   },
