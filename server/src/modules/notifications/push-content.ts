@@ -14,8 +14,6 @@ export function isQuietTime(now: Date, timeZone: string): boolean {
 export function truncatePushText(text: string): string {
   const codePoints = [...text];
   if (codePoints.length <= MAX_TEXT_LENGTH) return text;
-  return `${codePoints
-    .slice(0, MAX_TEXT_LENGTH - 1)
-    .join('')
-    .trimEnd()}…`;
+  const prefix = codePoints.slice(0, MAX_TEXT_LENGTH - 1).join('');
+  return `${prefix.trimEnd()}…`;
 }

@@ -4,9 +4,8 @@ import { z } from 'zod';
 import type { Queryable } from '../../db/client.ts';
 import { enqueueJob, type Queue } from '../../db/job-queue.ts';
 import { pushDevices } from '../../db/schema/push-devices.ts';
+import { localizedTextSchema } from '../../http/schemas.ts';
 import type { AppContext } from '../context.ts';
-
-const localizedTextSchema = z.object({ en: z.string(), fr: z.string() });
 
 const pushMessageSchema = z.object({
   title: localizedTextSchema,
