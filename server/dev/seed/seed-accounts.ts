@@ -55,7 +55,7 @@ async function seedAccount(stack: DevelopmentStack, plan: AccountPlan): Promise<
   const { email, displayName } = plan;
   const { user } = await findOrCreateUser(context.database, { email, displayName }, clock.now());
   const device = { userId: user.id, deviceId: randomUUID() };
-  await addTestCard({ ...stack, context }, user.id, plan.cardName);
+  await addTestCard(stack, user.id, plan.cardName);
   await setPostpaidConsent(context, user.id, true);
 
   for (const [index, activityNames] of plan.months.entries()) {

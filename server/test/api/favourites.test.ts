@@ -1,4 +1,5 @@
-import { beforeEach, expect, it } from 'vitest';
+import { range } from 'es-toolkit';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { favourites } from '../../src/db/schema/favourites.ts';
 import { signInTraveller } from '../support/sign-in.ts';
 import { createTestApp } from '../support/test-app.ts';
@@ -94,17 +95,25 @@ it.each([
   expect((await saveFavourite(body)).code).toBe(expectedCode);
 });
 
-it('refuses a ninth place, but still updates a saved one', async () => {
-  for (let index = 0; index < 8; index++) await saveFavourite({ ...HOME, refId: `place-${index}` });
+describe('with eight places', () => {
+  beforeEach(async () => {
+    for (const index of range(8)) await saveFavourite({ ...HOME, refId: `place-${index}` });
+  });
 
-  expect(await saveFavourite(HOME)).toMatchObject({
-    code: 'too_many_favourites',
-    parameters: { maxCount: 8 },
+  it('refuses a ninth', async () => {
+    expect(await saveFavourite(HOME)).toMatchObject({
+      code: 'too_many_favourites',
+      parameters: { maxCount: 8 },
+    });
+    expect(await listFavourites()).toHaveLength(8);
   });
-  expect(await saveFavourite({ ...HOME, refId: 'place-0', to: STADIUM })).toMatchObject({
-    to: STADIUM,
+
+  it('still updates a saved one', async () => {
+    const favourite = await saveFavourite({ ...HOME, refId: 'place-0', to: STADIUM });
+
+    expect(favourite).toMatchObject({ to: STADIUM });
+    expect(await listFavourites()).toHaveLength(8);
   });
-  expect(await listFavourites()).toHaveLength(8);
 });
 
 it.each([STOP, LINE])('marks a $kind that has left the timetable', async (favourite) => {

@@ -13,11 +13,9 @@ import { createScenarios, type ScenarioState } from './scenarios.ts';
 import { createStandingAlerts } from './simulated-alerts.ts';
 import { listLiveLines, simulateRuns } from './simulated-runs.ts';
 
-export type GtfsRealtimeSimulator = Simulator;
-
 const NAME = 'gtfs-realtime';
 
-export function createGtfsRealtimeSimulator(setup: SimulatorSetup): GtfsRealtimeSimulator {
+export function createGtfsRealtimeSimulator(setup: SimulatorSetup): Simulator {
   const { timetable } = setup.region;
   const liveLines = listLiveLines(timetable);
   const standingAlerts = createStandingAlerts(timetable, liveLines);

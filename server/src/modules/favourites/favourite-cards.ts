@@ -14,7 +14,7 @@ import { getUser } from '../account/users.ts';
 import type { AppContext } from '../context.ts';
 import type { Journey } from '../journeys/schemas.ts';
 import { searchJourneys } from '../journeys/search-journeys.ts';
-import { searchBoards } from '../stops/departures.ts';
+import { listNextDepartures } from '../stops/departures.ts';
 import type { DepartureFilter } from '../stops/schemas.ts';
 import { listFavourites, resolveFavourite } from './favourites.ts';
 import type { Favourite, FavouriteCard } from './schemas.ts';
@@ -70,15 +70,8 @@ function getDepartures(
   lineFilters: DepartureFilter[],
 ): CardContent {
   if (!station) return { status: 'unavailable' };
-  const { boards } = searchBoards(context, {
-    stops: [{ stopId: station.id, lineFilters }],
-    limit: OPTION_COUNT,
-  });
-  return {
-    status: 'ready',
-    stop: station,
-    departures: boards.flatMap(({ departures }) => departures),
-  };
+  const departures = listNextDepartures(context, station, lineFilters, OPTION_COUNT);
+  return { status: 'ready', stop: station, departures };
 }
 
 function findNearestStation(

@@ -4,29 +4,16 @@ import {
   listBoardCalls,
   type BoardQuery,
 } from '../../routing/timetable/boards.ts';
-import { findStation, getPatternLine, listHeadsigns } from '../../routing/timetable/lookups.ts';
+import { getPatternLine, listHeadsigns } from '../../routing/timetable/lookups.ts';
 import { EMPTY_REALTIME_SNAPSHOT } from '../../routing/timetable/realtime-snapshot.ts';
 import { describeTrip, getStopCall, type StopCall } from '../../routing/timetable/stop-calls.ts';
-import type { Pattern, Timetable } from '../../routing/timetable/timetable.ts';
+import type { Pattern, Station, Timetable } from '../../routing/timetable/timetable.ts';
 import { getTripPattern } from '../../routing/timetable/trip-runs.ts';
 import type { AppContext } from '../context.ts';
 import type { BoardOptions, Departure, DepartureFilter } from './schemas.ts';
 import { getStation } from './stop-detail.ts';
 
 export type BoardContext = Pick<AppContext, 'clock' | 'liveData' | 'region'>;
-
-interface BoardSearch {
-  /** Empty `lineFilters` select all lines. */
-  stops: { stopId: string; lineFilters: DepartureFilter[] }[];
-  /** Departures per stop. */
-  limit: number;
-}
-
-interface StopBoard {
-  stopId: string;
-  /** Empty when the stop has left the timetable. */
-  departures: Departure[];
-}
 
 export function listBoard(
   context: BoardContext,
@@ -47,23 +34,20 @@ export function listBoard(
   });
 }
 
-export function searchBoards(
+/** Empty `lineFilters` select all lines. */
+export function listNextDepartures(
   context: BoardContext,
-  { stops, limit }: BoardSearch,
-): { boards: StopBoard[] } {
-  const { timetable } = context.region;
-  const boards = stops.map(({ stopId, lineFilters }) => {
-    const station = findStation(timetable, stopId);
-    const departures = listDepartures(context, {
-      event: 'departure',
-      stopIndexes: station?.stopIndexes ?? [],
-      fromTime: getUnixTime(context.clock.now()),
-      limit,
-      ...createLinePredicates(timetable, lineFilters),
-    });
-    return { stopId, departures };
+  { stopIndexes }: Station,
+  lineFilters: DepartureFilter[],
+  limit: number,
+): Departure[] {
+  return listDepartures(context, {
+    event: 'departure',
+    stopIndexes,
+    fromTime: getUnixTime(context.clock.now()),
+    limit,
+    ...createLinePredicates(context.region.timetable, lineFilters),
   });
-  return { boards };
 }
 
 export function listDepartures({ region, liveData }: BoardContext, query: BoardQuery): Departure[] {
