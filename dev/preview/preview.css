@@ -7,6 +7,11 @@ textarea {
   outline: none;
 }
 
+.scaled-text [style*='--scaled-size'] {
+  font-size: var(--scaled-size) !important;
+  line-height: var(--scaled-line-height) !important;
+}
+
 .system-bars {
   position: fixed;
   inset: 0;

@@ -5,6 +5,7 @@ import { useSettingsStore, type Settings } from '@/shared/config';
 
 import { deviceControls } from '../deviceControls';
 import { useFakeDeviceStore } from '../fakeDeviceStore';
+import { createFontScaleSetter } from './fontScale';
 import { fakeSecureStorage } from './previewDeviceServices';
 
 const API_URL_KEY = 'preview.apiUrl';
@@ -28,7 +29,7 @@ declare global {
   /** Used by the control panel and by Playwright. */
   interface Window {
     deviceControls: typeof deviceControls;
-    previewControls: typeof previewControls;
+    previewControls: typeof previewControls & { setFontScale: (scale: number) => void };
   }
 }
 
@@ -63,6 +64,6 @@ export function setUpPreview(): { apiUrl: string | null } {
     useFakeDeviceStore.setState({ locationPermission: searchParams.location });
   if (searchParams.push) useFakeDeviceStore.setState({ pushPermission: searchParams.push });
   window.deviceControls = deviceControls;
-  window.previewControls = previewControls;
+  window.previewControls = { ...previewControls, setFontScale: createFontScaleSetter() };
   return { apiUrl: sessionStorage.getItem(API_URL_KEY) };
 }

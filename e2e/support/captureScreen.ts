@@ -10,10 +10,10 @@ const MAP_TIMEOUT_MS = 90_000;
 // Layout and modal transitions have no completion event.
 const RENDER_DELAY_MS = 400;
 
-type Variant = 'light' | 'dark' | 'fr' | 'fr-320';
+type Variant = 'light' | 'dark' | 'fr' | 'fr-320' | 'text-200';
 
 export interface CaptureOptions {
-  /** Also captures the screen in French, at the normal width and at 320 pt. */
+  /** Also captures the screen in French, at the normal width and at 320 pt, and at 200% text. */
   isMainScreen?: boolean;
 }
 
@@ -56,6 +56,12 @@ async function captureFrenchVariants(page: Page, name: string): Promise<void> {
   await page.evaluate(() => window.previewControls.setSettings({ language: 'system' }));
 }
 
+async function captureLargeText(page: Page, name: string): Promise<void> {
+  await page.evaluate(() => window.previewControls.setFontScale(2));
+  await saveScreenshot(page, name, 'text-200');
+  await page.evaluate(() => window.previewControls.setFontScale(1));
+}
+
 /** Writes screenshots/<name>.<variant>.png for both themes, without leaving the current state. */
 export async function captureScreen(
   page: Page,
@@ -66,5 +72,7 @@ export async function captureScreen(
   await page.evaluate(() => window.previewControls.setSettings({ theme: 'dark' }));
   await saveScreenshot(page, name, 'dark');
   await page.evaluate(() => window.previewControls.setSettings({ theme: 'system' }));
-  if (isMainScreen) await captureFrenchVariants(page, name);
+  if (!isMainScreen) return;
+  await captureLargeText(page, name);
+  await captureFrenchVariants(page, name);
 }
