@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import { isEqual } from 'es-toolkit';
 import { useEffect, useLayoutEffect, useReducer, useRef } from 'react';
 
 import { getNow, useClockStore } from './serverClock';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, Spinner, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import type { ColorName } from '../theme/theme';
+import { Touchable } from './Touchable';
 
 export interface Action {
   label: string;
@@ -44,13 +44,13 @@ export function Button({
 }: ButtonProps): ReactElement {
   const appearance = APPEARANCES[isDisabled ? 'disabled' : variant];
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      feedback="scale"
       aria-label={spokenLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70 ${SIZE_CLASSES[size]} ${appearance.className} ${className}`}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-control px-4 py-2 ${SIZE_CLASSES[size]} ${appearance.className} ${className}`}
     >
       {isPending && <Spinner color={appearance.color} />}
       {icon && !isPending && <Icon name={icon} color={appearance.color} />}
@@ -62,7 +62,7 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -83,19 +83,18 @@ export function TextButton({
 }: TextButtonProps): ReactElement {
   const contentColor = isDisabled ? 'text-secondary' : color;
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={spokenLabel}
       aria-busy={isPending}
       disabled={isDisabled || isPending}
-      onPress={() => onPress()}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 active:opacity-60 ${className}`}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 ${className}`}
     >
       {isPending && <Spinner color={contentColor} />}
       {icon && !isPending && <Icon name={icon} size={18} color={contentColor} />}
       <Text weight="semibold" color={contentColor} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

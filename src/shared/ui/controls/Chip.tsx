@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { triggerHaptic } from '@/shared/lib';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -37,12 +38,13 @@ export function Chip({
   }
 
   return (
-    <Pressable
+    <Touchable
+      feedback="scale"
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-label={spokenLabel}
       aria-checked={isSelected}
       onPress={handlePress}
-      className="max-w-full py-[3px] active:opacity-70"
+      className="max-w-full py-[3px]"
     >
       <View
         className={`min-h-[38px] flex-row items-center gap-1.5 rounded-full border px-3.5 py-1 ${isSelected ? 'border-brand bg-brand' : `bg-surface ${borderClass}`}`}
@@ -53,6 +55,6 @@ export function Chip({
           {label}
         </Text>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

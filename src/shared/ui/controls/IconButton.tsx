@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from '../primitives/Icon';
 import { useTheme, type ColorProps } from '../theme/theme';
+import { Touchable } from './Touchable';
 
 const VARIANT_CLASSES = {
   plain: '',
@@ -33,16 +33,15 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   const { shadows } = useTheme();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       aria-selected={isSelected}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      className={`h-11 w-11 items-center justify-center rounded-full active:opacity-60 ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : ''}`}
+      onPress={onPress}
+      className={`h-11 w-11 items-center justify-center rounded-full ${VARIANT_CLASSES[variant]} ${isDisabled ? 'opacity-40' : ''}`}
       style={variant === 'floating' && { boxShadow: shadows.floating }}
     >
       <Icon name={icon} size={24} color={color} customColor={customColor} />
-    </Pressable>
+    </Touchable>
   );
 }

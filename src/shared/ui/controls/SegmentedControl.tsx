@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { triggerHaptic } from '@/shared/lib';
 
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -39,12 +40,12 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={option.value}
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectValue(option.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-70"
+            className="min-h-11 flex-1 p-[3px]"
           >
             <View
               className="grow justify-center rounded-[9px] px-1.5 py-1"
@@ -60,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -55,12 +55,18 @@ interface RadioRowProps extends RowContentProps {
   onPress: () => void;
 }
 
-export function RadioRow({ isSelected, ...rowProps }: RadioRowProps): ReactElement {
+export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps): ReactElement {
+  function selectRow(): void {
+    triggerHaptic('selection');
+    onPress();
+  }
+
   return (
     <ListRow
       {...rowProps}
       role="radio"
       aria-checked={isSelected}
+      onPress={selectRow}
       trailing={
         <Icon
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { triggerHaptic } from '@/shared/lib';
 
@@ -21,6 +21,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
 
   function changeValue(nextValue: number): void {
     triggerHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(String(nextValue));
     onChange(nextValue);
   }
 
@@ -36,7 +37,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <Text variant="heading" isTabular aria-live="polite" className="min-w-8 text-center">
+      <Text variant="heading" isTabular className="min-w-8 text-center">
         {value}
       </Text>
       <IconButton

@@ -2,16 +2,18 @@ import tokens from '@vialo/design-tokens/tokens.json';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useLiveRegion } from '../feedback/useLiveRegion';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  const liveRegionProps = useLiveRegion(message);
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
+      {...liveRegionProps}
       className="shrink flex-row items-start gap-1.5"
     >
       <Icon name="alert-circle-outline" size={17} color="danger" />
@@ -70,6 +72,7 @@ export function TextField({
         )}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={2}
           keyboardAppearance={scheme}
           placeholderTextColor={colors['text-secondary']}
           cursorColor={colors.brand}

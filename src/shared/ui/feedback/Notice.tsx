@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TextButton, type Action } from '../controls/Button';
+import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TONES, type Tone } from '../theme/tones';
@@ -64,9 +65,9 @@ export function Notice({
       </View>
     );
   return (
-    <Pressable role="button" onPress={() => onPress()} className={`${className} active:opacity-70`}>
+    <Touchable feedback="scale" onPress={onPress} className={className}>
       {content}
       <Icon name="chevron-right" color={color} />
-    </Pressable>
+    </Touchable>
   );
 }

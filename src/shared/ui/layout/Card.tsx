@@ -6,8 +6,9 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Touchable } from '../controls/Touchable';
 import { useTheme } from '../theme/theme';
 
 interface CardProps {
@@ -45,16 +46,17 @@ export function Card({
     );
   }
   return (
-    <Pressable
+    <Touchable
+      feedback="scale"
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={spokenLabel}
-      onPress={() => onPress()}
-      className={`${cardClass} active:opacity-70`}
+      onPress={onPress}
+      className={cardClass}
       style={style}
     >
       {children}
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -66,7 +68,7 @@ export function Divider(): ReactElement {
 export function ListCard({ children }: PropsWithChildren): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <Card isPadded={false}>
+    <Card isPadded={false} className="overflow-hidden">
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}

@@ -4,10 +4,11 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { useContext, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { addAlpha } from '@/shared/lib';
+import { addAlpha, triggerHaptic } from '@/shared/lib';
 
+import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
@@ -31,20 +32,20 @@ function TabButton({ routeName, title, isFocused, onPress }: TabButtonProps): Re
   const icons = TAB_ICONS[routeName];
   const color = isFocused ? 'brand' : 'text-secondary';
   return (
-    <Pressable
+    <Touchable
       role="tab"
       aria-label={title}
       aria-selected={isFocused}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={title}
       onPress={onPress}
-      className={`h-[54px] flex-1 items-center justify-center rounded-full active:opacity-60 ${isFocused ? 'bg-brand-subtle' : 'bg-transparent'}`}
+      className={`h-[54px] flex-1 items-center justify-center rounded-full ${isFocused ? 'bg-brand-subtle' : 'bg-transparent'}`}
     >
       {icons && <Icon name={isFocused ? icons.focused : icons.unfocused} size={24} color={color} />}
       <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {title}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -59,7 +60,9 @@ export function FloatingTabBar({
 
   function selectTab(route: (typeof state.routes)[number], isFocused: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    if (isFocused || event.defaultPrevented) return;
+    triggerHaptic('selection');
+    navigation.navigate(route.name, route.params);
   }
 
   return (

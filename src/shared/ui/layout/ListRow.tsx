@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { View, type AccessibilityProps } from 'react-native';
 
+import { Touchable } from '../controls/Touchable';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
-
-/** With larger text, a value beside the title would break the title's words. */
-const MAX_INLINE_VALUE_FONT_SCALE = 1.3;
+import { useIsLargeText } from './useIsLargeText';
 
 export interface RowContentProps {
   title: ReactNode;
@@ -39,7 +38,7 @@ export function ListRow({
   isInset = true,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const isValueStacked = useWindowDimensions().fontScale > MAX_INLINE_VALUE_FONT_SCALE;
+  const isValueStacked = useIsLargeText();
   const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${isInset ? 'px-4' : ''} ${isDisabled ? 'opacity-50' : ''}`;
   const content = (
     <>
@@ -87,14 +86,14 @@ export function ListRow({
     );
   }
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      feedback={isInset ? 'highlight' : 'fade'}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      className={`${className} active:opacity-60`}
+      onPress={onPress}
+      className={className}
       {...accessibilityProps}
     >
       {content}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
+import { triggerHaptic } from '@/shared/lib';
+
 import { useTheme } from '../theme/theme';
 
 /** A list's `refreshControl`. Its spinner shows for a pull only, not for background polling. */
@@ -12,6 +14,7 @@ export function useRefreshControl(
   if (!onRefresh) return undefined;
 
   const startRefresh = (): void => {
+    triggerHaptic('selection');
     setIsRefreshing(true);
     void onRefresh().finally(() => setIsRefreshing(false));
   };

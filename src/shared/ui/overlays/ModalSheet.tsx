@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TextButton, type Action } from '../controls/Button';
@@ -14,7 +14,7 @@ interface ModalSheetProps {
   onClose: () => void;
   title: string;
   action?: Action;
-  /** Buttons, which the sheet wraps in an `ActionBar`. */
+  /** Buttons, which the sheet pins below its content in an `ActionBar`. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -31,26 +31,33 @@ export function ModalSheet({
   const insets = useSafeAreaInsets();
   return (
     <ModalWindow isOpen={isOpen} onClose={onClose}>
-      <BottomSheet
-        {...SHEET_PROPS}
-        enablePanDownToClose
-        activeOffsetY={[-8, 8]}
-        topInset={insets.top + 8}
-        onClose={onClose}
-      >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View className="gap-3 px-5" style={{ paddingBottom: 16 + (footer ? 0 : insets.bottom) }}>
-            <View className="-mb-1 min-h-11 flex-row items-center gap-3">
-              <Text role="heading" variant="title" className="flex-1">
-                {title}
-              </Text>
-              {action && <TextButton {...action} />}
+      <View style={styles.sheetArea}>
+        <BottomSheet
+          {...SHEET_PROPS}
+          enablePanDownToClose
+          activeOffsetY={[-8, 8]}
+          topInset={insets.top + 8}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View
+              className="gap-3 px-5"
+              style={{ paddingBottom: 16 + (footer ? 0 : insets.bottom) }}
+            >
+              <View className="-mb-1 min-h-11 flex-row items-center gap-3">
+                <Text role="heading" variant="title" className="flex-1">
+                  {title}
+                </Text>
+                {action && <TextButton {...action} />}
+              </View>
+              {children}
             </View>
-            {children}
-          </View>
-          {footer && <ActionBar>{footer}</ActionBar>}
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+      {footer && <ActionBar>{footer}</ActionBar>}
     </ModalWindow>
   );
 }
+
+const styles = StyleSheet.create({ sheetArea: { flex: 1, pointerEvents: 'box-none' } });
