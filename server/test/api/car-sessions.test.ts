@@ -2,6 +2,7 @@ import { addMinutes } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { formatProblem } from '../support/customer.ts';
 import {
+  advanceRide,
   createMobilityApp,
   createRider,
   getBooking,
@@ -212,6 +213,29 @@ describe('extending a rental', () => {
     const response = await rider.extendBooking(session, addMinutes(session.endAt, 30));
 
     expect(formatProblem(response)).toBe('409 extension_unavailable');
+  });
+});
+
+describe('a rental of an account with a declined charge', () => {
+  async function startRental() {
+    const rider = await createRider(testApp, { card: 'declines' });
+    const session = await rider.startCarRental();
+    await advanceRide(testApp, await rider.startSession('bike'), 'dock-bike');
+    return { rider, session };
+  }
+
+  it('cannot be extended', async () => {
+    const { rider, session } = await startRental();
+
+    const response = await rider.extendBooking(session, addMinutes(session.endAt, 30));
+
+    expect(formatProblem(response)).toBe('402 payment_required');
+  });
+
+  it('can be returned', async () => {
+    const { rider, session } = await startRental();
+
+    expect((await rider.sendAction(session, 'return')).json().state).toBe('completed');
   });
 });
 

@@ -77,7 +77,7 @@ describe('the polling job', () => {
   });
 });
 
-it('holds automatic progress in manual mode', async () => {
+it('runs no automatic simulator step in manual mode', async () => {
   const { session } = await startBikeRide();
   await runPartnerStep(testApp, session, 'set-ride-progress', { mode: 'manual' });
   clock.advance(HOUR_MS);

@@ -66,6 +66,28 @@ describe('a taxi order', () => {
     );
   });
 
+  it('sends one push when the driver is a minute away', async () => {
+    const { rider } = await orderTaxi('assign-taxi-driver');
+
+    await runPollingJob(testApp, 'taxi');
+    await runPollingJob(testApp, 'taxi');
+
+    expect(rider.listPushes().map(({ title }) => title)).toEqual([
+      'Your taxi is on its way',
+      'Your taxi is arriving',
+    ]);
+  });
+
+  it('sends the arrival push when the previous ETA request failed', async () => {
+    testApp.faults.set('partners', { mode: 'fail', match: '/notifications', requestCount: 100 });
+    const { rider } = await orderTaxi('assign-taxi-driver');
+    testApp.faults.set('partners', { mode: 'none' });
+
+    await runPollingJob(testApp, 'taxi');
+
+    expect(rider.listPushes().at(-1).title).toBe('Your taxi is arriving');
+  });
+
   it('is billed when the ride finishes', async () => {
     const { rider, session } = await orderTaxi(
       'assign-taxi-driver',
@@ -115,7 +137,16 @@ describe('cancelling a taxi', () => {
     expect(await rider.listCharges()).toEqual([]);
   });
 
-  it('asks again when a driver was assigned since the user looked', async () => {
+  it('sends no push for a cancellation that the response confirms', async () => {
+    const { rider, session } = await orderTaxi();
+
+    await rider.cancelSession(session);
+    await runPollingJob(testApp, 'taxi');
+
+    expect(rider.listPushes()).toEqual([]);
+  });
+
+  it('refuses an accepted fee of zero once a driver is assigned', async () => {
     const { rider, session } = await orderTaxi();
     await runPartnerStep(testApp, session, 'assign-taxi-driver');
 
@@ -166,6 +197,30 @@ describe('cancelling a taxi', () => {
     await runPollingJob(testApp, 'taxi');
 
     expect(await rider.listCharges()).toEqual(['fee 500']);
+  });
+
+  it('sends a push with the fee when a cancellation succeeded despite its error', async () => {
+    const { rider, session } = await orderTaxi('assign-taxi-driver');
+    await sendWithTimeout(testApp, { mode: 'delay_response', match: '/events' }, () =>
+      rider.cancelSession(session, 500),
+    );
+
+    await runPollingJob(testApp, 'taxi');
+
+    expect(rider.listPushes().at(-1)).toMatchObject({
+      title: 'Your booking is cancelled',
+      body: 'Cancellation fee: €5.00',
+    });
+  });
+
+  it('sends a push when the driver cancels just after a failed cancellation', async () => {
+    const { rider, session } = await orderTaxi('assign-taxi-driver');
+    testApp.faults.set('partners', { mode: 'fail', match: '/events', requestCount: 1 });
+    await rider.cancelSession(session, 500);
+
+    await advanceRide(testApp, session, 'cancel-taxi');
+
+    expect(rider.listPushes().at(-1).body).toBe('You won’t be charged.');
   });
 
   it("does not attribute the driver's cancellation to a request that never arrived", async () => {

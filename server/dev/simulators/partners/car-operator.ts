@@ -64,14 +64,14 @@ export function createCarOperator(
       throw new ApiError(
         400,
         'conflict',
-        `Car ${getAssetId(booking)} has another booking in that period`,
+        `Car id="${getAssetId(booking)}" has an overlapping booking`,
       );
     Object.assign(booking, period);
   }
 
   function finishRental(booking: Booking): void {
     const car = fleet.find(({ asset }) => asset.id === getAssetId(booking));
-    if (!car?.from.stationId) throw new Error(`Car ${getAssetId(booking)} has no station`);
+    if (!car?.from.stationId) throw new Error(`Car id="${getAssetId(booking)}" has no stationId`);
     inventory.returnVehicle(car.asset.id, car.from.stationId);
     const durationSeconds = Math.max(
       secondsInHour,

@@ -24,7 +24,7 @@ const FIRST_TAXI_NUMBER = 218;
 // The simulated taxi covers each path in this time, whatever its length.
 const APPROACH_SECONDS = 45;
 const RIDE_SECONDS = 60;
-const HELD_PROGRESS_FRACTION = 0.2;
+const MANUAL_PROGRESS_FRACTION = 0.2;
 const DRIVER_OFFSETS_DEGREES = [
   { lat: 0.008, lon: -0.01 },
   { lat: -0.008, lon: 0.01 },
@@ -86,7 +86,7 @@ function createSteps(setup: OperatorSetup, pathsByBooking: TaxiPaths): Step[] {
     const path =
       pathsByBooking.get(booking)?.ride ??
       findDrivingPath(booking.from, booking.to ?? booking.from);
-    if (!path) throw new Error(`Booking ${booking.id} has no driving path`);
+    if (!path) throw new Error(`Booking id="${booking.id}" has no driving path`);
     return path;
   }
 
@@ -177,7 +177,7 @@ export function createTaxiOperator(setup: OperatorSetup): Operator {
       const elapsedSeconds = differenceInSeconds(setup.clock.now(), booking.changedAt);
       const fraction = setup.isAutomatic()
         ? clamp(elapsedSeconds / (isOnBoard ? RIDE_SECONDS : APPROACH_SECONDS), 0, 1)
-        : HELD_PROGRESS_FRACTION;
+        : MANUAL_PROGRESS_FRACTION;
       return {
         position: getPointAlongPath(path, fraction) ?? booking.from,
         remainingMin: Math.ceil((path.durationSeconds * (1 - fraction)) / 60),

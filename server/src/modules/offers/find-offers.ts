@@ -3,7 +3,7 @@ import type { PlanningQuery, RideLocation } from '../../gateways/partner-gateway
 import { ApiError } from '../../http/problem.ts';
 import type { SharingService } from '../../realtime/gbfs-stations.ts';
 import type { AppContext } from '../context.ts';
-import { assertCarDuration } from '../sessions/rules/car.ts';
+import { assertCarDuration } from './car-duration.ts';
 import { findRouteGeometry } from './driving-route.ts';
 import { createOfferToken } from './offer-token.ts';
 import { createPartnerClient, requirePartnerResult } from './partners.ts';

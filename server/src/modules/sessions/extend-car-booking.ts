@@ -8,8 +8,8 @@ import {
 } from '../../gateways/partner-gateway.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { AppContext } from '../context.ts';
+import { assertCarDuration } from '../offers/car-duration.ts';
 import { authorizeSpending } from '../payments/authorize-spending.ts';
-import { assertCarDuration } from './rules/car.ts';
 import { assertAllowed, runAction } from './run-action.ts';
 import type { ExtensionBody } from './schemas.ts';
 import { getPartnerIds, type SessionKey } from './session-records.ts';

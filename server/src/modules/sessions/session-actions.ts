@@ -59,8 +59,11 @@ export function cancelSession(
     );
     if (session.state === 'cancelled') return session;
     const booking = await partner.cancelBooking(getPartnerIds(session).bookingId, 'END_USER');
+    // The response reports this outcome. A push is sent only when a later sync discovers it.
     return transitionSession(context, session, (current) =>
-      isActive(current) ? followBooking(current, { booking }, clock.now()) : null,
+      isActive(current)
+        ? { ...followBooking(current, { booking }, clock.now()), push: undefined }
+        : null,
     );
   });
 }

@@ -46,10 +46,18 @@ const UNLOCK_AFTER_FAILURE_TEXT: PushText = {
 };
 
 function getCancellationTitle({ service, endReason }: MobilitySession): LocalizedText {
+  if (endReason === 'cancelled_by_user')
+    return { en: 'Your booking is cancelled', fr: 'Votre réservation est annulée' };
   if (endReason === 'no_taxi_found') return { en: 'No taxi found', fr: 'Aucun taxi disponible' };
   if (endReason === 'not_picked_up')
     return { en: 'Your car wasn’t picked up', fr: 'Votre voiture n’a pas été retirée' };
   return CANCELLATION_TITLES[service];
+}
+
+function describeFee(context: AppContext, { amountCents }: MobilitySession): LocalizedText {
+  if (!amountCents) return { en: 'You won’t be charged.', fr: 'Rien ne vous sera facturé.' };
+  const fee = formatLocalizedMoney(context, amountCents);
+  return { en: `Cancellation fee: ${fee.en}`, fr: `Frais d’annulation\u00a0: ${fee.fr}` };
 }
 
 function describePickup({ vehicle, from }: MobilitySession): LocalizedText {
@@ -79,10 +87,7 @@ function getPushText(context: AppContext, session: MobilitySession, event: Sessi
         body: describePickup(session),
       };
     case 'cancelled':
-      return {
-        title: getCancellationTitle(session),
-        body: { en: 'You won’t be charged.', fr: 'Rien ne vous sera facturé.' },
-      };
+      return { title: getCancellationTitle(session), body: describeFee(context, session) };
     case 'completed':
       return { title: COMPLETION_TITLES[session.service], body: describeFare(context, session) };
     case 'adjusted':

@@ -104,15 +104,17 @@ export function followBooking(
   return { changes, push: getProgressEvent(session, { ...session, ...changes }) };
 }
 
+function isArriving({ tracking }: MobilitySession): boolean {
+  return (tracking?.etaMin ?? Infinity) <= ARRIVING_ETA_MIN;
+}
+
 function getProgressEvent(
   previous: MobilitySession,
   next: MobilitySession,
 ): SessionEvent | undefined {
   if (previous.isPending || next.state !== 'confirmed') return undefined;
   if (previous.state === 'requested') return 'confirmed';
-  const wasDistant = (previous.tracking?.etaMin ?? 0) > ARRIVING_ETA_MIN;
-  const isArriving = (next.tracking?.etaMin ?? Infinity) <= ARRIVING_ETA_MIN;
-  return wasDistant && isArriving ? 'arriving' : undefined;
+  return isArriving(next) && !isArriving(previous) ? 'arriving' : undefined;
 }
 
 function getCompletionFields(endAt: Date): Partial<MobilitySession> {
@@ -140,6 +142,7 @@ function recordCancellation(
   return {
     changes: { ...changes, endReason: 'cancelled_by_user', amountCents },
     charge: amountCents > 0 ? { kind: 'fee', amountCents } : undefined,
+    push: 'cancelled',
   };
 }
 

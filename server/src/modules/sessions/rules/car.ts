@@ -1,21 +1,11 @@
-import { addHours, addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns';
 import { ApiError } from '../../../http/problem.ts';
+import { assertCarDuration } from '../../offers/car-duration.ts';
 import { LIMITS } from '../../region/limits.ts';
 import { formatRideDuration } from './format-duration.ts';
 import type { ServiceRules } from './service-rules.ts';
 
-const { carLeadTimeMin, minCarDurationHours, maxCarDurationHours } = LIMITS;
-
-export function assertCarDuration(startAt: Date, endAt: Date | null): void {
-  if (!endAt || endAt < addHours(startAt, minCarDurationHours)) {
-    const detail = `endAt must be at least ${minCarDurationHours} h after startAt`;
-    throw new ApiError(422, 'car_duration_too_short', detail, { minCarDurationHours });
-  }
-  if (endAt > addHours(startAt, maxCarDurationHours)) {
-    const detail = `endAt must be at most ${maxCarDurationHours} h after startAt`;
-    throw new ApiError(422, 'car_duration_too_long', detail, { maxCarDurationHours });
-  }
-}
+const { carLeadTimeMin } = LIMITS;
 
 export const carRules: ServiceRules = {
   actions: {
