@@ -2,16 +2,16 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { BlurView } from 'expo-blur';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addAlpha, triggerHaptic } from '@/shared/lib';
+import { triggerHaptic } from '@/shared/lib';
 
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../theme/theme';
+import { TabBarBackground, TabBarScrim } from './TabBarBackground';
 
 const TAB_ICONS: Record<string, { focused: IconName; unfocused: IconName }> = {
   PlanTab: { focused: 'directions', unfocused: 'directions' },
@@ -55,7 +55,7 @@ export function FloatingTabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { scheme, colors, shadows } = useTheme();
+  const { shadows } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   function selectTab(route: (typeof state.routes)[number], isFocused: boolean): void {
@@ -71,25 +71,22 @@ export function FloatingTabBar({
       style={[styles.container, { paddingBottom: Math.max(insets.bottom, 12) }]}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
     >
-      <View className="rounded-full" style={{ boxShadow: shadows.floating }}>
-        <View className="overflow-hidden rounded-full border border-border">
-          <BlurView intensity={60} tint={scheme} style={[StyleSheet.absoluteFill, styles.blur]} />
-          <View
-            role="tablist"
-            className="flex-row p-[3px]"
-            style={{ backgroundColor: addAlpha(colors.surface, 0.84) }}
-          >
-            {state.routes.map((route, index) => (
-              <TabButton
-                key={route.key}
-                routeName={route.name}
-                title={descriptors[route.key]?.options.title}
-                isFocused={index === state.index}
-                onPress={() => selectTab(route, index === state.index)}
-              />
-            ))}
-          </View>
-        </View>
+      <TabBarScrim />
+      <View
+        role="tablist"
+        className="flex-row rounded-full p-1"
+        style={{ boxShadow: shadows.floating }}
+      >
+        <TabBarBackground />
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            routeName={route.name}
+            title={descriptors[route.key]?.options.title}
+            isFocused={index === state.index}
+            onPress={() => selectTab(route, index === state.index)}
+          />
+        ))}
       </View>
     </View>
   );
@@ -97,5 +94,4 @@ export function FloatingTabBar({
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  blur: { borderRadius: 999, overflow: 'hidden' },
 });
