@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import { createDatabaseUnavailableError, sendProblem } from './problem.ts';
 
-const REGION_ROUTE_PATTERN = /^\/(health\/live|region|geocoding|journeys|stops|lines|nearby)\b/;
+const REGION_ROUTE_PATTERN =
+  /^\/(health\/live|region|geocoding|journeys|stops|lines|line-shapes|nearby)\b/;
 
 /**
  * An instance that starts while PostgreSQL is down serves only its region, until it has migrated

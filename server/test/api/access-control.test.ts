@@ -19,6 +19,7 @@ const PUBLIC_ROUTES = [
   'GET /stops/:id/arrivals',
   'GET /lines',
   'GET /lines/:id',
+  'GET /line-shapes',
   'GET /nearby',
   'GET /traffic',
   'GET /disruptions',

@@ -3,6 +3,7 @@ import type { AppContext } from '../context.ts';
 import { idParamsSchema } from '../stops/schemas.ts';
 import { getLineDetail } from './line-detail.ts';
 import { createLineSearch } from './line-search.ts';
+import { lineShapeListSchema, listLineShapes } from './line-shapes.ts';
 import { toLineSummary } from './line-summary.ts';
 import { lineDetailSchema, lineListSchema, lineQuerySchema } from './schemas.ts';
 
@@ -37,5 +38,14 @@ export function registerLineRoutes(app: ApiInstance, context: AppContext): void 
       },
     },
     ({ params }) => getLineDetail(context, params.id),
+  );
+
+  app.get(
+    '/line-shapes',
+    {
+      config,
+      schema: { operationId: 'listLineShapes', tags, response: { 200: lineShapeListSchema } },
+    },
+    () => ({ lines: listLineShapes(context.region.timetable) }),
   );
 }
