@@ -8,13 +8,15 @@ import type {
   Leg,
   TransitDetails,
 } from '@/shared/api';
+import { METERS_PER_DEGREE } from '@/shared/map';
 
 import { testRegion } from './testRegion';
 
-const METERS_PER_DEGREE = 111_195;
-
 /** Metres east and north of the region's centre. */
 export type Offset = [east: number, north: number];
+
+export const ORIGIN: Offset = [0, -300];
+export const DESTINATION: Offset = [1800, 300];
 
 /** A named point that a leg passes at a local time of the test date. */
 type Call = [name: string, time: string, offset: Offset];
@@ -132,26 +134,22 @@ export function buildTramJourney(
   transitOverrides: Partial<TransitDetails> = {},
 ): Journey {
   return buildJourney([
-    buildStreetLeg(
-      ['12 rue Crébillon', '08:45', [0, -300]],
-      ['Chantiers Navals', '08:49', [0, 0]],
-      {
-        directions: [
-          {
-            maneuver: 'depart',
-            wayType: 'street',
-            streetName: 'Rue Crébillon',
-            distanceMeters: 200,
-          },
-          {
-            maneuver: 'left',
-            wayType: 'street',
-            streetName: 'Quai de la Fosse',
-            distanceMeters: 100,
-          },
-        ],
-      },
-    ),
+    buildStreetLeg(['12 rue Crébillon', '08:45', ORIGIN], ['Chantiers Navals', '08:49', [0, 0]], {
+      directions: [
+        {
+          maneuver: 'depart',
+          wayType: 'street',
+          streetName: 'Rue Crébillon',
+          distanceMeters: 200,
+        },
+        {
+          maneuver: 'left',
+          wayType: 'street',
+          streetName: 'Quai de la Fosse',
+          distanceMeters: 100,
+        },
+      ],
+    }),
     buildTransitLeg(
       [
         ['Chantiers Navals', '08:50', [0, 0]],
@@ -162,8 +160,30 @@ export function buildTramJourney(
       legOverrides,
       transitOverrides,
     ),
-    buildStreetLeg(['Gare Nord', '08:56', [1800, 0]], ['Musée d’arts', '09:00', [1800, 300]]),
+    buildStreetLeg(['Gare Nord', '08:56', [1800, 0]], ['Musée d’arts', '09:00', DESTINATION]),
   ]);
+}
+
+/** Rides bus C1 between the ends of the tram journey. */
+export function buildBusJourney(departure: string, arrival: string): Journey {
+  return buildJourney([
+    buildTransitLeg(
+      [
+        ['Graslin', departure, ORIGIN],
+        ['Foch', arrival, DESTINATION],
+      ],
+      { mode: 'bus', line: 'C1' },
+    ),
+  ]);
+}
+
+/** Rides a taxi from 08:46 to 08:55. */
+export function buildTaxiJourney(): Journey {
+  const overrides = { mode: 'taxi', bookable: 'taxi', costCents: 1200 } as const;
+  return buildJourney(
+    [buildStreetLeg(['Graslin', '08:46', ORIGIN], ['Foch', '08:55', DESTINATION], overrides)],
+    { directMode: 'taxi' },
+  );
 }
 
 /** Rides a shared bike from 08:41 to 08:50, between two stations. */
@@ -171,13 +191,13 @@ export function buildBikeJourney(toStationName = 'Jardin des Plantes'): Journey 
   const bike = { fromStationId: 'Calvaire', toStationId: toStationName, bikes: 7, docks: 11 };
   return buildJourney(
     [
-      buildStreetLeg(['Calvaire', '08:41', [0, -300]], [toStationName, '08:50', [1800, 100]], {
+      buildStreetLeg(['Calvaire', '08:41', ORIGIN], [toStationName, '08:50', [1800, 100]], {
         mode: 'bike',
         bookable: 'bike',
         costCents: 100,
         bike,
       }),
-      buildStreetLeg([toStationName, '08:50', [1800, 100]], ['Musée d’arts', '08:53', [1800, 300]]),
+      buildStreetLeg([toStationName, '08:50', [1800, 100]], ['Musée d’arts', '08:53', DESTINATION]),
     ],
     { directMode: 'bike' },
   );

@@ -1,4 +1,4 @@
-export { completeLocationPick, usePickLocation } from './model/locationPicker';
+export { completeLocationPick, releaseLocationPick, usePickLocation } from './model/locationPicker';
 export {
   addRecentLocation,
   clearRecentLocations,

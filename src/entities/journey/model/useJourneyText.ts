@@ -4,8 +4,11 @@ import { useLineLabel } from '@/entities/line/@x/journey';
 import type { Journey, JourneyProblem, Leg, StreetDirection } from '@/shared/api';
 import { joinDetails, useFormatters } from '@/shared/lib';
 
+import { isRide } from './legs';
+
 interface JourneyText {
   formatTimeRange: (journey: Journey) => string;
+  formatSpokenTimes: (journey: Journey) => string;
   formatChanges: (journey: Journey) => string;
   formatCost: (journey: Journey) => string;
   /** Empty when the emissions are unknown. */
@@ -30,6 +33,13 @@ export function useJourneyText(): JourneyText {
     return isCostPartial ? t('cost.partial', { amount }) : amount;
   }
 
+  function formatChanges({ transfers, directMode, legs }: Journey): string {
+    // `transfers` omits the change to or from a bike or taxi.
+    const feederCount = directMode ? 0 : legs.filter((leg) => isRide(leg) && !leg.transit).length;
+    const count = transfers + feederCount;
+    return count === 0 ? t('journey.direct') : t('journey.changes', { count });
+  }
+
   function formatCount(noun: 'bikes' | 'docks' | 'cars' | 'seats', count?: number | null): string {
     return typeof count === 'number' ? t(`leg.${noun}`, { count }) : '';
   }
@@ -40,7 +50,7 @@ export function useJourneyText(): JourneyText {
       formatCount('docks', bike?.docks),
       formatCount('cars', car?.cars),
       formatCount('seats', carpool?.seats),
-      taxi && t('leg.taxiWait', { duration: formatters.formatDuration(taxi.waitMin) }),
+      taxi && t('leg.taxiWait', { duration: formatters.formatSpokenDuration(taxi.waitMin) }),
     ]);
   }
 
@@ -65,8 +75,12 @@ export function useJourneyText(): JourneyText {
   return {
     formatTimeRange: ({ departAt, arriveAt }) =>
       `${formatters.formatTime(departAt)} – ${formatters.formatArrivalTime(arriveAt)}`,
-    formatChanges: ({ transfers }) =>
-      transfers === 0 ? t('journey.direct') : t('journey.changes', { count: transfers }),
+    formatSpokenTimes: ({ departAt, arriveAt }) =>
+      t('journey.spokenTimes', {
+        departure: formatters.formatTime(departAt),
+        arrival: formatters.formatArrivalTime(arriveAt),
+      }),
+    formatChanges,
     formatCost,
     formatEmissions: ({ co2Grams }) =>
       co2Grams === null ? '' : t('journey.emissions', { mass: formatters.formatMass(co2Grams) }),

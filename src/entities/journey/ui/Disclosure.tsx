@@ -1,23 +1,50 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { joinSpoken } from '@/shared/lib';
 import { Icon, Text } from '@/shared/ui';
 
 interface DisclosureProps {
   summary: string;
   spokenSummary: string;
-  rows: { label: string; value: string }[];
+  /** Secondary text at the end of the summary line. */
+  note?: string;
+  rows: { label: string; value: string; spokenValue?: string }[];
 }
 
 /** A summary line that expands into a leg's intermediate stops or street directions. */
-export function Disclosure({ summary, spokenSummary, rows }: DisclosureProps): ReactElement {
+export function Disclosure({ summary, spokenSummary, note, rows }: DisclosureProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isExpandable = rows.length > 0;
+  const spokenLabel = joinSpoken([spokenSummary, note]);
+  const summaryLine = (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="shrink flex-row items-center gap-0.5">
+        <Text variant="caption" color="text-secondary" className="shrink">
+          {summary}
+        </Text>
+        {isExpandable && (
+          <Icon
+            name={isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={18}
+            color="text-secondary"
+          />
+        )}
+      </View>
+      {note ? (
+        <Text variant="caption" color="text-secondary" className="shrink">
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
 
-  if (rows.length === 0) {
+  if (!isExpandable) {
     return (
-      <Text aria-label={spokenSummary} variant="caption" color="text-secondary">
-        {summary}
-      </Text>
+      <View accessible aria-label={spokenLabel}>
+        {summaryLine}
+      </View>
     );
   }
   return (
@@ -25,27 +52,32 @@ export function Disclosure({ summary, spokenSummary, rows }: DisclosureProps): R
       {/* The negative margin keeps a 44 pt touch target within the height of one text line. */}
       <Pressable
         role="button"
-        aria-label={spokenSummary}
+        aria-label={spokenLabel}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="-my-3 min-h-11 flex-row items-center gap-0.5 py-3 active:opacity-60"
+        className="-my-3 min-h-11 justify-center py-3 active:opacity-60"
       >
-        <Text variant="caption" color="text-secondary" className="shrink">
-          {summary}
-        </Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="text-secondary" />
+        {summaryLine}
       </Pressable>
-      {isExpanded &&
-        rows.map(({ label, value }, index) => (
-          <View key={index} accessible className="flex-row gap-3 pt-2">
-            <Text variant="caption" className="flex-1">
-              {label}
-            </Text>
-            <Text variant="caption" color="text-secondary" isTabular>
-              {value}
-            </Text>
-          </View>
-        ))}
+      {isExpanded && (
+        <Animated.View entering={FadeIn}>
+          {rows.map(({ label, value, spokenValue = value }, index) => (
+            <View
+              key={index}
+              accessible
+              aria-label={joinSpoken([label, spokenValue])}
+              className="flex-row gap-3 pt-2"
+            >
+              <Text variant="caption" className="flex-1">
+                {label}
+              </Text>
+              <Text variant="caption" color="text-secondary" isTabular>
+                {value}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+      )}
     </View>
   );
 }

@@ -30,9 +30,10 @@ interface ConnectionRowProps {
 function ConnectionRow({ previousRide, leg, nextRide }: ConnectionRowProps): ReactElement {
   const { t } = useTranslation('plan');
   const theme = useTheme();
-  const { formatTime, formatArrivalTime, formatDuration } = useFormatters();
+  const { formatTime, formatArrivalTime, formatDuration, formatSpokenDuration } = useFormatters();
   const walk = isRide(leg) ? undefined : leg;
   const platform = previousRide?.transit?.toPlatform;
+  const platformLabel = platform ? t('leg.platform', { platform }) : undefined;
   const waitMinutes =
     previousRide && nextRide ? getMinutesUntil(nextRide.startAt, (walk ?? previousRide).endAt) : 0;
 
@@ -40,13 +41,18 @@ function ConnectionRow({ previousRide, leg, nextRide }: ConnectionRowProps): Rea
     <TimelineRow
       time={previousRide ? formatArrivalTime(previousRide.endAt) : formatTime(leg.startAt)}
       title={previousRide?.toName ?? leg.fromName}
-      badge={platform ? <Badge label={t('leg.platform', { platform })} /> : null}
+      badge={platformLabel ? <Badge label={platformLabel} /> : null}
+      spokenBadge={platformLabel}
       ringColor={previousRide ? getLegStroke(previousRide, theme) : theme.colors['text-secondary']}
       rail="dotted"
     >
       {walk && <StreetLegDetails leg={walk} />}
       {waitMinutes > 0 && (
-        <Text variant="caption" color="text-secondary">
+        <Text
+          variant="caption"
+          color="text-secondary"
+          aria-label={t('leg.wait', { duration: formatSpokenDuration(waitMinutes) })}
+        >
           {t('leg.wait', { duration: formatDuration(waitMinutes) })}
         </Text>
       )}

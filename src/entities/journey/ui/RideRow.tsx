@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { LineBadge, useLineLabel } from '@/entities/line/@x/journey';
 import type { Leg } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { joinSpoken, useFormatters } from '@/shared/lib';
 import { Badge, DelayBadge, getDelayTone, Text, useTheme } from '@/shared/ui';
 
 import { getDepartureDelayMinutes, getLegStroke } from '../model/legs';
@@ -16,11 +16,17 @@ import { TransitLegDetails } from './TransitLegDetails';
 function VehicleLegDetails({ leg }: { leg: Leg }): ReactElement {
   const getLineLabel = useLineLabel();
   const { formatAvailability } = useJourneyText();
+  const modeLabel = getLineLabel(leg.mode);
+  const availability = formatAvailability(leg);
   return (
     <View className="gap-1.5 pt-1.5">
-      <View className="flex-row items-center gap-2">
+      <View
+        accessible
+        aria-label={joinSpoken([modeLabel, availability])}
+        className="flex-row items-center gap-2"
+      >
         <LineBadge mode={leg.mode} name={null} />
-        <Text className="flex-1">{formatAvailability(leg) || getLineLabel(leg.mode)}</Text>
+        <Text className="flex-1">{availability || modeLabel}</Text>
       </View>
       <StreetLegDetails leg={leg} />
     </View>
@@ -35,7 +41,7 @@ interface RideRowProps {
 
 export function RideRow({ leg, showsAccessibility, children }: RideRowProps): ReactElement {
   const { t } = useTranslation('plan');
-  const { formatTime } = useFormatters();
+  const { formatTime, formatSpokenDelay } = useFormatters();
   const theme = useTheme();
   const { transit } = leg;
   const delayMinutes = transit?.isCancelled ? null : getDepartureDelayMinutes(leg);
@@ -44,6 +50,7 @@ export function RideRow({ leg, showsAccessibility, children }: RideRowProps): Re
   ) : (
     delayMinutes !== null && <DelayBadge delayMinutes={delayMinutes} />
   );
+  const spokenDelay = delayMinutes === null ? undefined : formatSpokenDelay(delayMinutes);
 
   return (
     <TimelineRow
@@ -52,6 +59,7 @@ export function RideRow({ leg, showsAccessibility, children }: RideRowProps): Re
       scheduledTime={transit && delayMinutes ? formatTime(transit.scheduledStartAt) : undefined}
       title={leg.fromName}
       badge={badge}
+      spokenBadge={transit?.isCancelled ? t('leg.cancelled') : spokenDelay}
       ringColor={getLegStroke(leg, theme)}
       rail="solid"
     >

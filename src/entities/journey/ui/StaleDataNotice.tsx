@@ -8,8 +8,8 @@ import { Notice } from '@/shared/ui';
 
 export function StaleDataNotice({ ageMinutes }: { ageMinutes: number }): ReactElement {
   const { t } = useTranslation('plan');
-  const { formatDuration } = useFormatters();
-  const age = formatDuration(Math.max(1, ageMinutes));
+  const { formatSpokenDuration } = useFormatters();
+  const age = formatSpokenDuration(Math.max(1, ageMinutes));
   return (
     <Notice
       tone="warning"

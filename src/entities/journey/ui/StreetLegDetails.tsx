@@ -35,6 +35,7 @@ export function StreetLegDetails({ leg }: { leg: Leg }): ReactElement {
       rows={(leg.directions ?? []).map((direction) => ({
         label: formatDirection(direction),
         value: formatDistance(direction.distanceMeters),
+        spokenValue: formatSpokenDistance(direction.distanceMeters),
       }))}
     />
   );

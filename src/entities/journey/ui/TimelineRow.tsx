@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
+import { joinSpoken } from '@/shared/lib';
 import { Text, useTheme, type ColorName } from '@/shared/ui';
 
 const TIME_COLUMN_WIDTH = 46;
@@ -52,6 +53,7 @@ interface TimelineRowProps extends RailProps {
   scheduledTime?: string;
   title: string;
   badge?: ReactNode;
+  spokenBadge?: string;
   children?: ReactNode;
 }
 
@@ -61,19 +63,19 @@ export function TimelineRow({
   scheduledTime = time,
   title,
   badge,
+  spokenBadge,
   children,
   ...railProps
 }: TimelineRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row gap-2.5">
-      <View style={{ width: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) }}>
+      <View aria-hidden style={{ width: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_SCALE) }}>
         <Text weight="semibold" color={timeColor} isTabular maxFontSizeMultiplier={MAX_TIME_SCALE}>
           {time}
         </Text>
         {scheduledTime !== time && (
           <Text
-            aria-hidden
             variant="caption"
             color="text-secondary"
             isTabular
@@ -86,7 +88,11 @@ export function TimelineRow({
       </View>
       <Rail {...railProps} />
       <View className="flex-1 pb-4">
-        <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+        <View
+          accessible
+          aria-label={joinSpoken([time, title, spokenBadge])}
+          className="flex-row flex-wrap items-start justify-between gap-x-2"
+        >
           <Text weight="semibold" className="shrink">
             {title}
           </Text>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLegBookingAction } from '@/entities/mobility-session';
 import { findTicketForLeg, useUsableTickets, type WalletTicket } from '@/entities/ticket';
-import type { Leg } from '@/shared/api';
+import { useIsOffline, type Leg } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, joinDetails, useFormatters } from '@/shared/lib';
 import { useAppNavigation, useOpenTab } from '@/shared/navigation';
@@ -19,6 +19,7 @@ export function useLegAction(legs: Leg[]): (leg: Leg) => LegAction | null {
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
+  const isOffline = useIsOffline();
   const imminentStartTimes = useClockValue((now) =>
     legs
       .map(({ startAt }) => startAt)
@@ -33,6 +34,7 @@ export function useLegAction(legs: Leg[]): (leg: Leg) => LegAction | null {
     return {
       icon: 'ticket-outline',
       label: joinDetails([t('ticket.buy'), costCents ? formatMoney(costCents) : null]),
+      isDisabled: isOffline,
       onPress: () => navigation.navigate('BuyTicket', { productId }),
     };
   }

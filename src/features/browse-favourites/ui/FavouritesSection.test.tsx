@@ -8,6 +8,7 @@ import {
   buildStopFavourite,
   commerceStop,
 } from '@test/accountBuilders';
+import { buildTramJourney, toDateTime } from '@test/journeyBuilders';
 
 const LIVE_DEPARTURE_LABEL = 'Tram 1, to Beaujoire, 08:46, in 5 minutes, on time';
 
@@ -21,6 +22,20 @@ it('shows the next two live departures of a favourite stop', async () => {
 
   expect(await screen.findByLabelText(LIVE_DEPARTURE_LABEL)).toBeOnTheScreen();
   expect(screen.getByLabelText(/to François Mitterrand, 08:58/)).toBeOnTheScreen();
+});
+
+it('shows the live delay of a favourite journey', async () => {
+  const journey = buildTramJourney({}, { isRealtime: true, scheduledStartAt: toDateTime('08:48') });
+  mockApi('listFavourites', {
+    favourites: [buildStopFavourite({ kind: 'journey', to: journey.to })],
+  });
+  mockApi('listFavouriteCards', {
+    cards: [buildStopCard({ stop: null, departures: [], journeys: [journey] })],
+  });
+
+  await renderApp({ isSignedIn: true });
+
+  expect(await screen.findByText('08:50 (+2 min)')).toBeOnTheScreen();
 });
 
 it('shows the walking time to a favourite stop', async () => {
@@ -81,7 +96,7 @@ it('offers a favourite in the location search, whatever the accents', async () =
   mockApi('listFavourites', { favourites: [buildStopFavourite({ label: 'École' })] });
   const { user } = await renderApp({
     isSignedIn: true,
-    route: { name: 'LocationSearch', params: { title: 'Destination' } },
+    route: { name: 'LocationSearch', params: { pickId: 1, title: 'Destination' } },
   });
 
   await user.paste(screen.getByPlaceholderText('Destination'), 'eco');

@@ -1,53 +1,38 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { isRide, LegBar, useJourneyText } from '@/entities/journey';
+import {
+  FirstBoarding,
+  isRide,
+  LegBar,
+  useJourneyText,
+  useSpokenJourney,
+} from '@/entities/journey';
 import { useLineLabel } from '@/entities/line';
 import type { Journey } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
-export function JourneyOption({
-  journey,
-  onPress,
-}: {
+interface JourneyOptionProps {
   journey: Journey;
   onPress: () => void;
-}): ReactElement {
-  const { t } = useTranslation('account');
-  const {
-    formatArrivalTime,
-    formatDate,
-    formatDay,
-    formatDuration,
-    formatSpokenDuration,
-    formatTime,
-  } = useFormatters();
+}
+
+export function JourneyOption({ journey, onPress }: JourneyOptionProps): ReactElement {
+  const { formatDay, formatDuration, getDayOffset } = useFormatters();
   const { formatTimeRange } = useJourneyText();
   const getLineLabel = useLineLabel();
+  const spokenJourney = useSpokenJourney(journey);
   const today = useStartOfToday();
-  const day =
-    formatDate(journey.departAt) !== formatDate(today) && formatDay(journey.departAt, today);
+  const day = getDayOffset(journey.departAt, today) !== 0 && formatDay(journey.departAt, today);
   // A direct journey can start at any time, so its mode says more than the time of the search.
   const directLabel = journey.directMode && getLineLabel(journey.directMode);
-  const spokenLabel = joinSpoken([
-    !directLabel && day,
-    directLabel ??
-      t('favourites.openJourney', {
-        departure: formatTime(journey.departAt),
-        arrival: formatArrivalTime(journey.arriveAt),
-      }),
-    formatSpokenDuration(journey.durationMin),
-    ...(directLabel
-      ? []
-      : journey.legs.filter(isRide).map((leg) => getLineLabel(leg.mode, leg.line))),
-  ]);
+  const firstRide = journey.legs.find(isRide);
 
   return (
     <Pressable
       role="button"
-      aria-label={spokenLabel}
+      aria-label={joinSpoken([directLabel ?? day, spokenJourney])}
       onPress={onPress}
       className="gap-1.5 py-2 active:opacity-60"
     >
@@ -58,6 +43,7 @@ export function JourneyOption({
         </Text>
       </View>
       <LegBar legs={journey.legs} />
+      {firstRide && <FirstBoarding leg={firstRide} />}
     </Pressable>
   );
 }

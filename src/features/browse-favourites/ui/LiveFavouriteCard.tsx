@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DepartureRow, useUpcomingDepartures } from '@/entities/departure';
+import { expireLiveData } from '@/entities/journey';
 import type { Favourite, Journey } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
 import { useAppNavigation } from '@/shared/navigation';
@@ -72,7 +73,11 @@ export function LiveFavouriteCard({ favourite, cards }: LiveFavouriteCardProps):
         <DepartureRow key={departure.id} departure={departure} isCompact />
       ))}
       {journeys.map((journey) => (
-        <JourneyOption key={journey.id} journey={journey} onPress={() => openJourney(journey)} />
+        <JourneyOption
+          key={journey.id}
+          journey={cards.isLive ? journey : expireLiveData(journey)}
+          onPress={() => openJourney(journey)}
+        />
       ))}
       {departures.length + journeys.length === 0 && (
         <EmptyCardBody favourite={favourite} cards={cards} />

@@ -3,24 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import { usePreferencesStore } from '@/entities/preferences';
 import { useRegion } from '@/shared/api';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Chip } from '@/shared/ui';
 
-import { formatPreferences } from '../model/formatPreferences';
+import { describePreferences } from '../model/describePreferences';
 import { getModeOptions } from '../model/modeOptions';
 import { PreferencesSheet } from './PreferencesSheet';
 
 export function PreferencesChip(): ReactElement {
   const { t } = useTranslation('plan');
   const region = useRegion();
+  const { formatDuration, formatSpokenDuration } = useFormatters();
   const preferences = usePreferencesStore((state) => state.preferences);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const summary = formatPreferences(t, preferences, getModeOptions(region));
+
+  function formatSummary(formatMinutes: (minutes: number) => string): string {
+    return joinDetails(describePreferences(t, preferences, getModeOptions(region), formatMinutes));
+  }
+
   return (
     <>
       <Chip
         icon="tune-variant"
-        label={summary}
-        aria-label={`${t('preferences.title')}, ${summary}`}
+        label={formatSummary(formatDuration)}
+        aria-label={joinSpoken([t('preferences.title'), formatSummary(formatSpokenDuration)])}
         onPress={() => setIsSheetOpen(true)}
       />
       <PreferencesSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRegion } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { triggerHaptic, useFormatters } from '@/shared/lib';
 import { Text, useTheme } from '@/shared/ui';
 
 interface WalkSliderProps {
@@ -17,6 +17,13 @@ export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement
   const { minWalkMin, maxWalkMin } = useRegion().limits;
   const { colors } = useTheme();
   const { formatDuration, formatSpokenDuration } = useFormatters();
+
+  function changeMinutes(nextMinutes: number): void {
+    if (nextMinutes === minutes) return;
+    triggerHaptic('selection');
+    onChange(nextMinutes);
+  }
+
   return (
     <View>
       <View className="flex-row items-center gap-3">
@@ -36,7 +43,7 @@ export function WalkSlider({ minutes, onChange }: WalkSliderProps): ReactElement
         maximumValue={maxWalkMin}
         step={1}
         tapToSeek
-        onValueChange={onChange}
+        onValueChange={changeMinutes}
         minimumTrackTintColor={colors.brand}
         maximumTrackTintColor={colors['border-strong']}
         thumbTintColor={colors.brand}

@@ -1,6 +1,9 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { minutesToMilliseconds } from 'date-fns';
+import { isEqual } from 'es-toolkit';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { useStoreWithEqualityFn } from 'zustand/traditional';
 
 import { expireLiveData } from '@/entities/journey';
 import type { Journey, RefreshedJourney, Region } from '@/shared/api';
@@ -32,8 +35,20 @@ export const useActiveTripStore = create<ActiveTripState>()(
   ),
 );
 
-export function useActiveTrip(): ActiveTrip | null {
-  return useActiveTripStore((state) => state.trip);
+/**
+ * Returns `selectValue` of the active trip, or null without one. The trip changes with each tracking
+ * tick, so the caller re-renders only when the result is not deeply equal to the last one.
+ */
+export function useActiveTrip<Value>(selectValue: (trip: ActiveTrip) => Value): Value | null {
+  return useStoreWithEqualityFn(
+    useActiveTripStore,
+    ({ trip }) => trip && selectValue(trip),
+    isEqual,
+  );
+}
+
+export function getTripProgress(): TripProgress | undefined {
+  return useActiveTripStore.getState().trip?.progress;
 }
 
 interface StartOptions {
@@ -74,7 +89,10 @@ export function advanceTrip(fix: PositionFix | null, limits: Region['limits']): 
     if (nowMs > getExpectedArrivalMs(trip.journey, trip.progress) + EXPIRY_AFTER_ARRIVAL_MS)
       return null;
     const isExpired = nowMs - trip.refreshedAtMs > minutesToMilliseconds(limits.liveDataMaxAgeMin);
-    const journey = isExpired ? expireLiveData(trip.journey) : trip.journey;
+    // Unchanged legs keep their identity, which is the key of their cached paths.
+    const journey = isExpired
+      ? replaceEqualDeep(trip.journey, expireLiveData(trip.journey))
+      : trip.journey;
     const progress = advanceProgress(journey.legs, trip.progress, nowMs, fix);
     return {
       ...trip,

@@ -1,8 +1,7 @@
 import { decode } from '@googlemaps/polyline-codec';
 
 import type { LatLon } from '@/shared/api';
-
-const METERS_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE } from '@/shared/map';
 
 export interface PathVertex extends LatLon {
   /** From the start of the path. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useJourneyText } from '@/entities/journey';
 import { getModeIcon, useLineLabel } from '@/entities/line';
 import type { Leg } from '@/shared/api';
-import { joinDetails, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
+import { joinDetails, MAX_COUNTDOWN_MINUTES, useFormatters, useStartOfToday } from '@/shared/lib';
 import type { IconName } from '@/shared/ui';
 
-import type { ActiveTrip } from './activeTripStore';
+import { useActiveTrip } from './activeTripStore';
 import { getInstruction, type Instruction } from './instruction';
 
 const VEHICLE_MODES = ['bike', 'car', 'taxi', 'carpool'] as const;
@@ -17,21 +17,21 @@ interface InstructionText {
   detail: string;
 }
 
+type DescribedInstruction = InstructionText & Pick<Instruction, 'kind'>;
+
 function findVehicleMode(leg: Leg): (typeof VEHICLE_MODES)[number] | undefined {
   return VEHICLE_MODES.find((mode) => mode === leg.mode);
 }
 
-/** With `isSpoken`, units are written in full for a screen reader. */
-export function useInstructionText(
-  { journey, progress }: ActiveTrip,
-  { isSpoken = false } = {},
-): InstructionText & Pick<Instruction, 'kind' | 'leg'> {
+/** Null without an active trip. With `isSpoken`, units are written in full for a screen reader. */
+export function useInstructionText({ isSpoken = false } = {}): DescribedInstruction | null {
   const { t } = useTranslation(['guidance', 'plan']);
   const { formatTime, formatDay, ...formatters } = useFormatters();
   const formatDuration = isSpoken ? formatters.formatSpokenDuration : formatters.formatDuration;
   const formatDistance = isSpoken ? formatters.formatSpokenDistance : formatters.formatDistance;
   const { formatAvailability, formatDirection } = useJourneyText();
   const getLineLabel = useLineLabel();
+  const today = useStartOfToday();
 
   function describeLeaving(leg: Leg, minutes: number): InstructionText {
     const isSoon = minutes <= MAX_COUNTDOWN_MINUTES;
@@ -41,7 +41,7 @@ export function useInstructionText(
         ? t('leaveIn', { duration: formatDuration(minutes) })
         : t('leaveAt', { time: formatTime(leg.startAt) }),
       detail: joinDetails([
-        !isSoon && formatDay(leg.startAt, progress.updatedAtMs),
+        !isSoon && formatDay(leg.startAt, today),
         t('follow.walk', { destination: leg.toName }),
       ]),
     };
@@ -84,7 +84,7 @@ export function useInstructionText(
     };
   }
 
-  function describeInstruction(instruction: Instruction): InstructionText {
+  function describeInstruction(instruction: Instruction, destination: string): InstructionText {
     switch (instruction.kind) {
       case 'leave':
         return describeLeaving(instruction.leg, instruction.minutesToStart);
@@ -108,10 +108,12 @@ export function useInstructionText(
           detail: joinDetails([instruction.leg.toName, formatDuration(instruction.minutesToEnd)]),
         };
       case 'arrive':
-        return { icon: 'flag-checkered', title: t('arrived'), detail: journey.to.label };
+        return { icon: 'flag-checkered', title: t('arrived'), detail: destination };
     }
   }
 
-  const instruction = getInstruction(journey.legs, progress, progress.updatedAtMs);
-  return { kind: instruction.kind, leg: instruction.leg, ...describeInstruction(instruction) };
+  return useActiveTrip(({ journey, progress }) => {
+    const instruction = getInstruction(journey.legs, progress, progress.updatedAtMs);
+    return { kind: instruction.kind, ...describeInstruction(instruction, journey.to.label) };
+  });
 }

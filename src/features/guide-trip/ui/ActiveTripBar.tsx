@@ -1,64 +1,67 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { useJourneyText } from '@/entities/journey';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Icon, Notice, Text } from '@/shared/ui';
+import { Icon, Notice } from '@/shared/ui';
 
-import type { ActiveTrip } from '../model/activeTripStore';
+import { useActiveTrip } from '../model/activeTripStore';
 import { getExpectedArrivalMs } from '../model/instruction';
 import { findTripProblem } from '../model/tripProblem';
 import { useInstructionText } from '../model/useInstructionText';
 import { useTripColors } from '../model/useTripColors';
+import { InstructionContent } from './InstructionContent';
 
-export function ActiveTripBar({ trip }: { trip: ActiveTrip }): ReactElement {
+export function ActiveTripBar(): ReactElement | null {
   const { t } = useTranslation('guidance');
   const navigation = useAppNavigation();
   const { formatArrivalTime } = useFormatters();
   const { formatProblem } = useJourneyText();
-  const { icon, title, kind } = useInstructionText(trip);
-  const spoken = useInstructionText(trip, { isSpoken: true });
-  const { fillColor, textColor } = useTripColors(trip);
-  const { journey, progress } = trip;
-  const problem = findTripProblem(trip);
+  const instruction = useInstructionText();
+  const spokenInstruction = useInstructionText({ isSpoken: true });
+  const { fillColor, textColor } = useTripColors();
+  const summary = useActiveTrip(({ journey, progress }) => [
+    journey.to.label,
+    progress.legIndex < journey.legs.length &&
+      t('arriveAt', { time: formatArrivalTime(getExpectedArrivalMs(journey, progress)) }),
+  ]);
+  const problemTitle = useActiveTrip((trip) => {
+    const problem = findTripProblem(trip);
+    return problem && formatProblem(problem, trip.journey);
+  });
+  if (!instruction || !summary) return null;
 
   function openGuidance(): void {
     navigation.navigate('TripGuidance');
   }
 
-  if (problem)
+  if (problemTitle)
     return (
       <Notice
         tone="danger"
-        title={formatProblem(problem, journey)}
+        title={problemTitle}
         message={t('alternative.open')}
         onPress={openGuidance}
       />
     );
 
-  const arrival = t('arriveAt', {
-    time: formatArrivalTime(getExpectedArrivalMs(journey, progress)),
-  });
-  const summary = [journey.to.label, kind !== 'arrive' && arrival];
   return (
     <Pressable
       role="button"
-      aria-label={joinSpoken([t('activeTrip'), spoken.title, ...summary])}
+      aria-label={joinSpoken([t('activeTrip'), spokenInstruction?.title, ...summary])}
       onPress={openGuidance}
       className="flex-row items-center gap-3 rounded-card px-4 py-3 active:opacity-70"
       style={{ backgroundColor: fillColor }}
     >
-      <Icon name={icon} size={28} customColor={textColor} />
-      <View className="flex-1">
-        <Text variant="heading" customColor={textColor} numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="caption" customColor={textColor}>
-          {joinDetails(summary)}
-        </Text>
-      </View>
+      <InstructionContent
+        size="small"
+        icon={instruction.icon}
+        title={instruction.title}
+        detail={joinDetails(summary)}
+        color={textColor}
+      />
       <Icon name="chevron-right" customColor={textColor} />
     </Pressable>
   );

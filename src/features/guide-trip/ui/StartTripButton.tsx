@@ -3,12 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Journey } from '@/shared/api';
-import { useClockValue } from '@/shared/clock';
+import { getNow, useClockValue } from '@/shared/clock';
 import { triggerHaptic } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ConfirmDialog } from '@/shared/ui';
 
 import { startTrip, useActiveTrip } from '../model/activeTripStore';
+import { isOnDemand, postponeJourney } from '../model/postponeJourney';
 
 interface StartTripButtonProps {
   journey: Journey;
@@ -24,22 +25,25 @@ export function StartTripButton({
 }: StartTripButtonProps): ReactElement {
   const { t } = useTranslation('guidance');
   const navigation = useAppNavigation();
-  const hasEnded = useClockValue((now) => isAfter(now, journey.arriveAt));
-  const trip = useActiveTrip();
+  const hasEnded = useClockValue((now) => !isOnDemand(journey) && isAfter(now, journey.arriveAt));
   const [isConfirming, setIsConfirming] = useState(false);
-  const unfinishedJourney = trip?.journey.legs[trip.progress.legIndex] && trip.journey;
-  const isCurrentTrip = unfinishedJourney?.id === journey.id;
+  const unfinishedJourneyId = useActiveTrip((trip) =>
+    trip.progress.legIndex < trip.journey.legs.length ? trip.journey.id : null,
+  );
+  const isCurrentTrip = unfinishedJourneyId === journey.id;
 
   function startGuidance(): void {
     setIsConfirming(false);
     triggerHaptic('success');
-    startTrip(journey, { ageMs: Math.max(0, Date.now() - dataUpdatedAt) });
+    startTrip(postponeJourney(journey, getNow()), {
+      ageMs: Math.max(0, Date.now() - dataUpdatedAt),
+    });
     navigation.navigate('TripGuidance');
   }
 
   function handlePress(): void {
     if (isCurrentTrip) navigation.navigate('TripGuidance');
-    else if (unfinishedJourney) setIsConfirming(true);
+    else if (unfinishedJourneyId) setIsConfirming(true);
     else startGuidance();
   }
 

@@ -4,7 +4,12 @@ import { useEffect, type ReactElement } from 'react';
 import { refreshJourney, usePollingOptions } from '@/shared/api';
 import { useSignOutHandler } from '@/shared/auth';
 
-import { applyRefresh, endTrip, useActiveTrip, type ActiveTrip } from '../model/activeTripStore';
+import {
+  applyRefresh,
+  endTrip,
+  useActiveTripStore,
+  type ActiveTrip,
+} from '../model/activeTripStore';
 import { useProgressTracking } from '../model/useProgressTracking';
 import { useReminderSchedule } from '../model/useReminderSchedule';
 
@@ -31,7 +36,7 @@ function ActiveTripEffects({ trip }: { trip: ActiveTrip }): null {
 
 /** Mounted once for the app, so that guidance continues while another screen is open. */
 export function TripTracker(): ReactElement | null {
-  const trip = useActiveTrip();
+  const trip = useActiveTripStore((state) => state.trip);
   useSignOutHandler({ clear: endTrip });
   return trip && <ActiveTripEffects trip={trip} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { triggerHaptic } from '@/shared/lib';
 import type { JourneyEndpoint } from '@/shared/navigation';
 import { FieldError, Icon, IconButton, Text } from '@/shared/ui';
 
@@ -44,6 +45,12 @@ function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactE
 
 export function EndpointFields({ form }: { form: EndpointForm }): ReactElement {
   const { t } = useTranslation('plan');
+
+  function swapEndpoints(): void {
+    triggerHaptic('selection');
+    form.swapEndpoints();
+  }
+
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-1.5 rounded-control bg-surface-muted pr-2">
@@ -60,7 +67,7 @@ export function EndpointFields({ form }: { form: EndpointForm }): ReactElement {
           icon="swap-vertical"
           variant="surface"
           label={t('form.swap')}
-          onPress={form.swapEndpoints}
+          onPress={swapEndpoints}
         />
       </View>
       {form.hasSameEndpoints && <FieldError message={t('form.sameEndpoints')} />}

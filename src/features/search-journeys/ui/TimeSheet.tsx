@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { addMinutes, startOfDay, startOfMinute } from 'date-fns';
+import { addMinutes, isSameMinute, startOfDay, startOfMinute } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,13 +23,14 @@ interface TimeSheetProps {
 export function TimeSheet({ initialTime, onApply, onClose }: TimeSheetProps): ReactElement {
   const { t } = useTranslation('plan');
   const { DateTimePicker } = useDeviceServices();
-  const { timeZone, formatDuration } = useFormatters();
+  const { timeZone, formatDuration, formatSpokenDuration } = useFormatters();
   const [openedAt] = useState(getNow);
   const [timeMode, setTimeMode] = useState(initialTime?.timeMode ?? 'depart_at');
   const [date, setDate] = useState(() => new Date(initialTime?.dateTime ?? openedAt));
 
   function applyTime(): void {
-    onApply({ timeMode, dateTime: startOfMinute(date).toISOString() });
+    const isLeavingNow = timeMode === 'depart_at' && isSameMinute(date, openedAt);
+    onApply(isLeavingNow ? undefined : { timeMode, dateTime: startOfMinute(date).toISOString() });
   }
 
   return (
@@ -56,6 +57,7 @@ export function TimeSheet({ initialTime, onApply, onClose }: TimeSheetProps): Re
           <Chip
             key={minutes}
             label={t('time.in', { duration: formatDuration(minutes) })}
+            aria-label={t('time.in', { duration: formatSpokenDuration(minutes) })}
             onPress={() => setDate(addMinutes(getNow(), minutes))}
           />
         ))}

@@ -14,8 +14,8 @@ export interface TravelTime {
 
 export type PlanRoutes = {
   Plan: undefined;
-  LocationSearch: { title: string; hasTimetableLinks?: boolean };
-  LocationMap: { title: string };
+  LocationSearch: { pickId: number; title: string; hasTimetableLinks?: boolean };
+  LocationMap: { pickId: number; title: string };
   JourneyResults: {
     /** Defaults to `current`. */
     from?: JourneyEndpoint;

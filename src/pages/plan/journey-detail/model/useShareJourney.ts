@@ -1,3 +1,4 @@
+import { startOfMinute, subSeconds } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
@@ -7,13 +8,16 @@ import type { Journey, Leg } from '@/shared/api';
 import { ceilToMinute, joinDetails, useFormatters } from '@/shared/lib';
 import { showToast } from '@/shared/ui';
 
-// The sender's position stays private: the recipient plans from their own, to arrive at the same time.
-function createLink(
-  { from, to, departAt, arriveAt }: Journey,
-  isFromCurrentPosition: boolean,
-): string {
-  if (!isFromCurrentPosition)
-    return createJourneyLink({ from, to, time: { timeMode: 'depart_at', dateTime: departAt } });
+/** A link rounds its coordinates, which can lengthen the first walk by a second or two. */
+const DEPARTURE_MARGIN_SECONDS = 5;
+
+function createDepartureLink({ from, to, departAt }: Journey): string {
+  const dateTime = startOfMinute(subSeconds(departAt, DEPARTURE_MARGIN_SECONDS)).toISOString();
+  return createJourneyLink({ from, to, time: { timeMode: 'depart_at', dateTime } });
+}
+
+/** Omits the sender's position: the recipient plans from their own, to arrive at the same time. */
+function createArrivalLink({ to, arriveAt }: Journey): string {
   const dateTime = new Date(ceilToMinute(arriveAt)).toISOString();
   return createJourneyLink({ to, time: { timeMode: 'arrive_by', dateTime } });
 }
@@ -42,7 +46,7 @@ export function useShareJourney(journey: Journey, isFromCurrentPosition: boolean
         formatDuration(journey.durationMin),
       ]),
       ...journey.legs.filter(isRide).map(describeRide),
-      createLink(journey, isFromCurrentPosition),
+      isFromCurrentPosition ? createArrivalLink(journey) : createDepartureLink(journey),
     ];
     Share.share({ message: lines.join('\n') }).catch(() =>
       showToast({ tone: 'danger', message: t('share.failed') }),

@@ -3,7 +3,7 @@ import tokens from '@vialo/design-tokens/tokens.json';
 import { Share } from 'react-native';
 
 import { DEFAULT_PREFERENCES, setPreferences } from '@/entities/preferences';
-import { advanceTime, mockApi, mockApiProblem, renderApp } from '@test';
+import { advanceTime, mockApi, mockApiProblem, renderApp, setNetworkConnected } from '@test';
 import {
   buildBikeJourney,
   buildGeocodingResult,
@@ -51,6 +51,14 @@ it('shows the platform, number and direction of a train', async () => {
   expect(screen.getByText('Train no. 857204')).toBeOnTheScreen();
 });
 
+it('lists the next departures of a line, but not those of another day', async () => {
+  const nextDepartures = [toDateTime('09:20'), '2027-03-17T08:50:00+01:00'];
+
+  await renderDetail(buildTramJourney({}, { nextDepartures }));
+
+  expect(screen.getByText('also 09:20')).toBeOnTheScreen();
+});
+
 it('expands the intermediate stops', async () => {
   const { user } = await renderDetail();
 
@@ -93,6 +101,21 @@ it('refreshes the live times after 30 s', async () => {
   expect(await screen.findByText('+3 min')).toBeOnTheScreen();
 });
 
+it('labels a boarding with its time, stop and delay in full words', async () => {
+  await renderDetail(buildTramJourney({ startAt: toDateTime('08:53') }, { isRealtime: true }));
+
+  expect(screen.getByLabelText('08:53, Chantiers Navals, 3 minutes late')).toBeOnTheScreen();
+});
+
+it('disables buying offline, with the reason', async () => {
+  await renderDetail();
+
+  setNetworkConnected(false);
+
+  expect(await screen.findByText('You need a connection to pay or book.')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Buy ticket/, disabled: true })).toHaveLength(2);
+});
+
 it('says when a trip of the journey is cancelled', async () => {
   mockApi('refreshJourney', {
     journey: buildTramJourney({}, { isCancelled: true }),
@@ -111,7 +134,7 @@ it('keeps the journey and gives its age when a refresh fails', async () => {
 
   await advanceTime(30_000);
 
-  expect(await screen.findByText('Last updated 1 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Last updated 1 minute ago')).toBeOnTheScreen();
   expect(screen.getByText('Chantiers Navals')).toBeOnTheScreen();
 });
 
@@ -149,6 +172,10 @@ describe('sharing', () => {
 
     expect(message).toContain('08:50 Tram 1: Chantiers Navals → Gare Nord');
     expect(message).toContain('vialo://journey?from=47.21160,-1.55590,12%20rue');
+  });
+
+  it('links to a search that starts just before the departure', async () => {
+    expect(await shareJourney()).toContain(`dateTime=${encodeURIComponent(toDateTime('08:44'))}`);
   });
 
   it('names a destination at the current position by its address', async () => {

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DisruptionNotices } from '@/entities/disruption';
@@ -12,7 +12,7 @@ import {
   useJourneyText,
 } from '@/entities/journey';
 import { usePreferencesStore } from '@/entities/preferences';
-import { LegActionButton, useLegAction } from '@/features/book-leg';
+import { useLegAction } from '@/features/book-leg';
 import { StartTripButton } from '@/features/guide-trip';
 import { FavouriteStar } from '@/features/toggle-favourite';
 import { useUserLocation } from '@/shared/device';
@@ -25,6 +25,7 @@ import { useRefreshedJourney } from '../model/useRefreshedJourney';
 import { useShareJourney } from '../model/useShareJourney';
 import { JourneyFacts } from './JourneyFacts';
 import { JourneySummary } from './JourneySummary';
+import { MainAction } from './MainAction';
 import { RideFooter } from './RideFooter';
 
 const SHEET_HEIGHT_RATIO = 0.58;
@@ -49,8 +50,8 @@ export function JourneyDetailPage({
     plannedJourney,
     updatedAt,
   );
-  const to = useNamedDestination(journey.to, isToCurrentPosition);
-  const shareJourney = useShareJourney({ ...journey, to }, isFromCurrentPosition);
+  const namedJourney = useNamedDestination(journey, isToCurrentPosition);
+  const shareJourney = useShareJourney(namedJourney, isFromCurrentPosition);
   const getLegAction = useLegAction(journey.legs);
   const firstAction = journey.legs.map(getLegAction).find(Boolean);
   const layers = useJourneyLayers(plannedJourney);
@@ -73,20 +74,23 @@ export function JourneyDetailPage({
         />
         <View className="flex-row gap-2">
           <IconButton
-            icon="export-variant"
+            icon={Platform.OS === 'android' ? 'share-variant' : 'export-variant'}
             variant="floating"
             label={t('share.action')}
             onPress={shareJourney}
           />
           <FavouriteStar
             variant="floating"
-            favourite={createJourneyFavourite(isFromCurrentPosition ? null : journey.from, to)}
+            favourite={createJourneyFavourite(
+              isFromCurrentPosition ? null : journey.from,
+              namedJourney.to,
+            )}
           />
         </View>
       </MapControls>
       <MapSheet
         collapsedHeight={sheetHeight}
-        footer={firstAction && <LegActionButton action={firstAction} />}
+        footer={firstAction && <MainAction action={firstAction} />}
       >
         <View className="flex-row flex-wrap items-center gap-3 pb-1">
           <JourneySummary journey={journey} />

@@ -1,27 +1,41 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useJourneyText } from '@/entities/journey';
 import type { Journey } from '@/shared/api';
-import { joinDetails, useFormatters, useStartOfToday } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
+const TIME_RANGE_WIDTH = 156;
+
 export function JourneySummary({ journey }: { journey: Journey }): ReactElement {
-  const { formatDay, formatDuration, getDayOffset } = useFormatters();
-  const { formatTimeRange, formatChanges, formatCost } = useJourneyText();
+  const { formatDay, getDayOffset, formatDuration, formatSpokenDuration } = useFormatters();
+  const { formatTimeRange, formatSpokenTimes, formatChanges, formatCost } = useJourneyText();
+  const { fontScale } = useWindowDimensions();
   const today = useStartOfToday();
+
+  function listDetails(formatMinutes: (minutes: number) => string): (string | false)[] {
+    return [
+      getDayOffset(journey.departAt, today) !== 0 && formatDay(journey.departAt, today),
+      formatMinutes(journey.durationMin),
+      journey.directMode === null && formatChanges(journey),
+      formatCost(journey),
+    ];
+  }
+
   return (
-    <View accessible role="heading" className="grow-[100] basis-40">
+    <View
+      accessible
+      role="heading"
+      aria-label={joinSpoken([formatSpokenTimes(journey), ...listDetails(formatSpokenDuration)])}
+      className="shrink grow-[100]"
+      style={{ flexBasis: TIME_RANGE_WIDTH * fontScale }}
+    >
       <Text variant="title" isTabular>
         {formatTimeRange(journey)}
       </Text>
       <Text variant="caption" color="text-secondary">
-        {joinDetails([
-          getDayOffset(journey.departAt, today) !== 0 && formatDay(journey.departAt, today),
-          formatDuration(journey.durationMin),
-          journey.directMode === null && formatChanges(journey),
-          formatCost(journey),
-        ])}
+        {joinDetails(listDetails(formatDuration))}
       </Text>
     </View>
   );

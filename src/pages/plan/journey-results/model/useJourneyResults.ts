@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { uniqBy } from 'es-toolkit/array';
+import { intersectionBy, uniqBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -52,6 +52,11 @@ function useFetchPage({ from, to, time, preferences }: SearchCriteria): FetchPag
     searchJourneys({ from: origin, to: destination, ...time, preferences, cursor }, { signal });
 }
 
+function hasCommonJourney(first: JourneyPage, second: JourneyPage): boolean {
+  const commonJourneys = intersectionBy(first.journeys, second.journeys, ({ id }) => id);
+  return commonJourneys.some(({ directMode }) => directMode === null);
+}
+
 // Separate from the first page's query: an infinite query refetches from its earliest cursor,
 // which would lose the direct journeys and labels that only the page without a cursor has.
 function useAdjacentPages(
@@ -60,7 +65,13 @@ function useAdjacentPages(
   cursorName: 'earlierCursor' | 'laterCursor',
 ): AdjacentPages {
   const fetchPage = useFetchPage(criteria);
-  const [startCursor, setStartCursor] = useState<string>();
+  // The first page as it was when the user asked for more.
+  const [anchorPage, setAnchorPage] = useState<JourneyPage>();
+  // A search for "now" moves on with each poll. Past its anchor, the adjacent pages are outdated.
+  const startCursor =
+    anchorPage && firstPage && hasCommonJourney(anchorPage, firstPage)
+      ? (anchorPage[cursorName] ?? undefined)
+      : undefined;
   const query = useInfiniteQuery({
     queryKey: ['journeys', 'adjacent', criteria, startCursor],
     queryFn:
@@ -74,7 +85,7 @@ function useAdjacentPages(
 
   function loadMore(): void {
     if (startCursor) void query.fetchNextPage();
-    else setStartCursor(firstPage?.[cursorName] ?? undefined);
+    else setAnchorPage(firstPage);
   }
 
   return {

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SeverityBadge, useTargetDisruptions } from '@/entities/disruption';
-import { isRide, LegBar, useJourneyText } from '@/entities/journey';
+import {
+  FirstBoarding,
+  isRide,
+  LegBar,
+  useJourneyText,
+  useSpokenJourney,
+} from '@/entities/journey';
 import type { Journey } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Badge, Card, Text } from '@/shared/ui';
-
-import { useSpokenJourney } from '../model/useSpokenJourney';
-import { FirstBoarding } from './FirstBoarding';
 
 function useJourneyBadges(journey: Journey): ComponentProps<typeof Badge>[] {
   const { t } = useTranslation('plan');

@@ -4,21 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { expireLiveData, StaleResponseNotice } from '@/entities/journey';
-import {
-  getErrorMessage,
-  useIsLiveDataExpired,
-  useIsOffline,
-  type Journey,
-  type PreferenceRelaxation,
-} from '@/shared/api';
+import { getErrorMessage, useIsLiveDataExpired, useIsOffline, type Journey } from '@/shared/api';
 import { useFormatters, useStartOfToday } from '@/shared/lib';
-import type { TravelTime } from '@/shared/navigation';
 import { FieldError, Text, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
 
-import type { AdjacentPages, JourneyResults } from '../model/useJourneyResults';
+import type { AdjacentPages, JourneyResults, SearchCriteria } from '../model/useJourneyResults';
 import { DirectTiles } from './DirectTiles';
 import { JourneyCard } from './JourneyCard';
-import { NoJourneys } from './NoJourneys';
+import { NoJourneys, type SearchActions } from './NoJourneys';
 
 function PageButton({
   direction,
@@ -48,12 +41,17 @@ function PageButton({
 
 interface JourneyListProps {
   results: JourneyResults;
-  time: TravelTime | undefined;
+  criteria: SearchCriteria;
+  actions: SearchActions;
   onSelect: (journey: Journey) => void;
-  onRelax: (relaxation: PreferenceRelaxation) => void;
 }
 
-export function JourneyList({ results, time, onSelect, onRelax }: JourneyListProps): ReactElement {
+export function JourneyList({
+  results,
+  criteria,
+  actions,
+  onSelect,
+}: JourneyListProps): ReactElement {
   const { firstPage, earlier, later } = results;
   const { formatDay, getDayOffset } = useFormatters();
   const bottomClearance = useBottomClearance();
@@ -104,9 +102,9 @@ export function JourneyList({ results, time, onSelect, onRelax }: JourneyListPro
       ListEmptyComponent={
         <NoJourneys
           relaxation={firstPage.data?.relaxation ?? null}
-          searchTime={time?.dateTime ?? today}
-          hasDirectJourneys={directJourneys.length > 0}
-          onRelax={onRelax}
+          criteria={criteria}
+          directJourneys={directJourneys}
+          actions={actions}
         />
       }
       // Earlier journeys must appear below the button that loaded them, not above the viewport.

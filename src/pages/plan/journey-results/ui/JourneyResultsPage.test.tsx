@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { DEFAULT_PREFERENCES } from '@/entities/preferences';
+import { DEFAULT_PREFERENCES, setPreferences } from '@/entities/preferences';
 import type { ScreenRoutes } from '@/shared/navigation';
 import {
   advanceTime,
@@ -12,28 +12,15 @@ import {
 } from '@test';
 import {
   buildBikeJourney,
+  buildBusJourney,
   buildGeocodingResult,
-  buildJourney,
   buildJourneyPage,
   buildTramJourney,
-  buildTransitLeg,
   toDateTime,
 } from '@test/journeyBuilders';
 import { listRerenderedTexts } from '@test/listRerenderedTexts';
 
 const tramJourney = buildTramJourney();
-
-function buildBusJourney(departure: string, arrival: string) {
-  return buildJourney([
-    buildTransitLeg(
-      [
-        ['Commerce', departure, [0, 0]],
-        ['Foch', arrival, [900, 0]],
-      ],
-      { mode: 'bus', line: 'C1' },
-    ),
-  ]);
-}
 
 function renderResults(params: Partial<ScreenRoutes['JourneyResults']> = {}) {
   return renderApp({
@@ -62,9 +49,18 @@ it('describes a journey with its times, modes, changes, cost, emissions and labe
 
   expect(
     await screen.findByRole('button', {
-      name: 'Leave at 08:45, arrive at 09:00, 15 minutes, Walk 4 minutes, Tram 1, Walk 4 minutes, Direct, €1.80, 12 g CO₂, Fastest, Tight change',
+      name: 'Leave at 08:45, arrive at 09:00, 15 minutes, Walk 4 minutes, Tram 1, Walk 4 minutes, Direct, €1.80, 12 grams of CO2, Fastest, Tight change',
     }),
   ).toBeOnTheScreen();
+});
+
+it('counts the change from a tram to a shared bike', async () => {
+  const legs = [...tramJourney.legs, ...buildBikeJourney().legs];
+  mockApi('searchJourneys', buildJourneyPage([{ ...tramJourney, legs }]));
+
+  await renderResults();
+
+  expect(await screen.findByText(/^1 change/)).toBeOnTheScreen();
 });
 
 it('opens a direct journey from its tile', async () => {
@@ -113,6 +109,42 @@ it('adds earlier and later journeys without duplicates', async () => {
     { cursor: 'earlier' },
     { cursor: 'later' },
   ]);
+});
+
+it('drops the later journeys once the first page has moved past them', async () => {
+  mockApi('searchJourneys', buildJourneyPage([tramJourney], { laterCursor: 'later' }));
+  const { user } = await renderResults();
+  await screen.findByText('08:45 – 09:00');
+  mockApi('searchJourneys', ({ body }) =>
+    buildJourneyPage([
+      body.cursor ? buildBusJourney('09:10', '09:20') : buildBusJourney('10:10', '10:20'),
+    ]),
+  );
+  await user.press(screen.getByRole('button', { name: 'Later' }));
+  await screen.findByText('09:10 – 09:20');
+
+  await advanceTime(30_000);
+
+  expect(await screen.findByText('10:10 – 10:20')).toBeOnTheScreen();
+  expect(screen.queryByText('09:10 – 09:20')).not.toBeOnTheScreen();
+});
+
+it('does not search for a destination equal to the start', async () => {
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([]));
+
+  await renderResults({ to: tramJourney.from });
+
+  expect(await screen.findByText('You’re already there')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it('says that transit is excluded when only direct journeys remain', async () => {
+  mockApi('searchJourneys', buildJourneyPage([buildBikeJourney()]));
+  setPreferences({ ...DEFAULT_PREFERENCES, modes: ['bike', 'walk'] });
+
+  await renderResults();
+
+  expect(await screen.findByText('Bus and tram are turned off')).toBeOnTheScreen();
 });
 
 it('names the day of a journey that leaves tomorrow', async () => {
@@ -245,7 +277,7 @@ it('asks for a start when the current location is unavailable', async () => {
 
 it('searches again from an edited start', async () => {
   const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
-  mockApi('searchLocations', { results: [buildGeocodingResult({ name: 'Château' })] });
+  mockApi('searchLocations', { results: [buildGeocodingResult({ name: 'Château', lat: 47.2 })] });
   const { user } = await renderResults();
 
   await user.press(screen.getByRole('button', { name: 'Edit start and destination' }));

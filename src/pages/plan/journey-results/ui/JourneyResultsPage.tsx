@@ -16,9 +16,24 @@ import {
 } from '@/features/search-journeys';
 import type { PreferenceRelaxation } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Card, Chip, IconButton, NavigationHeader, Screen } from '@/shared/ui';
+import { Card, Chip, EmptyState, IconButton, NavigationHeader, Screen } from '@/shared/ui';
 
+import { MessageScrollView } from './MessageScrollView';
 import { SearchOutcome } from './SearchOutcome';
+
+function SameEndpoints({ onPickDestination }: { onPickDestination: () => void }): ReactElement {
+  const { t } = useTranslation('plan');
+  return (
+    <MessageScrollView>
+      <EmptyState
+        icon="map-marker-check-outline"
+        title={t('results.sameEndpoints')}
+        message={t('form.sameEndpoints')}
+        action={{ label: t('results.changeDestination'), onPress: onPickDestination }}
+      />
+    </MessageScrollView>
+  );
+}
 
 export function JourneyResultsPage({
   route,
@@ -31,8 +46,11 @@ export function JourneyResultsPage({
   const savedPreferences = usePreferencesStore((state) => state.preferences);
   const modes = savedPreferences.modes.filter((mode) => !excludedModes?.includes(mode));
   const criteria = { from, to, time, preferences: { ...savedPreferences, modes } };
+  const hasSameEndpoints = isSameEndpoint(from, to);
 
-  useEffect(() => addRecentSearch({ from, to, time }), [from, to, time]);
+  useEffect(() => {
+    if (!hasSameEndpoints) addRecentSearch({ from, to, time });
+  }, [from, hasSameEndpoints, time, to]);
 
   function applyRelaxation({ preference, preferences }: PreferenceRelaxation): void {
     // The modes of this search lack `excludedModes`, so they are saved only when they are relaxed.
@@ -51,6 +69,10 @@ export function JourneyResultsPage({
 
   function swapEndpoints(): void {
     navigation.setParams({ from: to, to: from });
+  }
+
+  function resetTime(): void {
+    navigation.setParams({ time: undefined });
   }
 
   const header = (
@@ -78,13 +100,7 @@ export function JourneyResultsPage({
       {isEditing && (
         <Card className="mx-4 mb-2">
           <EndpointFields
-            form={{
-              from,
-              to,
-              hasSameEndpoints: isSameEndpoint(from, to),
-              pickEndpoint,
-              swapEndpoints,
-            }}
+            form={{ from, to, hasSameEndpoints: false, pickEndpoint, swapEndpoints }}
           />
         </Card>
       )}
@@ -102,13 +118,16 @@ export function JourneyResultsPage({
           <PreferencesChip />
         </View>
       </ScrollView>
-      {/* The key discards the earlier and later pages of the previous criteria. */}
-      <SearchOutcome
-        key={hashKey([criteria])}
-        criteria={criteria}
-        onRelax={applyRelaxation}
-        onPickEndpoint={pickEndpoint}
-      />
+      {hasSameEndpoints ? (
+        <SameEndpoints onPickDestination={() => pickEndpoint('to')} />
+      ) : (
+        <SearchOutcome
+          // Discards the earlier and later pages of the previous criteria.
+          key={hashKey([criteria])}
+          criteria={criteria}
+          actions={{ applyRelaxation, pickEndpoint, resetTime }}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,9 +3,11 @@ import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRegion, type PreferenceRelaxation } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { useRegion, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import { useFormatters, useStartOfToday } from '@/shared/lib';
 import { EmptyState } from '@/shared/ui';
+
+import type { SearchCriteria } from '../model/useJourneyResults';
 
 const RELAXATION_ICONS = {
   modes: 'tune-variant',
@@ -14,40 +16,71 @@ const RELAXATION_ICONS = {
   stepFree: 'wheelchair-accessibility',
 } as const;
 
+function getDirectOnlyReason(
+  { preferences }: SearchCriteria,
+  directJourneys: Journey[],
+): 'transitExcluded' | 'walkable' | 'onlyDirect' {
+  if (!preferences.modes.includes('transit')) return 'transitExcluded';
+  return directJourneys.some(({ directMode }) => directMode === 'walk') ? 'walkable' : 'onlyDirect';
+}
+
+/** The changes that a search without results can offer. */
+export interface SearchActions {
+  applyRelaxation: (relaxation: PreferenceRelaxation) => void;
+  pickEndpoint: (field: 'from' | 'to') => void;
+  resetTime: () => void;
+}
+
 interface NoJourneysProps {
+  criteria: SearchCriteria;
   relaxation: PreferenceRelaxation | null;
-  searchTime: number | string;
-  hasDirectJourneys: boolean;
-  onRelax: (relaxation: PreferenceRelaxation) => void;
+  directJourneys: Journey[];
+  actions: SearchActions;
 }
 
 export function NoJourneys({
+  criteria,
   relaxation,
-  searchTime,
-  hasDirectJourneys,
-  onRelax,
+  directJourneys,
+  actions,
 }: NoJourneysProps): ReactElement {
   const { t } = useTranslation('plan');
   const { formatLongDate, getDayOffset, timeZone } = useFormatters();
+  const today = useStartOfToday();
   const lastServiceDate = parseISO(useRegion().lastServiceDate, { in: tz(timeZone) });
 
-  if (getDayOffset(searchTime, lastServiceDate) > 0) {
+  if (getDayOffset(criteria.time?.dateTime ?? today, lastServiceDate) > 0) {
     return (
       <EmptyState
         icon="calendar-remove-outline"
         title={t('results.afterTimetable.title')}
         message={t('results.afterTimetable.message', { date: formatLongDate(lastServiceDate) })}
+        action={criteria.time && { label: t('time.now'), onPress: actions.resetTime }}
+      />
+    );
+  }
+
+  if (!relaxation && directJourneys.length > 0) {
+    const reason = getDirectOnlyReason(criteria, directJourneys);
+    return (
+      <EmptyState
+        icon={reason === 'walkable' ? 'walk' : 'map-marker-path'}
+        title={t(`results.${reason}.title`)}
+        message={t(`results.${reason}.message`)}
       />
     );
   }
 
   if (!relaxation) {
-    const reason = hasDirectJourneys ? 'onlyDirect' : 'none';
     return (
       <EmptyState
         icon="map-marker-path"
-        title={t(`results.${reason}.title`)}
-        message={t(`results.${reason}.message`)}
+        title={t('results.none.title')}
+        message={t('results.none.message')}
+        action={{
+          label: t('results.changeDestination'),
+          onPress: () => actions.pickEndpoint('to'),
+        }}
       />
     );
   }
@@ -61,7 +94,7 @@ export function NoJourneys({
       message={t(`relaxation.${preference}.message`, values)}
       action={{
         label: t(`relaxation.${preference}.action`, values),
-        onPress: () => onRelax(relaxation),
+        onPress: () => actions.applyRelaxation(relaxation),
       }}
     />
   );

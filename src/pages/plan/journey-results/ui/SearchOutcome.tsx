@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
 
 import { PositionNotice, useRegionPosition } from '@/entities/location';
-import { useIsOffline, type Journey, type PreferenceRelaxation } from '@/shared/api';
+import { useIsOffline, type Journey } from '@/shared/api';
 import { useDataAgeValue } from '@/shared/clock';
 import { useAppNavigation } from '@/shared/navigation';
 import { Button, ErrorState } from '@/shared/ui';
 
 import { useJourneyResults, type SearchCriteria } from '../model/useJourneyResults';
 import { JourneyList } from './JourneyList';
+import { MessageScrollView } from './MessageScrollView';
+import type { SearchActions } from './NoJourneys';
 import { ResultsSkeleton } from './ResultsSkeleton';
 
 /** Older cached results are for another time or position, so they are only an offline fallback. */
@@ -17,15 +18,10 @@ const MAX_INITIAL_DATA_AGE_MS = 60_000;
 
 interface SearchOutcomeProps {
   criteria: SearchCriteria;
-  onRelax: (relaxation: PreferenceRelaxation) => void;
-  onPickEndpoint: (field: 'from' | 'to') => void;
+  actions: SearchActions;
 }
 
-export function SearchOutcome({
-  criteria,
-  onRelax,
-  onPickEndpoint,
-}: SearchOutcomeProps): ReactElement {
+export function SearchOutcome({ criteria, actions }: SearchOutcomeProps): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
@@ -50,30 +46,23 @@ export function SearchOutcome({
 
   if (data && (isOffline || !isOutdated || !isLoading)) {
     return (
-      <JourneyList
-        results={results}
-        time={criteria.time}
-        onSelect={openJourney}
-        onRelax={onRelax}
-      />
+      <JourneyList results={results} criteria={criteria} actions={actions} onSelect={openJourney} />
     );
   }
   if (error && !results.needsPosition) {
     return (
-      <ScrollView>
+      <MessageScrollView>
         <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
-      </ScrollView>
+      </MessageScrollView>
     );
   }
   if (isLoading || !results.needsPosition) return <ResultsSkeleton />;
 
   const field = criteria.from === 'current' ? 'from' : 'to';
   return (
-    <ScrollView>
-      <View className="gap-3 px-4 pt-1">
-        <PositionNotice />
-        <Button label={t(`form.${field}.placeholder`)} onPress={() => onPickEndpoint(field)} />
-      </View>
-    </ScrollView>
+    <MessageScrollView>
+      <PositionNotice />
+      <Button label={t(`form.${field}.placeholder`)} onPress={() => actions.pickEndpoint(field)} />
+    </MessageScrollView>
   );
 }

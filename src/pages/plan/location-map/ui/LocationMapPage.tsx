@@ -57,7 +57,7 @@ export function LocationMapPage({ route, navigation }: ScreenProps<'LocationMap'
   function confirmLocation(): void {
     // Closes this screen and the location search below it.
     navigation.pop(2);
-    completeLocationPick({ lat, lon, label });
+    completeLocationPick(route.params.pickId, { lat, lon, label });
   }
 
   return (

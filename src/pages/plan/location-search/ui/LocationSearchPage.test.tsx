@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { mockApi, mockApiProblem, renderApp } from '@test';
+import { commerceStop } from '@test/accountBuilders';
 import { buildGeocodingResult } from '@test/journeyBuilders';
 
 const busLine = {
@@ -51,17 +52,52 @@ it('finds a line by its mode and name', async () => {
   ).toBeOnTheScreen();
 });
 
-it('lists a picked location as recent until the list is cleared', async () => {
-  mockApi('searchLocations', { results: [buildGeocodingResult()] });
+describe('after a location was picked', () => {
+  const RECENT_ADDRESS = '10 rue Georges Clemenceau, Nantes';
+
+  async function reopenSearch() {
+    mockApi('searchLocations', { results: [buildGeocodingResult()] });
+    const { user, input } = await openSearch();
+    await user.paste(input, 'musee');
+    await user.press(await screen.findByRole('button', { name: /^Musée d’arts/ }));
+    await user.press(screen.getByRole('button', { name: /^To,/ }));
+    await screen.findByText(RECENT_ADDRESS);
+    return user;
+  }
+
+  it('lists it as recent until the list is cleared', async () => {
+    const user = await reopenSearch();
+
+    await user.press(screen.getByRole('button', { name: 'Clear' }));
+
+    expect(screen.queryByText(RECENT_ADDRESS)).not.toBeOnTheScreen();
+  });
+
+  it('still offers it when a search fails', async () => {
+    const user = await reopenSearch();
+    mockApiProblem('searchLocations', 503, 'service_unavailable');
+
+    await user.paste(screen.getByLabelText('Destination'), 'arts');
+    await screen.findByRole('button', { name: 'Try again' });
+
+    expect(screen.getByText(RECENT_ADDRESS)).toBeOnTheScreen();
+  });
+});
+
+it('fills its own field after a second search was opened above it', async () => {
+  const stop = buildGeocodingResult({ id: commerceStop.id, kind: 'stop', name: 'Commerce' });
+  mockApi('searchLocations', { results: [stop] });
+  mockApi('getStop', commerceStop);
   const { user, input } = await openSearch();
-  await user.paste(input, 'musee');
-  await user.press(await screen.findByRole('button', { name: /^Musée d’arts/ }));
+  await user.paste(input, 'commerce');
+  await user.press(await screen.findByRole('button', { name: 'Departures from Commerce' }));
+  await user.press(await screen.findByRole('button', { name: 'Start here' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await user.press(screen.getByRole('button', { name: 'Back' }));
 
-  await user.press(screen.getByRole('button', { name: /^To,/ }));
-  expect(screen.getByText('10 rue Georges Clemenceau, Nantes')).toBeOnTheScreen();
+  await user.press(screen.getByRole('button', { name: /^Commerce, Stop/ }));
 
-  await user.press(screen.getByRole('button', { name: 'Clear' }));
-  expect(screen.queryByText('10 rue Georges Clemenceau, Nantes')).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'To, Commerce' })).toBeOnTheScreen();
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,12 +6,13 @@ import {
   addRecentLocation,
   completeLocationPick,
   PositionNotice,
+  releaseLocationPick,
   type RecentLocation,
 } from '@/entities/location';
 import { FavouriteLocations } from '@/features/browse-favourites';
-import type { JourneyLocation } from '@/shared/api';
+import { useRegion, type JourneyLocation } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Chip, FormScreen, IconButton, NavigationHeader, TextField } from '@/shared/ui';
+import { Chip, EmptyState, FormScreen, IconButton, NavigationHeader, TextField } from '@/shared/ui';
 
 import { MyLocationChip } from './MyLocationChip';
 import { RecentLocations } from './RecentLocations';
@@ -19,15 +20,29 @@ import { SearchResults } from './SearchResults';
 
 const MAX_QUERY_LENGTH = 100;
 
+function SearchIntro(): ReactElement {
+  const { t } = useTranslation('plan');
+  const region = useRegion();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('search.introTitle', { region: region.name })}
+      message={t('search.introMessage')}
+    />
+  );
+}
+
 export function LocationSearchPage({
   route,
   navigation,
 }: ScreenProps<'LocationSearch'>): ReactElement {
-  const { title, hasTimetableLinks = false } = route.params;
+  const { pickId, title, hasTimetableLinks = false } = route.params;
   const { t } = useTranslation('plan');
   const [text, setText] = useState('');
   const [isPositionRequested, setIsPositionRequested] = useState(false);
   const query = text.trim();
+
+  useEffect(() => () => releaseLocationPick(pickId), [pickId]);
 
   function changeText(nextText: string): void {
     setIsPositionRequested(false);
@@ -36,12 +51,12 @@ export function LocationSearchPage({
 
   function openMap(): void {
     setIsPositionRequested(false);
-    navigation.navigate('LocationMap', { title });
+    navigation.navigate('LocationMap', { pickId, title });
   }
 
   function finishPick(location: JourneyLocation, isCurrentPosition = false): void {
     navigation.goBack();
-    completeLocationPick(location, isCurrentPosition);
+    completeLocationPick(pickId, location, isCurrentPosition);
   }
 
   function selectLocation(location: RecentLocation): void {
@@ -96,7 +111,7 @@ export function LocationSearchPage({
           onSelect={selectLocation}
         />
       ) : (
-        <RecentLocations onSelect={selectLocation} />
+        <RecentLocations onSelect={selectLocation} fallback={<SearchIntro />} />
       )}
     </FormScreen>
   );

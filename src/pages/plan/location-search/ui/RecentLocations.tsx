@@ -6,27 +6,22 @@ import {
   useRecentLocationsStore,
   type RecentLocation,
 } from '@/entities/location';
-import { useRegion } from '@/shared/api';
-import { EmptyState, IconCircle, ListCard, ListRow, SectionHeader } from '@/shared/ui';
+import { IconCircle, ListCard, ListRow, SectionHeader } from '@/shared/ui';
 
 interface RecentLocationsProps {
   onSelect: (location: RecentLocation) => void;
+  /** Rendered when there is no recent location. */
+  fallback?: ReactElement;
 }
 
-export function RecentLocations({ onSelect }: RecentLocationsProps): ReactElement {
+export function RecentLocations({
+  onSelect,
+  fallback,
+}: RecentLocationsProps): ReactElement | undefined {
   const { t } = useTranslation('plan');
-  const region = useRegion();
   const locations = useRecentLocationsStore((state) => state.locations);
 
-  if (locations.length === 0) {
-    return (
-      <EmptyState
-        icon="magnify"
-        title={t('search.introTitle', { region: region.name })}
-        message={t('search.introMessage')}
-      />
-    );
-  }
+  if (locations.length === 0) return fallback;
   return (
     <>
       <SectionHeader

@@ -15,6 +15,7 @@ import { toRecentLocation } from '../model/resultText';
 import { getFoldedWords } from '../model/textMatching';
 import { useLocationResults } from '../model/useLocationResults';
 import { LocationRow } from './LocationRow';
+import { RecentLocations } from './RecentLocations';
 
 const DEBOUNCE_MS = 150;
 const MAX_LINE_COUNT = 3;
@@ -76,7 +77,10 @@ export function SearchResults({
 
   if (!results) {
     return error ? (
-      <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+      <>
+        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
+        <RecentLocations onSelect={onSelect} />
+      </>
     ) : (
       <ListSkeleton />
     );

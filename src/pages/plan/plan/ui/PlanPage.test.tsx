@@ -1,11 +1,19 @@
 import { fireEvent, screen, type userEvent } from '@testing-library/react-native';
 
-import { mockApi, mockApiNetworkError, renderApp, restartApp, testRegion } from '@test';
+import {
+  advanceTime,
+  mockApi,
+  mockApiNetworkError,
+  renderApp,
+  restartApp,
+  testRegion,
+} from '@test';
 import {
   buildGeocodingResult,
   buildJourneyPage,
   buildTramJourney,
   toDateTime,
+  toEpochMs,
 } from '@test/journeyBuilders';
 
 type User = ReturnType<typeof userEvent.setup>;
@@ -29,6 +37,13 @@ async function searchToMuseum(user: User) {
   await screen.findByText('08:45 – 09:00');
 }
 
+async function pickArrivalTime(user: User, time: string) {
+  await user.press(screen.getByRole('button', { name: 'When, Leave now' }));
+  await user.press(screen.getByRole('tab', { name: 'Arrive by' }));
+  fireEvent.changeText(screen.getByLabelText('Date and time'), toDateTime(time));
+  await user.press(screen.getByRole('button', { name: 'Apply' }));
+}
+
 it('searches from the current position, leaving now', async () => {
   const { requests } = mockSearch();
   const { user } = await renderApp({ position });
@@ -46,14 +61,30 @@ it('searches for the picked arrival time', async () => {
   const { requests } = mockSearch();
   const { user } = await renderApp();
 
-  await user.press(screen.getByRole('button', { name: 'When, Leave now' }));
-  await user.press(screen.getByRole('tab', { name: 'Arrive by' }));
-  fireEvent.changeText(screen.getByLabelText('Date and time'), toDateTime('18:30'));
-  await user.press(screen.getByRole('button', { name: 'Apply' }));
+  await pickArrivalTime(user, '18:30');
   await searchToMuseum(user);
 
   expect(screen.getByText('Arrive by 18:30')).toBeOnTheScreen();
   expect(requests[0]?.body).toMatchObject({ timeMode: 'arrive_by', dateTime: toDateTime('18:30') });
+});
+
+it('reverts to leaving now once the picked time has passed', async () => {
+  const { user } = await renderApp();
+  await pickArrivalTime(user, '09:30');
+
+  jest.setSystemTime(toEpochMs('09:30'));
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: 'When, Leave now' })).toBeOnTheScreen();
+});
+
+it('keeps leaving now when the time is applied unchanged', async () => {
+  const { user } = await renderApp();
+  await user.press(screen.getByRole('button', { name: 'When, Leave now' }));
+
+  await user.press(screen.getByRole('button', { name: 'Apply' }));
+
+  expect(screen.getByRole('button', { name: 'When, Leave now' })).toBeOnTheScreen();
 });
 
 it('summarizes the applied preferences in the chip', async () => {
@@ -143,6 +174,6 @@ it('reopens the last results after an offline restart', async () => {
   const { user } = await restartApp({ isOffline: true });
   await user.press(await screen.findByRole('button', { name: /Musée d’arts/ }));
 
-  expect(await screen.findByText('Last updated 1 min ago')).toBeOnTheScreen();
+  expect(await screen.findByText('Last updated 1 minute ago')).toBeOnTheScreen();
   expect(screen.getByText('08:45 – 09:00')).toBeOnTheScreen();
 });

@@ -4,17 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ActiveSessionBar } from '@/entities/mobility-session';
 import { FavouritesSection } from '@/features/browse-favourites';
-import { ActiveTripBar, useActiveTrip } from '@/features/guide-trip';
+import { ActiveTripBar } from '@/features/guide-trip';
 import { LargeHeader, Screen } from '@/shared/ui';
 
 import { RecentSearches } from './RecentSearches';
 import { SearchForm } from './SearchForm';
-
-/** The trip changes on each tracking tick, which must not re-render the page. */
-function CurrentTrip(): ReactElement | null {
-  const trip = useActiveTrip();
-  return trip && <ActiveTripBar trip={trip} />;
-}
 
 export function PlanPage(): ReactElement {
   const { t } = useTranslation('plan');
@@ -24,7 +18,7 @@ export function PlanPage(): ReactElement {
       header={<LargeHeader title={t('form.title')} />}
       onRefresh={() => queryClient.invalidateQueries()}
     >
-      <CurrentTrip />
+      <ActiveTripBar />
       <ActiveSessionBar />
       <SearchForm />
       <FavouritesSection />

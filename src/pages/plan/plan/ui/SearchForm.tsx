@@ -1,18 +1,20 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PositionNotice } from '@/entities/location';
 import { PreferencesChip } from '@/features/edit-preferences';
 import { EndpointFields, TimeChip, useEndpointForm } from '@/features/search-journeys';
-import { useAppNavigation, type TravelTime } from '@/shared/navigation';
+import { useAppNavigation } from '@/shared/navigation';
 import { Button, Card } from '@/shared/ui';
+
+import { useTravelTime } from '../model/useTravelTime';
 
 export function SearchForm(): ReactElement {
   const { t } = useTranslation('plan');
   const navigation = useAppNavigation();
   const form = useEndpointForm({ hasTimetableLinks: true });
-  const [time, setTime] = useState<TravelTime>();
+  const [time, setTime] = useTravelTime();
   const { from, to } = form;
 
   function submitSearch(): void {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { createJourneyLink } from '@/entities/journey';
 import { mockApi, renderApp } from '@test';
 import { buildJourneyPage, buildTramJourney, toDateTime } from '@test/journeyBuilders';
 
@@ -20,6 +22,17 @@ it.each([
   expect(requests[0]?.body).toMatchObject({
     to: { lat: 47.217, lon: -1.532, label: 'Musée d’arts' },
   });
+});
+
+it('opens the link that launched the app, with URL delimiters in its label', async () => {
+  const { requests } = mockApi('searchJourneys', buildJourneyPage([buildTramJourney()]));
+  const to = { lat: 47.217, lon: -1.532, label: 'A&B + C? #3 = 100%' };
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce(createJourneyLink({ to }));
+
+  await renderApp();
+  await screen.findByText('08:45 – 09:00');
+
+  expect(requests[0]?.body).toMatchObject({ to });
 });
 
 it('explains a truncated link', async () => {

@@ -5,7 +5,7 @@ import { parseJourneyLink } from '@/entities/journey';
 import { dropPastTime } from '@/features/search-journeys';
 import { getNow } from '@/shared/clock';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation';
-import { EmptyState, Screen } from '@/shared/ui';
+import { EmptyState, NavigationHeader, Screen } from '@/shared/ui';
 
 /** Validates a shared link and opens its results in the Plan tab. */
 export function SharedJourneyPage({
@@ -26,7 +26,7 @@ export function SharedJourneyPage({
   }, [link, navigation]);
 
   return (
-    <Screen>
+    <Screen header={<NavigationHeader icon="close" />}>
       {!link && (
         <EmptyState
           icon="link-variant-off"

@@ -2,6 +2,7 @@ import { minBy } from 'es-toolkit/array';
 
 import { isRide } from '@/entities/journey';
 import {
+  findTripProblem,
   getEffectiveLagMs,
   getLegPath,
   hasStartedLeg,
@@ -25,62 +26,57 @@ export interface ReplanningStart {
    */
   kind: 'after_ride' | 'same_bike' | 'on_foot';
   currentLeg: Leg;
-  from: JourneyLocation;
+  problem: JourneyProblem;
   /** Undefined for leaving now. */
   dateTime?: string;
 }
 
-type TripState = Pick<ActiveTrip, 'journey' | 'progress'>;
-
 interface CurrentLocation {
   position: LatLon | null;
   label: string;
+  /** Along the current leg. */
+  distanceMeters: number;
 }
 
-export function getReplanningStart(
-  { journey, progress }: TripState,
-  problem: JourneyProblem,
-  { position, label }: CurrentLocation,
-): ReplanningStart {
-  const currentLeg = journey.legs[progress.legIndex];
-  if (!currentLeg) throw new RangeError(`legIndex=${progress.legIndex} is past the last leg`);
-  const hasStarted = hasStartedLeg(currentLeg, progress.distanceMeters);
+/** Null while the rest of the trip is possible. */
+export function findReplanningStart(trip: ActiveTrip): ReplanningStart | null {
+  const { legIndex, distanceMeters, lagMs } = trip.progress;
+  const currentLeg = trip.journey.legs[legIndex];
+  const problem = findTripProblem(trip);
+  if (!currentLeg || !problem) return null;
+  const hasStarted = hasStartedLeg(currentLeg, distanceMeters);
 
-  if (hasStarted && isRide(currentLeg) && problem.legIndex > progress.legIndex) {
+  if (hasStarted && isRide(currentLeg) && problem.legIndex > legIndex) {
     const arrivalMs =
-      getEpochMs(currentLeg.endAt) + Math.max(0, getEffectiveLagMs(currentLeg, progress.lagMs));
-    return {
-      kind: 'after_ride',
-      currentLeg,
-      from: { ...currentLeg.to, label: currentLeg.toName },
-      dateTime: new Date(ceilToMinute(arrivalMs)).toISOString(),
-    };
+      getEpochMs(currentLeg.endAt) + Math.max(0, getEffectiveLagMs(currentLeg, lagMs));
+    const dateTime = new Date(ceilToMinute(arrivalMs)).toISOString();
+    return { kind: 'after_ride', currentLeg, problem, dateTime };
   }
-  if (hasStarted && currentLeg.bike) {
-    return {
-      kind: 'same_bike',
-      currentLeg,
-      from: { ...currentLeg.from, label: currentLeg.fromName },
-      dateTime: currentLeg.startAt,
-    };
-  }
-  const { lat, lon } = position ?? getLegPath(currentLeg).getPoint(progress.distanceMeters);
-  return {
-    kind: 'on_foot',
-    currentLeg,
-    from: { lat, lon, label: hasStarted || position ? label : currentLeg.fromName },
-  };
+  if (hasStarted && currentLeg.bike)
+    return { kind: 'same_bike', currentLeg, problem, dateTime: currentLeg.startAt };
+  return { kind: 'on_foot', currentLeg, problem };
+}
+
+export function getReplanningOrigin(
+  { kind, currentLeg }: ReplanningStart,
+  { position, label, distanceMeters }: CurrentLocation,
+): JourneyLocation {
+  if (kind === 'after_ride') return { ...currentLeg.to, label: currentLeg.toName };
+  if (kind === 'same_bike') return { ...currentLeg.from, label: currentLeg.fromName };
+  const { lat, lon } = position ?? getLegPath(currentLeg).getPoint(distanceMeters);
+  const isAtLegStart = !position && !hasStartedLeg(currentLeg, distanceMeters);
+  return { lat, lon, label: isAtLegStart ? currentLeg.fromName : label };
 }
 
 export function createAlternativeSearch(
-  { kind, from, dateTime }: ReplanningStart,
-  destination: JourneyLocation,
+  { kind, dateTime }: ReplanningStart,
+  { from, to }: Pick<JourneySearch, 'from' | 'to'>,
   preferences: Preferences,
 ): JourneySearch {
   const needsBike = kind === 'same_bike' && !preferences.modes.includes('bike');
   return {
     from,
-    to: destination,
+    to,
     dateTime,
     timeMode: 'depart_at',
     preferences: needsBike

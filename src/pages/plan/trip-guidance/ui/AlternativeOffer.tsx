@@ -1,41 +1,24 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isRide, LegBar, useJourneyText } from '@/entities/journey';
 import { useLineLabel } from '@/entities/line';
-import { usePreferencesStore } from '@/entities/preferences';
-import { startTrip, type ActiveTrip } from '@/features/guide-trip';
-import {
-  getErrorMessage,
-  searchJourneys,
-  usePollingOptions,
-  type Journey,
-  type JourneyProblem,
-} from '@/shared/api';
-import { useUserLocation } from '@/shared/device';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { PreferencesChip } from '@/features/edit-preferences';
+import { getTripProgress, startTrip, type TripStage } from '@/features/guide-trip';
+import { getErrorMessage, type Journey } from '@/shared/api';
+import { joinDetails, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Button, Notice, showToast, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
 
-import {
-  createAlternativeSearch,
-  getReplanningStart,
-  joinAlternative,
-  selectAlternative,
-} from '../model/replanning';
+import { joinAlternative, selectAlternative, type ReplanningStart } from '../model/replanning';
+import { useAlternativeSearch } from '../model/useAlternativeSearch';
 
-function AlternativeSummary({
-  alternative,
-  nowMs,
-}: {
-  alternative: Journey;
-  nowMs: number;
-}): ReactElement {
+function AlternativeSummary({ alternative }: { alternative: Journey }): ReactElement {
   const { t } = useTranslation('guidance');
   const { formatTime, formatArrivalTime, formatDay, getDayOffset } = useFormatters();
   const { formatCost } = useJourneyText();
   const getLineLabel = useLineLabel();
+  const today = useStartOfToday();
   const { arriveAt, legs } = alternative;
   const ride = legs.find(isRide);
   // The traveller's ticket usually covers other scheduled legs, so only a booking's cost is shown.
@@ -47,7 +30,7 @@ function AlternativeSummary({
         <Text weight="semibold" isTabular>
           {joinDetails([
             t('arriveAt', { time: formatArrivalTime(arriveAt) }),
-            getDayOffset(arriveAt, nowMs) !== 0 && formatDay(arriveAt, nowMs),
+            getDayOffset(arriveAt, today) !== 0 && formatDay(arriveAt, today),
             hasBooking && formatCost(alternative),
           ])}
         </Text>
@@ -67,47 +50,30 @@ function AlternativeSummary({
 }
 
 interface AlternativeOfferProps {
-  trip: ActiveTrip;
-  problem: JourneyProblem;
+  stage: TripStage;
+  start: ReplanningStart;
 }
 
-export function AlternativeOffer({ trip, problem }: AlternativeOfferProps): ReactElement {
-  const { t } = useTranslation(['guidance', 'plan', 'ui']);
-  const { position } = useUserLocation();
-  const preferences = usePreferencesStore((state) => state.preferences);
-  const start = getReplanningStart(trip, problem, {
-    position,
-    label: t('plan:form.currentLocation'),
-  });
-  const { data, error, isFetching, isPlaceholderData, refetch } = useQuery({
-    // The key omits the position, which changes with every fix. Each poll uses the latest one.
-    queryKey: [
-      'journeys',
-      'alternative',
-      trip.startedAtMs,
-      problem,
-      trip.progress.legIndex,
-      start.kind,
-      start.dateTime,
-    ],
-    queryFn: ({ signal }) =>
-      searchJourneys(createAlternativeSearch(start, trip.journey.to, preferences), { signal }),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    ...usePollingOptions(),
-  });
-  const alternative = data && selectAlternative(data.journeys, start, trip.journey);
+export function AlternativeOffer({ stage, start }: AlternativeOfferProps): ReactElement {
+  const { t } = useTranslation(['guidance', 'ui']);
+  const { data, error, isFetching, isPlaceholderData, refetch } = useAlternativeSearch(
+    stage,
+    start,
+  );
+  const alternative = data && selectAlternative(data.journeys, start, stage.journey);
 
   function acceptAlternative(journey: Journey): void {
-    const progress = start.kind === 'after_ride' ? { ...trip.progress, legIndex: 0 } : undefined;
-    startTrip(joinAlternative(journey, start), { progress });
+    const rideProgress = start.kind === 'after_ride' ? getTripProgress() : undefined;
+    startTrip(joinAlternative(journey, start), {
+      progress: rideProgress && { ...rideProgress, legIndex: 0 },
+    });
     showToast({ tone: 'success', message: t('alternative.accepted') });
   }
 
   if (alternative) {
     return (
       <View className="gap-2.5">
-        <AlternativeSummary alternative={alternative} nowMs={trip.progress.updatedAtMs} />
+        <AlternativeSummary alternative={alternative} />
         <Button
           label={t('alternative.accept')}
           isPending={isPlaceholderData}
@@ -118,12 +84,19 @@ export function AlternativeOffer({ trip, problem }: AlternativeOfferProps): Reac
   }
   if (data || error) {
     return (
-      <Notice
-        tone="neutral"
-        title={t(error ? 'alternative.failed' : 'alternative.none')}
-        message={error ? getErrorMessage(error) : t('alternative.noneHint')}
-        action={{ label: t('ui:action.retry'), onPress: refetch, isPending: isFetching }}
-      />
+      <>
+        <Notice
+          tone="neutral"
+          title={t(error ? 'alternative.failed' : 'alternative.none')}
+          message={error ? getErrorMessage(error) : t('alternative.noneHint')}
+          action={{ label: t('ui:action.retry'), onPress: refetch, isPending: isFetching }}
+        />
+        {!error && (
+          <View className="flex-row">
+            <PreferencesChip />
+          </View>
+        )}
+      </>
     );
   }
   return (

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useJourneyLayers } from '@/entities/journey';
-import { getLegPath, type ActiveTrip } from '@/features/guide-trip';
+import { getLegPath, useActiveTrip, type ActiveTrip } from '@/features/guide-trip';
+import type { Journey } from '@/shared/api';
 import { useUserLocation } from '@/shared/device';
 import { getBounds, MapView, useFollowingCamera, type MapCamera } from '@/shared/map';
 import { useAppNavigation } from '@/shared/navigation';
@@ -14,10 +15,10 @@ const MIN_FRAMED_METERS = 400;
 /** The camera moves in steps, so that it is not in constant motion. */
 const CAMERA_STEP_METERS = 100;
 
-/** Frames the rest of the current leg, without zooming in beyond street level. */
-function getTargetCamera({ journey, progress }: ActiveTrip): MapCamera {
+/** Frames the rest of the current leg, without zooming in beyond street level. Null on arrival. */
+function getTargetCamera({ journey, progress }: ActiveTrip): MapCamera | null {
   const leg = journey.legs[progress.legIndex];
-  if (!leg) return { center: journey.to, zoom: STREET_ZOOM };
+  if (!leg) return null;
   const path = getLegPath(leg);
   const startMeters = Math.floor(progress.distanceMeters / CAMERA_STEP_METERS) * CAMERA_STEP_METERS;
   if (path.lengthMeters - startMeters < MIN_FRAMED_METERS) {
@@ -32,19 +33,22 @@ function getTargetCamera({ journey, progress }: ActiveTrip): MapCamera {
 }
 
 interface GuidanceMapProps {
-  trip: ActiveTrip;
+  journey: Journey;
   bannerHeight: number;
   sheetHeight: number;
 }
 
-export function GuidanceMap({ trip, bannerHeight, sheetHeight }: GuidanceMapProps): ReactElement {
+export function GuidanceMap({
+  journey,
+  bannerHeight,
+  sheetHeight,
+}: GuidanceMapProps): ReactElement {
   const { t } = useTranslation('guidance');
   const navigation = useAppNavigation();
   const { position } = useUserLocation();
-  const layers = useJourneyLayers(trip.journey);
-  const { camera, isPaused, resumeFollowing, onViewportChange } = useFollowingCamera(
-    getTargetCamera(trip),
-  );
+  const layers = useJourneyLayers(journey);
+  const targetCamera = useActiveTrip(getTargetCamera) ?? { center: journey.to, zoom: STREET_ZOOM };
+  const { camera, isPaused, resumeFollowing, onViewportChange } = useFollowingCamera(targetCamera);
 
   return (
     <>

@@ -5,17 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useLineLabel } from '@/entities/line';
 import { coversRide, isActiveTicket, useUsableTickets, type ActiveTicket } from '@/entities/ticket';
-import { hasStartedLeg, type ActiveTrip } from '@/features/guide-trip';
+import type { TripStage } from '@/features/guide-trip';
 import type { Leg } from '@/shared/api';
 import { getEpochMs, useFormatters } from '@/shared/lib';
 import { Notice } from '@/shared/ui';
 
-function listRemainingBoardings({ journey, progress }: ActiveTrip): Leg[] {
-  return journey.legs
-    .slice(progress.legIndex)
-    .filter(
-      (leg, index) => leg.transit && (index > 0 || !hasStartedLeg(leg, progress.distanceMeters)),
-    );
+function listRemainingBoardings({ journey, legIndex, hasStartedLeg }: TripStage): Leg[] {
+  return journey.legs.slice(hasStartedLeg ? legIndex + 1 : legIndex).filter((leg) => leg.transit);
 }
 
 /** The longest-lasting ticket that covers `leg`, if even that one expires before boarding. */
@@ -27,12 +23,12 @@ function findExpiringTicket(tickets: ActiveTicket[], leg: Leg): ActiveTicket | u
   return ticket && !isAfter(ticket.expiresAt, leg.startAt) ? ticket : undefined;
 }
 
-export function TicketExpiryNotice({ trip }: { trip: ActiveTrip }): ReactElement | null {
+export function TicketExpiryNotice({ stage }: { stage: TripStage }): ReactElement | null {
   const { t } = useTranslation('guidance');
   const { formatTime } = useFormatters();
   const getLineLabel = useLineLabel();
   const tickets = useUsableTickets().filter(isActiveTicket);
-  const leg = listRemainingBoardings(trip).find((boarding) =>
+  const leg = listRemainingBoardings(stage).find((boarding) =>
     findExpiringTicket(tickets, boarding),
   );
   const ticket = leg && findExpiringTicket(tickets, leg);

@@ -4,25 +4,25 @@ import { View } from 'react-native';
 
 import { isRide } from '@/entities/journey';
 import { LegActionButton, useLegAction } from '@/features/book-leg';
-import { endTrip, type ActiveTrip } from '@/features/guide-trip';
+import { endTrip, type TripStage } from '@/features/guide-trip';
 import { useOpenTab } from '@/shared/navigation';
 import { Button, ConfirmDialog } from '@/shared/ui';
 
 interface TripActionsProps {
-  trip: ActiveTrip;
+  stage: TripStage;
   /** The variant of the current or next ride's action. */
   variant: 'primary' | 'tonal';
 }
 
 export function TripActions({
-  trip: { journey, progress },
+  stage: { journey, legIndex },
   variant,
 }: TripActionsProps): ReactElement {
   const { t } = useTranslation('guidance');
   const openTab = useOpenTab();
   const [isConfirming, setIsConfirming] = useState(false);
   const getLegAction = useLegAction(journey.legs);
-  const remainingLegs = journey.legs.slice(progress.legIndex);
+  const remainingLegs = journey.legs.slice(legIndex);
   const ride = remainingLegs.find(isRide);
   const action = ride && getLegAction(ride);
 

@@ -3,37 +3,23 @@ import { act, screen } from '@testing-library/react-native';
 import { advanceTime, mockApi, openNotification, renderApp, setDeviceState } from '@test';
 import {
   buildBikeJourney,
-  buildJourney,
+  buildBusJourney,
   buildJourneyPage,
-  buildStreetLeg,
+  buildTaxiJourney,
   buildTramJourney,
   buildTransitLeg,
+  DESTINATION,
+  ORIGIN,
   toDateTime,
   toEpochMs,
   toLatLon,
   type Offset,
 } from '@test/journeyBuilders';
+import { listRerenderedTexts } from '@test/listRerenderedTexts';
 import { buildActiveTicket, mockWallet } from '@test/walletBuilders';
 
-const ORIGIN: Offset = [0, -300];
-const DESTINATION: Offset = [1800, 300];
-
-const busJourney = buildJourney([
-  buildTransitLeg(
-    [
-      ['Graslin', '08:55', ORIGIN],
-      ['Foch', '09:08', DESTINATION],
-    ],
-    { mode: 'bus', line: 'C1' },
-  ),
-]);
-const taxiJourney = buildJourney([
-  buildStreetLeg(['Graslin', '08:46', ORIGIN], ['Foch', '08:55', DESTINATION], {
-    mode: 'taxi',
-    bookable: 'taxi',
-    costCents: 1200,
-  }),
-]);
+const busJourney = buildBusJourney('08:55', '09:08');
+const taxiJourney = buildTaxiJourney();
 
 function toPosition(offset: Offset) {
   return { ...toLatLon(offset), accuracyMeters: 10 };
@@ -86,6 +72,39 @@ it('labels the instruction with its units in full', async () => {
   await startGuidance();
 
   expect(screen.getByLabelText(/^Leave in 3 minutes, Walk to/)).toBeOnTheScreen();
+});
+
+describe('on a tracking tick', () => {
+  async function moveClockWhileWaiting(time: string) {
+    await startGuidance();
+    await moveTo('08:42:10', ORIGIN);
+    jest.setSystemTime(toEpochMs(time));
+  }
+
+  it('re-renders nothing within the same minute', async () => {
+    await moveClockWhileWaiting('08:42:20');
+
+    expect(await listRerenderedTexts(5000)).toEqual([]);
+  });
+
+  it('re-renders only the countdowns of Plan’s bar, the banner and the sheet in the next minute', async () => {
+    await moveClockWhileWaiting('08:43:10');
+
+    expect(await listRerenderedTexts(5000)).toEqual([
+      expect.stringMatching(/^Leave in 1\smin$/),
+      expect.stringMatching(/^Leave in 1\smin$/),
+      expect.stringMatching(/^16\smin left$/),
+    ]);
+  });
+});
+
+it('shifts a bike journey that starts late to the current time', async () => {
+  jest.setSystemTime(toEpochMs('09:00:20'));
+
+  await startGuidance(buildBikeJourney(), { locationPermission: 'denied' });
+
+  expect(screen.getByText('Take a bike')).toBeOnTheScreen();
+  expect(screen.getByText('Arrive 09:13')).toBeOnTheScreen();
 });
 
 it('offers a guest the ticket for the next ride', async () => {
@@ -184,6 +203,20 @@ it('replaces a cancelled trip with a scheduled alternative rather than a faster 
 
   expect(await screen.findByText('Board Bus C1')).toBeOnTheScreen();
   expect(screen.getByText('Arrive 09:08')).toBeOnTheScreen();
+});
+
+it('searches for an alternative again when the preferences change', async () => {
+  mockApi('searchJourneys', buildJourneyPage([]));
+  const { user } = await startGuidance();
+  await moveTo('08:52', [0, -200]);
+  await screen.findByText('No alternative right now');
+  mockApi('searchJourneys', buildJourneyPage([busJourney]));
+
+  await user.press(screen.getByRole('button', { name: /^Preferences/ }));
+  await user.press(screen.getByRole('checkbox', { name: 'Bike' }));
+  await user.press(screen.getByRole('button', { name: 'Apply' }));
+
+  expect(await screen.findByRole('button', { name: 'Take this route' })).toBeOnTheScreen();
 });
 
 it('replans from the position of a traveller who missed the departure', async () => {

@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { DisruptionNotices } from '@/entities/disruption';
 import { JourneyTimeline } from '@/entities/journey';
 import { usePreferencesStore } from '@/entities/preferences';
-import { useActiveTrip, type ActiveTrip } from '@/features/guide-trip';
+import { getTripStage, useActiveTrip, type TripStage } from '@/features/guide-trip';
 import { useOpenTab } from '@/shared/navigation';
 import {
   EmptyState,
@@ -24,7 +25,8 @@ const MAX_SHEET_HEIGHT_RATIO = 0.6;
 /** Used until the first layout. */
 const ESTIMATED_HEIGHTS = { banner: 130, panel: 180 };
 
-function Guidance({ trip }: { trip: ActiveTrip }): ReactElement {
+function Guidance({ stage }: { stage: TripStage }): ReactElement {
+  const { journey } = stage;
   const { height: windowHeight } = useWindowDimensions();
   const bottomClearance = useBottomClearance();
   const isStepFree = usePreferencesStore((state) => state.preferences.stepFree);
@@ -36,17 +38,18 @@ function Guidance({ trip }: { trip: ActiveTrip }): ReactElement {
 
   return (
     <View className="flex-1 bg-background">
-      <GuidanceMap trip={trip} bannerHeight={bannerHeight} sheetHeight={sheetHeight} />
-      <InstructionBanner trip={trip} onHeightChange={setBannerHeight} />
+      <GuidanceMap journey={journey} bannerHeight={bannerHeight} sheetHeight={sheetHeight} />
+      <InstructionBanner onHeightChange={setBannerHeight} />
       <MapSheet collapsedHeight={sheetHeight} expandedTop={bannerHeight + 8}>
         <View
           className="gap-3"
           style={{ paddingBottom: Math.max(bottomClearance, 16) }}
           onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         >
-          <TripPanel trip={trip} />
+          <TripPanel stage={stage} />
         </View>
-        <JourneyTimeline journey={trip.journey} showsAccessibility={isStepFree} />
+        <DisruptionNotices target={{ legs: journey.legs.slice(stage.legIndex) }} />
+        <JourneyTimeline journey={journey} showsAccessibility={isStepFree} />
       </MapSheet>
     </View>
   );
@@ -56,8 +59,8 @@ export function TripGuidancePage(): ReactElement | null {
   const { t } = useTranslation('guidance');
   const openTab = useOpenTab();
   const isFocused = useIsFocused();
-  const trip = useActiveTrip();
-  if (trip) return <Guidance trip={trip} />;
+  const stage = useActiveTrip(getTripStage);
+  if (stage) return <Guidance stage={stage} />;
   // The trip has just ended and the screen is closing.
   if (!isFocused) return null;
 

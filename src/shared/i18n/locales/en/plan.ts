@@ -83,12 +83,15 @@ export const plan = {
     stepFree: 'Step-free',
     stepFreeHint: 'No stairs, accessible stops and vehicles',
     summary: {
+      fastest: 'Fastest',
+      fewest_changes: 'Fewest changes',
       allModes: 'all modes',
       walkOnly: 'walking only',
       without: 'no {{mode}}',
       only: '{{mode}} only',
       modeCount: '{{modeCount}} modes',
-      maxWalk: '{{minutes}} min walk',
+      maxWalk: '{{duration}} walk',
+      stepFree: 'step-free',
     },
   },
   results: {
@@ -97,6 +100,7 @@ export const plan = {
     editEndpoints: 'Edit start and destination',
     earlier: 'Earlier',
     later: 'Later',
+    changeDestination: 'Change destination',
     withoutCar: 'Without a car',
     none: {
       title: 'No journey found',
@@ -106,6 +110,15 @@ export const plan = {
     afterTimetable: {
       title: 'No timetable for this date yet',
       message: 'Timetables are published up to {{date}}.',
+    },
+    sameEndpoints: 'You’re already there',
+    transitExcluded: {
+      title: 'Bus and tram are turned off',
+      message: 'Turn them on in Preferences to compare more journeys.',
+    },
+    walkable: {
+      title: 'Close enough to walk',
+      message: 'Public transport wouldn’t save you time.',
     },
     onlyDirect: {
       title: 'No public transport for this trip',
@@ -146,6 +159,8 @@ export const plan = {
     changes_other: '{{count}} changes',
     tightChange: 'Tight change',
     emissions: '{{mass}} CO₂',
+    spokenEmissions_one: '{{count}} gram of CO2',
+    spokenEmissions_other: '{{count}} grams of CO2',
     spokenTimes: 'Leave at {{departure}}, arrive at {{arrival}}',
     staleTitle: 'Last updated {{age}} ago',
     staleMessage: 'Times may have changed since then.',
@@ -164,9 +179,9 @@ export const plan = {
     direction: 'to {{direction}}',
     platform: 'Platform {{platform}}',
     trainNumber: 'Train no. {{number}}',
-    nextDepartures: 'Also at {{times}}',
+    nextDepartures: 'also {{times}}',
     cancelled: 'Cancelled',
-    taxiWait: 'About {{duration}} wait',
+    taxiWait: 'Pickup in about {{duration}}',
     stops_one: '{{count}} stop',
     stops_other: '{{count}} stops',
     bikes_one: '{{count}} bike',
@@ -211,6 +226,7 @@ export const plan = {
     cost: 'Estimated cost',
     emissions: 'CO₂',
     walking: 'Walking',
+    offline: 'You need a connection to pay or book.',
     otherJourneys: 'See other journeys',
   },
   share: {

@@ -2,7 +2,7 @@ import type { Translation } from '../../translation';
 import type { guidance as english } from '../en/guidance';
 
 export const guidance: Translation<typeof english> = {
-  start: 'Démarrer',
+  start: 'Partir',
   resume: 'Reprendre',
   done: 'Terminé',
   minimize: 'Masquer le guidage',
@@ -58,7 +58,7 @@ export const guidance: Translation<typeof english> = {
   },
   finished: {
     title: 'Aucun trajet en cours',
-    message: 'Ouvrez un trajet et touchez Démarrer pour un guidage pas à pas.',
+    message: 'Ouvrez un trajet et touchez Partir pour un guidage pas à pas.',
     action: 'Chercher un trajet',
   },
   permission: {

@@ -5,7 +5,7 @@ export const plan: Translation<typeof english> = {
   form: {
     title: 'Où allez-vous ?',
     from: { label: 'De', title: 'Départ', placeholder: 'Choisir un départ' },
-    to: { label: 'À', title: 'Destination', placeholder: 'Choisir une destination' },
+    to: { label: 'À', title: 'Destination', placeholder: 'Choisir une arrivée' },
     currentLocation: 'Ma position',
     swap: 'Inverser le départ et la destination',
     sameEndpoints: 'Choisissez une destination différente du départ.',
@@ -38,7 +38,7 @@ export const plan: Translation<typeof english> = {
   search: {
     myLocation: 'Ma position',
     locating: 'Localisation…',
-    chooseOnMap: 'Choisir sur la carte',
+    chooseOnMap: 'Sur la carte',
     clearText: 'Effacer la recherche',
     recent: 'Récents',
     departures: 'Départs de {{stop}}',
@@ -90,12 +90,15 @@ export const plan: Translation<typeof english> = {
     stepFree: 'Accès PMR',
     stepFreeHint: 'Sans escalier, arrêts et véhicules accessibles',
     summary: {
+      fastest: 'Rapide',
+      fewest_changes: 'Plus direct',
       allModes: 'tous modes',
       walkOnly: 'à pied',
       without: 'sans {{mode}}',
       only: '{{mode}} seulement',
       modeCount: '{{modeCount}} modes',
-      maxWalk: '{{minutes}} min à pied',
+      maxWalk: '{{duration}} à pied',
+      stepFree: 'accès PMR',
     },
   },
   results: {
@@ -104,6 +107,7 @@ export const plan: Translation<typeof english> = {
     editEndpoints: 'Modifier le départ et la destination',
     earlier: 'Plus tôt',
     later: 'Plus tard',
+    changeDestination: 'Changer de destination',
     withoutCar: 'Sans voiture',
     none: {
       title: 'Aucun trajet trouvé',
@@ -113,6 +117,15 @@ export const plan: Translation<typeof english> = {
     afterTimetable: {
       title: 'Pas encore d’horaires à cette date',
       message: 'Les horaires sont publiés jusqu’au {{date}}.',
+    },
+    sameEndpoints: 'Vous y êtes déjà',
+    transitExcluded: {
+      title: 'Bus et tram sont désactivés',
+      message: 'Activez-les dans les préférences pour comparer plus de trajets.',
+    },
+    walkable: {
+      title: 'Vous pouvez y aller à pied',
+      message: 'Les transports en commun ne vous feraient pas gagner de temps.',
     },
     onlyDirect: {
       title: 'Pas de transport en commun pour ce trajet',
@@ -143,7 +156,7 @@ export const plan: Translation<typeof english> = {
   },
   label: {
     fastest: 'Plus rapide',
-    earliest_arrival: 'Arrive plus tôt',
+    earliest_arrival: 'Arrive en premier',
     cheapest: 'Moins cher',
     fewest_changes: 'Plus direct',
   },
@@ -153,6 +166,8 @@ export const plan: Translation<typeof english> = {
     changes_other: '{{count}} correspondances',
     tightChange: 'Correspondance courte',
     emissions: '{{mass}} CO₂',
+    spokenEmissions_one: '{{count}} gramme de CO2',
+    spokenEmissions_other: '{{count}} grammes de CO2',
     spokenTimes: 'Départ à {{departure}}, arrivée à {{arrival}}',
     staleTitle: 'Mis à jour il y a {{age}}',
     staleMessage: 'Les horaires ont pu changer depuis.',
@@ -172,7 +187,7 @@ export const plan: Translation<typeof english> = {
     direction: 'vers {{direction}}',
     platform: 'Quai {{platform}}',
     trainNumber: 'Train n° {{number}}',
-    nextDepartures: 'Aussi à {{times}}',
+    nextDepartures: 'puis {{times}}',
     cancelled: 'Supprimé',
     taxiWait: 'Environ {{duration}} d’attente',
     stops_one: '{{count}} arrêt',
@@ -219,6 +234,7 @@ export const plan: Translation<typeof english> = {
     cost: 'Coût estimé',
     emissions: 'CO₂',
     walking: 'À pied',
+    offline: 'Il faut une connexion pour payer ou réserver.',
     otherJourneys: 'Voir d’autres trajets',
   },
   share: {

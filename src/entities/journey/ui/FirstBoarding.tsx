@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getDepartureDelayMinutes, useJourneyText } from '@/entities/journey';
 import type { Leg } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
 import { getDelayTone, LiveIcon, Span, Text } from '@/shared/ui';
+
+import { getDepartureDelayMinutes } from '../model/legs';
+import { useJourneyText } from '../model/useJourneyText';
 
 export function FirstBoarding({ leg }: { leg: Leg }): ReactElement {
   const { t } = useTranslation('plan');

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import { DEFAULT_PREFERENCES } from '@/entities/preferences';
 import type { PreferenceMode, Preferences } from '@/shared/api';
-import { joinDetails } from '@/shared/lib';
 
 import type { ModeOption } from './modeOptions';
 
@@ -23,17 +22,18 @@ function formatModes(t: TFunction<'plan'>, modes: PreferenceMode[], options: Mod
   return t('preferences.summary.modeCount', { modeCount: allowedNames.length });
 }
 
-export function formatPreferences(
+/** The parts of a summary. The walk and step-free appear only when they are not the defaults. */
+export function describePreferences(
   t: TFunction<'plan'>,
-  preferences: Preferences,
+  { optimize, modes, maxWalkMin, stepFree }: Preferences,
   options: ModeOption[],
-): string {
-  const { optimize, modes, maxWalkMin, stepFree } = preferences;
-  return joinDetails([
-    t(`label.${optimize}`),
+  formatMinutes: (minutes: number) => string,
+): (string | false)[] {
+  return [
+    t(`preferences.summary.${optimize}`),
     formatModes(t, modes, options),
     maxWalkMin !== DEFAULT_PREFERENCES.maxWalkMin &&
-      t('preferences.summary.maxWalk', { minutes: maxWalkMin }),
-    stepFree && t('preferences.stepFree').toLowerCase(),
-  ]);
+      t('preferences.summary.maxWalk', { duration: formatMinutes(maxWalkMin) }),
+    stepFree && t('preferences.summary.stepFree'),
+  ];
 }

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { getDepartureDelayMinutes, getLegMinutes, useJourneyText } from '@/entities/journey';
-import { useLineLabel } from '@/entities/line';
+import { useLineLabel } from '@/entities/line/@x/journey';
 import type { Journey, Leg } from '@/shared/api';
 import { joinSpoken, useFormatters } from '@/shared/lib';
 
-/** The accessibility label of a journey card, without its badges. */
+import { getDepartureDelayMinutes, getLegMinutes } from './legs';
+import { useJourneyText } from './useJourneyText';
+
+/** The accessibility label of a journey in a list. */
 export function useSpokenJourney(journey: Journey): string {
   const { t } = useTranslation('plan');
-  const { formatTime, formatArrivalTime, formatSpokenDuration, formatSpokenDelay } =
-    useFormatters();
-  const { formatChanges, formatCost, formatEmissions } = useJourneyText();
+  const { formatSpokenDuration, formatSpokenDelay } = useFormatters();
+  const { formatSpokenTimes, formatChanges, formatCost } = useJourneyText();
   const getLineLabel = useLineLabel();
 
   function describeLeg(leg: Leg): string {
@@ -21,14 +22,11 @@ export function useSpokenJourney(journey: Journey): string {
   }
 
   return joinSpoken([
-    t('journey.spokenTimes', {
-      departure: formatTime(journey.departAt),
-      arrival: formatArrivalTime(journey.arriveAt),
-    }),
+    formatSpokenTimes(journey),
     formatSpokenDuration(journey.durationMin),
     ...journey.legs.map(describeLeg),
     formatChanges(journey),
     formatCost(journey),
-    formatEmissions(journey),
+    journey.co2Grams !== null && t('journey.spokenEmissions', { count: journey.co2Grams }),
   ]);
 }
