@@ -88,6 +88,10 @@
     display: flex;
   }
 
+  .sidebar::backdrop {
+    display: none;
+  }
+
   body:has(.sidebar) {
     padding-left: 16rem;
   }

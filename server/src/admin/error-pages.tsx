@@ -19,7 +19,7 @@ const DEFAULT_TEXTS: ErrorTexts = {
 const TEXTS_BY_CODE: Record<string, ErrorTexts> = {
   role_not_permitted: {
     title: 'You can’t open this page',
-    advice: 'It isn’t part of your role. An administrator can change your role.',
+    advice: 'It isn’t part of your role. Ask an administrator if you need it.',
   },
   own_staff_account: {
     title: 'This is your own access',

@@ -38,7 +38,7 @@ function AuditPage({
   nextPagePath?: string;
 }): JSX.Element {
   return (
-    <Page title="Audit log" description="Every sign-in and change made by staff, newest first.">
+    <Page title="Audit log" description="Sign-ins and changes by staff, newest first.">
       <Card>
         <Table
           rows={entries}

@@ -164,12 +164,12 @@ export function ReportDetailPage(props: ReportPageProps): JSX.Element {
     >
       {explanation && <Notice tone="warning">{explanation}</Notice>}
       <Columns>
-        <ReportCard {...report} />
-        {isOpen ? <AnswerForm {...props} /> : <AnswerCard {...report} />}
-      </Columns>
-      <Columns>
-        {report.session && <RideCard {...report.session} />}
-        {report.line && <LineCard {...report.line} />}
+        <div class="stack">
+          <ReportCard {...report} />
+          {report.session && <RideCard {...report.session} />}
+          {report.line && <LineCard {...report.line} />}
+        </div>
+        <div>{isOpen ? <AnswerForm {...props} /> : <AnswerCard {...report} />}</div>
       </Columns>
     </Page>
   );

@@ -23,7 +23,7 @@ export function StaffPage({
   form?: FormState;
 }): JSX.Element {
   return (
-    <Page title="Staff" description="Who can sign in, and which pages their role opens.">
+    <Page title="Staff" description="Who can sign in, and with which role.">
       <Card>
         <StaffTable members={members} />
       </Card>
