@@ -8,10 +8,13 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** What a query runs on: the pool or an open transaction. */
 export type Queryable = Database | Transaction;
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+/** Includes the wait for a free connection, so it outlasts a burst, within the app's 15 s. */
+export const CONNECTION_TIMEOUT_MS = 10_000;
 /** A host that disappears closes no socket, so without it a query would hang until TCP gives up. */
 export const QUERY_TIMEOUT_MS = 60_000;
 
+/** A new connection costs several round trips, so the pool keeps its own between bursts. */
+const IDLE_TIMEOUT_MS = 120_000;
 const CASING = 'snake_case';
 const UNIQUE_VIOLATION = '23505';
 // SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), and socket errors.
@@ -26,6 +29,7 @@ export function createDatabase(databaseUrl: string, poolSize: number, logger: Lo
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     // Releases the row locks of an instance that has lost its network.

@@ -1,13 +1,14 @@
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns';
 import { fr } from 'date-fns/locale/fr';
-import { and, eq } from 'drizzle-orm';
-import { getOnlyRow, type Queryable, type Transaction } from '../../db/client.ts';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { getOnlyRow, type Transaction } from '../../db/client.ts';
+import { products } from '../../db/schema/fares.ts';
 import type { LocalizedText } from '../../db/schema/users.ts';
 import { fareCapDays, purchases, tickets, validations } from '../../db/schema/tickets.ts';
 import type { AppContext } from '../context.ts';
 import { findDayPass, getCountedValueCents, type ValidatedTrip } from '../fares/fare-cap.ts';
-import type { Product } from '../fares/fare-table.ts';
+import { includesCoverage, type Product } from '../fares/fare-table.ts';
 import { creditLine } from '../payments/credit-line.ts';
 import type { TicketRecord } from './ticket-records.ts';
 
@@ -23,6 +24,26 @@ function describeCap(localTime: TZDate): { description: LocalizedText; note: Loc
       fr: `Plafonné au pass journée le ${format(localTime, 'd MMM', { locale: fr })}`,
     },
   };
+}
+
+/** A day that has begun keeps its day pass, even if staff have since withdrawn or replaced it. */
+async function findCappingPass(
+  context: AppContext,
+  transaction: Transaction,
+  { userId, product }: TicketRecord,
+  date: string,
+): Promise<Product | undefined> {
+  const passesInUse = await transaction
+    .select(getTableColumns(products))
+    .from(fareCapDays)
+    .innerJoin(products, eq(products.id, fareCapDays.dayPassId))
+    .where(and(eq(fareCapDays.userId, userId), eq(fareCapDays.date, date)));
+  const passOnSale = findDayPass(context.fares.getTable().products, product);
+  // A pass for a wider network must not capture the trips that a narrower one caps.
+  const candidates = passesInUse.filter(
+    (pass) => !passOnSale || includesCoverage(passOnSale, pass),
+  );
+  return findDayPass(candidates, product) ?? passOnSale;
 }
 
 /** The day keeps the cap of its first validation, even if the day pass price changes later. */
@@ -73,15 +94,11 @@ export async function applyFareCap(
   ticket: TicketRecord,
   validation: { id: string; validatedAt: Date },
 ): Promise<void> {
-  const dayPass = findDayPass(context.fares.getTable().products, ticket.product);
-  if (!dayPass) return;
   const localTime = new TZDate(validation.validatedAt, context.region.timeZone);
-  const day = await getOrCreateDay(
-    transaction,
-    ticket.userId,
-    format(localTime, DATE_FORMAT),
-    dayPass,
-  );
+  const date = format(localTime, DATE_FORMAT);
+  const dayPass = await findCappingPass(context, transaction, ticket, date);
+  if (!dayPass) return;
+  const day = await getOrCreateDay(transaction, ticket.userId, date, dayPass);
   await transaction
     .update(validations)
     .set({ fareCapDayId: day.id })
@@ -103,13 +120,9 @@ export async function applyFareCap(
     .where(eq(fareCapDays.id, day.id));
 }
 
-export function listFareCapProgress(
-  context: AppContext,
-  queryable: Queryable,
-  userId: string,
-): Promise<FareCapDay[]> {
+export function listFareCapProgress(context: AppContext, userId: string): Promise<FareCapDay[]> {
   const today = format(new TZDate(context.clock.now(), context.region.timeZone), DATE_FORMAT);
-  return queryable
+  return context.database
     .select()
     .from(fareCapDays)
     .where(and(eq(fareCapDays.userId, userId), eq(fareCapDays.date, today)))

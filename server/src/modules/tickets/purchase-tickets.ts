@@ -18,7 +18,7 @@ import { buildPayment, createGatewayId, type Payment } from '../payments/payment
 import { issueTickets } from './issue-tickets.ts';
 import type { Purchase, PurchaseBody } from './schemas.ts';
 import { createOtherDeviceError, tryBindDevice, type UserDevice } from './ticket-device.ts';
-import { listPurchases, listTickets, SNAPSHOT_READ } from './wallet.ts';
+import { listPurchases, listTickets } from './wallet.ts';
 
 const OPERATION = 'purchaseTickets';
 
@@ -49,14 +49,8 @@ async function recordPurchase(
   const { userId, idempotencyKey, body } = request;
   const id = randomUUID();
   const now = context.clock.now();
-  if (
-    await claimIdempotencyKey(
-      transaction,
-      { ...request, operation: OPERATION, resourceId: id },
-      now,
-    )
-  )
-    return null;
+  const keyClaim = { ...request, operation: OPERATION, resourceId: id };
+  if (await claimIdempotencyKey(transaction, keyClaim, now)) return null;
 
   const { account, card } = await authorizeSpending(context, transaction, userId, body);
   const product = await getProductOnSale(transaction, body);
@@ -87,19 +81,11 @@ async function recordPurchase(
   return [payment];
 }
 
-function getPurchaseByKey(context: AppContext, lookup: PurchaseLookup): Promise<Purchase> {
-  return context.database.transaction(async (transaction) => {
-    const id = await getIdempotentResourceId(transaction, lookup, OPERATION);
-    return {
-      ...getOnlyRow(await listPurchases(transaction, eq(purchases.id, id))),
-      tickets: await listTickets(
-        transaction,
-        eq(tickets.purchaseId, id),
-        context.clock.now(),
-        lookup,
-      ),
-    };
-  }, SNAPSHOT_READ);
+async function getPurchaseByKey(context: AppContext, lookup: PurchaseLookup): Promise<Purchase> {
+  const id = await getIdempotentResourceId(context.database, lookup, OPERATION);
+  const purchase = getOnlyRow(await listPurchases(context.database, eq(purchases.id, id)));
+  if (purchase.state !== 'succeeded') return { ...purchase, tickets: [] };
+  return { ...purchase, tickets: await listTickets(context, lookup, eq(tickets.purchaseId, id)) };
 }
 
 export async function lookUpPurchase(

@@ -1,4 +1,3 @@
-import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { getAuthentication } from '../../http/authentication.ts';
@@ -19,11 +18,6 @@ import { moveTickets, releaseTickets } from './ticket-device.ts';
 import { getTicket, getWallet } from './wallet.ts';
 
 const tags = ['tickets'];
-
-/** The responses contain `qrSeed`, which must not reach the phone's HTTP cache. */
-async function forbidCaching(_request: FastifyRequest, reply: FastifyReply): Promise<void> {
-  reply.header('cache-control', 'no-store');
-}
 
 function registerPurchaseRoutes(app: ApiInstance, context: AppContext): void {
   app.post(
@@ -121,10 +115,7 @@ function registerDeviceRoutes(app: ApiInstance, context: AppContext): void {
 }
 
 export function registerTicketRoutes(app: ApiInstance, context: AppContext): void {
-  void app.register(async (scope: ApiInstance) => {
-    scope.addHook('onRequest', forbidCaching);
-    registerPurchaseRoutes(scope, context);
-    registerWalletRoutes(scope, context);
-    registerDeviceRoutes(scope, context);
-  });
+  registerPurchaseRoutes(app, context);
+  registerWalletRoutes(app, context);
+  registerDeviceRoutes(app, context);
 }

@@ -6,6 +6,12 @@ import type { Product } from '../fares/fare-table.ts';
 
 export type TicketRecord = typeof tickets.$inferSelect & { product: Product; purchasedAt: Date };
 
+export const TICKET_RECORD_COLUMNS = {
+  ...getTableColumns(tickets),
+  product: purchases.product,
+  purchasedAt: purchases.createdAt,
+};
+
 /** Matches the tickets that are active or have trips left. */
 export function matchUsableTickets(userId: string, now: Date): SQL | undefined {
   return and(eq(tickets.userId, userId), or(gt(tickets.tripsLeft, 0), gt(tickets.expiresAt, now)));
@@ -16,11 +22,7 @@ export function listTicketRecords(
   condition: SQL | undefined,
 ): Promise<TicketRecord[]> {
   return queryable
-    .select({
-      ...getTableColumns(tickets),
-      product: purchases.product,
-      purchasedAt: purchases.createdAt,
-    })
+    .select(TICKET_RECORD_COLUMNS)
     .from(tickets)
     .innerJoin(purchases, eq(purchases.id, tickets.purchaseId))
     .where(condition)

@@ -1,7 +1,7 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable } from '../../db/client.ts';
 import { payments } from '../../db/schema/payments.ts';
-import { purchases, tickets, validations } from '../../db/schema/tickets.ts';
+import { purchases, ticketDevices, tickets, validations } from '../../db/schema/tickets.ts';
 import type { AppContext } from '../context.ts';
 import { lockBillingAccount } from '../payments/billing-account.ts';
 import { listFareCapProgress } from './fare-cap-days.ts';
@@ -14,44 +14,50 @@ import {
   tryBindDevice,
   type UserDevice,
 } from './ticket-device.ts';
-import { listTicketRecords, matchUsableTickets } from './ticket-records.ts';
+import { matchUsableTickets, TICKET_RECORD_COLUMNS } from './ticket-records.ts';
 import { getTicketState } from './ticket-state.ts';
 
-/** The app merges `tripsLeft` with `validations`, so both must come from one snapshot. */
-export const SNAPSHOT_READ = {
-  isolationLevel: 'repeatable read',
-  accessMode: 'read only',
-} as const;
+type PurchasedTicket = Ticket & { purchaseId: string };
 
-/** `qrSeed` is null unless `device` is the account's bound device. */
+/**
+ * The app merges `tripsLeft` with `validations`, so one query reads both from one snapshot.
+ * `qrSeed` is null unless `device` is the account's bound device.
+ */
 export async function listTickets(
-  queryable: Queryable,
+  { database, clock }: AppContext,
+  device: UserDevice,
   condition: SQL | undefined,
-  now: Date,
-  device?: UserDevice,
-): Promise<Ticket[]> {
-  const records = await listTicketRecords(queryable, condition);
-  if (records.length === 0) return [];
-  const binding = device && (await getDeviceBinding(queryable, device.userId));
-  const isBound = binding && binding.deviceId === device.deviceId;
-  const allValidations = await queryable
-    .select()
-    .from(validations)
-    .where(
-      inArray(
-        validations.ticketId,
-        records.map((record) => record.id),
-      ),
+): Promise<PurchasedTicket[]> {
+  const rows = await database
+    .select({
+      ...TICKET_RECORD_COLUMNS,
+      seedVersion: ticketDevices.seedVersion,
+      validation: validations,
+    })
+    .from(tickets)
+    .innerJoin(purchases, eq(purchases.id, tickets.purchaseId))
+    .leftJoin(
+      ticketDevices,
+      and(eq(ticketDevices.userId, device.userId), eq(ticketDevices.deviceId, device.deviceId)),
     )
-    .orderBy(validations.validatedAt, validations.id);
+    .leftJoin(validations, eq(validations.ticketId, tickets.id))
+    .where(and(eq(tickets.userId, device.userId), condition))
+    .orderBy(purchases.createdAt, tickets.id, validations.validatedAt, validations.id);
 
-  return records.map(({ secret, ...record }) => ({
-    ...record,
-    productId: record.product.id,
-    state: getTicketState(record, now),
-    validations: allValidations.filter((validation) => validation.ticketId === record.id),
-    qrSeed: isBound ? deriveQrSeed(secret, binding.seedVersion) : null,
-  }));
+  const now = clock.now();
+  const ticketsById = new Map<string, PurchasedTicket>();
+  for (const { secret, seedVersion, validation, ...record } of rows) {
+    const ticket: PurchasedTicket = ticketsById.get(record.id) ?? {
+      ...record,
+      productId: record.product.id,
+      state: getTicketState(record, now),
+      validations: [],
+      qrSeed: seedVersion === null ? null : deriveQrSeed(secret, seedVersion),
+    };
+    if (validation) ticket.validations.push(validation);
+    ticketsById.set(ticket.id, ticket);
+  }
+  return [...ticketsById.values()];
 }
 
 export async function getTicket(
@@ -59,13 +65,7 @@ export async function getTicket(
   device: UserDevice,
   ticketId: string,
 ): Promise<Ticket> {
-  const condition = and(eq(tickets.id, ticketId), eq(tickets.userId, device.userId));
-  return getOnlyRow(
-    await context.database.transaction(
-      (transaction) => listTickets(transaction, condition, context.clock.now(), device),
-      SNAPSHOT_READ,
-    ),
-  );
+  return getOnlyRow(await listTickets(context, device, eq(tickets.id, ticketId)));
 }
 
 export async function listPurchases(
@@ -89,8 +89,6 @@ export async function listPurchases(
 
 /** After a sign-out, the first device that loads the Wallet receives the tickets. */
 async function bindReleasedTickets(context: AppContext, device: UserDevice): Promise<void> {
-  const binding = await getDeviceBinding(context.database, device.userId);
-  if (binding.deviceId) return;
   await context.database.transaction(async (transaction) => {
     await lockBillingAccount(transaction, device.userId);
     await tryBindDevice(transaction, device, context.clock.now());
@@ -98,26 +96,23 @@ async function bindReleasedTickets(context: AppContext, device: UserDevice): Pro
 }
 
 export async function getWallet(context: AppContext, device: UserDevice): Promise<Wallet> {
+  const { database, clock } = context;
   const { userId } = device;
-  await bindReleasedTickets(context, device);
-  return context.database.transaction(async (transaction) => {
-    const now = context.clock.now();
-    const binding = await getDeviceBinding(transaction, userId);
-    const usableTickets = await listTickets(
-      transaction,
-      matchUsableTickets(userId, now),
-      now,
-      device,
-    );
-    return {
-      tickets: usableTickets,
-      pendingPurchases: await listPurchases(
-        transaction,
-        and(eq(payments.userId, userId), eq(payments.state, 'pending')),
-      ),
-      isOnOtherDevice: usableTickets.length > 0 && binding.deviceId !== device.deviceId,
-      movesLeft: MONTHLY_MOVE_LIMIT - getMoveCount(context, binding),
-      fareCaps: await listFareCapProgress(context, transaction, userId),
-    };
-  }, SNAPSHOT_READ);
+  const binding = await getDeviceBinding(database, userId);
+  if (!binding.deviceId) await bindReleasedTickets(context, device);
+
+  // In this order, a purchase that succeeds between the two queries is in both, never in neither.
+  const pendingPurchases = await listPurchases(
+    database,
+    and(eq(payments.userId, userId), eq(payments.state, 'pending')),
+  );
+  const usableTickets = await listTickets(context, device, matchUsableTickets(userId, clock.now()));
+  const issuedPurchaseIds = new Set(usableTickets.map((ticket) => ticket.purchaseId));
+  return {
+    tickets: usableTickets,
+    pendingPurchases: pendingPurchases.filter(({ id }) => !issuedPurchaseIds.has(id)),
+    isOnOtherDevice: usableTickets.some((ticket) => ticket.qrSeed === null),
+    movesLeft: MONTHLY_MOVE_LIMIT - getMoveCount(context, binding),
+    fareCaps: await listFareCapProgress(context, userId),
+  };
 }
