@@ -1,9 +1,12 @@
+import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { runQueuedJobs } from '../../dev/run-jobs.ts';
-import { createCustomer, SINGLE, TEN_TRIPS } from '../support/customer.ts';
+import { getProductByName } from '../../dev/seed/traveller-actions.ts';
+import { saveProduct } from '../../src/modules/fares/edit-fares.ts';
+import { createCustomer, runMonthClose, SINGLE, TEN_TRIPS } from '../support/customer.ts';
 import { createTestApp } from '../support/test-app.ts';
 
 const LOCAL_MIDNIGHT = new Date('2027-03-16T00:00:00+01:00');
@@ -66,6 +69,69 @@ it('ignores trips on a network without a day pass', async () => {
   await travelAtHours(customer, [6, 10, 14], 'Coach single');
 
   expect(await listCapCredits(customer)).toEqual([]);
+});
+
+describe('offline validations that are uploaded after the month close', () => {
+  async function uploadDayAfterClose(customer) {
+    const { tickets } = (await customer.sendPurchase({ quantity: 5 })).json();
+    await runMonthClose(testApp);
+    for (const [index, { id }] of tickets.entries())
+      await customer.validateTicket(id, addHours(LOCAL_MIDNIGHT, 8 + 2 * index));
+    await runQueuedJobs(context);
+  }
+
+  it.each([false, true])('are refunded down to the cap with isPostpaid=%s', async (isPostpaid) => {
+    const customer = await createCustomer(testApp, { isPostpaid });
+
+    await uploadDayAfterClose(customer);
+
+    expect(customer.getChargeAmounts()).toEqual([900]);
+    expect(customer.getNetChargedCents()).toBe(DAY_PASS_CENTS);
+  });
+
+  it('reduce the balance of a failed statement to the cap', async () => {
+    const customer = await createCustomer(testApp, { card: 'declines', isPostpaid: true });
+
+    await uploadDayAfterClose(customer);
+
+    expect((await customer.getJson('/billing')).balanceCents).toBe(DAY_PASS_CENTS);
+  });
+});
+
+describe('a day that has begun', () => {
+  const dayPass = getProductByName(context, 'Day pass');
+
+  async function saveDayPassForTest(changes) {
+    const product = { ...dayPass, ...changes };
+    const restoredProduct = product.id === dayPass.id ? dayPass : { ...product, isOnSale: false };
+    await saveProduct(context, 'staff@example.org', product);
+    onTestFinished(() => saveProduct(context, 'staff@example.org', restoredProduct));
+  }
+
+  it.each([
+    ['repriced', [{ priceCents: 700 }]],
+    ['withdrawn', [{ isOnSale: false }]],
+    ['replaced', [{ isOnSale: false }, { id: randomUUID(), priceCents: 700 }]],
+  ])('keeps its cap when the day pass is %s', async (_name, productChanges) => {
+    const customer = await createCustomer(testApp);
+    await travelAtHours(customer, [8, 10]);
+
+    for (const changes of productChanges) await saveDayPassForTest(changes);
+    await travelAtHours(customer, [12, 14]);
+
+    expect((await customer.getStatement()).totalCents).toBe(DAY_PASS_CENTS);
+  });
+
+  it('on a wider network still caps city trips at the city day pass', async () => {
+    const feedIds = [...dayPass.feedIds, ...getProductByName(context, 'Coach single').feedIds];
+    await saveDayPassForTest({ id: randomUUID(), feedIds, priceCents: 2000 });
+    const customer = await createCustomer(testApp);
+    await travelAtHours(customer, [6], 'Coach single');
+
+    await travelAtHours(customer, [12, 14, 16, 18]);
+
+    expect(await listCapCredits(customer)).toMatchObject([{ amountCents: -80 }]);
+  });
 });
 
 it('charges the lesser of the sum and the day pass, and companions in full, in any upload order', async () => {
