@@ -14,6 +14,7 @@ import {
 } from '../payments/billing-account.ts';
 import { createGatewayId, GATEWAY_CONCURRENCY } from '../payments/payment.ts';
 import { runDueRetries } from '../payments/retry-overdue.ts';
+import { isCardExpired, listCards } from './cards.ts';
 import type { CardSetupLink } from './schemas.ts';
 
 const VALIDITY_SECONDS = 1800;
@@ -62,14 +63,29 @@ async function getCardSetup(queryable: Queryable, userId: string, id: string): P
   return setup;
 }
 
-/** The first card becomes the default. So does a card added while blocked, which is then charged. */
+async function hasValidDefaultCard(
+  context: AppContext,
+  transaction: Transaction,
+  account: BillingAccount,
+): Promise<boolean> {
+  const cards = await listCards(transaction, [account.userId]);
+  return cards.some(
+    (card) => card.id === account.defaultPaymentMethodId && !isCardExpired(context, card),
+  );
+}
+
+/**
+ * The card replaces a missing or expired default. While the account is blocked, it always becomes
+ * the default, and is then charged.
+ */
 async function saveCard(
+  context: AppContext,
   transaction: Transaction,
   account: BillingAccount,
   card: SavedCard,
-  now: Date,
 ): Promise<string> {
   const { userId } = account;
+  const now = context.clock.now();
   const { id } = getOnlyRow(
     await transaction
       .insert(paymentMethods)
@@ -81,7 +97,7 @@ async function saveCard(
       .returning(),
   );
   const { isBlocked } = await getBalance(transaction, userId);
-  if (isBlocked || !account.defaultPaymentMethodId) {
+  if (isBlocked || !(await hasValidDefaultCard(context, transaction, account))) {
     await updateBillingAccount(transaction, userId, {
       defaultPaymentMethodId: id,
       nextRetryAt: isBlocked ? now : null,
@@ -100,8 +116,7 @@ async function finishCardSetup(
     const account = await lockBillingAccount(transaction, userId);
     const { state } = await getCardSetup(transaction, userId, id);
     if (state !== 'pending') return;
-    const paymentMethodId =
-      card && (await saveCard(transaction, account, card, context.clock.now()));
+    const paymentMethodId = card && (await saveCard(context, transaction, account, card));
     await transaction
       .update(cardSetups)
       .set({ state: card ? 'succeeded' : 'failed', paymentMethodId })

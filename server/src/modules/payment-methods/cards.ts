@@ -2,9 +2,17 @@ import { and, inArray, isNull } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { paymentMethods } from '../../db/schema/payments.ts';
 import { ApiError } from '../../http/problem.ts';
+import type { AppContext } from '../context.ts';
 import type { BillingAccount } from '../payments/billing-account.ts';
+import { getMonth } from '../statements/months.ts';
 
 export type Card = typeof paymentMethods.$inferSelect;
+
+/** A card is valid through the last day of its expiry month. */
+export function isCardExpired({ clock, region }: AppContext, card: Card): boolean {
+  const expiryMonth = `${card.expiryYear}-${String(card.expiryMonth).padStart(2, '0')}`;
+  return expiryMonth < getMonth(clock.now(), region.timeZone);
+}
 
 /** Oldest first. */
 export function listCards(queryable: Queryable, userIds: string[]): Promise<Card[]> {

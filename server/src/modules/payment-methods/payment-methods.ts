@@ -12,8 +12,7 @@ import {
   updateBillingAccount,
 } from '../payments/billing-account.ts';
 import { assertNoUnbilledSession } from '../sessions/session-records.ts';
-import { getMonth } from '../statements/months.ts';
-import { getCard, listCards } from './cards.ts';
+import { getCard, isCardExpired, listCards } from './cards.ts';
 import type { PaymentMethodList } from './schemas.ts';
 
 export async function listPaymentMethods(
@@ -22,13 +21,12 @@ export async function listPaymentMethods(
 ): Promise<PaymentMethodList> {
   const { paymentMethodId, postpaidEnabled } = await getBillingProfile(context.database, userId);
   const cards = await listCards(context.database, [userId]);
-  const currentMonth = getMonth(context.clock.now(), context.region.timeZone);
   return {
     postpaidEnabled,
     paymentMethods: cards.map((card) => ({
       ...card,
       isDefault: card.id === paymentMethodId,
-      isExpired: `${card.expiryYear}-${String(card.expiryMonth).padStart(2, '0')}` < currentMonth,
+      isExpired: isCardExpired(context, card),
     })),
   };
 }
@@ -82,11 +80,11 @@ export async function removePaymentMethod(
   await context.database.transaction(async (transaction) => {
     const account = await lockBillingAccount(transaction, userId);
     const card = await getCard(transaction, account, paymentMethodId);
-    const newestOtherCard = (await listCards(transaction, [userId])).findLast(
-      ({ id }) => id !== card.id,
-    );
+    const otherCards = (await listCards(transaction, [userId])).filter(({ id }) => id !== card.id);
+    const fallbackCard =
+      otherCards.findLast((other) => !isCardExpired(context, other)) ?? otherCards.at(-1);
     await assertNoPendingPayment(transaction, userId);
-    if (!newestOtherCard) await assertNoCardNeeded(transaction, userId);
+    if (!fallbackCard) await assertNoCardNeeded(transaction, userId);
 
     await transaction
       .update(paymentMethods)
@@ -94,8 +92,8 @@ export async function removePaymentMethod(
       .where(eq(paymentMethods.id, card.id));
     if (account.defaultPaymentMethodId !== card.id) return;
     await updateBillingAccount(transaction, userId, {
-      defaultPaymentMethodId: newestOtherCard?.id ?? null,
-      postpaidConsentAt: newestOtherCard ? account.postpaidConsentAt : null,
+      defaultPaymentMethodId: fallbackCard?.id ?? null,
+      postpaidConsentAt: fallbackCard ? account.postpaidConsentAt : null,
     });
   });
 }
