@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns';
 import { and, eq, gt, inArray, lte, min, sql } from 'drizzle-orm';
+import pMap from 'p-map';
 import type { Queryable, Transaction } from '../../db/client.ts';
 import { enqueueJob } from '../../db/job-queue.ts';
 import { billingAccounts } from '../../db/schema/payments.ts';
@@ -16,6 +17,8 @@ import { monthCloseQueue, statementEmailQueue } from './queues.ts';
 
 // The email states the payment's outcome, so it is delayed by at most this long while that is unknown.
 const MAX_EMAIL_DELAY_HOURS = 6;
+/** PostgreSQL works on one batch while the gateway charges another. Each uses one connection. */
+const BATCH_CONCURRENCY = 3;
 
 /** Returns the accounts whose statement this transaction closed; another instance closed the rest. */
 async function closeStatements(
@@ -76,11 +79,12 @@ function closeBatch(context: AppContext, month: string, userIds: string[]): Prom
   });
 }
 
-async function closeOpenStatements(context: AppContext, month: string): Promise<void> {
+/** Yields the IDs of the users whose statement is open, one batch at a time. */
+async function* readOpenBatches(queryable: Queryable, month: string): AsyncGenerator<string[]> {
   // The cursor keeps each batch from scanning past the statements that are already closed.
   let afterId: string | undefined;
   for (;;) {
-    const batch = await context.database
+    const batch = await queryable
       .select({ id: statements.id, userId: statements.userId })
       .from(statements)
       .where(
@@ -93,10 +97,17 @@ async function closeOpenStatements(context: AppContext, month: string): Promise<
       .orderBy(statements.id)
       .limit(BATCH_SIZE);
     if (batch.length === 0) return;
-    const userIds = batch.map((statement) => statement.userId);
-    await executePayments(context, await closeBatch(context, month, userIds));
+    yield batch.map((statement) => statement.userId);
     afterId = batch.at(-1)?.id;
   }
+}
+
+async function closeOpenStatements(context: AppContext, month: string): Promise<void> {
+  await pMap(
+    readOpenBatches(context.database, month),
+    async (userIds) => executePayments(context, await closeBatch(context, month, userIds)),
+    { concurrency: BATCH_CONCURRENCY },
+  );
 }
 
 async function findOldestOpenMonth(

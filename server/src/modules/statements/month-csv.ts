@@ -1,8 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import type { Queryable } from '../../db/client.ts';
 import { statementLines, statements } from '../../db/schema/statements.ts';
 import { listAddressedStatements, type AddressedStatement } from './month-report.ts';
+import type { StatementLine } from './write-line.ts';
 
 type Cell = string | number | Date | null | undefined;
 
@@ -35,66 +36,82 @@ const LINE_COLUMNS = [
   'paymentId',
 ] as const;
 
+type LineRow = Pick<StatementLine, (typeof LINE_COLUMNS)[number]> & {
+  statementId: string;
+  description: string;
+};
+
 function formatRows(rows: Cell[][]): string {
   return `${Papa.unparse(rows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
 
-/** The byte order mark makes Excel read the file as UTF-8. */
-function formatHeader(columns: readonly string[]): string {
-  return Papa.BYTE_ORDER_MARK + formatRows([[...columns]]);
+/** `readBatch` receives the last row of the previous batch, and returns no row at the end. */
+async function* generateCsv<Column extends string, Row extends Record<Column, Cell>>(
+  columns: readonly Column[],
+  readBatch: (lastRow?: Row) => Promise<Row[]>,
+): AsyncGenerator<string> {
+  // The byte order mark makes Excel read the file as UTF-8.
+  yield Papa.BYTE_ORDER_MARK + formatRows([[...columns]]);
+  for (let rows = await readBatch(); rows.length > 0; rows = await readBatch(rows.at(-1))) {
+    yield formatRows(rows.map((row) => columns.map((column) => row[column])));
+  }
 }
 
-async function* readStatementBatches(
+/** Lists the lines of the next `BATCH_SIZE` statements, each of which has at least one. */
+function listLineRows(
   queryable: Queryable,
   month: string,
-): AsyncGenerator<AddressedStatement[]> {
-  let afterId: string | undefined;
-  for (;;) {
-    const batch = await listAddressedStatements(queryable, eq(statements.month, month), {
+  afterStatementId?: string,
+): Promise<LineRow[]> {
+  const batch = queryable
+    .select({ id: statements.id, userId: statements.userId })
+    .from(statements)
+    .where(
+      and(
+        eq(statements.month, month),
+        afterStatementId ? gt(statements.id, afterStatementId) : undefined,
+      ),
+    )
+    .orderBy(statements.id)
+    .limit(BATCH_SIZE)
+    .as('batch');
+  // A sorted lateral subquery always uses the index. A plain join may scan every line per batch.
+  const lines = queryable
+    .select()
+    .from(statementLines)
+    .where(and(eq(statementLines.userId, batch.userId), eq(statementLines.month, month)))
+    .orderBy(statementLines.createdAt)
+    .as('lines');
+  return queryable
+    .select({
+      id: lines.id,
+      createdAt: lines.createdAt,
+      service: lines.service,
+      kind: lines.kind,
+      amountCents: lines.amountCents,
+      vatPercent: lines.vatPercent,
+      vatCents: lines.vatCents,
+      settlement: lines.settlement,
+      paymentId: lines.paymentId,
+      statementId: batch.id,
+      description: sql<string>`${lines.description} ->> 'en'`,
+    })
+    .from(batch)
+    .crossJoinLateral(lines)
+    .orderBy(batch.id, lines.sequence);
+}
+
+export function generateStatementsCsv(queryable: Queryable, month: string): AsyncGenerator<string> {
+  return generateCsv(STATEMENT_COLUMNS, (lastStatement?: AddressedStatement) =>
+    listAddressedStatements(queryable, eq(statements.month, month), {
       limit: BATCH_SIZE,
-      afterId,
-    });
-    if (batch.length === 0) return;
-    yield batch;
-    afterId = batch.at(-1)?.id;
-  }
+      afterId: lastStatement?.id,
+    }),
+  );
 }
 
-export async function* generateStatementsCsv(
-  queryable: Queryable,
-  month: string,
-): AsyncGenerator<string> {
-  yield formatHeader(STATEMENT_COLUMNS);
-  for await (const batch of readStatementBatches(queryable, month)) {
-    yield formatRows(
-      batch.map((statement) => STATEMENT_COLUMNS.map((column) => statement[column])),
-    );
-  }
-}
-
-export async function* generateLinesCsv(
-  queryable: Queryable,
-  month: string,
-): AsyncGenerator<string> {
-  yield formatHeader([...LINE_COLUMNS, 'statementId', 'description']);
-  for await (const batch of readStatementBatches(queryable, month)) {
-    const statementIds = new Map(batch.map(({ userId, id }) => [userId, id]));
-    const lines = await queryable
-      .select()
-      .from(statementLines)
-      .where(
-        and(
-          inArray(statementLines.userId, [...statementIds.keys()]),
-          eq(statementLines.month, month),
-        ),
-      )
-      .orderBy(statementLines.userId, statementLines.sequence);
-    yield formatRows(
-      lines.map((line) => [
-        ...LINE_COLUMNS.map((column) => line[column]),
-        statementIds.get(line.userId),
-        line.description.en,
-      ]),
-    );
-  }
+export function generateLinesCsv(queryable: Queryable, month: string): AsyncGenerator<string> {
+  return generateCsv([...LINE_COLUMNS, 'statementId', 'description'], (lastLine?: LineRow) =>
+    listLineRows(queryable, month, lastLine?.statementId),
+  );
 }
