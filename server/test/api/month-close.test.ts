@@ -168,7 +168,7 @@ describe('statement email', () => {
       'en',
       'succeeds',
       'Your Vialo statement for March 2027',
-      'We charged €1.80 to Visa ···· 4417.',
+      'We charged €1.80 to Visa\u00a0····\u00a04417.',
     ],
     ['fr', 'succeeds', 'Votre relevé Vialo pour mars 2027', 'Nous avons prélevé 1,80'],
     ['en', 'declines', 'Payment declined: your Vialo statement for March 2027', 'Pay now'],

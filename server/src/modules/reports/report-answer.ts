@@ -73,7 +73,8 @@ export async function emailAnswer(context: AppContext, reportId: string): Promis
     to,
     language,
     subject: getTitle(report)[language],
-    heading: report.subject[language],
+    heading: getTitle(report)[language],
+    subheading: report.subject[language],
     paragraphs: listParagraphs(context, report, language),
     footnote: FOOTNOTE[language],
   });

@@ -27,6 +27,7 @@ const CONTENT_WIDTH = 595 - 2 * MARGIN;
 const DATE_WIDTH = 60;
 const AMOUNT_WIDTH = 90;
 const CARD_PADDING = 20;
+const LOGO_SIZE = 36;
 
 function createStyle(weight: FontWeight, size: number, color = colors.text): TextStyle {
   return { weight, size, color };
@@ -73,10 +74,34 @@ function drawSeparator(document: PdfDocument): void {
   document.y = top + 7;
 }
 
+/** Uses the coordinates of assets/admin/logo.svg. */
+function drawLogo(document: PdfDocument): void {
+  const stops = [
+    { x: 292, y: 312 },
+    { x: 512, y: 736 },
+    { x: 732, y: 312 },
+  ];
+  document
+    .save()
+    .translate(MARGIN, MARGIN)
+    .scale(LOGO_SIZE / 1024);
+  document.roundedRect(0, 0, 1024, 1024, 256).fill(colors.brand);
+  document
+    .path('M292 312 L512 736 L732 312')
+    .lineWidth(92)
+    .lineJoin('round')
+    .stroke(colors['on-brand']);
+  for (const { x, y } of stops)
+    document.circle(x, y, 71).lineWidth(50).fillAndStroke(colors.brand, colors['on-brand']);
+  document.restore();
+}
+
 function drawHeader(document: PdfDocument, { user, issuer }: StatementDocument): void {
   const columnWidth = CONTENT_WIDTH / 2;
-  applyStyle(document, STYLES.brand).text('Vialo', MARGIN, MARGIN);
-  applyStyle(document, STYLES.caption).text(issuer, { width: columnWidth - CARD_PADDING });
+  const indent = LOGO_SIZE + 10;
+  drawLogo(document);
+  applyStyle(document, STYLES.brand).text('Vialo', MARGIN + indent, MARGIN - 2);
+  applyStyle(document, STYLES.caption).text(issuer, { width: columnWidth - indent - CARD_PADDING });
   const issuerBottom = document.y;
   const recipient = compact([replaceMissingGlyphs(user.displayName, ''), user.email]).join('\n');
   applyStyle(document, STYLES.body).text(recipient, MARGIN + columnWidth, MARGIN + 8, {

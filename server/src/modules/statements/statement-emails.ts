@@ -12,6 +12,12 @@ import { getPdfFilename, renderStatementPdf, type StatementDocument } from './st
 const BATCH_SIZE = 20;
 const SMTP_CONCURRENCY = 4;
 const LEASE_MINUTES = 5;
+const STATE_TONES = {
+  open: 'brand',
+  closed: 'warning',
+  paid: 'success',
+  failed: 'danger',
+} as const;
 
 interface StatementKey {
   id: string;
@@ -42,8 +48,10 @@ async function renderStatementEmail(content: StatementDocument): Promise<Email> 
         ? texts.formatDeclinedSubject(month)
         : texts.formatSubject(month),
     heading: upperFirst(month),
+    subheading: texts.title,
     paragraphs: [describeOutcome(content)],
     highlight: formatMoney(statement.totalCents),
+    status: { label: texts.states[statement.state], tone: STATE_TONES[statement.state] },
     rows: [
       ...statement.services.map(({ service, totalCents }) => ({
         label: texts.services[service],

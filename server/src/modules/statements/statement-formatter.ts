@@ -43,6 +43,6 @@ export function createStatementFormatter(
         timeZone: 'UTC',
       }),
     formatDay: (time) => dayFormat.format(time),
-    formatCard: ({ brand, last4 }) => `${brand || texts.card} ···· ${last4}`,
+    formatCard: ({ brand, last4 }) => `${brand || texts.card}\u00a0····\u00a0${last4}`,
   };
 }
