@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { runQueuedJobs } from '../../dev/run-jobs.ts';
 import { addTestCard } from '../../dev/seed/traveller-actions.ts';
-import { billSession } from '../../src/modules/payments/bill-session.ts';
 import { creditLine } from '../../src/modules/payments/credit-line.ts';
 import {
+  billRide,
   createCustomer,
   formatProblem,
   runMonthClose,
@@ -30,19 +30,22 @@ describe('failed statement', () => {
     return { customer, ticket };
   }
 
-  it('answers purchases with 402, and keeps owned tickets working', async () => {
-    const { customer, ticket } = await createBlockedCustomer();
+  it('answers purchases with 402', async () => {
+    const { customer } = await createBlockedCustomer();
 
     expect(formatProblem(await customer.sendPurchase({ payWith: 'card' }))).toBe(
       '402 payment_required',
     );
+  });
+
+  it('keeps owned tickets working', async () => {
+    const { customer, ticket } = await createBlockedCustomer();
+
     expect((await customer.validateTicket(ticket.id)).json().state).toBe('active');
   });
 
-  it('is explained by the billing summary and a push', async () => {
+  it('is explained by the billing summary', async () => {
     const { customer } = await createBlockedCustomer();
-
-    await runQueuedJobs(context);
 
     expect(await customer.getJson('/billing')).toMatchObject({
       isBlocked: true,
@@ -50,6 +53,13 @@ describe('failed statement', () => {
       failedStatements: [{ month: '2027-03', state: 'failed' }],
       lastDeclinedPayment: { declineReason: 'card_declined', card: { last4: '4417' } },
     });
+  });
+
+  it('sends a push', async () => {
+    const { customer } = await createBlockedCustomer();
+
+    await runQueuedJobs(context);
+
     expect(simulators.push.listPushes(customer.deviceId)).toMatchObject([
       { title: 'Payment declined' },
     ]);
@@ -163,28 +173,15 @@ describe('credit limit', () => {
 });
 
 describe('session billing', () => {
-  const description = { en: 'Taxi', fr: 'Taxi' };
-
-  function billTaxi({ userId, paymentMethodId }, fields = {}) {
-    const charge = {
-      userId,
-      paymentMethodId,
-      sessionId: randomUUID(),
-      kind: 'fare',
-      service: 'taxi',
-      amountCents: 1460,
-      description,
-      ...fields,
-    };
-    return context.database.transaction((transaction) => billSession(context, transaction, charge));
-  }
-
   it('charges each kind of line at most once', async () => {
     const customer = await createCustomer(testApp);
     const sessionId = randomUUID();
 
-    await Promise.all([billTaxi(customer, { sessionId }), billTaxi(customer, { sessionId })]);
-    await billTaxi(customer, { sessionId, kind: 'fee', amountCents: 500 });
+    await Promise.all([
+      billRide(testApp, customer, { sessionId }),
+      billRide(testApp, customer, { sessionId }),
+    ]);
+    await billRide(testApp, customer, { sessionId, kind: 'fee', amountCents: 500 });
     await runQueuedJobs(context);
 
     expect(customer.getNetChargedCents()).toBe(1960);
@@ -193,7 +190,7 @@ describe('session billing', () => {
   it('settles a free ride without a charge', async () => {
     const customer = await createCustomer(testApp);
 
-    expect(await billTaxi(customer, { amountCents: 0 })).toMatchObject({
+    expect(await billRide(testApp, customer, { amountCents: 0 })).toMatchObject({
       settlement: 'settled',
       paymentId: null,
     });
@@ -202,7 +199,7 @@ describe('session billing', () => {
   it('answers 402 after a declined charge until it is paid', async () => {
     const customer = await createCustomer(testApp);
     store.outcomeQueue.push('failed');
-    await billTaxi(customer);
+    await billRide(testApp, customer);
     await runQueuedJobs(context);
 
     expect(formatProblem(await customer.sendPurchase())).toBe('402 payment_required');
@@ -213,7 +210,7 @@ describe('session billing', () => {
   it('charges the next card for a line that was written while the account had none', async () => {
     const customer = await createCustomer(testApp);
     await customer.sendRequest('DELETE', `/payment-methods/${customer.paymentMethodId}`);
-    await billTaxi(customer, { kind: 'adjustment' });
+    await billRide(testApp, customer, { kind: 'adjustment' });
     expect((await customer.getJson('/billing')).isBlocked).toBe(true);
 
     await addTestCard(testApp, customer.userId);
@@ -223,7 +220,8 @@ describe('session billing', () => {
 
   it('credits no more than the amount of the line', async () => {
     const customer = await createCustomer(testApp);
-    const line = await billTaxi(customer);
+    const line = await billRide(testApp, customer);
+    const description = { en: 'Credit', fr: 'Avoir' };
 
     for (const sourceId of [randomUUID(), randomUUID(), randomUUID()]) {
       const credit = { lineId: line.id, sourceId, kind: 'credit', amountCents: 1000, description };

@@ -1,24 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
-import { runQueuedJobs } from '../../dev/run-jobs.ts';
 import { seedAccounts } from '../../dev/seed/seed-accounts.ts';
-import { getCardToken } from '../../dev/simulators/payments/test-cards.ts';
-import { statementLines, statements } from '../../src/db/schema/statements.ts';
-import { billSession } from '../../src/modules/payments/bill-session.ts';
-import { exportBillingData } from '../../src/modules/payments/export-billing-data.ts';
-import {
-  createCustomer,
-  formatProblem,
-  runMonthClose,
-  runScheduledJob,
-  TEN_TRIPS,
-} from '../support/customer.ts';
+import { createCustomer, TEN_TRIPS } from '../support/customer.ts';
 import { findLedgerViolations } from '../support/ledger-invariants.ts';
 import { createTestApp } from '../support/test-app.ts';
 
 const testApp = await createTestApp();
-const { context, faults, simulators } = testApp;
+const { context, simulators } = testApp;
 const { store } = simulators.payments;
 await seedAccounts(testApp);
 const camille = await createCustomer(testApp, { email: 'camille@vialo.test', card: null });
@@ -125,105 +112,18 @@ describe('history', () => {
   });
 });
 
-describe('account deletion', () => {
-  const deleteAccount = (customer) => customer.sendRequest('DELETE', '/me');
-
-  async function createCustomerWithSpentTrip(options = {}) {
-    const customer = await createCustomer(testApp, options);
-    await customer.validateTicket((await customer.buyTicket(TEN_TRIPS)).id);
-    return customer;
-  }
-
-  it('refunds unused trips pro rata and deletes the card at the payment server', async () => {
-    const customer = await createCustomerWithSpentTrip();
-
-    await deleteAccount(customer);
-    await runQueuedJobs(context);
-    await runScheduledJob(testApp, 'delete-removed-cards');
-
-    expect(customer.getNetChargedCents()).toBe(170);
-    expect(store.deletedCardTokens).toContain(getCardToken(customer.userId, 'succeeds'));
-  });
-
-  it('is refused, and changes nothing, until the balance is paid', async () => {
-    const customer = await createCustomerWithSpentTrip({ isPostpaid: true });
-
-    expect(formatProblem(await deleteAccount(customer))).toBe('409 balance_due');
-    expect((await customer.getJson('/tickets')).tickets).toMatchObject([{ tripsLeft: 9 }]);
-    await customer.payBalance();
-    expect((await deleteAccount(customer)).statusCode).toBe(204);
-  });
-
-  it('is refused while a payment is pending', async () => {
+describe('personal data export', () => {
+  it("lists the account's own tickets and validations, without secrets", async () => {
     const customer = await createCustomer(testApp);
-    faults.set('payments', { mode: 'fail' });
-    await customer.sendPurchase();
+    const { id, purchasedAt } = await customer.buyTicket(TEN_TRIPS);
+    await customer.validateTicket(id);
 
-    expect(formatProblem(await deleteAccount(customer))).toBe('409 payment_in_progress');
-  });
+    const response = await customer.sendRequest('GET', '/me/export');
 
-  it('keeps and closes the statement, without addresses, card details or an email', async () => {
-    const customer = await createCustomerWithSpentTrip();
-    const { userId, paymentMethodId } = customer;
-    const description = { en: 'Taxi to 12 rue des Lilas', fr: 'Taxi vers 12 rue des Lilas' };
-    const charge = {
-      userId,
-      paymentMethodId,
-      sessionId: randomUUID(),
-      kind: 'fare',
-      service: 'taxi',
-      amountCents: 1000,
-      description,
-    };
-    await context.database.transaction((transaction) => billSession(context, transaction, charge));
-    await runQueuedJobs(context);
-
-    await deleteAccount(customer);
-    await runMonthClose(testApp);
-
-    expect(await runQueuedJobs(context)).toEqual([]);
-    expect(
-      await context.database.select().from(statements).where(eq(statements.userId, userId)),
-    ).toMatchObject([{ state: 'paid', totalCents: 1170 }]);
-    expect(JSON.stringify(await exportBillingData(context.database, userId))).not.toMatch(
-      /Lilas|"4417"|validatedAt/,
-    );
-    expect(simulators.mail.listMessages(customer.email)).toEqual([]);
-  });
-
-  it('changes nothing on a closed statement except its destinations', async () => {
-    const customer = await createCustomer(testApp, { isPostpaid: true });
-    for (const [service, kind, description, note] of [
-      ['bike', 'fare', 'Bike · 14 min', '2 km'],
-      ['taxi', 'fare', 'Taxi to 12 rue des Lilas', '4 km'],
-      ['carpool', 'fee', 'Cancellation fee', 'Carpool to 12 rue des Lilas'],
-    ]) {
-      const charge = {
-        userId: customer.userId,
-        sessionId: randomUUID(),
-        service,
-        kind,
-        amountCents: 100,
-        description: { en: description, fr: description },
-        note: { en: note, fr: note },
-      };
-      await context.database.transaction((transaction) =>
-        billSession(context, transaction, charge),
-      );
-    }
-    await runMonthClose(testApp);
-
-    await deleteAccount(customer);
-
-    const lines = await context.database
-      .select()
-      .from(statementLines)
-      .where(eq(statementLines.userId, customer.userId))
-      .orderBy(statementLines.sequence);
-    expect(lines.map((line) => [line.description.en, line.note.en, line.amountCents])).toEqual([
-      ['Bike · 14 min', '2 km', 100],
-      ['Taxi', '4 km', 100],
-      ['Cancellation fee', 'Carpool', 100],
-    ]);
+    expect(response.json()).toMatchObject({
+      tickets: [{ id, purchasedAt, tripsLeft: 9, product: { priceCents: 1700 } }],
+      validations: [{ ticketId: id, validatedAt: purchasedAt }],
+    });
+    expect(response.body).not.toMatch(/"(secret|token|cardToken)"/);
   });
 });

@@ -4,6 +4,7 @@ import { addTestCard, getProductByName } from '../../dev/seed/traveller-actions.
 import type { TestCardName } from '../../dev/simulators/payments/test-cards.ts';
 import type { Language } from '../../src/db/schema/users.ts';
 import { createJobWorkers } from '../../src/modules/jobs.ts';
+import { billSession } from '../../src/modules/payments/bill-session.ts';
 import { closeMonth } from '../../src/modules/statements/close-month.ts';
 import { getCloseTime } from '../../src/modules/statements/months.ts';
 import { signInTraveller } from './sign-in.ts';
@@ -85,8 +86,26 @@ export async function createCustomer(testApp: TestApp, options: CustomerOptions 
   };
 }
 
+type Customer = Awaited<ReturnType<typeof createCustomer>>;
+
 export function signInOnOtherPhone(testApp: TestApp, customer: Customer) {
   return createCustomer(testApp, { email: customer.email, card: null });
+}
+
+/** Bills a ride without a mobility session. By default it is a taxi fare of 14.60 on the card. */
+export function billRide({ context }: TestApp, { userId, paymentMethodId }: Customer, fields = {}) {
+  return context.database.transaction((transaction) =>
+    billSession(context, transaction, {
+      userId,
+      paymentMethodId,
+      sessionId: randomUUID(),
+      kind: 'fare',
+      service: 'taxi',
+      amountCents: 1460,
+      description: { en: 'Taxi', fr: 'Taxi' },
+      ...fields,
+    }),
+  );
 }
 
 /** Sets the clock to the month's close time and closes it. */
