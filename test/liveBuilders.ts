@@ -18,7 +18,7 @@ export const TEST_GEOMETRY = encode([
   [47.22, -1.54],
 ]);
 
-const tramLine: LineSummary = {
+export const tramLine: LineSummary = {
   id: 'city:1',
   shortName: '1',
   longName: 'Mitterrand - Beaujoire',

@@ -1,10 +1,19 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { IconButton, Text, useBackButton, useBottomClearance, useTheme } from '../ui';
+import {
+  IconButton,
+  Text,
+  useBackButton,
+  useBottomClearance,
+  useIsLargeText,
+  useTheme,
+} from '../ui';
 
 const BOTTOM_MARGIN = 4;
+const ENTERING_ANIMATION = FadeInDown.duration(200);
 
 export interface MapCardHandlers {
   onClose: () => void;
@@ -16,6 +25,7 @@ interface MapCardProps extends MapCardHandlers {
   leading: ReactNode;
   title: string;
   subtitle: string;
+  buttons: ReactNode;
   children: ReactNode;
 }
 
@@ -24,6 +34,7 @@ export function MapCard({
   leading,
   title,
   subtitle,
+  buttons,
   onClose,
   onCoveredHeightChange,
   children,
@@ -31,6 +42,9 @@ export function MapCard({
   const { t } = useTranslation('ui');
   const { shadows } = useTheme();
   const bottom = useBottomClearance() + BOTTOM_MARGIN;
+  // With large text, pinned buttons would leave no room for the content.
+  const areButtonsPinned = !useIsLargeText();
+  const buttonRow = <View className="flex-row flex-wrap gap-2.5 px-4 pb-4">{buttons}</View>;
 
   useBackButton(true, onClose);
   // A live region would repeat every countdown on Android, and say nothing on iOS.
@@ -39,34 +53,45 @@ export function MapCard({
   }, [title]);
 
   return (
-    <View
+    <Animated.View
+      entering={ENTERING_ANIMATION}
       onAccessibilityEscape={onClose}
       onLayout={(event) => onCoveredHeightChange(bottom + event.nativeEvent.layout.height)}
-      className="absolute inset-x-4 max-h-[55%] rounded-sheet bg-surface"
-      style={{ bottom, boxShadow: shadows.floating }}
+      style={[styles.container, { bottom }]}
     >
-      <ScrollView alwaysBounceVertical={false}>
-        <View className="gap-3 p-4">
-          <View className="-mr-2 flex-row items-center gap-3">
-            {leading}
-            <View className="flex-1">
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-              <Text variant="caption" color="text-secondary">
-                {subtitle}
-              </Text>
+      <View
+        className="shrink rounded-sheet border border-border bg-surface"
+        style={{ boxShadow: shadows.floating }}
+      >
+        <ScrollView alwaysBounceVertical={false}>
+          <View className="gap-3 p-4 pb-3">
+            <View className="-mr-2 flex-row items-center gap-3">
+              {leading}
+              <View className="flex-1">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                <Text variant="caption" color="text-secondary">
+                  {subtitle}
+                </Text>
+              </View>
+              <IconButton
+                icon="close"
+                color="text-secondary"
+                label={t('action.close')}
+                onPress={onClose}
+              />
             </View>
-            <IconButton
-              icon="close"
-              color="text-secondary"
-              label={t('action.close')}
-              onPress={onClose}
-            />
+            {children}
           </View>
-          {children}
-        </View>
-      </ScrollView>
-    </View>
+          {!areButtonsPinned && buttonRow}
+        </ScrollView>
+        {areButtonsPinned && buttonRow}
+      </View>
+    </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', left: 16, right: 16, maxHeight: '55%' },
+});

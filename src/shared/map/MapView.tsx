@@ -40,7 +40,7 @@ export function MapView({
     traffic,
     showsCyclePaths,
   };
-  const { hasFailed, webViewKey, webViewProps, reloadPage } = useMapPage(
+  const { status, webViewKey, webViewProps, reloadPage } = useMapPage(
     { ...layers, camera, padding, colorScheme: scheme, clusterLabel: t('cluster') },
     handlers,
   );
@@ -48,15 +48,14 @@ export function MapView({
 
   return (
     <View className="absolute inset-0" style={{ backgroundColor: landColor }}>
-      {hasFailed ? (
+      {status === 'running' && <WebView key={webViewKey} {...webViewProps} />}
+      {status === 'failed' && (
         <View className="absolute inset-x-8 items-center justify-center gap-3" style={padding}>
           <Text color="text-secondary" className="text-center">
             {t('failure')}
           </Text>
           <Button label={t('reload')} variant="secondary" size="small" onPress={reloadPage} />
         </View>
-      ) : (
-        <WebView key={webViewKey} {...webViewProps} />
       )}
       {mapCredit !== null && (
         <View

@@ -35,10 +35,15 @@ export interface MapViewport {
 export interface MapRoute {
   /** Encoded polyline with a precision of 5 digits. */
   geometry: string;
-  pattern: 'solid' | 'dotted' | 'approximate';
+  /** A `network` line is thin, and lies below the map's labels. */
+  pattern: 'solid' | 'dotted' | 'approximate' | 'network';
   /** Defaults to the theme's text colour, or its secondary text colour when not solid. */
   color?: string;
+  /** Shifts a `network` line sideways, in line widths, so that a shared track shows every line. */
+  lane?: number;
   hasRingEnds?: boolean;
+  /** Written beside the first and the last ring at every zoom level. */
+  endNames?: [start?: string, end?: string];
   /** Drawn as small dots on the line, with their names when zoomed in. */
   stops?: (MapPoint & { name: string })[];
 }
@@ -100,6 +105,8 @@ export interface MapPin extends MapPoint {
   kind: MapPinKind;
   /** The spoken label. Only a pin that has one can be pressed. */
   label?: string;
+  /** Written beside the pin when zoomed in, where there is room. */
+  name?: string;
   /** Shown beside the icon. The pin is red at 0; bike and dock pins are amber up to 3. */
   count?: number;
   /** Shown beside the icon instead of a count, such as "4 min". */

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import type { Departure } from '@/shared/api';
 import { joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
+import { Touchable } from '@/shared/ui';
 
 import { useSpokenDeparture } from '../model/useSpokenDeparture';
 
@@ -27,13 +27,12 @@ export function DeparturePressable({
   const spokenLabel = useSpokenDeparture(departure, isArrival);
   const { lineId, direction, stopName } = departure;
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={joinSpoken([spokenLabel, showsStopName && t('departure.atStop', { stopName })])}
       onPress={() => navigation.navigate('LineDetail', { lineId, headsign: direction })}
-      className="min-h-11 flex-row items-center gap-2.5 py-1 active:opacity-60"
+      className="min-h-11 flex-row items-center gap-2.5 py-1"
     >
       {children}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -10,7 +10,7 @@ interface Period {
   endAt: Date | string;
 }
 
-function overlapsPeriod({ startAt, endAt }: Disruption, period: Period): boolean {
+export function overlapsPeriod({ startAt, endAt }: Disruption, period: Period): boolean {
   return (
     (startAt === null || getEpochMs(startAt) <= getEpochMs(period.endAt)) &&
     (endAt === null || getEpochMs(endAt) > getEpochMs(period.startAt))

@@ -7,7 +7,7 @@ import { useFormatters } from '@/shared/lib';
 
 /** Returns the next boundary of the disruption's period, such as "Until 18:00". */
 export function usePeriodText({ startAt, endAt }: Disruption): string {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const { formatDate, formatTime } = useFormatters();
 
   function formatBoundary(boundary: 'from' | 'until', instant: string, now: Date): string {

@@ -12,7 +12,12 @@ import { useTargetDisruptions } from '../model/useDisruptions';
 import { usePeriodText } from '../model/usePeriodText';
 
 const LOOKAHEAD_HOURS = 24;
-const COLLAPSED_NOTICE_COUNT = 2;
+
+interface DisruptionNoticesProps {
+  target: DisruptionTarget;
+  /** The number of notices that are shown until the user asks for more. */
+  maxCount?: number;
+}
 
 function DisruptionNotice({ disruption }: { disruption: Disruption }): ReactElement {
   const navigation = useAppNavigation();
@@ -28,15 +33,16 @@ function DisruptionNotice({ disruption }: { disruption: Disruption }): ReactElem
 }
 
 /** Lists the disruptions that affect `target`, and renders nothing when there is none. */
-export function DisruptionNotices({ target }: { target: DisruptionTarget }): ReactElement | null {
-  const { t } = useTranslation('account');
+export function DisruptionNotices({
+  target,
+  maxCount = 2,
+}: DisruptionNoticesProps): ReactElement | null {
+  const { t } = useTranslation('live');
   const disruptions = useTargetDisruptions(target, LOOKAHEAD_HOURS);
   const [isExpanded, setIsExpanded] = useState(false);
   if (disruptions.length === 0) return null;
 
-  const visibleDisruptions = isExpanded
-    ? disruptions
-    : disruptions.slice(0, COLLAPSED_NOTICE_COUNT);
+  const visibleDisruptions = isExpanded ? disruptions : disruptions.slice(0, maxCount);
   const hiddenCount = disruptions.length - visibleDisruptions.length;
   return (
     <View className="gap-2">

@@ -17,7 +17,7 @@ interface DisruptionRowProps {
 }
 
 export function DisruptionRow({ disruption, onPress }: DisruptionRowProps): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const getLineLabel = useLineLabel();
   const periodText = usePeriodText(disruption);
   const { lines, severity, title } = disruption;

@@ -7,6 +7,6 @@ import { Badge } from '@/shared/ui';
 import { SEVERITY_STYLES } from '../model/severity';
 
 export function SeverityBadge({ severity }: { severity: DisruptionSeverity }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   return <Badge {...SEVERITY_STYLES[severity]} label={t(`disruption.severity.${severity}`)} />;
 }

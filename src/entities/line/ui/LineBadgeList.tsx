@@ -9,12 +9,18 @@ import { LineBadge } from './LineBadge';
 interface LineBadgeListProps {
   lines: LineSummary[];
   maxCount: number;
+  /** For when `lines` holds only the first of them. */
+  totalCount?: number;
 }
 
-export function LineBadgeList({ lines, maxCount }: LineBadgeListProps): ReactElement {
-  const hiddenCount = lines.length - maxCount;
+export function LineBadgeList({
+  lines,
+  maxCount,
+  totalCount = lines.length,
+}: LineBadgeListProps): ReactElement {
+  const hiddenCount = totalCount - maxCount;
   return (
-    <View className="flex-row flex-wrap items-center gap-1">
+    <View className="shrink flex-row flex-wrap items-center gap-1">
       {lines.slice(0, maxCount).map((line) => (
         <LineBadge key={line.id} mode={line.mode} name={line.shortName} color={line.color} />
       ))}

@@ -12,7 +12,7 @@ import { useAppNavigation } from '@/shared/navigation';
 import { Badge, Card, Icon, ListCard, ListRow, SectionHeader, Text } from '@/shared/ui';
 
 function AffectedLines({ lines }: Pick<Disruption, 'lines'>): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const navigation = useAppNavigation();
   const getLineLabel = useLineLabel();
   return (
@@ -34,7 +34,7 @@ function AffectedLines({ lines }: Pick<Disruption, 'lines'>): ReactElement {
 }
 
 function AffectedStops({ stops }: Pick<Disruption, 'stops'>): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const navigation = useAppNavigation();
   return (
     <>
@@ -55,7 +55,7 @@ function AffectedStops({ stops }: Pick<Disruption, 'stops'>): ReactElement {
 }
 
 export function DisruptionContent({ disruption }: { disruption: Disruption }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const { formatDayAndTime } = useFormatters();
   const today = useStartOfToday();
   const { body, endAt, lines, severity, startAt, stops, title } = disruption;
@@ -89,7 +89,7 @@ export function DisruptionContent({ disruption }: { disruption: Disruption }): R
         <ListRow
           leading={<Icon name="clock-end" size={22} />}
           title={t(hasEnded ? 'disruption.end' : 'disruption.expectedEnd')}
-          value={endAt ? formatDayAndTime(endAt, today) : t('disruption.openEnded')}
+          value={endAt ? formatDayAndTime(endAt, today) : t('disruption.unknownEnd')}
         />
       </ListCard>
       {lines.length > 0 && <AffectedLines lines={lines} />}

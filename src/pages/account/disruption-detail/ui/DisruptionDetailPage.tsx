@@ -29,7 +29,7 @@ function DisruptionSkeleton(): ReactElement {
 
 export function DisruptionDetailPage({ route }: ScreenProps<'DisruptionDetail'>): ReactElement {
   const { disruptionId } = route.params;
-  const { t } = useTranslation('account');
+  const { t } = useTranslation('live');
   const openTab = useOpenTab();
   const { data, error, refetch } = useGetDisruption(
     disruptionId,

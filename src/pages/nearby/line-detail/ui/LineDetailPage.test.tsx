@@ -42,6 +42,12 @@ describe('LineDetailPage', () => {
     });
   });
 
+  it('names the ends of the route on the map', async () => {
+    const { device } = await renderLine();
+
+    expect(device.mapHost.getState()?.routes[0].endNames).toEqual(['Commerce', 'Beaujoire']);
+  });
+
   it('removes a vehicle whose position is over 5 minutes old', async () => {
     const { device } = await renderLine();
     mockApiNetworkError('getLine');

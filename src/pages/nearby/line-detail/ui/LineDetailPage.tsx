@@ -3,16 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getPersistOptions, hasErrorCode, useGetLine, usePollingOptions } from '@/shared/api';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation';
-import {
-  EmptyState,
-  ErrorState,
-  ListSkeleton,
-  NavigationHeader,
-  Screen,
-  Skeleton,
-} from '@/shared/ui';
+import { EmptyState, ErrorState, NavigationHeader, Screen } from '@/shared/ui';
 
 import { LineOverview } from './LineOverview';
+import { LineSkeleton } from './LineSkeleton';
 
 export function LineDetailPage({ route }: ScreenProps<'LineDetail'>): ReactElement {
   const { lineId, headsign } = route.params;
@@ -24,18 +18,10 @@ export function LineDetailPage({ route }: ScreenProps<'LineDetail'>): ReactEleme
   if (hasErrorCode(error, 'line_not_found') || line?.directions.length === 0)
     return <RemovedLine />;
   if (line) return <LineOverview key={line.id} line={line} headsign={headsign} query={query} />;
+  if (!error) return <LineSkeleton />;
   return (
     <Screen header={<NavigationHeader />}>
-      {error ? (
-        <ErrorState error={error} onRetry={() => void query.refetch()} />
-      ) : (
-        <>
-          <Skeleton className="h-56" />
-          <Skeleton className="h-8 w-2/5" />
-          <Skeleton className="h-11" />
-          <ListSkeleton rowCount={5} />
-        </>
-      )}
+      <ErrorState error={error} onRetry={() => void query.refetch()} />
     </Screen>
   );
 }

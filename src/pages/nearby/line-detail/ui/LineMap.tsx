@@ -46,9 +46,14 @@ export function LineMap({ line, direction, color, coveredHeight }: LineMapProps)
 }
 
 function createRoutes({ geometries, stops }: LineDirection, color: string): MapRoute[] {
-  const mainRoute = {
+  const firstStop = stops.find((stop) => !stop.isBranch);
+  const lastStop = stops.findLast((stop) => !stop.isBranch);
+  const mainRoute: Partial<MapRoute> = {
     hasRingEnds: true,
-    stops: stops.map(({ lat, lon, name }) => ({ lat, lon, name })),
+    endNames: [firstStop?.name, lastStop?.name],
+    stops: stops
+      .filter((stop) => stop !== firstStop && stop !== lastStop)
+      .map(({ lat, lon, name }) => ({ lat, lon, name })),
   };
   return geometries.map((geometry, index) => ({
     geometry,

@@ -1,23 +1,20 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DisruptionNotices } from '@/entities/disruption';
 import { getLineStroke, LineBadge, useLineLabel } from '@/entities/line';
 import { RefreshErrorNotice, ResponseStatus } from '@/entities/live-data';
-import { FavouriteStar } from '@/features/toggle-favourite';
-import { LineAlertButton } from '@/features/toggle-line-alerts';
 import type { LineDetail } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
-import { useAppNavigation } from '@/shared/navigation';
-import { IconButton, MapControls, MapSheet, SegmentedControl, Text, useTheme } from '@/shared/ui';
+import { MapSheet, SegmentedControl, Text, useTheme } from '@/shared/ui';
 
 import { findDirectionByHeadsign } from '../model/directions';
+import { useSheetHeight } from '../model/useSheetHeight';
+import { LineControls } from './LineControls';
 import { LineMap } from './LineMap';
 import { LineStops } from './LineStops';
-
-const SHEET_HEIGHT_RATIO = 0.54;
 
 interface LineOverviewProps {
   line: LineDetail;
@@ -27,7 +24,7 @@ interface LineOverviewProps {
 
 export function LineOverview({ line, headsign, query }: LineOverviewProps): ReactElement | null {
   const { t } = useTranslation('live');
-  const sheetHeight = Math.round(useWindowDimensions().height * SHEET_HEIGHT_RATIO);
+  const sheetHeight = useSheetHeight();
   const color = getLineStroke(line.mode, line.color, useTheme());
   const { directions } = line;
   const [directionId, setDirectionId] = useState(
@@ -62,27 +59,6 @@ export function LineOverview({ line, headsign, query }: LineOverviewProps): Reac
         />
       </MapSheet>
     </View>
-  );
-}
-
-function LineControls({ line }: { line: LineDetail }): ReactElement {
-  const { t } = useTranslation('ui');
-  const navigation = useAppNavigation();
-  const getLineLabel = useLineLabel();
-  const label = getLineLabel(line.mode, line.shortName);
-  return (
-    <MapControls>
-      <IconButton
-        variant="floating"
-        icon="chevron-left"
-        label={t('action.back')}
-        onPress={navigation.goBack}
-      />
-      <View className="flex-row gap-2">
-        <LineAlertButton line={line} />
-        <FavouriteStar variant="floating" favourite={{ kind: 'line', refId: line.id, label }} />
-      </View>
-    </MapControls>
   );
 }
 

@@ -1,13 +1,13 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DepartureCountdown, useSpokenTime } from '@/entities/departure';
-import { LineBadge, useLineLabel } from '@/entities/line';
+import { LineBadgeList, useLineLabel } from '@/entities/line';
 import type { Departure, LineStop, TransitMode } from '@/shared/api';
 import { joinSpoken } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, Text, Touchable } from '@/shared/ui';
 
 const MAX_BADGE_COUNT = 2;
 
@@ -53,14 +53,11 @@ function StopRow(props: StopRowProps & { status: ReactNode; spokenStatus: string
   const navigation = useAppNavigation();
   const getLineLabel = useLineLabel();
   const { stop, mode, departure, status, spokenStatus } = props;
-  const otherLines = stop.otherLines.slice(0, MAX_BADGE_COUNT);
-  const hiddenLineCount = stop.otherLineCount - otherLines.length;
-  const lines = joinSpoken(otherLines.map((line) => getLineLabel(line.mode, line.shortName)));
+  const lines = joinSpoken(stop.otherLines.map((line) => getLineLabel(line.mode, line.shortName)));
   const branchNote = stop.isBranch && t('line.branch');
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={joinSpoken([
         stop.name,
         spokenStatus,
@@ -68,7 +65,7 @@ function StopRow(props: StopRowProps & { status: ReactNode; spokenStatus: string
         lines && t('line.changeTo', { lines }),
       ])}
       onPress={() => navigation.navigate('StopDetail', { stopId: stop.id, mode })}
-      className="min-h-12 flex-row items-center gap-3 active:opacity-60"
+      className="min-h-12 flex-row items-center gap-3"
     >
       <Rail {...props} />
       <View className="flex-1 py-1.5">
@@ -80,16 +77,11 @@ function StopRow(props: StopRowProps & { status: ReactNode; spokenStatus: string
           >
             {stop.name}
           </Text>
-          <View className="shrink flex-row flex-wrap items-center gap-1">
-            {otherLines.map((line) => (
-              <LineBadge key={line.id} mode={line.mode} name={line.shortName} color={line.color} />
-            ))}
-            {hiddenLineCount > 0 && (
-              <Text variant="caption" weight="semibold" color="text-secondary">
-                +{hiddenLineCount}
-              </Text>
-            )}
-          </View>
+          <LineBadgeList
+            lines={stop.otherLines}
+            maxCount={MAX_BADGE_COUNT}
+            totalCount={stop.otherLineCount}
+          />
         </View>
         {stop.isBranch && (
           <Text variant="caption" color="text-secondary">
@@ -98,7 +90,7 @@ function StopRow(props: StopRowProps & { status: ReactNode; spokenStatus: string
         )}
       </View>
       {status}
-    </Pressable>
+    </Touchable>
   );
 }
 

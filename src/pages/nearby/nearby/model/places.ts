@@ -40,7 +40,7 @@ export function createPlacePin(place: NearbyPlace, label: string): MapPin {
     case 'park_and_ride':
       return { ...pin, kind: place.kind, count: place.free };
     default:
-      return { ...pin, kind: place.kind };
+      return { ...pin, kind: place.kind, name: place.name };
   }
 }
 

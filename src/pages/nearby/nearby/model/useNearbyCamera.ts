@@ -10,7 +10,7 @@ interface NearbyCamera {
   moveCamera: (center: MapPoint, zoom?: number) => void;
 }
 
-export const STREET_ZOOM = 14.4;
+export const STREET_ZOOM = 15;
 
 /** Starts on the city centre, and moves to the first position unless the user has moved the map. */
 export function useNearbyCamera(position: MapPoint | null): NearbyCamera {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, IconButton, useTheme } from '@/shared/ui';
+import { triggerHaptic } from '@/shared/lib';
+import { Icon, IconButton, Touchable, useTheme } from '@/shared/ui';
 
 import { toggleCyclePaths, useLayersStore } from '../model/layersStore';
 
@@ -19,19 +20,22 @@ export function MapButtons({ bottom, hasPosition, onRecenter }: MapButtonsProps)
 
   return (
     <View className="absolute right-4 mb-3 gap-2.5" style={{ bottom }}>
-      <Pressable
+      <Touchable
         role="switch"
         aria-label={t('nearby.cyclePaths')}
         aria-checked={showsCyclePaths}
-        onPress={toggleCyclePaths}
-        className="h-11 w-11 items-center justify-center rounded-full active:opacity-60"
+        onPress={() => {
+          triggerHaptic('selection');
+          toggleCyclePaths();
+        }}
+        className="h-11 w-11 items-center justify-center rounded-full border border-border"
         style={{
           backgroundColor: colors[showsCyclePaths ? 'mode-bike' : 'surface'],
           boxShadow: shadows.floating,
         }}
       >
         <Icon name="bike" size={24} color={showsCyclePaths ? 'surface' : 'text'} />
-      </Pressable>
+      </Touchable>
       <IconButton
         variant="floating"
         icon={hasPosition ? 'crosshairs-gps' : 'crosshairs'}

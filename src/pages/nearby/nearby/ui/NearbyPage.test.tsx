@@ -1,21 +1,27 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { NearbyKind, type NearbyPlace } from '@/shared/api';
 import {
   advanceTime,
   mockApi,
   mockApiNetworkError,
+  mockApiPending,
   mockApiProblem,
   renderApp,
   testRegion,
 } from '@test';
+import { buildDisruption } from '@test/accountBuilders';
 import {
   buildBikeStation,
   buildCarPark,
   buildDeparture,
   buildStop,
+  TEST_GEOMETRY,
   toTestInstant,
+  tramLine,
 } from '@test/liveBuilders';
+import { buildCarStation } from '@test/mobilityBuilders';
 
 const userPoint = { lat: 47.2163, lon: -1.5559 };
 const position = { ...userPoint, accuracyMeters: 10 };
@@ -88,15 +94,46 @@ describe('NearbyPage', () => {
     });
   });
 
-  it('opens the card of a pin, and closes it on a press on the map', async () => {
+  it('opens the card of a pin', async () => {
     mockPlaces([buildBikeStation()]);
-    const { user, map } = await renderNearby();
+    const { user } = await renderNearby();
 
     await user.press(await screen.findByRole('button', { name: BIKE_PIN_LABEL }));
+
     expect(screen.getByText('Bike station · 4 min walk')).toBeOnTheScreen();
+  });
+
+  it('closes the card on a press on the map', async () => {
+    const { map } = await openCard(buildBikeStation());
 
     act(() => map.emitMessage({ type: 'mapPress', point: userPoint }));
+
     expect(screen.queryByRole('heading', { name: 'Hôtel de Ville' })).toBeNull();
+  });
+
+  if (Platform.OS === 'android') {
+    it('closes the card with the back button, and stays on the map', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await openCard(buildBikeStation());
+      // BackHandler calls the newest listener first.
+      const [, handleBack] = addListener.mock.lastCall;
+
+      act(() => expect(handleBack()).toBe(true));
+
+      expect(screen.getByRole('heading', { name: 'Near you' })).toBeOnTheScreen();
+    });
+  }
+
+  it('opens car booking at the station of the card', async () => {
+    const station = buildCarStation({ id: '2', name: 'Beaujoire', lat: 47.22 });
+    mockPlaces([buildCarStation(), station]);
+    const { requests } = mockApiPending('findOffers');
+    const { user } = await renderNearby();
+    await user.press(await screen.findByText(station.name));
+
+    await user.press(screen.getByRole('button', { name: 'Book car' }));
+
+    await waitFor(() => expect(requests.at(-1)?.body).toMatchObject({ stationId: station.id }));
   });
 
   it.each([
@@ -136,6 +173,28 @@ describe('NearbyPage', () => {
     await openCard(stop);
 
     expect(await screen.findByRole('button', { name: /^Tram 1, to Beaujoire/ })).toBeOnTheScreen();
+  });
+
+  it("shows a stop's disruption on its card", async () => {
+    const disruption = buildDisruption({ lineIds: [tramLine.id] });
+    mockApi('listDisruptions', { disruptions: [disruption] });
+    mockApi('listDepartures', { departures: [] });
+    await openCard(stop);
+
+    expect(await screen.findByText(disruption.title)).toBeOnTheScreen();
+  });
+
+  it('draws the tram lines only while the stops are shown', async () => {
+    mockApi('listLineShapes', { lines: [{ ...tramLine, geometries: [TEST_GEOMETRY] }] });
+    mockPlaces([stop]);
+    const { user, map } = await renderNearby();
+    await waitFor(() =>
+      expect(map.getState()?.routes).toMatchObject([{ geometry: TEST_GEOMETRY, color: '#007A45' }]),
+    );
+
+    await user.press(screen.getByRole('checkbox', { name: 'Stops' }));
+
+    expect(map.getState()?.routes).toEqual([]);
   });
 
   it('adds and removes pins with the filter chips', async () => {
@@ -211,6 +270,35 @@ describe('NearbyPage', () => {
 
     expect(await screen.findByRole('button', { name: BIKE_PIN_LABEL })).toBeOnTheScreen();
     expect(map.getState()?.camera).toEqual({ center: distantViewport.center, zoom: 16 });
+  });
+
+  it('reloads a terminated map only once its screen is shown again', async () => {
+    mockPlaces([buildBikeStation()]);
+    const { user, map } = await renderNearby();
+    await user.press(screen.getByRole('tab', { name: 'Account' }));
+
+    act(() => map.terminateProcess());
+    expect(map.getState()).toBeUndefined();
+
+    await user.press(screen.getByRole('tab', { name: 'Nearby' }));
+    expect(await screen.findByRole('button', { name: BIKE_PIN_LABEL })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['stops reloading a map that is terminated before each load', false, 1],
+    ['keeps reloading a map that is terminated after each load', true, 0],
+  ])('%s', async (_name, isLoaded, expectedButtonCount) => {
+    mockPlaces([]);
+    const { map } = await renderNearby();
+
+    for (let count = 0; count < 3; count++) {
+      if (isLoaded) act(() => map.emitMessage({ type: 'loaded' }));
+      act(() => map.terminateProcess());
+    }
+
+    expect(screen.queryAllByRole('button', { name: 'Reload map' })).toHaveLength(
+      expectedButtonCount,
+    );
   });
 
   it('keeps the list when the map fails, and offers to reload it', async () => {

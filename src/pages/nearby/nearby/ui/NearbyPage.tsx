@@ -14,6 +14,7 @@ import { getSpokenPlace } from '../model/placeText';
 import { getSearchArea } from '../model/searchArea';
 import { STREET_ZOOM, useNearbyCamera } from '../model/useNearbyCamera';
 import { useNearbyPlaces } from '../model/useNearbyPlaces';
+import { useNetworkRoutes } from '../model/useNetworkRoutes';
 import { FilterChips } from './FilterChips';
 import { MapButtons } from './MapButtons';
 import { PlaceCard } from './PlaceCard';
@@ -30,6 +31,7 @@ export function NearbyPage(): ReactElement {
   const { camera, viewport, setViewport, moveCamera } = useNearbyCamera(position);
   const center = viewport?.center ?? camera.center;
   const nearby = useNearbyPlaces(getSearchArea(center, viewport?.bounds), kinds);
+  const networkRoutes = useNetworkRoutes();
   const pins = useMemo(
     () => nearby.places?.map((place) => createPlacePin(place, getSpokenPlace(place, t))),
     [nearby.places, t],
@@ -56,6 +58,7 @@ export function NearbyPage(): ReactElement {
       <MapView
         camera={camera}
         padding={{ top: insets.top + MAP_CONTROLS_HEIGHT, bottom: coveredHeight }}
+        routes={kinds.includes('stop') ? networkRoutes : []}
         pins={pins}
         isClustered
         selectedPinId={selectedKey}

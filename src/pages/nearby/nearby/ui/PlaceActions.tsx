@@ -31,8 +31,12 @@ export function PlaceActions({ place }: { place: NearbyPlace }): ReactElement {
   const { planTo, planFrom } = usePlanActions(place);
   return (
     <>
-      <Button {...(mainAction ? planTo : planFrom)} variant="secondary" className="grow basis-28" />
-      <Button {...(mainAction ?? planTo)} className="grow basis-28" />
+      <Button
+        {...(mainAction ? planTo : planFrom)}
+        variant="secondary"
+        className="min-w-[47%] grow"
+      />
+      <Button {...(mainAction ?? planTo)} className="min-w-[47%] grow" />
     </>
   );
 }

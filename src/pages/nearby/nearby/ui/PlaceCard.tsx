@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { DisruptionNotices } from '@/entities/disruption';
 import { useWalkText } from '@/entities/location';
 import type { NearbyPlace } from '@/shared/api';
 import { joinDetails } from '@/shared/lib';
@@ -28,12 +28,18 @@ export function PlaceCard({ place, position, ...handlers }: PlaceCardProps): Rea
       leading={<IconCircle {...getPlaceIcon(place)} size={44} />}
       title={place.name}
       subtitle={joinDetails([describeKind(place, t), walk?.text])}
+      buttons={<PlaceActions place={place} />}
     >
-      {place.kind === 'stop' && <StopDepartures stopId={place.id} />}
+      {place.kind === 'stop' && (
+        <>
+          <DisruptionNotices
+            target={{ stopId: place.id, lineIds: place.lines.map(({ id }) => id) }}
+            maxCount={1}
+          />
+          <StopDepartures stopId={place.id} />
+        </>
+      )}
       {'updatedAt' in place && <PlaceCounts place={place} />}
-      <View className="flex-row flex-wrap gap-2.5">
-        <PlaceActions place={place} />
-      </View>
     </MapCard>
   );
 }

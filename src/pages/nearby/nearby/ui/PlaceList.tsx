@@ -34,15 +34,18 @@ export function PlaceList({
   const { t } = useTranslation('live');
   const { places = [], isLoading, error, refetch } = nearby;
   const isEmpty = places.length === 0;
+  const hasFailed = isEmpty && Boolean(error);
 
   return (
     <>
       <RefreshErrorNotice error={error} hasData={nearby.places !== undefined} onRetry={refetch} />
       <PositionNotice message={t('nearby.withoutPosition')} />
       <View>
-        <Text role="heading" variant="heading">
-          {t(isAroundUser ? 'nearby.aroundUser' : 'nearby.aroundCenter')}
-        </Text>
+        {!hasFailed && (
+          <Text role="heading" variant="heading">
+            {t(isAroundUser ? 'nearby.aroundUser' : 'nearby.aroundCenter')}
+          </Text>
+        )}
         {findNearestPlaces(places, origin, MAX_ROW_COUNT).map(({ place, distanceMeters }) => (
           <PlaceRow
             key={getPlaceKey(place)}
@@ -53,7 +56,7 @@ export function PlaceList({
         ))}
       </View>
       {isEmpty && isLoading && <ListSkeleton rowCount={4} />}
-      {isEmpty && !isLoading && !error && <EmptyNotice onShowCityCenter={onShowCityCenter} />}
+      {isEmpty && !isLoading && !hasFailed && <EmptyNotice onShowCityCenter={onShowCityCenter} />}
     </>
   );
 }

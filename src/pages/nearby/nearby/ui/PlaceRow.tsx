@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LineBadgeList } from '@/entities/line';
+import { LineBadgeList, useLineLabel } from '@/entities/line';
 import { useLastUpdatedText } from '@/entities/live-data';
 import type { NearbyPlace } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
@@ -22,9 +23,13 @@ export function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): Rea
   const { t } = useTranslation('live');
   const { formatDistance, formatSpokenDistance } = useFormatters();
   const lastUpdatedText = useLastUpdatedText('updatedAt' in place ? place.updatedAt : undefined);
+  const getLineLabel = useLineLabel();
+  const lines = place.kind === 'stop' ? place.lines : [];
   const subtitle =
-    place.kind === 'stop' ? (
-      <LineBadgeList lines={place.lines} maxCount={MAX_BADGE_COUNT} />
+    lines.length > 0 ? (
+      <View className="pt-0.5">
+        <LineBadgeList lines={lines} maxCount={MAX_BADGE_COUNT} />
+      </View>
     ) : (
       joinDetails([describeCounts(place, t) ?? describeKind(place, t), lastUpdatedText])
     );
@@ -38,6 +43,7 @@ export function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): Rea
       value={formatDistance(distanceMeters)}
       aria-label={joinSpoken([
         getSpokenPlace(place, t),
+        ...lines.slice(0, MAX_BADGE_COUNT).map((line) => getLineLabel(line.mode, line.shortName)),
         lastUpdatedText,
         formatSpokenDistance(distanceMeters),
       ])}

@@ -31,7 +31,7 @@ export function BoardFilterChips({
   if (modes.length + lines.length < 2) return null;
 
   return (
-    <View className="-mx-4 -mt-1">
+    <View className="-mx-4 -my-1">
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>
         <View className="flex-row gap-2 px-4">
           <Chip

@@ -23,7 +23,7 @@ export function StopBoard({ stop, initialMode = 'train' }: StopBoardProps): Reac
   const board = useBoard(stop.id, hasTrains ? { mode: initialMode } : {});
 
   const header = (
-    <View className="gap-3 pb-2">
+    <View className="gap-3 pb-3">
       <StopHeading stop={stop} response={board.response} />
       {hasTrains && (
         <SegmentedControl

@@ -1,21 +1,18 @@
 import tokens from '@vialo/design-tokens/tokens.json';
 
-import { useDisruptions } from '@/entities/disruption';
+import { overlapsPeriod } from '@/entities/disruption';
+import type { Disruption } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
-import { getEpochMs } from '@/shared/lib';
 import type { MapPin } from '@/shared/map';
 
 const PIN_STYLE = { kind: 'incident', icon: 'bus-alert', color: tokens.modes.train } as const;
 
-/** Marks each current public transport disruption at its first stop. A pin's ID is the disruption's. */
-export function useDisruptionPins(): MapPin[] {
-  const { data } = useDisruptions();
-  const startedDisruptions = useClockValue((now) =>
-    (data?.disruptions ?? []).filter(
-      ({ startAt }) => startAt === null || getEpochMs(startAt) <= now.getTime(),
-    ),
+/** Marks each current disruption at its first stop. A pin's ID is the disruption's. */
+export function useDisruptionPins(disruptions: Disruption[]): MapPin[] {
+  const currentDisruptions = useClockValue((now) =>
+    disruptions.filter((disruption) => overlapsPeriod(disruption, { startAt: now, endAt: now })),
   );
-  return startedDisruptions.flatMap(({ id, title, stops: [stop] }) =>
+  return currentDisruptions.flatMap(({ id, title, stops: [stop] }) =>
     stop ? { ...PIN_STYLE, id, lat: stop.lat, lon: stop.lon, label: title } : [],
   );
 }

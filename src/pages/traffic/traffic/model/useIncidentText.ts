@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Incident } from '@/shared/api';
-import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
+import { joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 
 interface IncidentText {
   title: string;
-  subtitle: string;
+  start: string;
   end: string | null;
   delay: string | null;
   spokenLabel: string;
@@ -28,7 +28,7 @@ export function useIncidentText({ type, road, startAt, endAt, delayMin }: Incide
     : null;
   return {
     title,
-    subtitle: joinDetails([road, start]),
+    start,
     end: endAt && t('traffic.until', { time: formatInstant(endAt) }),
     delay: delayMin ? formatDelay(delayMin) : null,
     spokenLabel: joinSpoken([title, road, start, spokenDelay]),

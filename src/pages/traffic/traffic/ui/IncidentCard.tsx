@@ -21,7 +21,7 @@ export function IncidentCard({ incident, ...handlers }: IncidentCardProps): Reac
   const language = useLanguage();
   const navigation = useAppNavigation();
   const pickLocation = usePickLocation();
-  const { title, subtitle, end, delay } = useIncidentText(incident);
+  const { title, start, end, delay } = useIncidentText(incident);
   const icon = INCIDENT_ICONS[incident.type];
 
   function planWithoutCar(): void {
@@ -37,16 +37,22 @@ export function IncidentCard({ incident, ...handlers }: IncidentCardProps): Reac
       {...handlers}
       leading={<IconCircle {...icon} size={44} />}
       title={title}
-      subtitle={subtitle}
+      subtitle={incident.road}
+      buttons={
+        <Button
+          label={t('traffic.planWithoutCar')}
+          variant="secondary"
+          onPress={planWithoutCar}
+          className="flex-1"
+        />
+      }
     >
       <Text>{incident.text[language]}</Text>
-      {(delay ?? end) !== null && (
-        <View className="flex-row flex-wrap gap-2">
-          {delay !== null && <Badge label={delay} tone={icon.color} icon="timer-sand" />}
-          {end !== null && <Badge label={end} />}
-        </View>
-      )}
-      <Button label={t('traffic.planWithoutCar')} variant="secondary" onPress={planWithoutCar} />
+      <View className="flex-row flex-wrap gap-2">
+        {delay !== null && <Badge label={delay} tone={icon.color} icon="timer-sand" />}
+        <Badge label={start} />
+        {end !== null && <Badge label={end} />}
+      </View>
     </MapCard>
   );
 }

@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DisruptionRow, useDisruptions } from '@/entities/disruption';
-import type { Incident } from '@/shared/api';
+import { DisruptionRow } from '@/entities/disruption';
+import type { Disruption, Incident } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
-import { Badge, EmptyState, IconCircle, ListRow, ModalSheet, Text } from '@/shared/ui';
+import { Badge, EmptyState, IconCircle, ListRow, ModalSheet, Notice, Text } from '@/shared/ui';
 
 import { INCIDENT_ICONS } from '../model/incidents';
 import { useIncidentText } from '../model/useIncidentText';
 
 interface IncidentSheetProps {
   isOpen: boolean;
-  incidents: Incident[];
+  /** Undefined while the road incidents are unknown. */
+  incidents: Incident[] | undefined;
+  disruptions: Disruption[];
   onSelect: (incident: Incident) => void;
   onClose: () => void;
 }
@@ -20,36 +22,43 @@ interface IncidentSheetProps {
 export function IncidentSheet({
   isOpen,
   incidents,
+  disruptions,
   onSelect,
   onClose,
 }: IncidentSheetProps): ReactElement {
   const { t } = useTranslation('live');
+  const emptyText = { title: t('traffic.empty.title'), message: t('traffic.empty.message') };
+  const emptyState =
+    disruptions.length > 0 ? (
+      <Notice {...emptyText} tone="success" />
+    ) : (
+      <EmptyState
+        {...emptyText}
+        icon="road-variant"
+        color="success"
+        action={{ label: t('traffic.empty.action'), onPress: onClose }}
+      />
+    );
+
   return (
     <ModalSheet isOpen={isOpen} title={t('traffic.listTitle')} onClose={onClose}>
       <View>
-        {incidents.map((incident) => (
+        {incidents?.map((incident) => (
           <IncidentRow key={incident.id} incident={incident} onPress={() => onSelect(incident)} />
         ))}
-        {incidents.length === 0 && (
-          <EmptyState
-            icon="road-variant"
-            color="success"
-            title={t('traffic.empty.title')}
-            message={t('traffic.empty.message')}
-            action={{ label: t('traffic.empty.action'), onPress: onClose }}
-          />
-        )}
+        {incidents?.length === 0 && emptyState}
       </View>
-      <TransitDisruptions onClose={onClose} />
+      {disruptions.length > 0 && <TransitDisruptions disruptions={disruptions} onClose={onClose} />}
     </ModalSheet>
   );
 }
 
-function TransitDisruptions({ onClose }: { onClose: () => void }): ReactElement | null {
+function TransitDisruptions({
+  disruptions,
+  onClose,
+}: Pick<IncidentSheetProps, 'disruptions' | 'onClose'>): ReactElement {
   const { t } = useTranslation('live');
   const navigation = useAppNavigation();
-  const disruptions = useDisruptions().data?.disruptions ?? [];
-  if (disruptions.length === 0) return null;
 
   function openDisruption(disruptionId: string): void {
     onClose();
@@ -79,14 +88,14 @@ function IncidentRow({
   incident: Incident;
   onPress: () => void;
 }): ReactElement {
-  const { title, subtitle, delay, spokenLabel } = useIncidentText(incident);
+  const { title, start, delay, spokenLabel } = useIncidentText(incident);
   const icon = INCIDENT_ICONS[incident.type];
   return (
     <ListRow
       isInset={false}
       leading={<IconCircle {...icon} />}
       title={title}
-      subtitle={subtitle}
+      subtitle={`${incident.road}\n${start}`}
       trailing={delay !== null && <Badge label={delay} tone={icon.color} />}
       aria-label={spokenLabel}
       onPress={onPress}

@@ -16,11 +16,11 @@ export function SpeedLegend(): ReactElement {
       accessible
       role="img"
       aria-label={t('traffic.spokenLegend')}
-      className="min-h-[38px] flex-1 flex-row flex-wrap items-center gap-x-2 rounded-full bg-surface px-3.5"
+      className="min-h-[38px] flex-1 flex-row flex-wrap items-center gap-x-2 rounded-full border border-border bg-surface px-3.5"
       style={{ boxShadow: shadows.card }}
     >
       <Text {...LABEL_PROPS}>{t('traffic.fluid')}</Text>
-      <View className="h-[38px] flex-1 flex-row items-center">
+      <View className="h-9 flex-1 flex-row items-center">
         <View
           className="h-1 flex-1 rounded-l-full"
           style={{ backgroundColor: tokens.traffic.fluid }}

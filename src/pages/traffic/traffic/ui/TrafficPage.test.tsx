@@ -6,6 +6,9 @@ import { buildDisruption } from '@test/accountBuilders';
 import { buildIncident, TEST_GEOMETRY, toTestInstant } from '@test/liveBuilders';
 
 const segments: Traffic['segments'] = [{ geometry: TEST_GEOMETRY, level: 'jammed' }];
+const disruption = buildDisruption({
+  stops: [{ id: 'bouffay', name: 'Bouffay', lat: 47.21, lon: -1.55 }],
+});
 const MARKER_LABEL = 'Accident, Quai Malakoff';
 
 function mockTraffic(overrides: Partial<Traffic> = {}) {
@@ -38,7 +41,8 @@ describe('TrafficPage', () => {
 
     for (const text of [
       'Accident',
-      'Quai Malakoff · since 08:12',
+      'Quai Malakoff',
+      'Since 08:12',
       'The right lane is closed.',
       '+9 min',
     ]) {
@@ -53,7 +57,7 @@ describe('TrafficPage', () => {
 
     await user.press(await screen.findByRole('button', { name: MARKER_LABEL }));
 
-    expect(screen.getByText('Quai Malakoff · since Sat 13 Mar, 07:00')).toBeOnTheScreen();
+    expect(screen.getByText('Since Sat 13 Mar, 07:00')).toBeOnTheScreen();
   });
 
   it('centres on an incident that is chosen from the list', async () => {
@@ -79,9 +83,6 @@ describe('TrafficPage', () => {
   });
 
   it('marks a public transport disruption at its stop and opens it', async () => {
-    const disruption = buildDisruption({
-      stops: [{ id: 'bouffay', name: 'Bouffay', lat: 47.21, lon: -1.55 }],
-    });
     mockApi('listDisruptions', { disruptions: [disruption] });
     mockApi('getDisruption', disruption);
     const { user } = await renderTraffic();
@@ -91,12 +92,33 @@ describe('TrafficPage', () => {
     expect(await screen.findByText(disruption.body)).toBeOnTheScreen();
   });
 
+  it('removes the marker of a disruption that ends between responses', async () => {
+    mockApi('listDisruptions', { disruptions: [{ ...disruption, endAt: toTestInstant('08:42') }] });
+    await renderTraffic();
+    await screen.findByRole('button', { name: disruption.title });
+
+    await advanceTime(2 * 60_000);
+
+    expect(screen.queryByRole('button', { name: disruption.title })).toBeNull();
+  });
+
+  it('lists the disruptions, without calling the roads clear, when the traffic fails', async () => {
+    mockApi('listDisruptions', { disruptions: [disruption] });
+    mockApiProblem('getTraffic', 503, 'service_unavailable');
+    const { user } = await renderApp({ route: { name: 'Traffic' } });
+
+    await user.press(await screen.findByRole('button', { name: '1 incident' }));
+
+    expect(await screen.findByText(disruption.title)).toBeOnTheScreen();
+    expect(screen.queryByText('No road incidents')).toBeNull();
+  });
+
   it('says when there is no incident', async () => {
     const { user } = await renderTraffic({ incidents: [] });
 
     await user.press(await screen.findByRole('button', { name: '0 incidents' }));
 
-    expect(await screen.findByText('No incidents')).toBeOnTheScreen();
+    expect(await screen.findByText('No road incidents')).toBeOnTheScreen();
   });
 
   it.each([

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useDisruptions } from '@/entities/disruption';
 import { useRegionPosition } from '@/entities/location';
 import { useGetTraffic, usePollingOptions, useRegion, type Incident } from '@/shared/api';
 import { joinSpoken } from '@/shared/lib';
@@ -37,7 +38,8 @@ export function TrafficPage(): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isListOpen, setIsListOpen] = useState(false);
   const selectedIncident = incidents.find((incident) => incident.id === selectedId);
-  const disruptionPins = useDisruptionPins();
+  const disruptions = useDisruptions().data?.disruptions ?? [];
+  const disruptionPins = useDisruptionPins(disruptions);
   const incidentPins = incidents.map((incident) =>
     createIncidentPin(incident, joinSpoken([t(`traffic.type.${incident.type}`), incident.road])),
   );
@@ -77,11 +79,11 @@ export function TrafficPage(): ReactElement {
       />
       <MapControls>
         <SpeedLegend />
-        {query.data && (
+        {(query.data || disruptions.length > 0) && (
           <Chip
             isFloating
             icon="format-list-bulleted"
-            label={t('traffic.incidents', { count: incidents.length })}
+            label={t('traffic.incidents', { count: incidents.length + disruptions.length })}
             onPress={() => setIsListOpen(true)}
           />
         )}
@@ -107,6 +109,7 @@ export function TrafficPage(): ReactElement {
       </View>
       {selectedIncident && (
         <IncidentCard
+          key={selectedIncident.id}
           incident={selectedIncident}
           onClose={() => setSelectedId(null)}
           onCoveredHeightChange={setCardHeight}
@@ -114,7 +117,8 @@ export function TrafficPage(): ReactElement {
       )}
       <IncidentSheet
         isOpen={isListOpen}
-        incidents={incidents}
+        incidents={query.data?.incidents}
+        disruptions={disruptions}
         onSelect={showIncident}
         onClose={() => setIsListOpen(false)}
       />

@@ -19,7 +19,7 @@ export function TrafficStatus({ query, top }: TrafficStatusProps): ReactElement 
     <View className={`absolute left-4 gap-2 ${error ? 'right-4' : ''}`} style={{ top }}>
       {(data || !error) && (
         <View
-          className="flex-row items-center gap-2 self-start rounded-full bg-surface px-3 py-1.5"
+          className="flex-row items-center gap-2 self-start rounded-full border border-border bg-surface px-3 py-1.5"
           style={{ boxShadow: shadows.card }}
         >
           <SpeedStatus traffic={data} />
