@@ -33,8 +33,7 @@ export function buildTransfers(
   const sameStopPaths = stops.map((_, stopIndex) => createFootpath(stopIndex, stopIndex, 0));
   for (const path of [...sameStopPaths, ...footpaths]) {
     const { fromStopIndex: from, toStopIndex: to } = path;
-    const entersTrainStation = trainStops.has(stops[to]!) && !trainStops.has(stops[from]!);
-    const minChangeSeconds = entersTrainStation ? path.walkSeconds + TRAIN_BOARDING_SECONDS : 0;
+    const minChangeSeconds = getMinChangeSeconds(stops[from]!, stops[to]!, path, trainStops);
     edges.set(getKey(from, to), { ...path, minChangeSeconds });
   }
 
@@ -53,6 +52,20 @@ export function buildTransfers(
     outgoingTransfers: packEdges(stops.length, sortedEdges, 'fromStopIndex', 'toStopIndex'),
     incomingTransfers: packEdges(stops.length, sortedEdges, 'toStopIndex', 'fromStopIndex'),
   };
+}
+
+/** Applies where transfers.txt has no rule. */
+function getMinChangeSeconds(
+  from: FeedStop,
+  to: FeedStop,
+  { walkSeconds }: Footpath,
+  trainStops: Set<FeedStop>,
+): number {
+  if (!trainStops.has(to)) return 0;
+  if (!trainStops.has(from)) return walkSeconds + TRAIN_BOARDING_SECONDS;
+  // A train stop without a platform code stands for the whole station.
+  const isSamePlatform = from === to && to.platform !== null;
+  return isSamePlatform ? 0 : TRAIN_BOARDING_SECONDS;
 }
 
 function createFootpath(fromStopIndex: number, toStopIndex: number, walkSeconds: number): Footpath {

@@ -87,6 +87,25 @@ describe('changes', () => {
     ]);
   });
 
+  it('allows 4 minutes to change trains at a station without platform codes', async () => {
+    const timetable = await parseTimetable(
+      `R1  A 08:00  B 08:10
+       R2  B 08:13  D 08:23
+       R2  B 08:14  D 08:24`,
+    );
+
+    expect(findItineraries(timetable, A_TO_D)).toEqual(['A 08:00 R1 B 08:10, B 08:14 R2 D 08:24']);
+  });
+
+  it('adds no time to change trains at one platform', async () => {
+    const timetable = await parseTimetable(
+      `R1  A 08:00  B.1 08:10
+       R2  B.1 08:12  D 08:22`,
+    );
+
+    expect(findItineraries(timetable, A_TO_D)).toHaveLength(1);
+  });
+
   it('changes where the walk is shortest', async () => {
     const timetable = await parseTimetable(
       `L1  A 08:00  B 08:05  C 08:10
