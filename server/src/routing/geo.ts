@@ -1,3 +1,5 @@
+import { meanBy, round } from 'es-toolkit';
+
 export interface LatLon {
   lat: number;
   lon: number;
@@ -5,6 +7,8 @@ export interface LatLon {
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** The precision of OpenStreetMap, about 1 cm. */
+const COORDINATE_DECIMALS = 7;
 
 export const METERS_PER_DEGREE_LAT = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 
@@ -40,4 +44,18 @@ export function interpolatePoint(from: LatLon, to: LatLon, fraction: number): La
     lat: from.lat + (to.lat - from.lat) * fraction,
     lon: from.lon + (to.lon - from.lon) * fraction,
   };
+}
+
+export function getCentroid(points: readonly LatLon[]): LatLon {
+  const getMean = (axis: keyof LatLon): number =>
+    round(
+      meanBy(points, (point) => point[axis]),
+      COORDINATE_DECIMALS,
+    );
+  return { lat: getMean('lat'), lon: getMean('lon') };
+}
+
+/** `coordinates` holds latitudes and longitudes, interleaved. */
+export function getPointAt(coordinates: Float64Array, index: number): LatLon {
+  return { lat: coordinates[2 * index]!, lon: coordinates[2 * index + 1]! };
 }

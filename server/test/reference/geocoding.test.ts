@@ -1,9 +1,9 @@
 import { expect, it } from 'vitest';
+import { getPointAt } from '../../src/routing/geo.ts';
 import { prepareRegion } from '../../dev/prepare-region.ts';
 import { getReferencePath } from '../../dev/reference-data.ts';
 import { createGeocoder } from '../../src/region/geocoding/geocoder.ts';
 import { loadRegion } from '../../src/region/region-file.ts';
-import { getPointAt } from '../../src/routing/streets/edge-geometry.ts';
 
 const region = await loadRegion(await prepareRegion(getReferencePath('nantes/region.json')));
 const geocoder = createGeocoder(region.geocoding, region.timetable.stations);

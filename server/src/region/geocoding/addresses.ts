@@ -1,6 +1,5 @@
-import { getDistanceMeters } from '../../routing/geo.ts';
+import { getDistanceMeters, getPointAt } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
-import { getPointAt } from '../../routing/streets/edge-geometry.ts';
 import { createSpatialIndex } from '../../routing/streets/spatial-index.ts';
 import type { SpatialIndex } from '../../routing/streets/spatial-index.ts';
 import type { GeocodingData, NamedLocation, StreetPoints } from './geocoding-data.ts';

@@ -1,8 +1,8 @@
 import { memoize, minBy } from 'es-toolkit';
-import { getDistanceMeters, interpolatePoint } from '../../routing/geo.ts';
+import { getCentroid, getDistanceMeters, interpolatePoint } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import { buildSpatialIndexData } from '../../routing/streets/spatial-index.ts';
-import { findFeatures, getCentroid, getFeatureId } from '../osm/features.ts';
+import { findFeatures, getFeatureId } from '../osm/features.ts';
 import { getWayPaths } from '../osm/osm-extract.ts';
 import type { OsmExtract, OsmTags } from '../osm/osm-extract.ts';
 import { getRoadClass, isOneOf } from '../osm/way-tags.ts';

@@ -1,6 +1,6 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
-import { getDistanceMeters, type LatLon } from '../../routing/geo.ts';
+import { getCentroid, getDistanceMeters, type LatLon } from '../../routing/geo.ts';
 import { expandAbbreviation, splitWords } from '../geocoding/text.ts';
 import type { FeedStop } from './read-stops.ts';
 
@@ -91,10 +91,4 @@ function mergeCandidates(anchor: Candidate, members: Candidate[]): StopGroup {
     .map((member) => member.location.name);
   const center = getCentroid(anchor.hasTrains ? anchor.stops : stops);
   return { id, name, aliases: [...new Set(aliases)], stops, ...center };
-}
-
-function getCentroid(points: LatLon[]): LatLon {
-  const getMean = (axis: keyof LatLon): number =>
-    Number((points.reduce((sum, point) => sum + point[axis], 0) / points.length).toFixed(6));
-  return { lat: getMean('lat'), lon: getMean('lon') };
 }

@@ -1,5 +1,5 @@
 import { groupBy } from 'es-toolkit';
-import { getDistanceMeters } from '../../routing/geo.ts';
+import { getCentroid, getDistanceMeters } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
 import { getNodePoint } from './osm-extract.ts';
 import type { OsmExtract, OsmMember, OsmTags } from './osm-extract.ts';
@@ -40,12 +40,6 @@ export function findFeatures(
 
 function getMeanPoint(osm: OsmExtract, nodeIndexes: readonly number[]): LatLon {
   return getCentroid([...new Set(nodeIndexes)].map((nodeIndex) => getNodePoint(osm, nodeIndex)));
-}
-
-export function getCentroid(points: readonly LatLon[]): LatLon {
-  const getMean = (key: keyof LatLon): number =>
-    Math.round((points.reduce((sum, point) => sum + point[key], 0) / points.length) * 1e7) / 1e7;
-  return { lat: getMean('lat'), lon: getMean('lon') };
 }
 
 /** Keeps the first of the nearby items that share a name: OSM often has a node and an outline. */

@@ -1,5 +1,5 @@
-import { getBearingDegrees, interpolatePoint } from '../../routing/geo.ts';
-import { getEdgePoints, getPointAt } from '../../routing/streets/edge-geometry.ts';
+import { getBearingDegrees, getPointAt, interpolatePoint } from '../../routing/geo.ts';
+import { getEdgePoints } from '../../routing/streets/edge-geometry.ts';
 import type { StreetLink } from '../../routing/streets/edge-geometry.ts';
 import { createLinkFinder } from '../../routing/streets/link-finder.ts';
 import type { Network, StreetGraph } from '../../routing/streets/street-graph.ts';

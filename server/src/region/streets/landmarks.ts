@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
-import { getMetersPerDegreeLon, METERS_PER_DEGREE_LAT } from '../../routing/geo.ts';
+import { getMetersPerDegreeLon, getPointAt, METERS_PER_DEGREE_LAT } from '../../routing/geo.ts';
 import type { LatLon } from '../../routing/geo.ts';
-import { getPointAt, projectOntoEdge } from '../../routing/streets/edge-geometry.ts';
+import { projectOntoEdge } from '../../routing/streets/edge-geometry.ts';
 import type { StreetLink } from '../../routing/streets/edge-geometry.ts';
 import { runSearch } from '../../routing/streets/graph-search.ts';
 import { createSearchBuffers } from '../../routing/streets/search-state.ts';

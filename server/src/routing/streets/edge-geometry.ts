@@ -1,4 +1,9 @@
-import { getMetersPerDegreeLon, interpolatePoint, METERS_PER_DEGREE_LAT } from '../geo.ts';
+import {
+  getMetersPerDegreeLon,
+  getPointAt,
+  interpolatePoint,
+  METERS_PER_DEGREE_LAT,
+} from '../geo.ts';
 import type { LatLon } from '../geo.ts';
 import type { Network } from './street-graph.ts';
 
@@ -20,10 +25,6 @@ export interface ArcPath {
   start: StreetLink;
   arcs: number[];
   end: StreetLink;
-}
-
-export function getPointAt(coordinates: Float64Array, index: number): LatLon {
-  return { lat: coordinates[2 * index]!, lon: coordinates[2 * index + 1]! };
 }
 
 function getPointRange(geometry: EdgeGeometry, startIndex: number, endIndex: number): LatLon[] {

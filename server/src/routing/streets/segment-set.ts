@@ -1,6 +1,5 @@
-import { getDistanceMeters, interpolatePoint } from '../geo.ts';
+import { getDistanceMeters, getPointAt, interpolatePoint } from '../geo.ts';
 import type { LatLon } from '../geo.ts';
-import { getPointAt } from './edge-geometry.ts';
 import { buildSpatialIndexData, createSpatialIndex } from './spatial-index.ts';
 
 /** The segments of some lines, such as rivers or a boundary. */
