@@ -12,8 +12,8 @@ const END_RECORD_SIGNATURE = Buffer.from([0x50, 0x4b, 0x05, 0x06]);
 const END_RECORD_BYTES = 22;
 const DEFLATE_METHOD = 8;
 const INFLATE_CHUNK_BYTES = 1024 ** 2;
-/** Small enough that the parsed rows die in the young generation of the heap. */
-const PARSE_CHUNK_BYTES = 32 * 1024;
+/** Large enough to be worth a message to a thread, and small enough that its rows die young. */
+const PARSE_CHUNK_BYTES = 128 * 1024;
 
 /** A function that streams each file of a feed, by lower-case file name. */
 export type FeedFiles = Map<string, () => AsyncIterable<Buffer>>;

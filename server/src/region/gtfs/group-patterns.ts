@@ -3,7 +3,7 @@ import { formatFrequencyTripId } from '../../routing/timetable/trip-runs.ts';
 import { GtfsError } from './gtfs-error.ts';
 import { SequencePool, type Pools } from './pools.ts';
 import type { FeedRoute } from './read-routes.ts';
-import type { StopTime, StopTimeStore } from './read-stop-times.ts';
+import type { StopTime, StopTimeStore } from './stop-time-store.ts';
 import type { FeedStop } from './read-stops.ts';
 import type { FeedSource } from './read-table.ts';
 import type { FeedTrip } from './read-trips.ts';

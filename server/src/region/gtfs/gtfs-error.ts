@@ -1,3 +1,5 @@
+const MAX_QUOTED_LINE_LENGTH = 200;
+
 /** The feed is unusable. */
 export class GtfsError extends Error {
   override name = 'GtfsError';
@@ -11,4 +13,8 @@ export class GtfsRowError extends Error {
 export function wrapError(context: string, cause: unknown): GtfsError {
   const message = cause instanceof Error ? cause.message : String(cause);
   return new GtfsError(`${context}: ${message}`, { cause });
+}
+
+export function quoteLine(line: string): string {
+  return JSON.stringify(line.slice(0, MAX_QUOTED_LINE_LENGTH));
 }

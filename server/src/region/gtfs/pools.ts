@@ -44,13 +44,22 @@ export class SequencePool {
 /** Stores each distinct text once. Index 0 is the empty text. */
 export class TextPool {
   readonly #indexes = new Map([['', 0]]);
+  #lastText = '';
+  #lastIndex = 0;
 
   /** Returns the index of `text` in `toArray()`. */
   internText(text: string): number {
-    const index = this.#indexes.get(text);
-    if (index !== undefined) return index;
-    // A parsed value is a slice that would keep its whole CSV chunk in memory.
-    this.#indexes.set(structuredClone(text), this.#indexes.size);
+    // Consecutive rows mostly repeat a value, and comparing it is cheaper than hashing it.
+    if (text !== this.#lastText) {
+      this.#lastText = text;
+      this.#lastIndex = this.#indexes.get(text) ?? this.#addText(text);
+    }
+    return this.#lastIndex;
+  }
+
+  #addText(text: string): number {
+    // A parsed value is a slice that would keep its whole CSV block in memory.
+    this.#indexes.set(Buffer.from(text).toString(), this.#indexes.size);
     return this.#indexes.size - 1;
   }
 

@@ -33,7 +33,7 @@ describe('files as agencies save them', () => {
   });
 
   it('reads accents and quoted line breaks across chunk boundaries', async () => {
-    const description = `"${'é\n'.repeat(20_000)}"`;
+    const description = `"${'é, ""e""\n'.repeat(20_000)}"`;
     const [header, ...rows] = MINIMAL_FEED['stops.txt'];
     const stops = [`stop_desc,${header}`, ...rows.map((row) => `${description},${row}`)];
 
@@ -89,6 +89,14 @@ describe('invalid rows', () => {
     const { issues } = await importTestFeed(appendRows('stops.txt', ...rows, 'Z,,47,2'));
 
     expect(issues).toEqual(['stops.txt line 10005: stop_name="" is required']);
+  });
+
+  it('counts the line breaks inside a quoted value', async () => {
+    const { issues } = await importTestFeed(
+      appendRows('stops.txt', 'D,"Two\nlines",47,2', 'Z,,47,2'),
+    );
+
+    expect(issues).toEqual(['stops.txt line 7: stop_name="" is required']);
   });
 
   it('counts all issues and lists the first 100', async () => {

@@ -1,7 +1,10 @@
+import { mapValues } from 'es-toolkit/object';
+import { splitCsvBlocks, type CsvBlock } from './csv-blocks.ts';
 import type { FeedFiles } from './feed-files.ts';
 import { Field, type RowCursor } from './field.ts';
-import { GtfsError, GtfsRowError, wrapError } from './gtfs-error.ts';
-import { parseCsv } from './parse-csv.ts';
+import { GtfsError, GtfsRowError, quoteLine, wrapError } from './gtfs-error.ts';
+import { isBlankRow, parseCsvBlock } from './parse-csv.ts';
+import { findHeader, type Table, type TableHeader } from './table-header.ts';
 
 export interface FeedSource {
   feedId: string;
@@ -10,44 +13,69 @@ export interface FeedSource {
   reportIssue: (message: string) => void;
 }
 
-interface Table<Column extends string> {
-  fileName: string;
-  isOptional?: boolean;
-  requiredColumns: readonly Column[];
-  optionalColumns?: readonly Column[];
+/** Plain data, so that another thread can read it. */
+export interface TableBlock<Column extends string> extends CsvBlock {
+  header: TableHeader<Column>;
 }
 
-const MAX_QUOTED_LINE_LENGTH = 200;
+/** The fields are valid only during the call. Throwing GtfsRowError reports and skips the row. */
+type ReadRow<Column extends string> = (row: Record<Column, Field>, lineNumber: number) => void;
 
-/**
- * Streams the rows of a table to `readRow`. The fields are valid only during the call. A row for
- * which `readRow` throws GtfsRowError is reported and skipped.
- */
 export async function readTable<Column extends string>(
-  { files, reportIssue }: FeedSource,
+  source: FeedSource,
   table: Table<Column>,
-  readRow: (row: Record<Column, Field>, lineNumber: number) => void,
+  readRow: ReadRow<Column>,
 ): Promise<void> {
-  const { fileName } = table;
-  const readChunks = files.get(fileName);
-  if (!readChunks && table.isOptional) return;
-  if (!readChunks) throw new GtfsError(`${fileName} is missing`);
-
-  const cursor: RowCursor = { fileName, lineNumber: 0, values: [], reportIssue };
-  let row: Record<Column, Field> | undefined;
-  let columnCount = 0;
   let validRowCount = 0;
+  for await (const block of streamTableBlocks(source.files, table)) {
+    validRowCount += readBlockRows(block, source.reportIssue, readRow);
+  }
+  assertHasValidRow(table, validRowCount);
+}
+
+export function assertHasValidRow(table: Table<string>, validRowCount: number): void {
+  if (validRowCount === 0 && !table.isOptional) {
+    throw new GtfsError(`${table.fileName} has no valid row`);
+  }
+}
+
+export async function* streamTableBlocks<Column extends string>(
+  files: FeedFiles,
+  table: Table<Column>,
+): AsyncGenerator<TableBlock<Column>> {
+  const readChunks = files.get(table.fileName);
+  if (!readChunks && table.isOptional) return;
+  if (!readChunks) throw new GtfsError(`${table.fileName} is missing`);
+
+  let header: TableHeader<Column> | undefined;
+  try {
+    for await (const block of splitCsvBlocks(readChunks())) {
+      header ??= findHeader(table, block);
+      if (header) yield { ...block, header };
+    }
+  } catch (error) {
+    throw locateError(table.fileName, error);
+  }
+}
+
+/** Returns the number of valid rows. */
+export function readBlockRows<Column extends string>(
+  block: TableBlock<Column>,
+  reportIssue: FeedSource['reportIssue'],
+  readRow: ReadRow<Column>,
+): number {
+  const { header } = block;
+  const { fileName } = header;
+  const cursor: RowCursor = { fileName, lineNumber: 0, values: [], reportIssue };
+  const row = mapValues(header.columnIndexes, (index, name) => new Field(cursor, name, index));
+  let validRowCount = 0;
+
   const readValues = (values: string[], lineNumber: number): void => {
-    if (values.every(isBlank)) return;
+    if (lineNumber <= header.lineNumber || isBlankRow(values)) return;
     cursor.values = values;
     cursor.lineNumber = lineNumber;
-    if (!row) {
-      row = createFields(table, cursor);
-      columnCount = values.length;
-      return;
-    }
     try {
-      if (values.length > columnCount) assertNoExtraValues(cursor, columnCount);
+      if (values.length > header.columnCount) assertNoExtraValues(cursor, header.columnCount);
       readRow(row, lineNumber);
       validRowCount++;
     } catch (error) {
@@ -58,51 +86,25 @@ export async function readTable<Column extends string>(
   const rejectLine = (line: string, lineNumber: number): void =>
     reportIssue(`${fileName} line ${lineNumber}: row=${quoteLine(line)} has an unescaped quote`);
 
-  await parseCsv(readChunks(), { readValues, rejectLine }).catch((error: unknown) => {
-    const isLocated = error instanceof GtfsError && error.message.startsWith(fileName);
-    throw isLocated ? error : wrapError(fileName, error);
-  });
-  if (validRowCount === 0 && !table.isOptional) {
-    throw new GtfsError(`${fileName} has no valid row`);
+  try {
+    parseCsvBlock(block, { readValues, rejectLine });
+  } catch (error) {
+    throw locateError(fileName, error);
   }
+  return validRowCount;
 }
 
-function quoteLine(line: string): string {
-  return JSON.stringify(line.slice(0, MAX_QUOTED_LINE_LENGTH));
-}
-
-function isBlank(value: string): boolean {
-  return value.trim() === '';
+function locateError(fileName: string, error: unknown): GtfsError {
+  const isLocated = error instanceof GtfsError && error.message.startsWith(fileName);
+  return isLocated ? error : wrapError(fileName, error);
 }
 
 function assertNoExtraValues(
   { fileName, lineNumber, values }: RowCursor,
   columnCount: number,
 ): void {
-  if (values.slice(columnCount).every(isBlank)) return;
+  if (isBlankRow(values.slice(columnCount))) return;
   throw new GtfsRowError(
     `${fileName} line ${lineNumber}: ${values.length} values for ${columnCount} columns; a value that contains a comma must be quoted`,
   );
-}
-
-function createFields<Column extends string>(
-  { fileName, requiredColumns, optionalColumns = [] }: Table<Column>,
-  cursor: RowCursor,
-): Record<Column, Field> {
-  const header = cursor.values.map((name) => name.trim().toLowerCase());
-  const rejectHeader = (reason: string): never => {
-    const text = quoteLine(cursor.values.join(','));
-    throw new GtfsError(`${fileName} line ${cursor.lineNumber}: header=${text} ${reason}`);
-  };
-  if (header.some((name) => name.includes('\r'))) rejectHeader('must end with LF or CRLF, not CR');
-  if (header.length === 1 && /[;\t|]/.test(header[0]!)) rejectHeader('must be comma-separated');
-
-  const fields: Record<string, Field> = {};
-  for (const name of [...requiredColumns, ...optionalColumns]) {
-    const index = header.indexOf(name);
-    if (index < 0 && requiredColumns.includes(name)) rejectHeader(`lacks the column ${name}`);
-    if (index !== header.lastIndexOf(name)) rejectHeader(`has the column ${name} twice`);
-    fields[name] = new Field(cursor, name, index);
-  }
-  return fields;
 }

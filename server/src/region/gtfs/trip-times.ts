@@ -1,7 +1,8 @@
 import { getDistanceMeters } from '../../routing/geo.ts';
 import { formatServiceTime } from '../../routing/timetable/calendar.ts';
-import { BLANK_TIME, type StopTime } from './read-stop-times.ts';
 import type { FeedTrip } from './read-trips.ts';
+import { BLANK_TIME } from './stop-time-records.ts';
+import type { StopTime } from './stop-time-store.ts';
 
 /** Returns why the sorted `stopTimes` do not form a trip, or undefined when they do. */
 export function findTripIssue(trip: FeedTrip, stopTimes: StopTime[]): string | undefined {
