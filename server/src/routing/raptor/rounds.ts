@@ -1,6 +1,6 @@
 import { CAN_ALIGHT, CAN_BOARD } from '../timetable/timetable.ts';
 import { findEarliestRun } from './route-table.ts';
-import { getChangeSeconds, type Search, type SearchBuffers } from './search-state.ts';
+import type { Search, SearchBuffers } from './search-state.ts';
 
 export function prepareRound(buffers: SearchBuffers, round: number): void {
   buffers.riddenRuns.prepareRound(round);
@@ -12,12 +12,14 @@ export function prepareRound(buffers: SearchBuffers, round: number): void {
 export function boardRoutes(search: Search, round: number, furtherRideCount: number): void {
   const { furtherRideCounts } = search;
   const { stopRowOffsets, stopRows } = search.table;
-  const { indexes: stops, values: readyTimes, size } = search.buffers.readyStops;
-  const timeLimit = search.buffers.targetTimes[round + furtherRideCount]!;
+  const { readyStops, targetTimes, remainingSeconds, minFurtherRideCounts } = search.buffers;
+  const { indexes: stops, values: readyTimes, size } = readyStops;
+  const timeLimit = targetTimes[round + furtherRideCount]!;
   for (let index = 0; index < size; index++) {
     const stop = stops[index]!;
+    if (minFurtherRideCounts[stop]! > furtherRideCount) continue;
     const readyTime = readyTimes[stop]!;
-    if (readyTime + search.buffers.remainingSeconds[stop]! >= timeLimit) continue;
+    if (readyTime + remainingSeconds[stop]! >= timeLimit) continue;
     for (let entry = stopRowOffsets[stop]!, end = stopRowOffsets[stop + 1]!; entry < end; entry++) {
       const row = stopRows[entry]!;
       if (furtherRideCounts[row] === furtherRideCount) boardRoute(search, round, row, readyTime);
@@ -91,7 +93,7 @@ export function relaxTarget(buffers: SearchBuffers, round: number): number | und
 export function relaxTransfers(search: Search, round: number, departureTime: number): void {
   const { arrivalStops, readyStops, readyTimes, transferOrigins, sourceStops, remainingSeconds } =
     search.buffers;
-  const { offsets, stopIndexes } = search.transfers;
+  const { offsets, stopIndexes, walkSeconds, changeSeconds } = search.changes;
   const bestTimes = readyTimes.values;
   const firstLabel = round * readyTimes.width;
   const timeLimit = search.buffers.targetTimes[round + 1]!;
@@ -101,10 +103,11 @@ export function relaxTransfers(search: Search, round: number, departureTime: num
     if (arrivalTime + remainingSeconds[fromStop]! >= timeLimit) continue;
     for (let edge = offsets[fromStop]!, endEdge = offsets[fromStop + 1]!; edge < endEdge; edge++) {
       const stop = stopIndexes[edge]!;
-      const time = arrivalTime + getChangeSeconds(search, edge);
+      const time = arrivalTime + changeSeconds[edge]!;
       if (time >= bestTimes[firstLabel + stop]! || time + remainingSeconds[stop]! >= timeLimit)
         continue;
       if (time >= departureTime + sourceStops.values[stop]!) continue;
+      if (walkSeconds[edge]! > search.maxWalkSeconds) continue;
       readyTimes.lowerLabel(firstLabel + stop, time);
       transferOrigins[firstLabel + stop] = fromStop;
       readyStops.offerValue(stop, time);

@@ -1,4 +1,5 @@
-import { UNREACHABLE, type Timetable } from '../timetable/timetable.ts';
+import type { Timetable } from '../timetable/timetable.ts';
+import { createChangeCache, type Changes } from './changes.ts';
 import { computeLowerBounds } from './lower-bounds.ts';
 import type { MinimumMap } from './minimum-map.ts';
 import { searchRange } from './range-search.ts';
@@ -21,11 +22,12 @@ export interface TransitRouter {
 export function createTransitRouter(timetable: Timetable): TransitRouter {
   const buffers = createSearchBuffers(timetable.stops.length);
   const getRoutes = createRouteCache(timetable);
+  const getChanges = createChangeCache(timetable);
   return {
     findPaths(query) {
       assertValidQuery(query);
       const { table, stationGraph } = getRoutes(query);
-      const search = createSearch(timetable, table, buffers, query);
+      const search = createSearch(table, getChanges(query), buffers, query);
       computeLowerBounds(stationGraph, buffers);
       const startTime = table.view.direction * query.time - table.view.baseTime;
       const { inWindow, beyondWindow } = searchRange(
@@ -51,13 +53,12 @@ function assertValidQuery({ time, windowSeconds }: TransitQuery): void {
 }
 
 function createSearch(
-  timetable: Timetable,
   table: RouteTable,
+  changes: Changes,
   buffers: SearchBuffers,
   query: TransitQuery,
 ): Search {
   const isForward = query.timeMode === 'depart_at';
-  const transfers = isForward ? timetable.outgoingTransfers : timetable.incomingTransfers;
   loadStops(buffers.sourceStops, isForward ? query.access : query.egress);
   loadStops(buffers.targetStops, isForward ? query.egress : query.access);
 
@@ -70,11 +71,9 @@ function createSearch(
   return {
     buffers,
     table,
-    furtherRideCounts: countFurtherRides(table, buffers.targetStops),
-    transfers,
-    walkSeconds: query.isStepFree ? transfers.stepFreeSeconds : transfers.walkSeconds,
-    maxWalkSeconds: Math.min(query.maxTransferWalkSeconds, UNREACHABLE - 1),
-    minChangeSeconds: query.minChangeSeconds,
+    changes,
+    maxWalkSeconds: query.maxTransferWalkSeconds,
+    furtherRideCounts: countFurtherRides(table, buffers),
   };
 }
 
@@ -86,11 +85,20 @@ function loadStops(stops: MinimumMap, entries: readonly StopAccess[]): void {
   }
 }
 
-function countFurtherRides(table: RouteTable, targetStops: MinimumMap): Uint8Array {
+/** Returns the counts by row, and fills `minFurtherRideCounts`. */
+function countFurtherRides(
+  table: RouteTable,
+  { targetStops, minFurtherRideCounts }: SearchBuffers,
+): Uint8Array {
   const counts = new Uint8Array(table.stopIndexes.length).fill(1);
+  minFurtherRideCounts.fill(1);
   for (const stop of targetStops.listIndexes()) {
-    for (const row of listStopRows(table, stop)) {
-      counts.fill(0, table.routes[table.routeIndexes[row]!]!.firstRow, row);
+    for (const targetRow of listStopRows(table, stop)) {
+      const { firstRow } = table.routes[table.routeIndexes[targetRow]!]!;
+      for (let row = targetRow - 1; row >= firstRow && counts[row] === 1; row--) {
+        counts[row] = 0;
+        minFurtherRideCounts[table.stopIndexes[row]!] = 0;
+      }
     }
   }
   return counts;

@@ -1,6 +1,6 @@
 import { CAN_ALIGHT, CAN_BOARD, UNREACHABLE } from '../timetable/timetable.ts';
 import { getArrivalTime, getDepartureTime, type RouteTable } from './route-table.ts';
-import { getChangeSeconds, type Search } from './search-state.ts';
+import type { Search } from './search-state.ts';
 
 /** A ride in search direction. */
 export interface SearchRide {
@@ -34,22 +34,23 @@ export function traceRides(search: Search, rideCount: number, lastStop: number):
 /**
  * RAPTOR changes at the first stop that catches the next run, even after a long walk. This moves
  * the change to where the walk is shortest, and among equal walks to where it has the most slack.
+ * The shortest walk is never longer than the one found, so it is within `maxWalkSeconds`.
  */
 function optimizeTransfer(search: Search, from: SearchRide, to: SearchRide): void {
-  const { table, transfers } = search;
+  const { table, changes } = search;
   const { lastRow } = table.routes[table.routeIndexes[from.boardRow]!]!;
   let bestSlackSeconds = 0;
   to.walkSeconds = UNREACHABLE;
   for (let row = from.boardRow + 1; row <= lastRow; row++) {
     if (!(table.flags[row]! & CAN_ALIGHT)) continue;
     const stop = table.stopIndexes[row]!;
-    for (let edge = transfers.offsets[stop]!; edge < transfers.offsets[stop + 1]!; edge++) {
-      const walkSeconds = search.walkSeconds[edge]!;
+    for (let edge = changes.offsets[stop]!; edge < changes.offsets[stop + 1]!; edge++) {
+      const walkSeconds = changes.walkSeconds[edge]!;
       if (walkSeconds > to.walkSeconds) continue;
-      const boardRow = findBoardRow(table, transfers.stopIndexes[edge]!, to.alightRow);
+      const boardRow = findBoardRow(table, changes.stopIndexes[edge]!, to.alightRow);
       if (boardRow === undefined) continue;
 
-      const readyTime = getArrivalTime(table, from.run, row) + getChangeSeconds(search, edge);
+      const readyTime = getArrivalTime(table, from.run, row) + changes.changeSeconds[edge]!;
       const slackSeconds = getDepartureTime(table, to.run, boardRow) - readyTime;
       if (slackSeconds < (walkSeconds < to.walkSeconds ? 0 : bestSlackSeconds + 1)) continue;
       bestSlackSeconds = slackSeconds;

@@ -1,4 +1,4 @@
-import { UNREACHABLE, type Transfers } from '../timetable/timetable.ts';
+import type { Changes } from './changes.ts';
 import { MinimumMap } from './minimum-map.ts';
 import { RoundLabels } from './round-labels.ts';
 import type { RouteTable } from './route-table.ts';
@@ -22,6 +22,8 @@ export interface SearchBuffers {
   targetStops: MinimumMap;
   /** By stop: a lower bound on the time to the target. */
   remainingSeconds: Int32Array;
+  /** By stop: the least of its rows' `Search.furtherRideCounts`. */
+  minFurtherRideCounts: Uint8Array;
   /** By stop: the arrival times and ready times that the current round improved. */
   arrivalStops: MinimumMap;
   readyStops: MinimumMap;
@@ -31,13 +33,10 @@ export interface SearchBuffers {
 export interface Search {
   buffers: SearchBuffers;
   table: RouteTable;
+  changes: Changes;
+  maxWalkSeconds: number;
   /** By row: 0 when a ride from it can end the journey, and 1 when another ride must follow. */
   furtherRideCounts: Uint8Array;
-  transfers: Transfers;
-  /** `transfers.walkSeconds` or `transfers.stepFreeSeconds`. */
-  walkSeconds: Int32Array;
-  maxWalkSeconds: number;
-  minChangeSeconds: number;
 }
 
 export function createSearchBuffers(stopCount: number): SearchBuffers {
@@ -55,13 +54,7 @@ export function createSearchBuffers(stopCount: number): SearchBuffers {
     targetStops: new MinimumMap(stopCount),
     arrivalStops: new MinimumMap(stopCount),
     remainingSeconds: new Int32Array(stopCount),
+    minFurtherRideCounts: new Uint8Array(stopCount),
     readyStops: new MinimumMap(stopCount),
   };
-}
-
-/** Returns how long the change along `edge` takes, or UNREACHABLE when its walk is too long. */
-export function getChangeSeconds(search: Search, edge: number): number {
-  const walkSeconds = search.walkSeconds[edge]!;
-  if (walkSeconds > search.maxWalkSeconds) return UNREACHABLE;
-  return Math.max(walkSeconds, search.minChangeSeconds, search.transfers.minChangeSeconds[edge]!);
 }
