@@ -124,9 +124,10 @@ function isNameWord(word: string): boolean {
 function matchNames(
   { locations, matchWord, focus }: SearchContext,
   words: readonly string[],
+  locationCount = locations.length,
 ): Match[] {
   const matches: Match[] = [];
-  searchText(matchWord, words).forEach(({ score, alias }, locationIndex) => {
+  searchText(matchWord, words, locationCount).forEach(({ score, alias }, locationIndex) => {
     const location = locations[locationIndex]!;
     matches.push({
       // Travellers know the stops of a grouped station by their own names.
@@ -148,9 +149,7 @@ function getPriorScore(location: NamedLocation, focus: LatLon): number {
 
 function matchAddresses(context: SearchContext, words: readonly string[]): Match[] {
   return findAddressQueries(words).flatMap(({ houseNumberKey, streetWords }) => {
-    const streets = matchNames(context, streetWords).filter(
-      ({ location }) => location.kind === 'street',
-    );
+    const streets = matchNames(context, streetWords, context.data.streets.length);
     return selectBest(streets, MAX_ADDRESS_STREET_COUNT).flatMap((street) => {
       const result = findAddressInStreet(context.data, street.locationIndex, houseNumberKey);
       if (!result) return [street];

@@ -8,7 +8,7 @@ import { getWordWeight } from './vocabulary.ts';
 export interface Term {
   termIndex: number;
   weight: number;
-  /** The entries that have this term in their name or keywords. */
+  /** The entries that have this term in their name or keywords, in the order of their locations. */
   entries: IndexEntry[];
   contextEntries: IndexEntry[];
 }

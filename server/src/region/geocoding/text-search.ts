@@ -27,15 +27,17 @@ const MIN_KEYWORD_MATCH = 0.88;
 const CONTEXT_QUALITY = 0.85;
 const UNFINISHED_WORD_WEIGHT = 0.4;
 
-/** Scores every location whose text matches `words`. The result is keyed by location index. */
+/** Scores, by index, those of the first `locationCount` locations whose text matches `words`. */
 export function searchText(
   matchWord: WordMatcher,
   words: readonly string[],
+  locationCount: number,
 ): Map<number, TextMatch> {
   const matches = new Map<number, TextMatch>();
   const queryWords = parseQueryWords(matchWord, words);
   for (const entries of findCandidateLists(queryWords)) {
     for (const entry of entries) {
+      if (entry.locationIndex >= locationCount) break;
       const score = scoreEntry(entry, queryWords);
       if (score > 0) recordMatch(matches, entry, score);
     }
