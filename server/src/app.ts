@@ -21,6 +21,8 @@ import type { AppContext } from './modules/context.ts';
 import { registerApiRoutes } from './modules/routes.ts';
 
 const MAX_BODY_BYTES = 2 ** 20;
+/** The thread pool only adds delay to a small response, as the planner threads fill the cores. */
+const MAX_SYNC_COMPRESSION_BYTES = 64 * 1024;
 const REQUEST_UPLOAD_TIMEOUT_MS = 60_000;
 
 export async function buildApp(
@@ -77,5 +79,9 @@ async function registerHttpPlugins(app: ApiInstance, config: Config): Promise<vo
     exposedHeaders: ['x-server-time', 'retry-after'],
   });
   await registerRateLimit(app, config.RATE_LIMIT_PER_MINUTE);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
 }
