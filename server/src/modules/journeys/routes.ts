@@ -15,6 +15,8 @@ export function registerJourneyRoutes(app: ApiInstance, context: AppContext): vo
     '/journeys/search',
     {
       config: { isPublic: true },
+      // An excess search is refused before its body is parsed and the carpool partner is called.
+      preParsing: async () => context.planner.assertCapacity(),
       schema: {
         operationId: 'searchJourneys',
         tags: ['journeys'],

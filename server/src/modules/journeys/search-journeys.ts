@@ -44,8 +44,6 @@ export async function searchJourneysAsJson(
     availableModes,
     cursor: cursor ? parseCursor(cursor) : undefined,
   };
-  // An excess search is refused before it costs a call to the carpool partner.
-  context.planner.assertCapacity();
   const needsCarpools = modes.includes('carpool') && !cursor;
   return context.planner.run({
     ...request,
