@@ -80,22 +80,28 @@ function matchStopUpdates(
 ): { updatesByPosition: StopTimeUpdate[]; platformChanges: Map<number, string> } {
   const updatesByPosition: StopTimeUpdate[] = [];
   const platformChanges = new Map<number, string>();
+  const idPrefix = `${source.feedId}:`;
   let nextPosition = 0;
   for (const update of stopUpdates) {
     // Producers announce a platform with assigned_stop_id, or by replacing stop_id.
-    const stopId = `${source.feedId}:${update.stopTimeProperties?.assignedStopId || update.stopId}`;
+    const gtfsStopId = update.stopTimeProperties?.assignedStopId || update.stopId;
     const sequence = readOptionalField(update, 'stopSequence');
     const nextCall = calls[nextPosition];
     const isNextCall =
-      nextCall?.stop.id === stopId && (sequence ?? nextCall.stopSequence) === nextCall.stopSequence;
-    const call = isNextCall
-      ? nextCall
-      : findCall(source, calls, { stopId, sequence, nextPosition });
-    if (!call) continue;
+      nextCall !== undefined &&
+      nextCall.stop.id.slice(idPrefix.length) === gtfsStopId &&
+      (sequence ?? nextCall.stopSequence) === nextCall.stopSequence;
+    if (isNextCall) {
+      updatesByPosition[nextPosition++] = update;
+      continue;
+    }
 
+    const stopId = `${idPrefix}${gtfsStopId}`;
+    const call = findCall(source, calls, { stopId, sequence, nextPosition });
+    if (!call) continue;
     updatesByPosition[call.position] = update;
     nextPosition = call.position + 1;
-    const platform = isNextCall ? undefined : source.timetable.platformByStopId.get(stopId);
+    const platform = source.timetable.platformByStopId.get(stopId);
     if (platform && platform !== call.platform) platformChanges.set(call.position, platform);
   }
   return { updatesByPosition, platformChanges };

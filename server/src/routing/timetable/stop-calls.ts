@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { formatServiceDate } from './calendar.ts';
 import {
   findLiveRow,
@@ -92,9 +93,7 @@ export function listStopCalls(
   run: TripRun,
 ): StopCall[] {
   const { stopCount } = getTripPattern(timetable, run.tripIndex);
-  return Array.from({ length: stopCount }, (_, position) =>
-    getStopCall(timetable, realtime, run, position),
-  );
+  return range(stopCount).map((position) => getStopCall(timetable, realtime, run, position));
 }
 
 function getScheduledCall(
