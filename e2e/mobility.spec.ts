@@ -109,7 +109,7 @@ test('a taxi without a driver is cancelled with no line @acceptance-9', async ({
   await setUpRider(app, page, simulators);
   await pressButton(page, 'Order a taxi');
   await pickLocation(page, 'To', 'Stade');
-  await pressButton(page, 'Order taxi');
+  await pressButton(page, /^Order taxi.+€/);
   await expect(getHeading(page, 'Finding your taxi…')).toBeVisible();
   const [session] = await listSessions(app);
 
@@ -128,11 +128,11 @@ test('the taxi of a journey is ordered, followed across a restart and billed', a
   page,
   simulators,
 }) => {
-  await setUpRider(app, page, simulators, JOURNEY_PATH);
+  await setUpRider(app, page, simulators, { path: JOURNEY_PATH });
   await pressButton(page, /^Taxi, /);
   await pressButton(page, /^Order taxi/);
   await expect(page.getByText('Estimated fare')).toBeVisible();
-  await pressButton(page, 'Order taxi');
+  await pressButton(page, /^Order taxi.+€/);
   await expect(getHeading(page, 'Finding your taxi…')).toBeVisible();
 
   await simulators.runScenario('assign-taxi-driver');
@@ -151,7 +151,7 @@ test('the carpool of a journey is booked, listed in the Wallet and billed', asyn
   page,
   simulators,
 }) => {
-  await setUpRider(app, page, simulators, JOURNEY_PATH);
+  await setUpRider(app, page, simulators, { path: JOURNEY_PATH });
   await pressButton(page, /^Carpool, /);
   await pressButton(page, /^Book carpool/);
   await pressButton(page, 'Book this ride');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   enterBikeNumber,
   getHeading,
@@ -11,7 +11,9 @@ import {
 } from '../support/mobility';
 import { pickLocation } from '../support/planning';
 
-const PARTNER_DELAY = { mode: 'delay', delayMs: 6000, requestCount: 1 } as const;
+const DELAY_FAULT = { mode: 'delay', delayMs: 6000, requestCount: 1 } as const;
+
+test.use({ serverName: 'mobility' });
 
 test('bike', async ({ app, page, simulators, capture }) => {
   await setUpRider(app, page, simulators);
@@ -40,7 +42,7 @@ test('bike', async ({ app, page, simulators, capture }) => {
   await pressButton(page, 'Unlock bike');
   await page.getByText('Service unavailable, try again').waitFor();
   await capture('bike-partner-error');
-  await simulators.setFault('partners', PARTNER_DELAY);
+  await simulators.setFault('partners', DELAY_FAULT);
   await pressButton(page, 'Unlock bike');
   await capture('bike-unlocking');
 
@@ -69,11 +71,17 @@ test('bike', async ({ app, page, simulators, capture }) => {
 
 test('car', async ({ app, page, simulators, capture }) => {
   await setUpRider(app, page, simulators);
-  await simulators.setFault('partners', PARTNER_DELAY);
+  await simulators.setFault('partners', DELAY_FAULT);
   await pressButton(page, 'Book a car');
   await capture('car-loading');
   await page.getByRole('radio').first().waitFor();
   await capture('car-booking', { isMainScreen: true });
+  await pressButton(page, 'Change station');
+  await capture('car-stations');
+  await page.getByRole('radio', { name: /^République/ }).click();
+  await pressButton(page, /^End,/);
+  await capture('car-time');
+  await pressButton(page, 'Apply');
   await pressButton(page, 'Confirm booking');
   await capture('car-licence');
   await pressButton(page, 'I do, book the car');
@@ -92,7 +100,7 @@ test('car', async ({ app, page, simulators, capture }) => {
   await pressButton(page, /^Shared car · /);
   await pressButton(page, 'Pick up');
   await getHeading(page, /^Return by/).waitFor();
-  await capture('car-in-use');
+  await capture('car-in-use', { isMainScreen: true });
   await pressButton(page, 'Extend');
   await page.getByRole('button', { name: /^Extend until/, disabled: false }).waitFor();
   await capture('car-extend');
@@ -112,18 +120,23 @@ test('taxi', async ({ app, page, simulators, capture }) => {
   await setUpRider(app, page, simulators);
   await pressButton(page, 'Order a taxi');
   await capture('taxi-destination');
+  await simulators.setFault('partners', { mode: 'fail' });
   await pickLocation(page, 'To', 'Stade');
+  await page.getByText('Service unavailable, try again').waitFor();
+  await capture('taxi-error');
+  await simulators.clearFaults();
+  await app.refetchQueries();
   await page.getByText('Estimated fare').waitFor();
   await capture('taxi-order', { isMainScreen: true });
-  await pressButton(page, 'Order taxi');
+  await pressButton(page, /^Order taxi.+€/);
   await getHeading(page, 'Finding your taxi…').waitFor();
   await capture('taxi-searching');
   await simulators.runScenario('find-no-taxi');
   await getHeading(page, 'No taxi found').waitFor();
   await capture('taxi-not-found');
 
-  await pressButton(page, /Order a taxi/);
-  await pressButton(page, 'Order taxi');
+  await pressButton(page, 'Order again');
+  await pressButton(page, /^Order taxi.+€/);
   await app.setDeviceState({ pushPermission: 'denied' });
   await pressButton(page, 'Cancel for free');
   await simulators.runScenario('assign-taxi-driver');
@@ -160,15 +173,42 @@ test('carpool', async ({ app, page, simulators, capture }) => {
   await simulators.runScenario('cancel-carpool-ride');
   await app.refetchQueries();
   await getHeading(page, 'Your driver cancelled').waitFor();
-  await capture('carpool-cancelled');
+  await capture('carpool-cancelled', { isMainScreen: true });
 });
 
-test('guest', async ({ app, page, capture }) => {
+test('overdue car', async ({ app, page, simulators, capture }) => {
+  await setUpRider(app, page, simulators, { cardName: 'declines' });
+  await pressButton(page, 'Book a car');
+  await pressButton(page, 'Confirm booking');
+  await pressButton(page, 'I do, book the car');
+  await getHeading(page, 'Your car is booked').waitFor();
+  await simulators.advanceClock(40);
+  await app.refetchQueries();
+  await pressButton(page, 'Pick up');
+  await getHeading(page, /^Return by/).waitFor();
+  await simulators.advanceClock(180);
+  await app.refetchQueries();
+  await page.getByText('Your booking has run out').waitFor();
+  await expect(page.getByText('The car is open.')).not.toBeInViewport();
+  await capture('car-overdue');
+
+  await pressButton(page, 'Return car');
+  await pressButton(page, 'Lock and return');
+  await page.getByRole('button', { name: /Your payment was declined/ }).waitFor();
+  await capture('car-charge-declined');
+});
+
+test('guest', async ({ app, page, simulators, capture }) => {
   await app.open('/wallet', { locationPermission: 'denied' });
   await pressButton(page, 'Order a taxi');
   await capture('taxi-location-denied');
   await pressButton(page, 'Back');
+  await simulators.setFault('partners', { mode: 'fail' });
   await pressButton(page, 'Book a car');
+  await page.getByText('Service unavailable, try again').waitFor();
+  await capture('car-error');
+  await simulators.clearFaults();
+  await app.refetchQueries();
   await page.getByRole('radio').first().waitFor();
   await capture('car-guest');
   await app.setDeviceState({ isOffline: true });
@@ -176,7 +216,9 @@ test('guest', async ({ app, page, capture }) => {
 
   await app.open(`/sessions/${randomUUID()}`, { isOffline: false });
   await capture('session-guest');
+  await simulators.setFault('api', { ...DELAY_FAULT, match: 'GET /sessions/' });
   await app.signIn();
+  await capture('session-loading');
   await page.getByText('We can’t find this ride').waitFor();
   await capture('session-not-found');
 });

@@ -9,12 +9,12 @@ export async function setUpRider(
   app: AppDriver,
   page: Page,
   simulators: SimulatorConsole,
-  path = '/wallet',
+  { path = '/wallet', cardName }: { path?: string; cardName?: Parameters<typeof addCard>[2] } = {},
 ): Promise<void> {
   await simulators.runScenario('set-ride-progress', { mode: 'manual' });
   await app.open(path);
   await app.signIn();
-  await addCard(app, page);
+  await addCard(app, page, cardName);
 }
 
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {

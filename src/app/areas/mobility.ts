@@ -1,4 +1,4 @@
-import { BikeUnlockPage } from '@/pages/mobility/bike-unlock';
+import { BikeCheckoutPage, BikeUnlockPage } from '@/pages/mobility/bike-unlock';
 import { CarBookingPage } from '@/pages/mobility/car-booking';
 import { CarpoolBookingPage } from '@/pages/mobility/carpool-booking';
 import { SessionPage } from '@/pages/mobility/session';
@@ -15,6 +15,7 @@ function MobilityEffects(): null {
 export const mobilityArea: AppArea = {
   screens: [
     { name: 'BikeUnlock', component: BikeUnlockPage },
+    { name: 'BikeCheckout', component: BikeCheckoutPage },
     { name: 'CarBooking', component: CarBookingPage },
     { name: 'TaxiOrder', component: TaxiOrderPage },
     { name: 'CarpoolBooking', component: CarpoolBookingPage },

@@ -11,7 +11,7 @@ export {
   useSession,
   type SessionQuery,
 } from './model/sessionQueries';
-export { getPickupEtaMin, isSessionActive } from './model/sessionState';
+export { getPickupEtaMin, hasDriver, isSessionActive } from './model/sessionState';
 export { useRideTimeText } from './model/useRideTimeText';
 export { useSessionStatus } from './model/useSessionStatus';
 export { useVehicleText } from './model/useVehicleText';

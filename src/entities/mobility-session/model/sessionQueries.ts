@@ -73,8 +73,11 @@ export function useSession(sessionId: string): SessionQuery {
     enabled: useIsSignedIn(),
     staleTime: SESSION_POLLING_INTERVAL_MS,
     subscribed,
-    refetchInterval: ({ state }) =>
-      state.data && isChangingOften(state.data) ? SESSION_POLLING_INTERVAL_MS : refetchInterval,
+    refetchInterval({ state: { data: session } }) {
+      if (!session) return refetchInterval;
+      if (session.amountCents !== null) return false;
+      return isChangingOften(session) ? SESSION_POLLING_INTERVAL_MS : refetchInterval;
+    },
   });
 
   const listedSession = list.sessions.find(({ id }) => id === sessionId);

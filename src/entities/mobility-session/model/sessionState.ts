@@ -1,10 +1,14 @@
 import { differenceInMinutes } from 'date-fns';
 
-import type { Leg, MobilitySession } from '@/shared/api';
+import type { Leg, MobilityService, MobilitySession } from '@/shared/api';
 import { getEpochMs } from '@/shared/lib';
 import { getDistanceMeters } from '@/shared/map';
 
 const SAME_DESTINATION_METERS = 200;
+
+export function hasDriver(service: MobilityService): service is 'taxi' | 'carpool' {
+  return service === 'taxi' || service === 'carpool';
+}
 
 export function isSessionActive({ state }: MobilitySession): boolean {
   return state === 'requested' || state === 'confirmed' || state === 'in_progress';

@@ -1,6 +1,4 @@
-import { useFormatters, useStartOfToday } from '@/shared/lib';
-
-type Instant = Date | string | number;
+import { useFormatters, useStartOfToday, type Instant } from '@/shared/lib';
 
 interface RideTimeText {
   /** "today", or "Sat 20 Mar". */

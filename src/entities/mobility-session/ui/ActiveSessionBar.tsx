@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getLineFill, getModeIcon } from '@/entities/line/@x/mobility-session';
 import type { MobilitySession } from '@/shared/api';
 import { getReadableTextColor, joinSpoken } from '@/shared/lib';
 import { useAppNavigation, useOpenTab } from '@/shared/navigation';
-import { Icon, Text, TextButton } from '@/shared/ui';
+import { Icon, Text, TextButton, Touchable } from '@/shared/ui';
 
 import { useActiveSessions } from '../model/sessionQueries';
 import { useSessionStatus } from '../model/useSessionStatus';
@@ -19,11 +19,11 @@ function SessionBar({ session }: { session: MobilitySession }): ReactElement {
   const fillColor = getLineFill(session.service);
   const textColor = getReadableTextColor(fillColor);
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      feedback="scale"
       aria-label={joinSpoken([spokenTitle, subtitle])}
       onPress={() => navigation.navigate('MobilitySession', { sessionId: session.id })}
-      className="min-h-14 flex-row items-center gap-3 rounded-card px-4 py-2 active:opacity-70"
+      className="min-h-14 flex-row items-center gap-3 rounded-card px-4 py-2"
       style={{ backgroundColor: fillColor }}
     >
       <Icon name={getModeIcon(session.service)} size={24} customColor={textColor} />
@@ -31,12 +31,12 @@ function SessionBar({ session }: { session: MobilitySession }): ReactElement {
         <Text weight="bold" customColor={textColor}>
           {title}
         </Text>
-        <Text variant="caption" customColor={textColor} numberOfLines={1}>
+        <Text variant="caption" customColor={textColor}>
           {subtitle}
         </Text>
       </View>
       <Icon name="chevron-right" customColor={textColor} />
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -3,22 +3,27 @@ import { View } from 'react-native';
 
 import { getModeColor } from '@/entities/line/@x/mobility-session';
 import type { MobilitySession } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { ceilToMinute, useFormatters, useStartOfToday, type Instant } from '@/shared/lib';
 import { Text, useTheme } from '@/shared/ui';
 
+type Ride = Pick<MobilitySession, 'service' | 'from' | 'to' | 'startAt' | 'endAt'>;
+
 interface StopRowProps {
-  time: string | null;
+  ride: Ride;
+  time: Instant | null;
   label: string;
-  color: string;
   rail: 'above' | 'below' | 'none';
 }
 
-function StopRow({ time, label, color, rail }: StopRowProps): ReactElement {
+function StopRow({ ride, time, label, rail }: StopRowProps): ReactElement {
+  const { formatDay, formatTime, getDayOffset } = useFormatters();
+  const today = useStartOfToday();
+  const color = useTheme().colors[getModeColor(ride.service)];
   const railStyle = { backgroundColor: color };
   return (
     <View accessible className="flex-row items-center gap-3">
       <Text weight="semibold" isTabular className="min-w-11">
-        {time}
+        {time !== null && formatTime(time)}
       </Text>
       <View className="items-center self-stretch">
         <View className="w-[3px] flex-1" style={rail === 'above' && railStyle} />
@@ -28,37 +33,32 @@ function StopRow({ time, label, color, rail }: StopRowProps): ReactElement {
         />
         <View className="w-[3px] flex-1" style={rail === 'below' && railStyle} />
       </View>
-      <Text className="flex-1 py-1">{label}</Text>
+      <View className="flex-1 py-1">
+        <Text>{label}</Text>
+        {time !== null && getDayOffset(time, ride.startAt) !== 0 && (
+          <Text variant="caption" color="text-secondary">
+            {formatDay(time, today)}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
 interface RideStopsProps {
-  ride: Pick<MobilitySession, 'service' | 'from' | 'to' | 'startAt' | 'endAt'>;
+  ride: Ride;
+  /** The end of a completed ride is not rounded up, which could put it in the future. */
+  isCompleted?: boolean;
 }
 
 /** The start and the end of a ride, with their times. */
-export function RideStops({
-  ride: { service, from, to, startAt, endAt },
-}: RideStopsProps): ReactElement {
-  const { formatArrivalTime, formatTime } = useFormatters();
-  const color = useTheme().colors[getModeColor(service)];
+export function RideStops({ ride, isCompleted = false }: RideStopsProps): ReactElement {
+  const { from, to, startAt, endAt } = ride;
+  const arrivalTime = endAt && !isCompleted ? ceilToMinute(endAt) : endAt;
   return (
     <View>
-      <StopRow
-        rail={to ? 'below' : 'none'}
-        time={formatTime(startAt)}
-        label={from.label}
-        color={color}
-      />
-      {to && (
-        <StopRow
-          rail="above"
-          time={endAt && formatArrivalTime(endAt)}
-          label={to.label}
-          color={color}
-        />
-      )}
+      <StopRow ride={ride} rail={to ? 'below' : 'none'} time={startAt} label={from.label} />
+      {to && <StopRow ride={ride} rail="above" time={arrivalTime} label={to.label} />}
     </View>
   );
 }

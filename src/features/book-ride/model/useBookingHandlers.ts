@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { cacheSession } from '@/entities/mobility-session';
+import { BOOKING_ROUTE_NAMES, cacheSession } from '@/entities/mobility-session';
 import type { ApiError, MobilitySession } from '@/shared/api';
 import { useAppNavigation } from '@/shared/navigation';
 
@@ -18,6 +18,8 @@ export function useBookingHandlers(onOfferOutdated?: (error: ApiError) => void):
   return {
     async onSuccess(session) {
       await cacheSession(queryClient, session);
+      // `replace` acts on the top screen, which can be one that the booking screen has opened.
+      navigation.popTo(BOOKING_ROUTE_NAMES[session.service]);
       navigation.replace('MobilitySession', { sessionId: session.id });
     },
     onError(error) {

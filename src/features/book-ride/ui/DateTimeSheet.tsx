@@ -1,4 +1,4 @@
-import { startOfMinute } from 'date-fns';
+import { max, startOfMinute } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +25,7 @@ export function DateTimeSheet({
   const { DateTimePicker } = useDeviceServices();
   const { timeZone } = useFormatters();
   const [minimumDate] = useState(() => startOfMinute(getNow()));
-  const [value, setValue] = useState(initialValue < minimumDate ? minimumDate : initialValue);
+  const [value, setValue] = useState(max([initialValue, minimumDate]));
 
   function applyValue(): void {
     onApply(startOfMinute(value));

@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
-import type { Offer } from '@/shared/api';
+import { RefreshErrorNotice, ResponseStatus } from '@/entities/live-data';
+import { useIsOffline, type Offer } from '@/shared/api';
 import { EmptyState, ErrorState, ListSkeleton, SectionHeader } from '@/shared/ui';
 
 interface OfferResultsProps {
@@ -17,12 +18,18 @@ export function OfferResults({
   emptyState,
   renderOffers,
 }: OfferResultsProps): ReactElement {
-  const { data: offers, error, refetch } = query;
-  if (error && !offers) return <ErrorState error={error} onRetry={() => void refetch()} />;
+  const { data: offers, dataUpdatedAt, error, isFetching } = query;
+  const isOffline = useIsOffline();
+  const refetchOffers = (): void => void query.refetch();
+
+  if (error && !offers)
+    return <ErrorState error={error} isRetrying={isFetching} onRetry={refetchOffers} />;
   if (offers?.length === 0) return <EmptyState {...emptyState} />;
   return (
     <>
       <SectionHeader title={title} />
+      {offers && isOffline && <ResponseStatus dataUpdatedAt={dataUpdatedAt} />}
+      <RefreshErrorNotice error={error} hasData onRetry={refetchOffers} />
       {offers ? renderOffers(offers) : <ListSkeleton rowCount={3} />}
     </>
   );

@@ -1,7 +1,6 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { getModeColor } from '@/entities/line';
 import { StationSheet } from '@/entities/vehicle-station';
@@ -14,13 +13,38 @@ import {
   IconCircle,
   ListRow,
   ListSkeleton,
+  Text,
   TextButton,
+  useIsLargeText,
 } from '@/shared/ui';
 
 import type { StationChoice } from '../model/useStationChoice';
 
-/** Above this scale, a station's name would break mid-word beside the button. */
-const MAX_ROW_FONT_SCALE = 1.4;
+function StationCaption({
+  choice: { service, station, position },
+}: {
+  choice: StationChoice;
+}): ReactElement | null {
+  const { t } = useTranslation('mobility');
+  const { formatDistance, formatSpokenDistance } = useFormatters();
+
+  function getCaption(formatMeters: (distanceMeters: number) => string): string {
+    const distance = position && station && formatMeters(getDistanceMeters(position, station));
+    return upperFirst(
+      joinDetails([
+        distance && t('station.distance', { distance }),
+        service === 'car' && t('car.roundTrip'),
+      ]),
+    );
+  }
+
+  const caption = getCaption(formatDistance);
+  return caption ? (
+    <Text variant="caption" color="text-secondary" aria-label={getCaption(formatSpokenDistance)}>
+      {caption}
+    </Text>
+  ) : null;
+}
 
 interface StationFieldProps {
   choice: StationChoice;
@@ -29,8 +53,7 @@ interface StationFieldProps {
 
 export function StationField({ choice, onChange }: StationFieldProps): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
-  const { formatDistance } = useFormatters();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isStacked = useIsLargeText();
   const { service, station, query, position } = choice;
 
   if (!station) {
@@ -46,9 +69,6 @@ export function StationField({ choice, onChange }: StationFieldProps): ReactElem
     );
   }
 
-  const distance =
-    position &&
-    t('station.distance', { distance: formatDistance(getDistanceMeters(position, station)) });
   const changeButton = (
     <TextButton
       label={t('station.change')}
@@ -61,7 +81,7 @@ export function StationField({ choice, onChange }: StationFieldProps): ReactElem
       <ListRow
         leading={<IconCircle name="map-marker" color={getModeColor(service)} />}
         title={station.name}
-        subtitle={upperFirst(joinDetails([distance, service === 'car' && t('car.roundTrip')]))}
+        subtitle={<StationCaption choice={choice} />}
         trailing={!isStacked && changeButton}
       />
       {isStacked && changeButton}

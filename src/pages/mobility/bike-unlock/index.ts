@@ -1,1 +1,2 @@
+export { BikeCheckoutPage } from './ui/BikeCheckoutPage';
 export { BikeUnlockPage } from './ui/BikeUnlockPage';

@@ -1,4 +1,4 @@
-import type { JourneyLocation } from '../../api/generated/endpoints.schemas';
+import type { JourneyLocation, Offer } from '../../api/generated/endpoints.schemas';
 
 export interface VehicleStation {
   id: string;
@@ -17,6 +17,7 @@ interface RideRequest {
 export type MobilityRoutes = {
   /** `station` defaults to the nearest one. */
   BikeUnlock: { station?: VehicleStation } | undefined;
+  BikeCheckout: { offer: Offer };
   CarBooking: { station?: VehicleStation; startAt?: string; endAt?: string } | undefined;
   TaxiOrder: RideRequest | undefined;
   CarpoolBooking: (RideRequest & { offerId?: string }) | undefined;

@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { fetchOffers, findSelectedOffer } from '@/features/book-ride';
 import { getErrorMessage, type Offer } from '@/shared/api';
 import { triggerHaptic } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
 
 type BikeIdentifier = { bikeNumber: string } | { dockCode: string };
 
@@ -15,7 +17,9 @@ interface BikeLookup {
   clearError: () => void;
 }
 
-export function useBikeLookup(notFoundMessage: string, onFind: (offer: Offer) => void): BikeLookup {
+/** Finds a bike by its number or its dock, and opens its checkout. */
+export function useBikeLookup(notFoundMessage: string): BikeLookup {
+  const navigation = useAppNavigation();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { mutate, isPending } = useMutation({
     mutationFn: async (identifier: BikeIdentifier) =>
@@ -27,10 +31,15 @@ export function useBikeLookup(notFoundMessage: string, onFind: (offer: Offer) =>
     setErrorMessage(message);
   }
 
+  function openCheckout(offer: Offer): void {
+    Keyboard.dismiss();
+    navigation.navigate('BikeCheckout', { offer });
+  }
+
   function findBike(identifier: BikeIdentifier): void {
     setErrorMessage(null);
     mutate(identifier, {
-      onSuccess: (offer) => (offer ? onFind(offer) : showError(notFoundMessage)),
+      onSuccess: (offer) => (offer ? openCheckout(offer) : showError(notFoundMessage)),
       onError: (error) => showError(getErrorMessage(error)),
     });
   }

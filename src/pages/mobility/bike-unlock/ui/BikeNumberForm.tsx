@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Offer } from '@/shared/api';
 import { Button, Card, TextField } from '@/shared/ui';
 
 import { useBikeLookup } from '../model/useBikeLookup';
@@ -11,12 +10,11 @@ const MAX_NUMBER_LENGTH = 40;
 interface BikeNumberFormProps {
   text: string;
   onChangeText: (text: string) => void;
-  onFind: (offer: Offer) => void;
 }
 
-export function BikeNumberForm({ text, onChangeText, onFind }: BikeNumberFormProps): ReactElement {
+export function BikeNumberForm({ text, onChangeText }: BikeNumberFormProps): ReactElement {
   const { t } = useTranslation('mobility');
-  const lookup = useBikeLookup(t('bike.number.notFound'), onFind);
+  const lookup = useBikeLookup(t('bike.number.notFound'));
 
   function submitNumber(): void {
     const bikeNumber = text.replace(/\s/g, '');

@@ -6,36 +6,32 @@ import { useVehicleText } from '@/entities/mobility-session';
 import { OfferResults, useOffers } from '@/features/book-ride';
 import type { Offer } from '@/shared/api';
 import { joinDetails, joinSpoken } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
 import { ListCard, ListRow } from '@/shared/ui';
 
 interface StationBikesProps {
   stationId: string;
-  onSelect: (offer: Offer) => void;
   onChangeStation: () => void;
 }
 
-export function StationBikes({
-  stationId,
-  onSelect,
-  onChangeStation,
-}: StationBikesProps): ReactElement {
+export function StationBikes({ stationId, onChangeStation }: StationBikesProps): ReactElement {
   const { t } = useTranslation('mobility');
+  const navigation = useAppNavigation();
   const { getVehicleName, listVehicleFeatures } = useVehicleText();
   const query = useOffers({ service: 'bike', stationId });
 
   function renderBike(offer: Offer): ReactElement {
     const name = getVehicleName(offer);
-    const features = listVehicleFeatures(offer);
     return (
       <ListRow
         key={offer.id}
         leading={<ModeCircle mode="bike" />}
         title={name}
-        subtitle={joinDetails(features)}
-        aria-label={joinSpoken([name, ...features])}
+        subtitle={joinDetails(listVehicleFeatures(offer))}
+        aria-label={joinSpoken([name, ...listVehicleFeatures(offer, 'spoken')])}
         hasChevron
         isDisabled={!offer.isAvailable}
-        onPress={() => onSelect(offer)}
+        onPress={() => navigation.navigate('BikeCheckout', { offer })}
       />
     );
   }

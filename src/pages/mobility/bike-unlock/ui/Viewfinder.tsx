@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useIsScreenActive } from '@/shared/clock';
 import { useDeviceServices, type ScannerViewProps } from '@/shared/device';
 import { addAlpha } from '@/shared/lib';
-import { IconButton, Text } from '@/shared/ui';
+import { IconButton, Text, useLiveRegion } from '@/shared/ui';
 
 // The camera image is not themed, so the overlay is light on dark in both colour schemes.
 const colors = tokens.colors.dark;
@@ -25,6 +25,7 @@ export function Viewfinder({ hint, notice, ...scannerProps }: ViewfinderProps): 
   const { ScannerView } = useDeviceServices().scanner;
   const isScreenActive = useIsScreenActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const liveRegionProps = useLiveRegion(notice ? '' : hint);
 
   return (
     <View
@@ -33,11 +34,12 @@ export function Viewfinder({ hint, notice, ...scannerProps }: ViewfinderProps): 
     >
       {isScreenActive && <ScannerView {...scannerProps} isTorchOn={isTorchOn} />}
       <View
+        aria-hidden={Boolean(notice)}
         className="rounded-sheet px-4 py-2"
         style={{ backgroundColor: addAlpha(colors.background, 0.7), opacity: notice ? 0 : 1 }}
       >
         <Text
-          aria-live="polite"
+          {...liveRegionProps}
           weight="semibold"
           customColor={colors.text}
           className="text-center"

@@ -19,22 +19,21 @@ interface BookingFooterProps {
 export function BookingFooter({ checkout, offer, periodError }: BookingFooterProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { limits } = useRegion();
-  const { formatDuration, formatMoney } = useFormatters();
+  const { formatDuration, formatMoney, formatSpokenDuration } = useFormatters();
   const { getVehicleName } = useVehicleText();
   // The dialog hides the price, so it books the offer that was shown when it opened.
   const [confirmedOffer, setConfirmedOffer] = useState<Offer>();
 
-  function getSummary({ startAt, endAt, perKmCents, priceCents }: Offer): {
-    label: string;
-    value: string;
-  } {
-    const estimate = t('car.estimate', {
-      duration: formatDuration(differenceInMinutes(endAt ?? startAt, startAt)),
-    });
-    const label = perKmCents
-      ? t('price.perKm', { price: estimate, rate: formatMoney(perKmCents) })
+  function getEstimateLabel(
+    { startAt, endAt, perKmCents }: Offer,
+    form: 'written' | 'spoken',
+  ): string {
+    const formatMinutes = form === 'spoken' ? formatSpokenDuration : formatDuration;
+    const duration = formatMinutes(differenceInMinutes(endAt ?? startAt, startAt));
+    const estimate = t('car.estimate', { duration });
+    return perKmCents
+      ? t(`price.perKm.${form}`, { price: estimate, rate: formatMoney(perKmCents) })
       : estimate;
-    return { label, value: formatMoney(priceCents) };
   }
 
   function submitBooking(): void {
@@ -46,8 +45,13 @@ export function BookingFooter({ checkout, offer, periodError }: BookingFooterPro
     );
   }
 
+  const summary = offer && {
+    label: getEstimateLabel(offer, 'written'),
+    spokenLabel: getEstimateLabel(offer, 'spoken'),
+    value: formatMoney(offer.priceCents),
+  };
   return (
-    <ActionBar summary={offer && getSummary(offer)}>
+    <ActionBar summary={summary}>
       {periodError && !checkout.isBusy ? (
         <Button
           label={t('car.confirm')}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { mockApi, mockApiProblem, renderApp, setNetworkConnected } from '@test';
+import { mockApi, mockApiProblem, renderApp, setNetworkConnected, testRegion } from '@test';
 import {
   buildCarStation,
   buildOffer,
@@ -65,10 +65,11 @@ it('books the chosen car after the licence declaration', async () => {
   expect(requests).toMatchObject([{ body: { offerToken: 'token-2', hasDrivingLicence: true } }]);
 });
 
-it('rejects a start in 10 minutes', async () => {
+// Android's time dialog ignores `minimumDate`, so it can also return a time in the past.
+it.each(['08:51', '07:00'])('rejects a start at %s', async (time) => {
   const { user } = await renderPage();
 
-  await pickTime(user, /^Start,/, '08:51');
+  await pickTime(user, /^Start,/, time);
   await user.press(await findConfirmButton());
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Start at least 15 min from now/);
@@ -93,6 +94,42 @@ it('searches again at another station', async () => {
   await user.press(screen.getByRole('radio', { name: /^Beaujoire/ }));
 
   expect(await screen.findByText('No cars at this station')).toBeOnTheScreen();
+});
+
+it('selects no other car when the chosen one is booked at the new times', async () => {
+  const { user } = await renderPage();
+  await user.press(await screen.findByRole('radio', { name: /^Peugeot 308/ }));
+  mockApi('findOffers', { offers: [offers[0], { ...offers[1], isAvailable: false }] });
+
+  await pickTime(user, /^End,/, '18:00');
+
+  expect(await screen.findByText('The car you chose isn’t free at these times')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
+});
+
+it('lists the cars of the station whose card in Nearby opened it', async () => {
+  const station = buildCarStation({ id: '2', name: 'Bouffay', lat: testRegion.center.lat + 0.003 });
+  mockApi('getNearby', ({ query }) => ({
+    places: query.kinds.includes('car_station') ? [buildCarStation(), station] : [],
+    availableKinds: ['car_station'],
+  }));
+  const { requests } = mockApi('findOffers', { offers });
+  const { user } = await renderApp({ route: { name: 'Nearby' } });
+
+  await user.press(await screen.findByText('Bouffay'));
+  await user.press(await screen.findByRole('button', { name: 'Book car' }));
+
+  expect(await screen.findByText('Renault Zoe')).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ body: { stationId: '2' } }]);
+});
+
+it('shows the age of the offers while offline', async () => {
+  await renderPage();
+  await findConfirmButton();
+
+  setNetworkConnected(false);
+
+  expect(await screen.findByText(/last updated 08:41/i)).toBeOnTheScreen();
 });
 
 it('offers a retry after a partner error', async () => {

@@ -14,7 +14,7 @@ import { PaymentChoice, useCheckout } from '@/features/checkout';
 import { useRegion, type Offer } from '@/shared/api';
 import { getNow, useClockValue } from '@/shared/clock';
 import type { ScreenProps } from '@/shared/navigation';
-import { NavigationHeader, Screen } from '@/shared/ui';
+import { NavigationHeader, Notice, Screen } from '@/shared/ui';
 
 import { clampDuration, findPeriodError, getInitialPeriod } from '../model/bookingPeriod';
 import { BookingFooter } from './BookingFooter';
@@ -46,6 +46,7 @@ export function CarBookingPage({
       : null,
   );
   const selectedOffer = findSelectedOffer(query.data, selectedId);
+  const isSelectionUnavailable = query.isSuccess && selectedId !== undefined && !selectedOffer;
 
   function renderCar(offer: Offer): ReactElement {
     return (
@@ -62,9 +63,13 @@ export function CarBookingPage({
     <Screen
       header={<NavigationHeader title={t('car.title')} />}
       footer={<BookingFooter checkout={checkout} offer={selectedOffer} periodError={periodError} />}
+      onRefresh={async () => station && query.refetch()}
     >
       <StationField choice={stationChoice} onChange={() => setSelectedId(undefined)} />
       <PeriodFields period={period} error={periodError} onChange={setPeriod} />
+      {isSelectionUnavailable && !checkout.isBusy && (
+        <Notice tone="warning" title={t('car.unavailable')} />
+      )}
       {station && (
         <OfferResults
           title={t('car.choose')}

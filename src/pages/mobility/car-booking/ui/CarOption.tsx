@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRideTimeText, useVehicleText } from '@/entities/mobility-session';
 import type { Offer } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
-import { Card, IconCircle, ListRow, Text } from '@/shared/ui';
+import { Card, IconCircle, ListRow, Text, useIsLargeText } from '@/shared/ui';
 
 interface CarOptionProps {
   offer: Offer;
@@ -17,6 +17,7 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
   const { formatMoney } = useFormatters();
   const { formatShortDateTime } = useRideTimeText();
   const { getVehicleName, listVehicleFeatures } = useVehicleText();
+  const isLargeText = useIsLargeText();
   const { isAvailable, bookedUntil, startAt, vehicle } = offer;
   const name = getVehicleName(offer);
   const bookedText = bookedUntil
@@ -24,12 +25,13 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
     : t('car.booked');
   const details = isAvailable ? listVehicleFeatures(offer) : [bookedText];
   const price = formatMoney(offer.priceCents);
+  const spokenDetails = isAvailable ? [...listVehicleFeatures(offer, 'spoken'), price] : details;
 
   return (
     <Card
       isPadded={false}
       isSelected={isSelected}
-      aria-label={joinSpoken([name, ...details, isAvailable && price])}
+      aria-label={joinSpoken([name, ...spokenDetails])}
       onPress={isAvailable ? onSelect : undefined}
       className="py-1"
     >
@@ -41,11 +43,12 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
             size={44}
           />
         }
-        title={name}
+        title={joinDetails([name, isAvailable && isLargeText && price])}
         subtitle={joinDetails(details)}
         isDisabled={!isAvailable}
         trailing={
-          isAvailable && (
+          isAvailable &&
+          !isLargeText && (
             <Text variant="heading" isTabular>
               {price}
             </Text>

@@ -31,14 +31,14 @@ export function PeriodFields({ period, error, onChange }: PeriodFieldsProps): Re
 
   return (
     <View className="-mb-2">
-      <View className="flex-row gap-2.5">
+      <View className="flex-row gap-2">
         {FIELDS.map((field) => (
           <Card
             key={field}
             isPadded={false}
             aria-label={joinSpoken([t(`car.${field}`), formatInlineDateTime(period[field])])}
             onPress={() => setEditedField(field)}
-            className={`flex-1 justify-between border-2 px-3.5 py-3 ${error?.field === field ? 'border-danger' : 'border-surface'}`}
+            className={`flex-1 justify-between border-2 py-3 pl-3 ${error?.field === field ? 'border-danger' : 'border-surface'}`}
           >
             <Text variant="caption" color="text-secondary">
               {joinDetails([t(`car.${field}`), formatInlineDay(period[field])])}
@@ -67,7 +67,7 @@ export function PeriodFields({ period, error, onChange }: PeriodFieldsProps): Re
       </View>
       {editedField && (
         <DateTimeSheet
-          title={t(`car.${editedField}`)}
+          title={t(`car.pickerTitle.${editedField}`)}
           initialValue={period[editedField]}
           onApply={applyTime}
           onClose={() => setEditedField(null)}

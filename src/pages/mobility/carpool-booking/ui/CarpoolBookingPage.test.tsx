@@ -30,7 +30,8 @@ beforeEach(() => {
 it('lists each ride with its departure, meeting point, seats and price', async () => {
   await renderPage();
 
-  const name = 'Leaves today 09:10, Meet at 61 quai de la Fosse, Léa, 2 seats left, €3.00';
+  const name =
+    'Leaves today 09:10, Meet at 61 quai de la Fosse, 10 metres away, Arriving at 09:30, Léa, 2 seats left, €3.00';
   expect(await screen.findByRole('radio', { name })).toBeChecked();
 });
 
@@ -67,6 +68,17 @@ it('selects no other ride when the last seat has been taken', async () => {
 
   expect(await screen.findByText('Full')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Book this ride' })).toBeDisabled();
+});
+
+it('says when the chosen ride has too few seats', async () => {
+  mockApi('findOffers', ({ body: { seatCount } }) => ({
+    offers: [{ ...firstRide, seatCount, freeSeats: 1, isAvailable: seatCount === 1 }],
+  }));
+  const { user } = await renderPage(firstRide.id);
+
+  await user.press(await screen.findByRole('button', { name: 'Increase Seats' }));
+
+  expect(await screen.findByText('That ride doesn’t have enough seats')).toBeOnTheScreen();
 });
 
 it('says when no ride is offered', async () => {

@@ -14,7 +14,15 @@ import { PaymentChoice, useCheckout } from '@/features/checkout';
 import { EndpointFields, useEndpointForm } from '@/features/search-journeys';
 import { useRegion } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Card, EmptyState, NavigationHeader, Notice, Screen, Stepper } from '@/shared/ui';
+import {
+  Card,
+  EmptyState,
+  NavigationHeader,
+  Notice,
+  Screen,
+  Stepper,
+  useIsLargeText,
+} from '@/shared/ui';
 
 import { BookingFooter } from './BookingFooter';
 import { DepartureChip } from './DepartureChip';
@@ -26,6 +34,7 @@ export function CarpoolBookingPage({
 }: ScreenProps<'CarpoolBooking'>): ReactElement {
   const { t } = useTranslation('mobility');
   const { maxCarpoolSeatCount } = useRegion().limits;
+  const isLargeText = useIsLargeText();
   const checkout = useCheckout('createSession', useBookingHandlers());
   const form = useEndpointForm({ from: params.from, to: params.to });
   const { from, to } = useRideLocations(form);
@@ -39,19 +48,23 @@ export function CarpoolBookingPage({
   const route = from && to && !form.hasSameEndpoints ? { from, to } : null;
   const query = useOffers(route && { ...route, service: 'carpool', startAt, seatCount });
   const selectedOffer = findSelectedOffer(query.data, selectedId);
-  const isSelectionGone = query.data !== undefined && selectedId !== undefined && !selectedOffer;
+  const isSelectionUnavailable = query.isSuccess && selectedId !== undefined && !selectedOffer;
+  const hasTooFewSeats = query.data?.some(({ id, freeSeats }) => id === selectedId && freeSeats);
+  // Unlike `route`, this is already true while the device is finding its position.
+  const hasEndpoints = form.from !== null && form.to !== null && !form.hasSameEndpoints;
+  const hasFooter = hasEndpoints && query.data?.length !== 0;
 
   return (
     <Screen
       header={<NavigationHeader title={t('carpool.title')} />}
-      footer={route && <BookingFooter checkout={checkout} offer={selectedOffer} />}
+      footer={hasFooter && <BookingFooter checkout={checkout} offer={selectedOffer} />}
       onRefresh={async () => route && query.refetch()}
     >
       <Card className="gap-2.5">
         <EndpointFields form={form} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
           <DepartureChip departAt={startAt} onChange={setStartAt} />
-          <View className="min-w-[190px]">
+          <View className={isLargeText ? 'w-full' : 'min-w-[190px]'}>
             <Stepper
               label={t('carpool.seats')}
               value={seatCount}
@@ -72,8 +85,13 @@ export function CarpoolBookingPage({
           action={{ label: t('taxi.chooseTo'), onPress: () => form.pickEndpoint('to') }}
         />
       )}
-      {isSelectionGone && !checkout.isBusy && <Notice tone="warning" title={t('carpool.gone')} />}
-      {route && (
+      {isSelectionUnavailable && !checkout.isBusy && (
+        <Notice
+          tone="warning"
+          title={t(hasTooFewSeats ? 'carpool.tooFewSeats' : 'carpool.unavailable')}
+        />
+      )}
+      {hasEndpoints && (
         <OfferResults
           title={t('carpool.choose')}
           query={query}
@@ -93,11 +111,12 @@ export function CarpoolBookingPage({
             },
           }}
           renderOffers={(offers) =>
+            from &&
             offers.map((offer) => (
               <RideOption
                 key={offer.id}
                 offer={offer}
-                origin={route.from}
+                origin={from}
                 isSelected={offer === selectedOffer}
                 onSelect={() => setSelection({ searchKey, offerId: offer.id })}
               />

@@ -18,21 +18,25 @@ interface RideOptionProps {
 
 export function RideOption({ offer, origin, isSelected, onSelect }: RideOptionProps): ReactElement {
   const { t } = useTranslation('mobility');
-  const { formatDay, formatDistance, formatMoney } = useFormatters();
+  const { formatArrivalTime, formatDay, formatDistance, formatMoney, formatSpokenDistance } =
+    useFormatters();
   const { formatInlineDateTime } = useRideTimeText();
   const { getVehicleName } = useVehicleText();
   const today = useStartOfToday();
-  const { isAvailable, freeSeats, from, startAt } = offer;
+  const { isAvailable, freeSeats, from, startAt, endAt } = offer;
   const driverName = offer.vehicle?.driverName;
   const price = formatMoney(offer.priceCents);
   const seats =
     freeSeats === 0
       ? t('carpool.full')
       : t('carpool.seatsLeft', { count: freeSeats ?? offer.seatCount });
-  const distance = formatDistance(getDistanceMeters(origin, from));
+  const distanceMeters = getDistanceMeters(origin, from);
+  const distance = formatDistance(distanceMeters);
   const spokenLabel = joinSpoken([
     t('carpool.leaves', { time: formatInlineDateTime(startAt) }),
     t('carpool.meetAt', { address: from.label }),
+    t('station.distance', { distance: formatSpokenDistance(distanceMeters) }),
+    endAt && t('session.arriveAt', { time: formatArrivalTime(endAt) }),
     driverName,
     seats,
     price,

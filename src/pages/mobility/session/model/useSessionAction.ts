@@ -13,19 +13,23 @@ type SessionAction<Input> = UseMutationResult<MobilitySession, ApiError, Input> 
   isDisabled: boolean;
 };
 
+export function useCanChangeSession(): boolean {
+  const isOffline = useIsOffline();
+  return useIsSignedIn() && !isOffline;
+}
+
 /** A failed action may still have reached the partner, so the session is read again after it. */
 export function useSessionAction<Input = void>(
   sessionId: string,
   sendAction: (input: Input) => Promise<MobilitySession>,
 ): SessionAction<Input> {
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
-  const isSignedIn = useIsSignedIn();
+  const canChangeSession = useCanChangeSession();
   const mutation = useMutation<MobilitySession, ApiError, Input>({
     mutationFn: sendAction,
     onSuccess: (session) => cacheSession(queryClient, session),
     onError: () =>
       void queryClient.invalidateQueries({ queryKey: getGetSessionQueryKey(sessionId) }),
   });
-  return { ...mutation, isDisabled: isOffline || !isSignedIn };
+  return { ...mutation, isDisabled: !canChangeSession };
 }

@@ -7,7 +7,7 @@ import type { MobilitySession, RunningCost } from '@/shared/api';
 import { useNow } from '@/shared/clock';
 import { formatTimer, useFormatters } from '@/shared/lib';
 
-import { FigureTile } from './sheetParts';
+import { FigureTile } from './FigureTile';
 
 export function BikeMeter({
   session: { startAt, runningCost },
@@ -33,7 +33,7 @@ export function BikeMeter({
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className="flex-row gap-2">
       <FigureTile
         value={formatTimer(durationSeconds)}
         spokenValue={formatSpokenDuration(Math.floor(durationSeconds / 60))}

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +12,9 @@ import { joinDetails, joinSpoken } from '@/shared/lib';
 import { getBounds, type MapPin } from '@/shared/map';
 import { Badge, IconCircle, ListRow, Spinner, Text } from '@/shared/ui';
 
+import type { ActiveRideProps } from './activeRideProps';
 import { BikeMeter } from './BikeMeter';
 import { ReportReturnButton } from './ReportReturnButton';
-import type { ActiveRideProps } from './sheetParts';
 
 const MAX_PIN_COUNT = 60;
 const FRAMED_STATION_COUNT = 3;
@@ -32,14 +33,16 @@ function BikeHeading({ session }: { session: MobilitySession }): ReactElement {
     <View className="flex-row items-center gap-3">
       <IconCircle name="bike" color="mode-bike" size={44} />
       <View className="flex-1">
-        <Text role="heading" variant="heading">
-          {isRiding ? getVehicleName(session) : title}
-        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="heading" className="shrink">
+            {isRiding ? getVehicleName(session) : title}
+          </Text>
+          {isRiding ? <Badge tone="success" label={t('bike.riding')} /> : <Spinner />}
+        </View>
         <Text variant="caption" color="text-secondary">
           {subtitle}
         </Text>
       </View>
-      {isRiding ? <Badge tone="success" label={t('bike.riding')} /> : <Spinner />}
     </View>
   );
 }
@@ -57,6 +60,7 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
   const returnStation =
     stations.find(({ id }) => id === selectedId) ??
     stations.find((station) => getFreeDockCount(station) !== 0);
+  const framedStations = compact([...stations.slice(0, FRAMED_STATION_COUNT), returnStation]);
   const lastUpdatedText = useLastUpdatedText(returnStation?.updatedAt);
 
   function toPin(station: BikeStation): MapPin {
@@ -74,7 +78,7 @@ export function BikeRide({ session, notices }: ActiveRideProps): ReactElement {
   return (
     <RideScreen
       map={{
-        camera: { bounds: getBounds([riderPoint, ...stations.slice(0, FRAMED_STATION_COUNT)]) },
+        camera: { bounds: getBounds([riderPoint, ...framedStations]) },
         pins: stations.slice(0, MAX_PIN_COUNT).map(toPin),
         selectedPinId: selectedId,
         showsCyclePaths: true,

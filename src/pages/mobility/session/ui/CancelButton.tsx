@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { cancelSession, getErrorMessage, type ApiError, type MobilitySession } from '@/shared/api';
@@ -9,13 +9,11 @@ import { useSessionAction } from '../model/useSessionAction';
 
 const FEE_CHANGED_CODE = 'cancellation_fee_changed';
 
-export function CancelButton({
-  session,
-  className,
-}: {
+interface CancelButtonProps extends Pick<ComponentProps<typeof Button>, 'className' | 'size'> {
   session: MobilitySession;
-  className?: string;
-}): ReactElement | null {
+}
+
+export function CancelButton({ session, ...buttonProps }: CancelButtonProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatMoney } = useFormatters();
   const cancellation = useSessionAction(session.id, (acceptedFeeCents: number) =>
@@ -24,7 +22,6 @@ export function CancelButton({
   const [isOpen, setIsOpen] = useState(false);
   // Polling never changes the dialog's fee, or a press could accept one that was not read.
   const [shownFee, setShownFee] = useState({ amountCents: 0, hasChanged: false });
-  if (!session.actions.includes('cancel')) return null;
 
   const { cancellationFeeCents } = session;
   const { error } = cancellation;
@@ -52,6 +49,7 @@ export function CancelButton({
   return (
     <>
       <Button
+        {...buttonProps}
         variant="secondary"
         label={
           cancellationFeeCents > 0
@@ -60,7 +58,6 @@ export function CancelButton({
         }
         isDisabled={cancellation.isDisabled}
         onPress={openDialog}
-        className={className}
       />
       <ConfirmDialog
         isOpen={isOpen}

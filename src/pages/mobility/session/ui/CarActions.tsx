@@ -1,27 +1,24 @@
-import { isBefore } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useRideTimeText } from '@/entities/mobility-session';
-import {
-  getErrorMessage,
-  pickUpCar,
-  returnCar,
-  useIsOffline,
-  type MobilitySession,
-} from '@/shared/api';
-import { useClockValue } from '@/shared/clock';
+import { getErrorMessage, pickUpCar, returnCar, type MobilitySession } from '@/shared/api';
 import { Button, ConfirmDialog, FieldError, showToast } from '@/shared/ui';
 
-import { useSessionAction } from '../model/useSessionAction';
+import { useCanChangeSession, useSessionAction } from '../model/useSessionAction';
 import { CancelButton } from './CancelButton';
 import { ExtensionSheet } from './ExtensionSheet';
 
-function PickUpButton({ session: { id, startAt } }: { session: MobilitySession }): ReactElement {
+interface CarActionsProps {
+  session: MobilitySession;
+  /** The booking has not started yet. */
+  isEarly: boolean;
+}
+
+function PickUpButton({ session: { id, startAt }, isEarly }: CarActionsProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatShortDateTime } = useRideTimeText();
-  const isEarly = useClockValue((now) => isBefore(now, startAt), 1000);
   const pickup = useSessionAction(id, async () => {
     const session = await pickUpCar(id);
     if (session.state === 'in_progress') showToast({ tone: 'success', message: t('car.opened') });
@@ -77,27 +74,30 @@ function ReturnButton({ session: { id, from } }: { session: MobilitySession }): 
   );
 }
 
-export function CarActions({ session }: { session: MobilitySession }): ReactElement {
+export function CarActions({ session, isEarly }: CarActionsProps): ReactElement {
   const { t } = useTranslation('mobility');
-  const isOffline = useIsOffline();
+  const canChangeSession = useCanChangeSession();
   const [isExtending, setIsExtending] = useState(false);
   const { actions } = session;
 
   return (
-    <View className="gap-2.5">
-      {actions.includes('pick_up') && <PickUpButton session={session} />}
+    <View className="gap-2">
+      {actions.includes('pick_up') && <PickUpButton session={session} isEarly={isEarly} />}
       {actions.includes('return') && <ReturnButton session={session} />}
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         {actions.includes('extend') && (
           <Button
             variant="secondary"
             label={t('car.extend.action')}
-            isDisabled={isOffline}
+            size="small"
+            isDisabled={!canChangeSession}
             onPress={() => setIsExtending(true)}
             className="grow"
           />
         )}
-        <CancelButton session={session} className="grow" />
+        {actions.includes('cancel') && (
+          <CancelButton session={session} size="small" className="grow" />
+        )}
       </View>
       {isExtending && <ExtensionSheet session={session} onClose={() => setIsExtending(false)} />}
     </View>

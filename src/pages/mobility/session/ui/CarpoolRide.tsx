@@ -9,19 +9,23 @@ import {
   useRideTimeText,
   useSessionStatus,
 } from '@/entities/mobility-session';
-import { Divider } from '@/shared/ui';
 
+import type { ActiveRideProps } from './activeRideProps';
+import { BookingRows } from './BookingRows';
 import { CancelButton } from './CancelButton';
-import { PriceRow, RideHeading, VehicleRow, type ActiveRideProps } from './sheetParts';
+import { RideHeading } from './RideHeading';
 
 export function CarpoolRide({ session, notices }: ActiveRideProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatInlineDateTime } = useRideTimeText();
   const status = useSessionStatus(session);
-  const { state, from, startAt } = session;
+  const { state, from, startAt, actions } = session;
 
   return (
-    <RideScreen map={getRideMap(session)}>
+    <RideScreen
+      map={getRideMap(session)}
+      footer={actions.includes('cancel') && <CancelButton session={session} />}
+    >
       {state === 'in_progress' ? (
         <RideHeading {...status} />
       ) : (
@@ -35,12 +39,7 @@ export function CarpoolRide({ session, notices }: ActiveRideProps): ReactElement
       <View className="rounded-control bg-surface-muted px-3.5 py-2">
         <RideStops ride={session} />
       </View>
-      <View className="-my-2">
-        <VehicleRow session={session} />
-        <Divider />
-        <PriceRow session={session} />
-      </View>
-      <CancelButton session={session} />
+      <BookingRows session={session} />
     </RideScreen>
   );
 }

@@ -30,7 +30,9 @@ export function ExtensionPrice({
         {t('car.extend.total')}
       </Text>
       {quote ? (
-        <Text variant="heading">{formatPrice(quote)}</Text>
+        <Text variant="heading" aria-label={formatPrice(quote, 'spoken')}>
+          {formatPrice(quote)}
+        </Text>
       ) : (
         <SkeletonGroup>
           <Skeleton className="h-[23px] w-3/5" />

@@ -9,11 +9,13 @@ import {
   getErrorMessage,
   useGetExtensionQuote,
   useRegion,
+  type ApiError,
   type MobilitySession,
 } from '@/shared/api';
 import { getNow } from '@/shared/clock';
 import { useDeviceServices } from '@/shared/device';
 import { useFormatters } from '@/shared/lib';
+import { useAppNavigation } from '@/shared/navigation';
 import { Button, Chip, FieldError, ModalSheet, showToast, Text } from '@/shared/ui';
 
 import { useSessionAction } from '../model/useSessionAction';
@@ -21,6 +23,29 @@ import { ExtensionPrice } from './ExtensionPrice';
 
 const SHORTCUT_DURATIONS_MIN = [30, 60, 120];
 const DEFAULT_DURATION_MIN = 60;
+
+interface DurationChipsProps {
+  earliestEndAt: Date;
+  endAt: Date;
+  onChange: (endAt: Date) => void;
+}
+
+function DurationChips({ earliestEndAt, endAt, onChange }: DurationChipsProps): ReactElement {
+  const { formatDuration, formatSpokenDuration } = useFormatters();
+  return (
+    <View className="flex-row flex-wrap gap-x-2">
+      {SHORTCUT_DURATIONS_MIN.map((durationMin) => (
+        <Chip
+          key={durationMin}
+          label={`+${formatDuration(durationMin)}`}
+          aria-label={`+${formatSpokenDuration(durationMin)}`}
+          isSelected={isEqual(addMinutes(earliestEndAt, durationMin), endAt)}
+          onPress={() => onChange(addMinutes(earliestEndAt, durationMin))}
+        />
+      ))}
+    </View>
+  );
+}
 
 export function ExtensionSheet({
   session,
@@ -30,9 +55,10 @@ export function ExtensionSheet({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('mobility');
+  const navigation = useAppNavigation();
   const { DateTimePicker } = useDeviceServices();
   const { limits } = useRegion();
-  const { formatDuration, formatSpokenDuration, timeZone } = useFormatters();
+  const { timeZone } = useFormatters();
   const { formatInlineDateTime, formatShortDateTime } = useRideTimeText();
   const currentEndAt = session.endAt ?? session.startAt;
   const latestEndAt = addHours(session.startAt, limits.maxCarDurationHours);
@@ -70,12 +96,16 @@ export function ExtensionSheet({
   );
   const quote = inputError ? undefined : quoteQuery.data;
 
+  function handleError({ code }: ApiError): void {
+    if (code === 'payment_required') {
+      onClose();
+      navigation.navigate('PayBalance');
+    } else void quoteQuery.refetch();
+  }
+
   function submitExtension(): void {
     if (!quote) return;
-    extension.mutate(quote.priceCents, {
-      onSuccess: handleSuccess,
-      onError: () => void quoteQuery.refetch(),
-    });
+    extension.mutate(quote.priceCents, { onSuccess: handleSuccess, onError: handleError });
   }
 
   const errorMessage = inputError ?? (extension.error && getErrorMessage(extension.error));
@@ -96,20 +126,7 @@ export function ExtensionSheet({
       <Text color="text-secondary">
         {t('car.extend.currentEnd', { time: formatInlineDateTime(currentEndAt) })}
       </Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {SHORTCUT_DURATIONS_MIN.map((durationMin) => {
-          const shortcutEndAt = addMinutes(earliestEndAt, durationMin);
-          return (
-            <Chip
-              key={durationMin}
-              label={`+${formatDuration(durationMin)}`}
-              aria-label={`+${formatSpokenDuration(durationMin)}`}
-              isSelected={isEqual(shortcutEndAt, endAt)}
-              onPress={() => changeEndAt(shortcutEndAt)}
-            />
-          );
-        })}
-      </View>
+      <DurationChips earliestEndAt={earliestEndAt} endAt={endAt} onChange={changeEndAt} />
       <DateTimePicker
         value={endAt}
         onChange={changeEndAt}

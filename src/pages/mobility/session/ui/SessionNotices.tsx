@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SessionExpiredNotice } from '@/entities/account';
 import { RefreshErrorNotice } from '@/entities/live-data';
-import { useRideTimeText, type SessionQuery } from '@/entities/mobility-session';
+import { hasDriver, useRideTimeText, type SessionQuery } from '@/entities/mobility-session';
 import { useIsOffline } from '@/shared/api';
 import { useIsSignedIn } from '@/shared/auth';
 import { useClockStore } from '@/shared/clock';
@@ -31,8 +31,8 @@ export function SessionNotices({ query }: { query: SessionQuery }): ReactElement
   if (!isSignedIn) return <SessionExpiredNotice />;
   if (error) return <RefreshErrorNotice error={error} hasData onRetry={refetch} />;
 
-  const hasDriver = session?.service === 'taxi' || session?.service === 'carpool';
-  if (!hasDriver || session.state === 'in_progress' || permission !== 'undetermined') return null;
+  const awaitsDriver = session && hasDriver(session.service) && session.state !== 'in_progress';
+  if (!awaitsDriver || permission !== 'undetermined') return null;
   return (
     <Notice
       tone="brand"

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import type { MobilitySession } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
-import { IconCircle, Text, type ColorName, type IconName } from '@/shared/ui';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
+import { IconCircle, Text, useLiveRegion, type ColorName, type IconName } from '@/shared/ui';
 
 function getAppearance({ state, endReason, isUnderReview }: MobilitySession): {
   name: IconName;
@@ -16,8 +17,13 @@ function getAppearance({ state, endReason, isUnderReview }: MobilitySession): {
   return { name: 'alert-outline', color: 'warning' };
 }
 
+interface SessionOutcomeProps {
+  session: MobilitySession;
+  hasDeclinedCharge: boolean;
+}
+
 /** How a session ended and what it costs. */
-export function SessionOutcome({ session }: { session: MobilitySession }): ReactElement {
+export function SessionOutcome({ session, hasDeclinedCharge }: SessionOutcomeProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { formatMoney } = useFormatters();
   const { service, state, endReason, amountCents, isUnderReview, paymentMethodId } = session;
@@ -32,29 +38,37 @@ export function SessionOutcome({ session }: { session: MobilitySession }): React
   }
 
   function getBillingText(): string {
-    if (isUnderReview) return t('summary.underReviewHint');
+    if (isUnderReview)
+      return t(service === 'bike' ? 'summary.meterStopped' : 'summary.underReviewHint');
     if (amountCents === null) return t('summary.pricePendingHint');
     if (amountCents === 0) return t('summary.noCharge');
     return joinDetails([
       state === 'cancelled' && t('summary.fee'),
-      t(paymentMethodId ? 'price.billedToCard' : 'price.onStatement'),
+      !hasDeclinedCharge && t(paymentMethodId ? 'price.billedToCard' : 'price.onStatement'),
     ]);
   }
 
+  const amount = amountCents ? formatMoney(amountCents) : null;
+  const billingText = getBillingText();
+  const liveRegionProps = useLiveRegion(joinSpoken([getTitle(), amount, billingText]));
   return (
-    <View className="items-center gap-1 px-4 pb-4 pt-2">
-      <IconCircle {...getAppearance(session)} size={72} />
+    <View {...liveRegionProps} className="items-center gap-1 px-4 pb-3">
+      <Animated.View entering={ZoomIn}>
+        <IconCircle {...getAppearance(session)} size={72} />
+      </Animated.View>
       <Text role="heading" variant="title" className="mt-3 text-center">
         {getTitle()}
       </Text>
-      {amountCents ? (
+      {amount ? (
         <Text variant="hero" isTabular>
-          {formatMoney(amountCents)}
+          {amount}
         </Text>
       ) : null}
-      <Text color="text-secondary" aria-live="polite" className="text-center">
-        {getBillingText()}
-      </Text>
+      {billingText ? (
+        <Text color="text-secondary" className="text-center">
+          {billingText}
+        </Text>
+      ) : null}
     </View>
   );
 }

@@ -17,6 +17,7 @@ import {
   SESSION_ID,
   toUtcString,
 } from '@test/mobilityBuilders';
+import { mockBilling } from '@test/walletBuilders';
 
 const route = { name: 'MobilitySession', params: { sessionId: SESSION_ID } };
 const completed = { state: 'completed', actions: [], endAt: toUtcString('08:42') };
@@ -27,6 +28,7 @@ const cancelled = {
   amountCents: 0,
 };
 const quote = { priceCents: 1800, isEstimate: true, perKmCents: 39 };
+const blockedSummary = { isBlocked: true, balanceCents: 200 };
 const carInUse = buildSession('car', { state: 'in_progress', actions: ['return', 'extend'] });
 
 async function renderSession(session) {
@@ -49,6 +51,18 @@ describe('bike', () => {
     expect(await screen.findByText('Duchesse Anne · 11 docks')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ride time, 13 minutes')).toBeOnTheScreen();
     expect(screen.getByLabelText('Until 30 minutes, €1.00')).toBeOnTheScreen();
+  });
+
+  it('keeps the chosen station in view', async () => {
+    const places = [1, 2, 3, 4].map((index) =>
+      buildBikeStation({ id: String(index), name: `Station ${index}`, lat: 47.22 + index / 100 }),
+    );
+    mockApi('getNearby', { places, availableKinds: ['bike_station'] });
+    const { device, pressButton } = await renderSession(buildSession('bike'));
+
+    await pressButton(/^Station 4/);
+
+    expect(device.mapHost.getState().camera.bounds.north).toBe(places[3].lat);
   });
 
   it('shows an outdated cost as a lower bound', async () => {
@@ -92,6 +106,15 @@ describe('car', () => {
     expect(await screen.findByRole('heading', { name: 'Return by 12:00' })).toBeOnTheScreen();
   });
 
+  it.each([
+    ['09:42', 'Time left, 1 hour'],
+    ['08:32', 'Overdue, 10 minutes'],
+  ])('with an end at %s shows "%s"', async (endTime, expectedLabel) => {
+    await renderSession({ ...carInUse, endAt: toUtcString(endTime) });
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it('extends the booking at the quoted price', async () => {
     mockApi('getExtensionQuote', quote);
     const { requests } = mockApi('extendCarBooking', ({ body }) => ({ ...carInUse, ...body }));
@@ -127,6 +150,19 @@ describe('car', () => {
 
     expect(await screen.findByText(/€20.00/)).toBeOnTheScreen();
     expect(screen.getByText(/^The price has just changed/)).toBeOnTheScreen();
+  });
+
+  it('leads to the unpaid balance that blocks an extension', async () => {
+    mockBilling({ summary: blockedSummary });
+    mockApi('getExtensionQuote', quote);
+    mockApiProblem('extendCarBooking', 402, 'payment_required');
+    const { pressButton } = await renderSession(carInUse);
+    await pressButton('Extend');
+    await screen.findByText(/€18.00/);
+
+    await pressButton('Extend until 13:00');
+
+    expect(await screen.findByRole('button', { name: 'Pay now' })).toBeOnTheScreen();
   });
 
   it('can be returned again after a partner error', async () => {
@@ -180,6 +216,49 @@ describe('taxi', () => {
   });
 });
 
+describe('summary', () => {
+  const billed = { ...completed, amountCents: 200, paymentMethodId: 'card-1' };
+
+  it('does not round the end of a ride up', async () => {
+    await renderSession(buildSession('taxi', { ...billed, endAt: '2027-03-16T09:02:10+01:00' }));
+
+    expect(await screen.findByText('09:02')).toBeOnTheScreen();
+  });
+
+  it('names the day on which a rental of several days ended', async () => {
+    await renderSession(buildSession('car', { ...billed, startAt: '2027-03-14T09:00:00+01:00' }));
+
+    expect(await screen.findByText('Today')).toBeOnTheScreen();
+  });
+
+  it('shows that the charge was declined', async () => {
+    mockBilling({ summary: blockedSummary });
+    await renderSession(buildSession('bike', billed));
+
+    expect(await screen.findByText('Your payment was declined')).toBeOnTheScreen();
+  });
+
+  it('stops polling once the session is billed', async () => {
+    await renderSession(buildSession('bike', billed));
+    await screen.findByText('Bike returned');
+    const { requests } = mockApi('getSession', buildSession('bike', billed));
+
+    await advanceTime(31_000);
+
+    expect(requests).toEqual([]);
+  });
+
+  it('orders the same trip again after no taxi was found', async () => {
+    mockApi('findOffers', { offers: [] });
+    const session = buildSession('taxi', { ...cancelled, endReason: 'no_taxi_found' });
+    const { pressButton } = await renderSession(session);
+
+    await pressButton('Order again');
+
+    expect(await screen.findByRole('button', { name: 'To, Trentemoult' })).toBeOnTheScreen();
+  });
+});
+
 it.each([
   ['taxi', 'no_taxi_found', 'No taxi found'],
   ['carpool', 'cancelled_by_partner', 'Your driver cancelled'],
@@ -204,6 +283,13 @@ it('stays readable from the bar on Plan after an offline restart', async () => {
 
   expect(await screen.findByText('Last updated 08:41')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Cancel for free' })).toBeDisabled();
+});
+
+it('leads to the Wallet from a link to an unknown session', async () => {
+  mockApiProblem('getSession', 404, 'session_not_found');
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByRole('button', { name: 'Open Wallet' })).toBeOnTheScreen();
 });
 
 it('asks a guest to sign in', async () => {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ModeCircle } from '@/entities/line';
 import {
   getPickupEtaMin,
   getRideMap,
@@ -13,10 +12,12 @@ import { useRegion, type SessionState } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import { getBounds } from '@/shared/map';
-import { Divider, ListRow, SegmentedProgress, Spinner, Text } from '@/shared/ui';
+import { SegmentedProgress, Text } from '@/shared/ui';
 
+import type { ActiveRideProps } from './activeRideProps';
+import { BookingRows } from './BookingRows';
 import { CancelButton } from './CancelButton';
-import { PriceRow, RideHeading, VehicleRow, type ActiveRideProps } from './sheetParts';
+import { RideHeading } from './RideHeading';
 
 const STEPS = [
   { state: 'requested', name: 'ordered' },
@@ -61,7 +62,7 @@ export function TaxiRide({ session, notices }: ActiveRideProps): ReactElement {
   const status = useSessionStatus(session);
   const { liveDataMaxAgeMin } = useRegion().limits;
   const etaMin = useClockValue((now) => getPickupEtaMin(session, now, liveDataMaxAgeMin));
-  const { state, from, tracking } = session;
+  const { state, from, tracking, actions } = session;
   const { camera, routes } = getRideMap(session);
   const position = tracking?.position;
   const isApproaching = state === 'confirmed';
@@ -74,26 +75,12 @@ export function TaxiRide({ session, notices }: ActiveRideProps): ReactElement {
         camera: isApproaching && position ? { bounds: getBounds([from, position]) } : camera,
         pins: position ? [{ id: 'taxi', kind: 'taxi', ...position, text }] : [],
       }}
+      footer={actions.includes('cancel') && <CancelButton session={session} />}
     >
       <RideHeading {...status} />
       <TaxiProgress state={state} />
       {notices}
-      <View className="-my-2">
-        {state === 'requested' ? (
-          <ListRow
-            isInset={false}
-            leading={<ModeCircle mode="taxi" />}
-            title={t('taxi.askingDrivers')}
-            subtitle={t('taxi.askingDriversHint')}
-            trailing={<Spinner />}
-          />
-        ) : (
-          <VehicleRow session={session} />
-        )}
-        <Divider />
-        <PriceRow session={session} />
-      </View>
-      <CancelButton session={session} />
+      <BookingRows session={session} />
     </RideScreen>
   );
 }

@@ -22,14 +22,16 @@ it('shows a guest the pickup address, the fare and the cancellation fee', async 
 
   expect(await screen.findByText('€12.00')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'From, 61 quai de la Fosse' })).toBeOnTheScreen();
-  expect(screen.getByText(/until a driver is assigned, then for €5.00/)).toBeOnTheScreen();
+  expect(screen.getByText(/until a driver is assigned, then €5.00/)).toBeOnTheScreen();
 });
 
 it('orders the taxi and shows the search for a driver', async () => {
   const { requests } = mockApi('createSession', buildSession('taxi'));
   const { user } = await renderPage();
 
-  await user.press(await screen.findByRole('button', { name: 'Order taxi', disabled: false }));
+  await user.press(
+    await screen.findByRole('button', { name: 'Order taxi · ~€12', disabled: false }),
+  );
 
   expect(await screen.findByRole('heading', { name: 'Finding your taxi…' })).toBeOnTheScreen();
   expect(requests).toMatchObject([{ body: { offerToken: offer.token } }]);

@@ -12,14 +12,14 @@ import {
   useOffers,
   useRideLocations,
 } from '@/features/book-ride';
-import { CheckoutButton, PaymentChoiceRow, useCheckout } from '@/features/checkout';
+import { PaymentChoiceRow, useCheckout } from '@/features/checkout';
 import { EndpointFields, useEndpointForm } from '@/features/search-journeys';
 import { useRegion, type JourneyLocation, type Offer } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
 import { getBounds, type MapCamera, type MapPin } from '@/shared/map';
 import type { ScreenProps } from '@/shared/navigation';
-import { Button, Notice, Text } from '@/shared/ui';
+import { Button, Notice } from '@/shared/ui';
 
+import { OrderFooter } from './OrderFooter';
 import { TaxiQuote } from './TaxiQuote';
 
 const DISTRICT_ZOOM = 14;
@@ -60,9 +60,8 @@ function EarlyPickupNotice({
 }
 
 export function TaxiOrderPage({ route: { params = {} } }: ScreenProps<'TaxiOrder'>): ReactElement {
-  const { t } = useTranslation(['mobility', 'ui']);
+  const { t } = useTranslation('mobility');
   const { center } = useRegion();
-  const { formatMoney } = useFormatters();
   const checkout = useCheckout('createSession', useBookingHandlers());
   const form = useEndpointForm({ from: params.from, to: params.to });
   const { from, to } = useRideLocations(form);
@@ -72,47 +71,33 @@ export function TaxiOrderPage({ route: { params = {} } }: ScreenProps<'TaxiOrder
   const offer = findSelectedOffer(query.data);
   const map = offer ? getRideMap(offer) : getEndpointMap(from, to);
 
-  function submitOrder(): void {
-    if (offer)
-      checkout.submit(
-        { offerToken: offer.token },
-        joinDetails([t('ui:mode.taxi'), offer.to?.label]),
-      );
-  }
+  const footer =
+    form.from && form.to ? (
+      <OrderFooter checkout={checkout} offer={offer} />
+    ) : (
+      <Button
+        label={t(form.from ? 'taxi.chooseTo' : 'taxi.chooseFrom')}
+        onPress={() => form.pickEndpoint(form.from ? 'to' : 'from')}
+      />
+    );
 
   return (
-    <RideScreen exit="back" map={map ?? { camera: { center, zoom: DISTRICT_ZOOM } }}>
-      <Text role="heading" variant="title">
-        {t('taxi.title')}
-      </Text>
+    <RideScreen
+      exit="back"
+      title={t('taxi.title')}
+      map={map ?? { camera: { center, zoom: DISTRICT_ZOOM } }}
+      footer={footer}
+    >
       {!checkout.isBusy && <ActiveRideNotice service="taxi" />}
+      {offer && params.departAt && <EarlyPickupNotice offer={offer} departAt={params.departAt} />}
       {/* The quote names the address that the driver receives for the current location. */}
       <EndpointFields form={offer?.from.label ? { ...form, from: offer.from } : form} />
       {!form.from && <PositionNotice />}
       {form.from && form.to && !form.hasSameEndpoints && <TaxiQuote query={query} offer={offer} />}
-      {offer && params.departAt && <EarlyPickupNotice offer={offer} departAt={params.departAt} />}
       {offer && (
         <View className="-my-1.5">
           <PaymentChoiceRow checkout={checkout} />
         </View>
-      )}
-      {offer && offer.cancellationFeeCents > 0 && (
-        <Text variant="caption" color="text-secondary">
-          {t('taxi.feeRule', { fee: formatMoney(offer.cancellationFeeCents) })}
-        </Text>
-      )}
-      {form.from && form.to ? (
-        <CheckoutButton
-          checkout={checkout}
-          label={t('action.taxi')}
-          isDisabled={!offer}
-          onPress={submitOrder}
-        />
-      ) : (
-        <Button
-          label={t(form.from ? 'taxi.chooseTo' : 'taxi.chooseFrom')}
-          onPress={() => form.pickEndpoint(form.from ? 'to' : 'from')}
-        />
       )}
     </RideScreen>
   );

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { ModeCircle } from '@/entities/line';
 import { getErrorMessage, type Offer } from '@/shared/api';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
-import { ListRow, Notice, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
+import { joinSpoken, useFormatters } from '@/shared/lib';
+import { ListRow, Notice, Skeleton, SkeletonGroup, Text, useIsLargeText } from '@/shared/ui';
 
 function QuoteSkeleton(): ReactElement {
   return (
@@ -25,9 +25,9 @@ function QuoteSkeleton(): ReactElement {
 
 function QuoteRow({ offer }: { offer: Offer }): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
-  const { formatArrivalTime, formatDistance, formatDuration, formatMoney, formatSpokenDuration } =
-    useFormatters();
-  const { waitMin, endAt, distanceMeters } = offer;
+  const { formatArrivalTime, formatDuration, formatMoney, formatSpokenDuration } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const { waitMin, endAt } = offer;
   const arrival = endAt && t('session.arriveAt', { time: formatArrivalTime(endAt) });
   const price = formatMoney(offer.priceCents);
   const priceLabel = t(offer.isEstimate ? 'taxi.estimatedFare' : 'taxi.fixedFare');
@@ -39,24 +39,27 @@ function QuoteRow({ offer }: { offer: Offer }): ReactElement {
   }
 
   return (
-    <View className="-my-1.5">
-      <ListRow
-        isInset={false}
-        leading={<ModeCircle mode="taxi" />}
-        title={getTitle(formatDuration)}
-        subtitle={joinDetails([arrival, distanceMeters !== null && formatDistance(distanceMeters)])}
-        aria-label={joinSpoken([getTitle(formatSpokenDuration), arrival, priceLabel, price])}
-        trailing={
-          <View className="max-w-[40%] items-end">
-            <Text variant="title" isTabular>
-              {price}
-            </Text>
-            <Text variant="micro" weight="regular" color="text-secondary" className="text-right">
-              {priceLabel}
-            </Text>
-          </View>
-        }
-      />
+    <View
+      accessible
+      aria-label={joinSpoken([getTitle(formatSpokenDuration), arrival, priceLabel, price])}
+      className={isLargeText ? '-mt-1.5' : '-my-1.5 flex-row items-center gap-3'}
+    >
+      <View className={isLargeText ? '' : 'flex-1'}>
+        <ListRow
+          isInset={false}
+          leading={<ModeCircle mode="taxi" />}
+          title={getTitle(formatDuration)}
+          subtitle={arrival}
+        />
+      </View>
+      <View className={isLargeText ? 'flex-row flex-wrap items-center gap-x-3' : 'items-end'}>
+        <Text variant="title" isTabular>
+          {price}
+        </Text>
+        <Text variant="micro" weight="regular" color="text-secondary">
+          {priceLabel}
+        </Text>
+      </View>
     </View>
   );
 }

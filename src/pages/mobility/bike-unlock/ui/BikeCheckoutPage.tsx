@@ -9,6 +9,7 @@ import { getErrorMessage, type Offer } from '@/shared/api';
 import { useUserLocation } from '@/shared/device';
 import { joinDetails, useFormatters } from '@/shared/lib';
 import { getDistanceMeters } from '@/shared/map';
+import type { ScreenProps } from '@/shared/navigation';
 import {
   ActionBar,
   Card,
@@ -19,7 +20,7 @@ import {
   Screen,
   showToast,
   Text,
-  useBackButton,
+  useLiveRegion,
 } from '@/shared/ui';
 
 import { TariffRows } from './TariffRows';
@@ -43,21 +44,22 @@ function DistanceWarning({ offer }: { offer: Offer }): ReactElement | null {
   );
 }
 
-export function UnlockStep({ offer, onBack }: { offer: Offer; onBack: () => void }): ReactElement {
+export function BikeCheckoutPage({ route, navigation }: ScreenProps<'BikeCheckout'>): ReactElement {
+  const { offer } = route.params;
   const { t } = useTranslation('mobility');
   const { getVehicleName, listVehicleFeatures } = useVehicleText();
   const handlers = useBookingHandlers((error) => {
     showToast({ tone: 'danger', message: getErrorMessage(error) });
-    onBack();
+    navigation.goBack();
   });
   const checkout = useCheckout('createSession', handlers);
+  const liveRegionProps = useLiveRegion(checkout.isBusy ? t('bike.unlockingHint') : '');
   const name = getVehicleName(offer);
   const station = offer.from.label && t('bike.atStation', { station: offer.from.label });
-  useBackButton(true, onBack);
 
   return (
     <Screen
-      header={<NavigationHeader title={t('bike.title')} onBack={onBack} />}
+      header={<NavigationHeader title={t('bike.title')} />}
       footer={
         <ActionBar>
           <CheckoutButton
@@ -75,7 +77,7 @@ export function UnlockStep({ offer, onBack }: { offer: Offer; onBack: () => void
           <Text role="heading" variant="title" className="mt-3 text-center">
             {name}
           </Text>
-          <Text color="text-secondary" aria-live="polite" className="text-center">
+          <Text color="text-secondary" {...liveRegionProps} className="text-center">
             {checkout.isBusy
               ? t('bike.unlockingHint')
               : joinDetails([station, ...listVehicleFeatures(offer)])}
