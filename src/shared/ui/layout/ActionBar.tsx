@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../primitives/Text';
 import { useBottomClearance } from './useBottomClearance';
+import { MAX_PINNED_FONT_SCALE } from './useIsLargeText';
 
 interface ActionBarProps {
   children: ReactNode;
@@ -18,7 +19,12 @@ export function ActionBar({ children, summary }: ActionBarProps): ReactElement {
     >
       {summary && (
         <View accessible className="flex-row items-center gap-3">
-          <Text variant="caption" color="text-secondary" className="flex-1">
+          <Text
+            variant="caption"
+            color="text-secondary"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            className="flex-1"
+          >
             {summary.label}
           </Text>
           <Text variant="title" isTabular>

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TextButton, type Action } from '../controls/Button';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../primitives/Text';
+import { MAX_PINNED_FONT_SCALE, useIsLargeText } from './useIsLargeText';
 
 interface LargeHeaderProps {
   title: string;
@@ -46,7 +47,7 @@ export function NavigationHeader({
 }: NavigationHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View
       className={`min-h-14 flex-row items-center gap-0.5 py-1 pl-1 ${trailing ? 'pr-1.5' : 'pr-4'}`}
@@ -59,7 +60,12 @@ export function NavigationHeader({
       />
       <View className="flex-1">
         {overline ? (
-          <Text variant="caption" color="text-secondary" numberOfLines={fontScale > 1 ? 2 : 1}>
+          <Text
+            variant="caption"
+            color="text-secondary"
+            numberOfLines={isLargeText ? 2 : 1}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             {overline}
           </Text>
         ) : null}

@@ -11,12 +11,14 @@ import { useTheme } from '../theme/theme';
 export function TabBarBackground(): ReactElement {
   const { scheme, colors } = useTheme();
   const hasBlur = Platform.OS === 'ios';
+  // A shadow is invisible in the dark theme, so a lighter fill separates the bar from cards.
+  const fillColor = scheme === 'dark' ? colors['surface-muted'] : colors.surface;
   return (
     <View className="absolute inset-0 overflow-hidden rounded-full">
       {hasBlur && <BlurView intensity={60} tint={scheme} style={StyleSheet.absoluteFill} />}
       <View
         className="flex-1 rounded-full border border-border"
-        style={{ backgroundColor: hasBlur ? addAlpha(colors.surface, 0.8) : colors.surface }}
+        style={{ backgroundColor: hasBlur ? addAlpha(fillColor, 0.8) : fillColor }}
       />
     </View>
   );
