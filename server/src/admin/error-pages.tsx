@@ -1,7 +1,6 @@
-import { mdiAlertCircleOutline, mdiLockOutline } from '@mdi/js';
 import type { FastifyInstance } from 'fastify';
 import type { JSX } from 'preact';
-import { ApiError, toApiError } from '../http/problem.ts';
+import { ApiError, logFailure, toApiError } from '../http/problem.ts';
 import { LinkButton } from './components/buttons.tsx';
 import { StandalonePage } from './components/page.tsx';
 import { sendPage } from './responses.tsx';
@@ -56,7 +55,7 @@ const TEXTS_BY_STATUS: Record<number, ErrorTexts> = {
 export function registerErrorPages(app: FastifyInstance): void {
   app.setErrorHandler((error: Error, request, reply) => {
     const apiError = toApiError(error);
-    if (apiError.status === 500) request.log.error({ err: error }, 'Request failed');
+    logFailure(error, request);
     const page =
       apiError.status === 401 ? (
         <SignedOutPage />
@@ -76,7 +75,7 @@ function ErrorPage({ error, requestId }: { error: ApiError; requestId: string })
   const { title, advice } =
     TEXTS_BY_CODE[error.code] ?? TEXTS_BY_STATUS[error.status] ?? DEFAULT_TEXTS;
   return (
-    <StandalonePage title={title} icon={mdiAlertCircleOutline}>
+    <StandalonePage title={title} icon="mdiAlertCircleOutline">
       <p class="secondary">{advice}</p>
       {error.status === 500 && <small>Reference: {requestId}</small>}
       <LinkButton href="/admin" variant="secondary">
@@ -88,7 +87,7 @@ function ErrorPage({ error, requestId }: { error: ApiError; requestId: string })
 
 function SignedOutPage(): JSX.Element {
   return (
-    <StandalonePage title="You’re signed out" icon={mdiLockOutline}>
+    <StandalonePage title="You’re signed out" icon="mdiLockOutline">
       <p class="secondary">
         Nothing was changed. Sign in from a new tab, then reload this page to send the form again.
       </p>

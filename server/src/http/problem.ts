@@ -49,9 +49,15 @@ export function toApiError(error: Error & Partial<FastifyError>): ApiError {
   return new ApiError(500, 'internal_error', 'The request failed on the server');
 }
 
+/** A refusal is not logged. A database error is, since a full pool and an outage both give 503. */
+export function logFailure(error: Error, request: FastifyRequest): void {
+  if (isDatabaseUnavailable(error)) request.log.warn({ err: error }, 'Database request failed');
+  else if (toApiError(error).status === 500) request.log.error({ err: error }, 'Request failed');
+}
+
 export function sendProblem(error: Error, request: FastifyRequest, reply: FastifyReply): void {
   const { status, code, message: detail, parameters } = toApiError(error);
-  if (status === 500) request.log.error({ err: error }, 'Request failed');
+  logFailure(error, request);
   if (parameters?.retryAfterSeconds) reply.header('retry-after', parameters.retryAfterSeconds);
   const title = STATUS_CODES[status] ?? 'Error';
   const problem: Problem = { type: 'about:blank', title, status, detail, code, parameters };

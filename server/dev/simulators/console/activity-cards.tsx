@@ -1,5 +1,4 @@
 import { TZDate } from '@date-fns/tz';
-import { mdiBellOutline, mdiEmailOutline, mdiPaperclip } from '@mdi/js';
 import { format } from 'date-fns';
 import { capitalize, lowerCase } from 'es-toolkit';
 import type { JSX } from 'preact';
@@ -29,7 +28,7 @@ export function InboxCard({ stack }: StackProps): JSX.Element {
     <Card title="Inbox">
       <div id="inbox" class="rows scrollable" data-live>
         {emails.length === 0 && (
-          <EmptyState icon={mdiEmailOutline} title="No emails yet">
+          <EmptyState icon="mdiEmailOutline" title="No emails yet">
             Sign in to the app or the back office, and the code appears here.
           </EmptyState>
         )}
@@ -48,7 +47,7 @@ export function InboxCard({ stack }: StackProps): JSX.Element {
                   href={`/mail/messages/${id}/attachments/${index}`}
                   target="_blank"
                 >
-                  <Icon path={mdiPaperclip} />
+                  <Icon name="mdiPaperclip" />
                   {filename}
                 </a>
               ))}
@@ -76,7 +75,7 @@ export function PushesCard({ stack }: StackProps): JSX.Element {
     <Card title="Pushes">
       <div id="pushes" class="rows scrollable" data-live>
         {pushes.length === 0 && (
-          <EmptyState icon={mdiBellOutline} title="No pushes yet">
+          <EmptyState icon="mdiBellOutline" title="No pushes yet">
             Publish a disruption on a favourite line in the back office.
           </EmptyState>
         )}

@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { TZDate } from '@date-fns/tz';
 import fastifyStatic from '@fastify/static';
-import { mdiOpenInNew } from '@mdi/js';
 import type { FastifyInstance } from 'fastify';
 import type { JSX } from 'preact';
 import { renderToString } from 'preact-render-to-string';
@@ -63,7 +62,7 @@ function ConsolePage({ stack }: { stack: DevelopmentStack }): JSX.Element {
           </div>
           <a class="button button-secondary" href={`${stack.apiUrl}/admin`} target="_blank">
             Back office
-            <Icon path={mdiOpenInNew} />
+            <Icon name="mdiOpenInNew" />
           </a>
         </header>
         <ConsoleCards stack={stack} />

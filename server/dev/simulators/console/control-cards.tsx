@@ -90,7 +90,7 @@ function FaultForm({ name, faults }: { name: string; faults: FaultSwitches }): J
   return (
     <form action={`/faults/${name}`} class="fault-form" data-method="PUT" data-submit-on-change>
       <div class="media">
-        <Icon path={icon} />
+        <Icon name={icon} />
         <div>
           <strong>{title}</strong>
           <small>{protocol}</small>

@@ -1,4 +1,3 @@
-import { mdiHistory } from '@mdi/js';
 import type { JSX } from 'preact';
 import { z } from 'zod';
 import type { AuditEntry } from '../../db/schema/staff.ts';
@@ -63,7 +62,7 @@ function AuditPage({
             },
           ]}
           empty={
-            <EmptyState icon={mdiHistory} title="No entries">
+            <EmptyState icon="mdiHistory" title="No entries">
               What staff do in the back office will be listed here.
             </EmptyState>
           }

@@ -1,9 +1,9 @@
 import type { ComponentChildren, JSX } from 'preact';
-import { Icon } from './icon.tsx';
+import { Icon, type IconName } from './icon.tsx';
 
 interface ButtonProps {
   variant?: 'primary' | 'secondary' | 'danger' | 'plain';
-  icon?: string;
+  icon?: IconName;
   /** What the button acts on. Screen readers hear it after a label that several rows share. */
   subject?: string;
   children: ComponentChildren;
@@ -59,7 +59,7 @@ export function FormActions({
 function ButtonContent({ icon, subject, children }: ButtonProps): JSX.Element {
   return (
     <>
-      {icon && <Icon path={icon} />}
+      {icon && <Icon name={icon} />}
       {children}
       {subject && <span class="visually-hidden">: {subject}</span>}
     </>

@@ -1,14 +1,8 @@
 import { tz } from '@date-fns/tz';
-import {
-  mdiAlertCircleOutline,
-  mdiAlertOutline,
-  mdiCheckCircleOutline,
-  mdiInformationOutline,
-} from '@mdi/js';
 import { format } from 'date-fns';
 import type { ComponentChildren, JSX } from 'preact';
 import { usePageContext } from '../page-context.ts';
-import { Icon } from './icon.tsx';
+import { Icon, type IconName } from './icon.tsx';
 
 export type Tone = 'neutral' | 'brand' | 'success' | 'warning' | 'danger';
 
@@ -16,12 +10,12 @@ interface ParentProps {
   children?: ComponentChildren;
 }
 
-const TONE_ICONS: Record<Tone, string> = {
-  neutral: mdiInformationOutline,
-  brand: mdiInformationOutline,
-  success: mdiCheckCircleOutline,
-  warning: mdiAlertOutline,
-  danger: mdiAlertCircleOutline,
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'mdiInformationOutline',
+  brand: 'mdiInformationOutline',
+  success: 'mdiCheckCircleOutline',
+  warning: 'mdiAlertOutline',
+  danger: 'mdiAlertCircleOutline',
 };
 
 export function Card({
@@ -54,7 +48,7 @@ export function Badge({ tone = 'neutral', children }: ParentProps & { tone?: Ton
 export function Notice({ tone, children }: ParentProps & { tone: Tone }): JSX.Element {
   return (
     <div class={`notice tone-${tone}`} role={tone === 'danger' ? 'alert' : 'status'}>
-      <Icon path={TONE_ICONS[tone]} />
+      <Icon name={TONE_ICONS[tone]} />
       <div>{children}</div>
     </div>
   );
@@ -101,11 +95,11 @@ export function EmptyState({
   icon,
   title,
   children,
-}: ParentProps & { icon: string; title: string }): JSX.Element {
+}: ParentProps & { icon: IconName; title: string }): JSX.Element {
   return (
     <div class="empty-state">
       <span class="icon-circle">
-        <Icon path={icon} />
+        <Icon name={icon} />
       </span>
       <h3>{title}</h3>
       <p class="secondary">{children}</p>

@@ -1,4 +1,3 @@
-import { mdiAlertCircleOutline } from '@mdi/js';
 import { createElement, type ComponentChildren, type JSX } from 'preact';
 import { useId } from 'preact/hooks';
 import { usePageContext } from '../page-context.ts';
@@ -126,7 +125,7 @@ export function FieldMessage({
   if (!error) return <small id={id}>{hint}</small>;
   return (
     <small id={id} class="field-error" role="alert">
-      <Icon path={mdiAlertCircleOutline} />
+      <Icon name="mdiAlertCircleOutline" />
       {error}
     </small>
   );

@@ -1,4 +1,3 @@
-import { mdiChevronLeft, mdiLogout, mdiMenu } from '@mdi/js';
 import type { ComponentChildren, JSX } from 'preact';
 import { getSectionPath } from '../access.ts';
 import { getNavigation } from '../navigation.ts';
@@ -6,7 +5,7 @@ import { usePageContext, useStaffMember } from '../page-context.ts';
 import { ROLE_LABELS } from '../staff/role-labels.ts';
 import { Notice } from './content.tsx';
 import { Form } from './form.tsx';
-import { Icon } from './icon.tsx';
+import { Icon, type IconName } from './icon.tsx';
 
 const STYLE_SHEET_NAMES = [
   'tokens',
@@ -49,7 +48,7 @@ export function Page({
       <header class="top-bar">
         <Brand />
         <button type="button" class="icon-button" popovertarget="sidebar" aria-label="Menu">
-          <Icon path={mdiMenu} />
+          <Icon name="mdiMenu" />
         </button>
       </header>
       <Sidebar />
@@ -58,7 +57,7 @@ export function Page({
           <div>
             {parent && (
               <a class="parent-link" href={parent.path}>
-                <Icon path={mdiChevronLeft} />
+                <Icon name="mdiChevronLeft" />
                 {parent.label}
               </a>
             )}
@@ -79,7 +78,7 @@ export function StandalonePage({
   title,
   icon,
   children,
-}: DocumentProps & { icon: string }): JSX.Element {
+}: DocumentProps & { icon: IconName }): JSX.Element {
   const { notice } = usePageContext();
   return (
     <Document title={title}>
@@ -88,7 +87,7 @@ export function StandalonePage({
         {notice && <Notice tone="success">{notice}</Notice>}
         <section class="card">
           <span class="icon-circle">
-            <Icon path={icon} />
+            <Icon name={icon} />
           </span>
           <h1>{title}</h1>
           {children}
@@ -143,7 +142,7 @@ function Sidebar(): JSX.Element {
             <p class="navigation-title">{title}</p>
             {links.map((link) => (
               <a href={link.path} aria-current={link.path === sectionPath ? 'page' : undefined}>
-                <Icon path={link.icon} />
+                <Icon name={link.icon} />
                 {link.label}
               </a>
             ))}
@@ -157,7 +156,7 @@ function Sidebar(): JSX.Element {
         </div>
         <Form action="/admin/sign-out">
           <button class="icon-button" aria-label="Sign out" title="Sign out">
-            <Icon path={mdiLogout} />
+            <Icon name="mdiLogout" />
           </button>
         </Form>
       </footer>

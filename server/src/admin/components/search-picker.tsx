@@ -1,4 +1,3 @@
-import { mdiMagnify } from '@mdi/js';
 import type { JSX } from 'preact';
 import { useId } from 'preact/hooks';
 import { z } from 'zod';
@@ -46,7 +45,7 @@ export function SearchPicker({
         ))}
       </div>
       <div class="picker-search">
-        <Icon path={mdiMagnify} />
+        <Icon name="mdiMagnify" />
         <input
           type="search"
           autocomplete="off"

@@ -1,4 +1,3 @@
-import { mdiCheckCircleOutline, mdiPlus } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { Disruption, DisruptionRow } from '../../db/schema/disruptions.ts';
 import { findLines } from '../../modules/disruptions/timetable-lookup.ts';
@@ -59,7 +58,7 @@ export function DisruptionListPage({
           rows={published}
           columns={[...staffColumns, { renderCell: (row) => <DisruptionActions {...row} /> }]}
           empty={
-            <EmptyState icon={mdiCheckCircleOutline} title="Nothing published by staff">
+            <EmptyState icon="mdiCheckCircleOutline" title="Nothing published by staff">
               When a line is disrupted, publish it here to alert the people who use it.
             </EmptyState>
           }
@@ -84,7 +83,7 @@ export function DisruptionListPage({
 
 export function NewDisruptionButton(): JSX.Element {
   return (
-    <LinkButton href="/admin/disruptions/new" icon={mdiPlus}>
+    <LinkButton href="/admin/disruptions/new" icon="mdiPlus">
       New disruption
     </LinkButton>
   );

@@ -1,4 +1,3 @@
-import { mdiPlus, mdiTicketOutline } from '@mdi/js';
 import { minutesInDay } from 'date-fns/constants';
 import type { JSX } from 'preact';
 import { EMISSION_MODES, TARIFF_SERVICES } from '../../db/schema/fares.ts';
@@ -27,7 +26,7 @@ export function FareListPage({
       title="Fares"
       description="What travellers can buy, and how journeys are priced. Prices include VAT."
       actions={
-        <LinkButton href="/admin/fares/products/new" icon={mdiPlus}>
+        <LinkButton href="/admin/fares/products/new" icon="mdiPlus">
           New product
         </LinkButton>
       }
@@ -59,7 +58,7 @@ function ProductTable({ products }: { products: Product[] }): JSX.Element {
     <Table
       rows={products}
       empty={
-        <EmptyState icon={mdiTicketOutline} title="No products yet">
+        <EmptyState icon="mdiTicketOutline" title="No products yet">
           Add a product to start selling tickets in the app.
         </EmptyState>
       }

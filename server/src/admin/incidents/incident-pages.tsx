@@ -1,4 +1,3 @@
-import { mdiPlus, mdiRoadVariant } from '@mdi/js';
 import { capitalize } from 'es-toolkit';
 import type { JSX } from 'preact';
 import { INCIDENT_TYPES, type Incident } from '../../db/schema/road-data.ts';
@@ -37,7 +36,7 @@ export function IncidentListPage({ incidents }: { incidents: Incident[] }): JSX.
       title="Road incidents"
       description="Current and planned markers on the traffic map."
       actions={
-        <LinkButton href="/admin/incidents/new" icon={mdiPlus}>
+        <LinkButton href="/admin/incidents/new" icon="mdiPlus">
           New incident
         </LinkButton>
       }
@@ -65,7 +64,7 @@ export function IncidentListPage({ incidents }: { incidents: Incident[] }): JSX.
             },
           ]}
           empty={
-            <EmptyState icon={mdiRoadVariant} title="No incidents">
+            <EmptyState icon="mdiRoadVariant" title="No incidents">
               Publish an accident, roadworks or a closure to mark it on the traffic map.
             </EmptyState>
           }

@@ -1,4 +1,3 @@
-import { mdiCameraOutline, mdiQrcodeScan } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { Inspection } from '../../modules/tickets/inspect-ticket.ts';
 import { Button } from '../components/buttons.tsx';
@@ -20,7 +19,7 @@ export function InspectionPage({ inspection }: { inspection?: Inspection }): JSX
             {inspection ? (
               <InspectionResult {...inspection} />
             ) : (
-              <EmptyState icon={mdiQrcodeScan} title="Ready to scan">
+              <EmptyState icon="mdiQrcodeScan" title="Ready to scan">
                 Ask the traveller to show the moving code in their Wallet.
               </EmptyState>
             )}
@@ -48,7 +47,7 @@ function CameraControls(): JSX.Element {
         </Notice>
       </div>
       <button id="start-camera" type="button" class="button button-primary camera-button">
-        <Icon path={mdiCameraOutline} />
+        <Icon name="mdiCameraOutline" />
         Scan with the camera
       </button>
       <button id="stop-camera" type="button" class="button button-secondary camera-button" hidden>

@@ -1,4 +1,3 @@
-import { mdiAlertCircle, mdiCheckCircle, mdiCloseCircle, mdiHelpCircle } from '@mdi/js';
 import { compact } from 'es-toolkit';
 import type { JSX } from 'preact';
 import type { Inspection, Verdict } from '../../modules/tickets/inspect-ticket.ts';
@@ -6,11 +5,11 @@ import { DateTime, DetailList } from '../components/content.tsx';
 import { Icon } from '../components/icon.tsx';
 
 const TONE_ICONS = {
-  success: mdiCheckCircle,
-  warning: mdiAlertCircle,
-  danger: mdiCloseCircle,
-  neutral: mdiHelpCircle,
-};
+  success: 'mdiCheckCircle',
+  warning: 'mdiAlertCircle',
+  danger: 'mdiCloseCircle',
+  neutral: 'mdiHelpCircle',
+} as const;
 
 const VERDICTS: Record<Verdict, { tone: keyof typeof TONE_ICONS; title: string; reason: string }> =
   {
@@ -67,7 +66,7 @@ export function InspectionResult({ verdict, product, validation }: Inspection): 
   return (
     <>
       <div class={`verdict verdict-${tone}`} role="alert">
-        <Icon path={TONE_ICONS[tone]} />
+        <Icon name={TONE_ICONS[tone]} />
         <h2>{title}</h2>
         <p>{reason}</p>
       </div>

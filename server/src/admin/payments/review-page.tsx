@@ -1,4 +1,3 @@
-import { mdiCheck } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { PaymentReview } from '../../modules/payments/staff-review.ts';
 import { Actions, Button } from '../components/buttons.tsx';
@@ -159,7 +158,7 @@ export function ReviewPage({
       {counts.failedStatements > 0 && <FailedStatements {...review} />}
       {Object.values(counts).every((count) => count === 0) && (
         <Card>
-          <EmptyState icon={mdiCheck} title="Nothing to review">
+          <EmptyState icon="mdiCheck" title="Nothing to review">
             No charge or refund has failed.
           </EmptyState>
         </Card>

@@ -1,4 +1,3 @@
-import { mdiCheck, mdiMessageAlertOutline } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { Report } from '../../db/schema/reports.ts';
 import type { ReportPage, ReportRecord } from '../../modules/reports/report-records.ts';
@@ -44,11 +43,11 @@ const COLUMNS: Column<ReportRecord>[] = [
 
 function EmptyQueue({ isOpen }: { isOpen: boolean }): JSX.Element {
   return isOpen ? (
-    <EmptyState icon={mdiCheck} title="Nothing to answer">
+    <EmptyState icon="mdiCheck" title="Nothing to answer">
       No report is waiting.
     </EmptyState>
   ) : (
-    <EmptyState icon={mdiMessageAlertOutline} title="No answered reports">
+    <EmptyState icon="mdiMessageAlertOutline" title="No answered reports">
       A report moves here once it is answered.
     </EmptyState>
   );

@@ -1,4 +1,3 @@
-import { mdiSend } from '@mdi/js';
 import { compact } from 'es-toolkit';
 import type { JSX } from 'preact';
 import type { MobilitySession } from '../../db/schema/sessions.ts';
@@ -129,7 +128,7 @@ function AnswerForm({ report, maxAmountCents, form }: ReportPageProps): JSX.Elem
           />
         )}
         <Actions>
-          <Button icon={mdiSend}>Send answer</Button>
+          <Button icon="mdiSend">Send answer</Button>
         </Actions>
       </Form>
     </Card>

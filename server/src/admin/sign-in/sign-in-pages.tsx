@@ -1,5 +1,4 @@
 import { stringify } from 'node:querystring';
-import { mdiAccountKeyOutline, mdiEmailOutline } from '@mdi/js';
 import type { JSX } from 'preact';
 import { Actions, Button, LinkButton } from '../components/buttons.tsx';
 import { HiddenField, TextField } from '../components/fields.tsx';
@@ -9,7 +8,7 @@ import type { FormState } from '../form-state.ts';
 
 export function EmailPage({ form }: { form: FormState }): JSX.Element {
   return (
-    <StandalonePage title="Staff sign-in" icon={mdiAccountKeyOutline}>
+    <StandalonePage title="Staff sign-in" icon="mdiAccountKeyOutline">
       <p class="secondary">We’ll email you a 6-digit code.</p>
       <Form action="/admin/sign-in" state={form}>
         <HiddenField name="next" />
@@ -22,7 +21,7 @@ export function EmailPage({ form }: { form: FormState }): JSX.Element {
 
 export function CodePage({ form }: { form: FormState }): JSX.Element {
   return (
-    <StandalonePage title="Check your email" icon={mdiEmailOutline}>
+    <StandalonePage title="Check your email" icon="mdiEmailOutline">
       <p class="secondary">
         Enter the 6-digit code sent to <strong>{form.values.email}</strong>.
       </p>

@@ -1,10 +1,3 @@
-import {
-  mdiChevronLeft,
-  mdiChevronRight,
-  mdiDownload,
-  mdiFileDocumentOutline,
-  mdiLockOutline,
-} from '@mdi/js';
 import { sortBy, sumBy } from 'es-toolkit';
 import type { JSX } from 'preact';
 import { STATEMENT_STATES } from '../../db/schema/statements.ts';
@@ -46,14 +39,14 @@ function MonthLinks({ month, hasEnded }: MonthPageProps): JSX.Element {
       <LinkButton
         href={`/admin/statements/${previousMonth}`}
         variant="secondary"
-        icon={mdiChevronLeft}
+        icon="mdiChevronLeft"
       >
         {formatMonth(previousMonth)}
       </LinkButton>
       {hasEnded && (
         <LinkButton href={`/admin/statements/${nextMonth}`} variant="secondary">
           {formatMonth(nextMonth)}
-          <Icon path={mdiChevronRight} />
+          <Icon name="mdiChevronRight" />
         </LinkButton>
       )}
     </>
@@ -120,7 +113,7 @@ function CloseProgress(props: MonthPageProps): JSX.Element {
       {openCount > 0 && !isClosing(props) && (
         <Form action={`/admin/statements/${month}/close`} confirmation={confirmation}>
           <Actions>
-            <Button icon={mdiLockOutline}>Close month</Button>
+            <Button icon="mdiLockOutline">Close month</Button>
           </Actions>
         </Form>
       )}
@@ -165,14 +158,14 @@ function MonthReport(props: MonthPageProps): JSX.Element {
           <LinkButton
             href={`/admin/statements/${month}/statements.csv`}
             variant="secondary"
-            icon={mdiDownload}
+            icon="mdiDownload"
           >
             Export statements
           </LinkButton>
           <LinkButton
             href={`/admin/statements/${month}/lines.csv`}
             variant="secondary"
-            icon={mdiDownload}
+            icon="mdiDownload"
           >
             Export lines
           </LinkButton>
@@ -195,7 +188,7 @@ export function MonthPage(props: MonthPageProps): JSX.Element {
         <MonthReport {...props} />
       ) : (
         <Card>
-          <EmptyState icon={mdiFileDocumentOutline} title="No statements">
+          <EmptyState icon="mdiFileDocumentOutline" title="No statements">
             Nobody has bought or booked anything in this month.
           </EmptyState>
         </Card>

@@ -1,4 +1,3 @@
-import { mdiAccountSearchOutline, mdiMagnify } from '@mdi/js';
 import type { JSX } from 'preact';
 import { Button } from '../components/buttons.tsx';
 import { Card, EmptyState } from '../components/content.tsx';
@@ -13,12 +12,12 @@ export function SearchPage({ form }: { form?: FormState }): JSX.Element {
     <Page title="Travellers" description="Accounts, with their statements and tickets.">
       <Card>
         <div class="centered-form">
-          <EmptyState icon={mdiAccountSearchOutline} title="Find an account">
+          <EmptyState icon="mdiAccountSearchOutline" title="Find an account">
             See what a traveller paid, or let them move their tickets to another phone again.
           </EmptyState>
           <Form action="/admin/travellers" state={form}>
             <TextField name="email" label="Traveller’s email" type="email" autofocus />
-            <Button icon={mdiMagnify}>Find account</Button>
+            <Button icon="mdiMagnify">Find account</Button>
           </Form>
         </div>
       </Card>

@@ -1,4 +1,3 @@
-import { mdiDownload, mdiFileDocumentOutline } from '@mdi/js';
 import type { JSX } from 'preact';
 import type { User } from '../../db/schema/users.ts';
 import type { PaymentMethodList } from '../../modules/payment-methods/schemas.ts';
@@ -83,7 +82,7 @@ function StatementTable({ user, statements }: TravellerPageProps): JSX.Element {
     <Table
       rows={statements}
       empty={
-        <EmptyState icon={mdiFileDocumentOutline} title="No statements">
+        <EmptyState icon="mdiFileDocumentOutline" title="No statements">
           This traveller hasn’t bought or booked anything.
         </EmptyState>
       }
@@ -101,7 +100,7 @@ function StatementTable({ user, statements }: TravellerPageProps): JSX.Element {
               <LinkButton
                 href={`/admin/travellers/${user.id}/statements/${id}`}
                 variant="secondary"
-                icon={mdiDownload}
+                icon="mdiDownload"
                 subject={formatMonth(month)}
               >
                 PDF
