@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import type { JobQueue, JobWorker } from '../src/db/job-queue.ts';
 import type { AppContext } from '../src/modules/context.ts';
 import { createJobWorkers } from '../src/modules/jobs.ts';
@@ -18,7 +19,9 @@ export async function runQueuedJobs(context: AppContext): Promise<FailedJob[]> {
   let jobCount: number;
   do {
     jobCount = 0;
-    for (const worker of workers) jobCount += await runBatch(context.jobQueue, worker, failedJobs);
+    const queueNames = await listPendingQueueNames(context);
+    for (const worker of workers.filter(({ name }) => queueNames.includes(name)))
+      jobCount += await runBatch(context.jobQueue, worker, failedJobs);
   } while (jobCount > 0);
   for (const { queueName, jobId } of failedJobs) await context.jobQueue.fail(queueName, jobId);
   return failedJobs;
@@ -29,6 +32,14 @@ export async function enqueueScheduledJobs(context: AppContext): Promise<void> {
   for (const worker of createJobWorkers(context)) {
     if (worker.cron) await context.jobQueue.send(worker.name);
   }
+}
+
+// One query instead of a fetch from every queue, most of which are empty.
+async function listPendingQueueNames({ database }: AppContext): Promise<string[]> {
+  const { rows } = await database.execute<{ name: string }>(
+    sql`SELECT DISTINCT name FROM pgboss.job WHERE state IN ('created', 'retry')`,
+  );
+  return rows.map(({ name }) => name);
 }
 
 async function runBatch(
