@@ -3,6 +3,7 @@ import { createAdjustableClock } from '../../dev/adjustable-clock.ts';
 import { copyDatabase, dropDatabase, generateTemporaryDatabaseUrl } from '../../dev/databases.ts';
 import { prepareRegion } from '../../dev/prepare-region.ts';
 import { startStack, type DevelopmentStack, type StackOptions } from '../../dev/start-stack.ts';
+import type { PlannerPool } from '../../src/modules/journeys/planner-pool.ts';
 
 export const TEST_START_TIME = '2027-03-16T08:41:00+01:00';
 
@@ -12,6 +13,14 @@ interface TestAppOptions extends Pick<StackOptions, 'environment' | 'logDestinat
   startTime?: string;
   /** Defaults to the demo region. */
   regionConfigPath?: string;
+}
+
+let demoPlanner: PlannerPool | undefined;
+
+/** A planner thread is slow to start and keeps no state between searches, so files share one. */
+function reuseDemoPlanner({ context }: DevelopmentStack): void {
+  demoPlanner ??= context.planner;
+  context.planner = { ...demoPlanner, close: async () => {} };
 }
 
 /**
@@ -30,6 +39,7 @@ export async function createTestApp(options: TestAppOptions = {}): Promise<TestA
     regionDirectory: await prepareRegion(regionConfigPath),
     clock: createAdjustableClock(startTime, { isFrozen: true }),
   });
+  if (!regionConfigPath) reuseDemoPlanner(stack);
   afterEach(() => {
     stack.clock.set(startTime);
     stack.faults.clear();
