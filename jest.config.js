@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -12,6 +14,18 @@ const ES_MODULE_PACKAGES = [
   'supercluster',
   'until-async',
 ];
+
+// React reads these for each element, and a global lookup is slow in Jest's VM context.
+const FREQUENT_GLOBALS = ['Array', 'Error', 'Math', 'Object', 'String'];
+
+const SOURCE_PATTERN = '\\.[jt]sx?$';
+
+// Without `engine`, Babel compiles to ES5, which is slower and differs from Metro's output.
+function createTransform(preset) {
+  const [transformer, { caller }] = preset.transform[SOURCE_PATTERN];
+  const babelTransform = [transformer, { caller: { ...caller, engine: 'hermes' } }];
+  return { ...preset.transform, [SOURCE_PATTERN]: babelTransform, '\\.mjs$': babelTransform };
+}
 
 function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) {
   return {
@@ -28,7 +42,8 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
       '^axios$': require.resolve('axios'),
       ...preset.moduleNameMapper,
     },
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    sandboxInjectedGlobals: FREQUENT_GLOBALS,
+    transform: createTransform(preset),
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
     ),
@@ -36,12 +51,15 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/mockLibraries.ts',
+      '<rootDir>/test/reduceRenderCost.ts',
     ],
   };
 }
 
 module.exports = {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
+  // The default leaves one core idle. Each worker needs about 1 GB.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first render in a file loads React Native's lazy modules.
   testTimeout: 90_000,
 };
