@@ -1,3 +1,4 @@
+import { limitAsync } from 'es-toolkit';
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
@@ -48,8 +49,6 @@ async function openExactAlarmSettings(): Promise<void> {
   });
 }
 
-let lastWrite: Promise<unknown> = Promise.resolve();
-
 export const localNotifications: LocalNotifications = {
   getPermissionState: getNotificationPermission,
 
@@ -60,11 +59,7 @@ export const localNotifications: LocalNotifications = {
   },
 
   // Writes run in sequence, so an earlier one cannot add notifications after a later one cancels.
-  replaceSchedule(notifications) {
-    const write = lastWrite.then(() => writeSchedule(notifications));
-    lastWrite = write.catch(() => undefined);
-    return write;
-  },
+  replaceSchedule: limitAsync(writeSchedule, 1),
 
   get openExactAlarmSettings() {
     const needsPermission = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -71,12 +72,41 @@ it('distinguishes a foreground arrival from a tap', () => {
   ]);
 });
 
-it('delivers and clears the tap that launched the app', () => {
-  nativeNotifications.getLastNotificationResponse.mockReturnValueOnce({ notification });
-  const handler = jest.fn();
+describe('the tap that launched the app', () => {
+  async function launchApp(date: number) {
+    nativeNotifications.getLastNotificationResponse.mockReturnValueOnce({
+      notification: { date, request: { identifier: 'message-1', content } },
+    });
+    const handler = jest.fn();
+    pushGateway.onMessage(handler);
+    await new Promise(setImmediate);
+    return handler;
+  }
 
-  pushGateway.onMessage(handler);
+  beforeEach(() => AsyncStorage.clear());
 
-  expect(handler.mock.calls).toEqual([[{ ...content, isOpened: true }]]);
-  expect(nativeNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+  it('is delivered and cleared', async () => {
+    const handler = await launchApp(1000);
+
+    expect(handler.mock.calls).toEqual([[{ ...content, isOpened: true }]]);
+    expect(nativeNotifications.clearLastNotificationResponse).toHaveBeenCalled();
+  });
+
+  it('is ignored when Android reports it again for a launch from Recents', async () => {
+    await launchApp(1000);
+
+    expect(await launchApp(1000)).not.toHaveBeenCalled();
+  });
+
+  it('is delivered when it reuses the identifier of an earlier notification', async () => {
+    await launchApp(1000);
+
+    expect(await launchApp(2000)).toHaveBeenCalledTimes(1);
+  });
+
+  it('is delivered when it cannot be recorded', async () => {
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('The disk is full'));
+
+    expect(await launchApp(1000)).toHaveBeenCalledTimes(1);
+  });
 });

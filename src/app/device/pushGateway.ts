@@ -5,6 +5,7 @@ import type { PushGateway, PushMessage } from '@/shared/device';
 import { i18n } from '@/shared/i18n';
 
 import { getNotificationPermission, requestNotificationPermission } from './notificationPermission';
+import { recordLaunchNotification } from './recordLaunchNotification';
 import { uploadPushToken } from './uploadPushToken';
 
 // Without a handler, a notification that arrives in the foreground is not shown.
@@ -67,7 +68,11 @@ export const pushGateway: PushGateway = {
     }
 
     const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) handleResponse(launchResponse);
+    if (launchResponse) {
+      void recordLaunchNotification(launchResponse.notification).then((isFirstLaunch) => {
+        if (isFirstLaunch) handleResponse(launchResponse);
+      });
+    }
 
     const subscriptions = [
       Notifications.addNotificationResponseReceivedListener(handleResponse),
