@@ -7,7 +7,7 @@ import type {
   PersistQueryClientProviderProps,
 } from '@tanstack/react-query-persist-client';
 
-/** Increment when a persisted response changes incompatibly; this discards the stored cache. */
+/** A new value discards the stored cache, including the Wallet of a phone that is offline. */
 const CACHE_VERSION = '1';
 
 type DehydratedQuery = DehydratedState['queries'][number];

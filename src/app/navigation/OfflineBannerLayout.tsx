@@ -6,7 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useConnectivityStore, useIsOffline } from '@/shared/api';
 import { useAccountId } from '@/shared/auth';
-import { Icon, Span, Text } from '@/shared/ui';
+import { FadeInView, Icon, Span, Text, useLiveRegion } from '@/shared/ui';
 
 // Dark in both themes, so that the banner stands out from cards and maps.
 const colors = tokens.colors.dark;
@@ -15,11 +15,13 @@ function OfflineBanner(): ReactElement {
   const { t } = useTranslation();
   const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
   const accountId = useAccountId();
+  const title = t(hasNetwork ? 'offline.apiUnreachable' : 'offline.noNetwork');
+  const liveRegionProps = useLiveRegion(title);
   return (
     <View
       accessible
       role="alert"
-      aria-live="polite"
+      {...liveRegionProps}
       className="mx-4 my-1 flex-row items-center gap-2.5 rounded-control px-3.5 py-2.5"
       style={{ backgroundColor: colors['surface-muted'] }}
     >
@@ -34,7 +36,7 @@ function OfflineBanner(): ReactElement {
         maxFontSizeMultiplier={1.4}
         className="flex-1"
       >
-        <Span weight="bold">{t(hasNetwork ? 'offline.apiUnreachable' : 'offline.noNetwork')}</Span>{' '}
+        <Span weight="bold">{title}</Span>{' '}
         {t(accountId ? 'offline.accountHint' : 'offline.guestHint')}
       </Text>
     </View>
@@ -51,7 +53,11 @@ export function OfflineBannerLayout({ children }: PropsWithChildren): ReactEleme
   );
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: isOffline ? insets.top : 0 }}>
-      {isOffline && <OfflineBanner />}
+      {isOffline && (
+        <FadeInView>
+          <OfflineBanner />
+        </FadeInView>
+      )}
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </View>
   );

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   TAB_NAMES,
@@ -12,7 +13,7 @@ import {
 } from '@/shared/navigation';
 import { FloatingTabBar } from '@/shared/ui';
 
-import { screens } from '../areas';
+import { screens as areaScreens } from '../areas';
 import type { ScreenDefinition } from '../areas/appArea';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
@@ -28,7 +29,18 @@ function renderScreen<Name extends keyof ScreenRoutes>({
   return <Stack.Screen key={name} name={name} component={component} options={options} />;
 }
 
+/** Returns every screen, with a cross-fade as its transition when the system reduces motion. */
+function useScreens(): ScreenDefinition[] {
+  const isMotionReduced = useReducedMotion();
+  if (!isMotionReduced) return areaScreens;
+  return areaScreens.map((screen) => ({
+    ...screen,
+    options: { ...screen.options, animation: 'fade' },
+  }));
+}
+
 function TabStack({ tabName }: { tabName: TabName }): ReactElement {
+  const screens = useScreens();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {screens.filter((screen) => screen.name === tabName).map(renderScreen)}
@@ -52,6 +64,7 @@ function Tabs(): ReactElement {
 
 /** Screens with a tab bar are registered here too, so that a full screen can open them. */
 export function RootNavigator(): ReactElement {
+  const screens = useScreens();
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,8 +4,8 @@ import { createJSONStorage, type PersistOptions } from 'zustand/middleware';
 type StorageOptions = Pick<PersistOptions<unknown>, 'migrate' | 'name' | 'storage' | 'version'>;
 
 /**
- * Options for Zustand's `persist`. Increment `version` when the state changes incompatibly:
- * a state of another version is dropped, like an unreadable one.
+ * Options for Zustand's `persist`. A state of another version is dropped, like an unreadable one,
+ * so a store that increments a released `version` must override `migrate`.
  */
 export function createStorageOptions(options: { name: string; version: number }): StorageOptions {
   return {

@@ -2,6 +2,7 @@ import { tz } from '@date-fns/tz';
 import { differenceInCalendarDays, format } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
+import { upperFirst } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import { ceilToMinute, getEpochMs, type Instant } from '../time';
@@ -63,8 +64,7 @@ export function createDateFormatters(
 
   function formatMonthPattern(month: string, pattern: string): string {
     // The 15th is in the same month in every time zone.
-    const label = formatPattern(`${month}-15T12:00:00Z`, pattern);
-    return label.charAt(0).toUpperCase() + label.slice(1);
+    return upperFirst(formatPattern(`${month}-15T12:00:00Z`, pattern));
   }
 
   return {
