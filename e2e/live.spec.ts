@@ -1,7 +1,8 @@
-import type { DepartureBoard, Nearby } from '@/shared/api';
+import type { DepartureBoard, Nearby, NearbyPlace } from '@/shared/api';
+import type { AppMessage } from '@/shared/map/mapMessages';
 
 import { expect, test } from './support/fixtures';
-import { waitForMap } from './support/mapFrame';
+import { waitForMap, zoomMap } from './support/mapFrame';
 
 const STATION_ID = 'trains:gare-de-belrive';
 
@@ -33,8 +34,6 @@ test('with location denied, Nearby centres on the city centre and asks for permi
   await app.open('/', { locationPermission: 'denied', position: university });
 
   await app.openTab('Nearby');
-  // With its stop, the places of the central square would form a cluster.
-  await page.getByRole('checkbox', { name: 'Stops' }).click();
 
   const map = await waitForMap(page);
   await expect(map.getByRole('button', { name: /République/ }).first()).toBeInViewport();
@@ -43,13 +42,18 @@ test('with location denied, Nearby centres on the city centre and asks for permi
 });
 
 test('a cluster splits into its pins, and a pin opens its live counts', async ({ page, app }) => {
-  // Only the places of one square are kept, so that the map has a single cluster.
+  // The map has a single cluster: the places of one square, and copies of its stop.
   await page.route(/\/nearby\?.*kinds=/, async (route) => {
     const nearby: Nearby = await (await route.fetch()).json();
-    const places = nearby.places.filter(({ name }) => name.endsWith('République'));
+    const places = nearby.places
+      .filter(({ name }) => name.endsWith('République'))
+      .flatMap((place): NearbyPlace[] =>
+        place.kind === 'stop' ? ['1', '2', '3'].map((id) => ({ ...place, id })) : [place],
+      );
     await route.fulfill({ json: { ...nearby, places } });
   });
   await app.open('/nearby', { locationPermission: 'denied' });
+  await zoomMap(page, -3);
   const map = await waitForMap(page);
   const bikePin = map.getByRole('button', { name: 'République, Bike station' });
   const cluster = map.getByRole('button', { name: 'places, zoom in' }).first();
@@ -57,10 +61,37 @@ test('a cluster splits into its pins, and a pin opens its live counts', async ({
   await expect(bikePin).toHaveCount(0);
 
   await cluster.click();
+  await expect(cluster).toBeHidden();
+  await zoomMap(page, 1);
   await bikePin.click();
 
   await expect(page.getByRole('heading', { name: 'République' })).toBeVisible();
   await expect(page.getByText(/^\d+ bikes? · \d+ docks?$/)).toBeVisible();
+});
+
+test('the map page stays loaded across tabs and receives only changed layers', async ({
+  page,
+  app,
+}) => {
+  await page.route(/\/nearby\?.*kinds=/, (route) =>
+    route.fulfill({ json: { places: [], availableKinds: ['stop'] } }),
+  );
+  await app.open('/nearby', { locationPermission: 'denied' });
+  await page.getByText('Nothing around here').waitFor();
+  const messages = await (await waitForMap(page)).locator('#map').evaluateHandle(() => {
+    const received: AppMessage[] = [];
+    window.addEventListener('message', (event) => received.push(JSON.parse(event.data)));
+    return received;
+  });
+
+  await app.openTab('Account');
+  await app.openTab('Nearby');
+  await app.refetchQueries();
+  await page.getByRole('switch', { name: 'Cycle paths' }).click();
+
+  await expect
+    .poll(async () => (await messages.jsonValue()).filter(({ type }) => type !== 'rangeData'))
+    .toEqual([{ type: 'update', changes: { showsCyclePaths: true } }]);
 });
 
 test('markup in feed text reaches the map as text', async ({ page, app }) => {

@@ -49,17 +49,33 @@ async function readOverviewTile(basemap: PMTiles, url: string): Promise<RangeRes
 }
 
 function createArchive(archiveName: MapArchiveName): PMTiles {
+  let firstRange: Uint8Array | undefined;
+
+  // The first range is 16 KB, which usually includes the metadata and the leaf directories.
   async function getBytes(offset: number, length: number): Promise<RangeResponse> {
-    const requestId = nextRequestId++;
-    const result = await new Promise<RangeResult>((resolve) => {
-      resultHandlers.set(requestId, resolve);
-      sendMessage({ type: 'rangeRequest', requestId, archiveName, offset, length });
-    });
-    if (result.type === 'rangeError') {
-      throw new Error(`Reading ${archiveName} at offset=${offset} failed: ${result.reason}`);
+    if (firstRange && offset + length <= firstRange.length) {
+      return { data: firstRange.slice(offset, offset + length).buffer };
     }
-    return { data: new Uint8Array(toByteArray(result.base64)).buffer };
+    const bytes = await requestRange(archiveName, offset, length);
+    if (offset === 0) firstRange = bytes;
+    return { data: new Uint8Array(bytes).buffer };
   }
 
   return new PMTiles({ getKey: () => archiveName, getBytes });
+}
+
+async function requestRange(
+  archiveName: MapArchiveName,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
+  const requestId = nextRequestId++;
+  const result = await new Promise<RangeResult>((resolve) => {
+    resultHandlers.set(requestId, resolve);
+    sendMessage({ type: 'rangeRequest', requestId, archiveName, offset, length });
+  });
+  if (result.type === 'rangeError') {
+    throw new Error(`Reading ${archiveName} at offset=${offset} failed: ${result.reason}`);
+  }
+  return toByteArray(result.base64);
 }

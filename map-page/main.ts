@@ -1,3 +1,5 @@
+import { prewarm } from 'maplibre-gl';
+
 import type { MapState } from '@/shared/map/mapMessages';
 
 import { handleRangeResult, openArchives } from './archives';
@@ -29,3 +31,5 @@ subscribeToMessages((message) => {
   }
 });
 sendMessage({ type: 'ready' });
+// The tile worker starts while the page waits for its state, fonts and archive header.
+prewarm();

@@ -84,29 +84,50 @@ button.marker:active .shape {
 }
 
 .dot {
-  --size: 12px;
-  border-width: 1.5px;
+  --size: 10px;
+  border-width: 1px;
+  box-shadow: 0 0.5px 2px rgb(0 0 0 / 28%);
 }
 
 .pill {
-  --size: 30px;
+  --size: 28px;
+  font-size: 12px;
 }
 
-.pill.has-text {
+.pill.has-text,
+.selected.has-text {
   padding: 0 0.6em 0 0.5em;
 }
 
 .pill.poi,
+.pill.stop,
 .pill.vehicle {
   --size: 26px;
   font-size: 11px;
 }
 
-.pill.selected {
+.pill.incident {
+  --size: 32px;
+  font-size: 14px;
+}
+
+.selected {
   --size: 42px;
   border-width: 3px;
   font-size: 17px;
   box-shadow: 0 3px 10px rgb(0 0 0 / 35%);
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .selected {
+    animation: grow 180ms ease-out;
+  }
+}
+
+@keyframes grow {
+  from {
+    transform: scale(0.7);
+  }
 }
 
 .ring {
@@ -121,11 +142,17 @@ button.marker:active .shape {
 }
 
 .cluster {
-  --size: 36px;
-  padding: 0 6px;
-  border: 0;
-  background: var(--surface);
+  --size: 34px;
+  padding: 0 3px;
+  border: 4px solid transparent;
+  background:
+    linear-gradient(var(--surface), var(--surface)) padding-box,
+    var(--ring-image) border-box;
+  box-shadow:
+    0 0 0 1.5px white,
+    0 1px 5px rgb(0 0 0 / 35%);
   color: var(--text);
+  font-size: 12px;
 }
 
 .user {
@@ -134,19 +161,13 @@ button.marker:active .shape {
   background: var(--brand);
 }
 
-.cluster::before,
 .user::before {
   content: '';
   position: absolute;
   z-index: -1;
-  width: calc(var(--size) + 8px);
+  width: 44px;
   aspect-ratio: 1;
   border-radius: 50%;
   background: var(--brand);
-  opacity: 0.22;
-}
-
-.user::before {
-  width: 44px;
   opacity: 0.16;
 }

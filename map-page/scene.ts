@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { LngLatBounds, Map as MapLibreMap } from 'maplibre-gl';
 import type { GeoJSONSource, LngLatBoundsLike, StyleSpecification } from 'maplibre-gl';
 
@@ -7,7 +8,7 @@ import { MISSING_TILE_MESSAGE, type BasemapMetadata } from './archives';
 import { sendMessage } from './bridge';
 import { createCamera } from './camera';
 import { createMarkerLayer } from './pins/markerLayer';
-import { createStyle } from './style/createStyle';
+import { createStyle, type ViewState } from './style/createStyle';
 import { getRouteFeatures, getTrafficFeatures } from './style/overlayFeatures';
 import { getPalette } from './style/palette';
 
@@ -23,18 +24,20 @@ export async function createScene(
   metadata: BasemapMetadata,
 ): Promise<Scene> {
   let state = initialState;
-  // The overview's tiles are large, so they are loaded only when some of them would be visible.
-  let showsOverview = false;
+  const view: ViewState = {
+    showsOverview: false,
+    markerFeatures: { type: 'FeatureCollection', features: [] },
+  };
   // A phone can discard the WebGL context in the background, and MapLibre drops its style with it.
   let hasStyle = true;
   applyPageTheme(state);
-  const map = createMap(createStyle(state, metadata, showsOverview));
+  const map = createMap(createStyle(state, metadata, view));
   const camera = createCamera(map, () => state);
   const markerLayer = createMarkerLayer(map, () => state, camera.zoomToPoint);
 
   function updateStyle(): void {
     // MapLibre applies only the difference from the current style.
-    if (hasStyle) map.setStyle(createStyle(state, metadata, showsOverview));
+    if (hasStyle) map.setStyle(createStyle(state, metadata, view));
   }
 
   function updateSource(sourceId: string, data: GeoJSON.GeoJSON): void {
@@ -42,9 +45,16 @@ export async function createScene(
   }
 
   function updateOverview(): void {
-    if (showsOverview === isOverviewVisible(map, metadata)) return;
-    showsOverview = !showsOverview;
+    if (view.showsOverview === isOverviewVisible(map, metadata)) return;
+    view.showsOverview = !view.showsOverview;
     updateStyle();
+  }
+
+  function updateMarkerFeatures(): void {
+    const markerFeatures = markerLayer.getFeatures();
+    if (isEqual(markerFeatures, view.markerFeatures)) return;
+    view.markerFeatures = markerFeatures;
+    updateSource('markers', markerFeatures);
   }
 
   function applyChanges(changes: Partial<MapState>): void {
@@ -61,11 +71,14 @@ export async function createScene(
 
     if (hasChanged('pins', 'isClustered')) markerLayer.indexPins();
     markerLayer.renderMarkers();
+    updateMarkerFeatures();
   }
 
   await map.once('style.load');
   updateOverview();
+  updateMarkerFeatures();
   map.on('move', updateOverview);
+  map.on('moveend', updateMarkerFeatures);
   map.on('webglcontextlost', () => (hasStyle = false));
   map.on('webglcontextrestored', async () => {
     await map.once('style.load');

@@ -1,4 +1,6 @@
+import { METERS_PER_DEGREE } from '@/shared/map/distance';
 import type { MapState } from '@/shared/map/mapMessages';
+import type { MapPin, MapPinKind } from '@/shared/map/mapTypes';
 
 export function buildMapState(overrides: Partial<MapState> = {}): MapState {
   return {
@@ -15,4 +17,14 @@ export function buildMapState(overrides: Partial<MapState> = {}): MapState {
     clusterLabel: 'places',
     ...overrides,
   };
+}
+
+/** Returns one pin of each kind, in a row from south to north. */
+export function buildPins(kinds: MapPinKind[], spacingMeters: number): MapPin[] {
+  return kinds.map((kind, index) => ({
+    id: String(index),
+    kind,
+    lat: 47 + (index * spacingMeters) / METERS_PER_DEGREE,
+    lon: 2,
+  }));
 }

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import type { DepartureBoard } from '@/shared/api';
 
 import { test } from '../support/fixtures';
-import { waitForMap } from '../support/mapFrame';
+import { waitForMap, zoomMap } from '../support/mapFrame';
 
 const STATION_PATH = '/stops/trains:gare-de-belrive';
 const STOP_PATH = '/stops/belrive:republique';
@@ -19,6 +19,12 @@ const CARDS = [
   { name: 'car-park', row: /Car park/ },
   { name: 'car-station', row: /Shared car station/ },
   { name: 'point-of-interest', row: /Culture|Public service|Attraction/ },
+];
+/** Each step starts from the previous one, and the first from Nearby's initial zoom level. */
+const ZOOM_STEPS = [
+  { name: 'street', levelCount: 1 },
+  { name: 'district', levelCount: -2 },
+  { name: 'city', levelCount: -2 },
 ];
 
 function getButton(page: Page, name: string | RegExp) {
@@ -60,6 +66,8 @@ test('stop and line', async ({ page, app, simulators, capture }) => {
   await getButton(page, /^Tram 1, to/).click();
   await waitForMap(page);
   await capture('line', { isMainScreen: true });
+  await app.setDeviceState({ isOffline: true });
+  await capture('line-offline');
 });
 
 test('nearby', async ({ page, app, capture }) => {
@@ -76,10 +84,17 @@ test('nearby', async ({ page, app, capture }) => {
     await getButton(page, 'Close').click();
   }
 
-  await page.getByRole('switch', { name: 'Cycle paths' }).click();
-  for (const name of ['nearby-district', 'nearby-city']) {
-    await (await waitForMap(page)).locator('canvas').press('-');
-    await capture(name);
+  await getButton(page, /Shared car station/).dispatchEvent('click');
+  await getButton(page, 'Book car').click();
+  await page.getByRole('radio').first().waitFor();
+  await capture('nearby-book-car');
+});
+
+test('map zoom levels', async ({ page, app, capture }) => {
+  await app.open('/nearby');
+  for (const { name, levelCount } of ZOOM_STEPS) {
+    await zoomMap(page, levelCount);
+    await capture(`map-${name}`);
   }
 });
 
@@ -107,9 +122,12 @@ test('traffic', async ({ page, app, capture }) => {
   await app.open('/traffic');
   await waitForMap(page);
   await capture('traffic');
+  await app.setDeviceState({ isOffline: true });
+  await capture('traffic-offline');
+  await app.setDeviceState({ isOffline: false });
   await getButton(page, /incidents?$/).click();
   await capture('traffic-list');
-  await getButton(page, /, since /).click();
+  await getButton(page, /, Since /).click();
   await capture('traffic-incident', { isMainScreen: true });
   await getButton(page, 'Close').click();
   await getButton(page, 'Show the whole region').click();
@@ -119,7 +137,12 @@ test('traffic', async ({ page, app, capture }) => {
     route.fulfill({ json: { updatedAt: null, segments: [], incidents: [] } }),
   );
   await app.refetchQueries();
-  await getButton(page, '0 incidents').click();
+  await page.getByText('Road speeds unavailable').waitFor();
+  await getButton(page, /incidents?$/).click();
+  await capture('traffic-disruptions-only');
+  await page.route(/\/disruptions\?/, (route) => route.fulfill({ json: { disruptions: [] } }));
+  await app.refetchQueries();
+  await getButton(page, 'Back to the map').waitFor();
   await capture('traffic-empty');
 });
 

@@ -11,3 +11,11 @@ export async function waitForMap(page: Page): Promise<FrameLocator> {
   });
   return map;
 }
+
+/** Zooms in by `levelCount` levels, or out if it is negative. */
+export async function zoomMap(page: Page, levelCount: number): Promise<void> {
+  const canvas = (await waitForMap(page)).locator('canvas');
+  for (let step = 0; step < Math.abs(levelCount); step++) {
+    await canvas.press(levelCount > 0 ? '=' : '-');
+  }
+}

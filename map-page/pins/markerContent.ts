@@ -1,33 +1,60 @@
 // Feed text is assigned to attributes and text nodes only, and so is never parsed as HTML.
 import { getReadableTextColor } from '@/shared/lib/color';
-import type { MapIconName, MapPin } from '@/shared/map/mapTypes';
+import type { MapIconName, MapPin, MapPinKind } from '@/shared/map/mapTypes';
 
 import { ICON_PATHS } from './iconPaths';
 import { getPinAppearance } from './pinAppearance';
+import type { PinCluster } from './pinClusters';
+
+type PinSize = 'dot' | 'pill' | 'selected';
 
 export interface MarkerContent {
-  className: string;
+  shape: PinSize | 'ring' | 'cluster' | 'user';
+  kind?: MapPinKind;
   label?: string;
+  name?: string;
   icon?: MapIconName;
   text?: string;
   fillColor?: string;
+  /** A CSS image for the ring around a cluster. */
+  ringImage?: string;
 }
 
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
 
-export function getPinContent(pin: MapPin, size: 'dot' | 'pill' | 'selected'): MarkerContent {
-  const { kind, label } = pin;
-  if (kind === 'origin' || kind === 'destination') return { className: `ring ${kind}`, label };
+export function getPinContent(pin: MapPin, size: PinSize): MarkerContent {
+  const { kind, label, name } = pin;
+  if (kind === 'origin' || kind === 'destination') return { shape: 'ring', kind, label };
   const { icon, fillColor } = getPinAppearance(pin);
-  // Incidents matter most when zoomed out, so they keep their icon.
-  if (size === 'dot' && kind !== 'incident') return { className: 'dot', label, fillColor };
-  const className = size === 'selected' ? 'pill selected' : `pill ${kind}`;
-  return { className, label, icon, fillColor, text: pin.text ?? pin.count?.toString() };
+  if (size === 'dot') return { shape: size, label, fillColor };
+  const text = pin.text ?? pin.count?.toString();
+  return { shape: size, kind, label, name, icon, fillColor, text };
+}
+
+/** The ring is divided among the colours of the cluster's pins. */
+export function getClusterContent(
+  { pinCount, pinCountsByColor }: PinCluster,
+  clusterLabel: string,
+): MarkerContent {
+  let endTurn = 0;
+  const colorStops = Object.entries(pinCountsByColor)
+    .sort()
+    .map(([color, count]) => {
+      endTurn += count / pinCount;
+      return `${color} 0 ${endTurn}turn`;
+    });
+  return {
+    shape: 'cluster',
+    text: String(pinCount),
+    label: `${pinCount} ${clusterLabel}`,
+    ringImage: `conic-gradient(${colorStops.join()})`,
+  };
 }
 
 export function renderContent(element: HTMLElement, content: MarkerContent): void {
   const shape = document.createElement('span');
-  shape.className = `shape ${content.className}`;
+  shape.className = `shape ${content.shape} ${content.kind ?? ''}`;
+  if (content.ringImage) shape.style.setProperty('--ring-image', content.ringImage);
   if (content.fillColor) {
     shape.style.backgroundColor = content.fillColor;
     shape.style.color = getReadableTextColor(content.fillColor);

@@ -1,21 +1,24 @@
+import type { FeatureCollection } from 'geojson';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
 import type { MapState } from '@/shared/map/mapMessages';
-import type { MapPin, MapPoint } from '@/shared/map/mapTypes';
+import type { MapBounds, MapPoint } from '@/shared/map/mapTypes';
 
 import { sendMessage } from '../bridge';
-import { getPinContent } from './markerContent';
+import { getClusterContent, getPinContent } from './markerContent';
+import { getMarkerFeatures } from './markerFeatures';
 import { createMarkerSet } from './markerSet';
 import type { MarkerSpecification } from './markerSet';
-import { createClusterQuery, MIN_PILL_ZOOM, placePin } from './pinClusters';
-import type { ClusterQuery, PinCluster, PlacedPin } from './pinClusters';
+import { createClusterQuery, type ClusterQuery, type PinCluster } from './pinClusters';
+import { placePin, type PlacedPin } from './pinPlacement';
 
 interface MarkerLayer {
   indexPins: () => void;
   renderMarkers: () => void;
+  getFeatures: () => FeatureCollection;
 }
 
-const Z_INDEXES = { dot: 1, pill: 2, cluster: 3, user: 4, selected: 5 };
+const Z_INDEXES = { dot: 1, pill: 2, user: 3, cluster: 4, selected: 5 };
 const OVERSCAN_PIXELS = 80;
 
 /** Pins are DOM buttons, so that screen readers reach them. Only those in view are rendered. */
@@ -26,13 +29,13 @@ export function createMarkerLayer(
 ): MarkerLayer {
   const setMarkers = createMarkerSet(map);
   let queryPins = createPinQuery(getState());
+  let markers: MarkerSpecification[] = [];
 
   function createClusterMarker(cluster: PinCluster): MarkerSpecification {
-    const text = String(cluster.pinCount);
     return {
       key: `cluster:${cluster.lat},${cluster.lon}`,
       point: cluster,
-      content: { className: 'cluster', text, label: `${text} ${getState().clusterLabel}` },
+      content: getClusterContent(cluster, getState().clusterLabel),
       zIndex: Z_INDEXES.cluster,
       onPress: () => zoomToPoint(cluster, cluster.expansionZoom + 0.3),
     };
@@ -40,19 +43,20 @@ export function createMarkerLayer(
 
   function renderMarkers(): void {
     const { pins, selectedPinId, isClustered, userPosition } = getState();
-    const { placedPins, clusters } = queryPins(getRenderedBox(map), map.getZoom());
-    const size = isClustered && map.getZoom() < MIN_PILL_ZOOM ? 'dot' : 'pill';
-    const isSelected = (pin: MapPin): boolean => pin.id === selectedPinId;
+    const { placedPins, clusters } = queryPins(getRenderedBounds(map), map.getZoom());
+    const selectedPin = pins.find(({ id }) => id === selectedPinId);
     // The selected pin is drawn even while a cluster contains it.
-    const extraPins = placedPins.some(({ pin }) => isSelected(pin)) ? [] : pins.filter(isSelected);
-    setMarkers([
-      ...[...placedPins, ...extraPins.map(placePin)].map((placedPin) => ({
-        ...createPinMarker(placedPin, isSelected(placedPin.pin) ? 'selected' : size),
+    if (selectedPin && !placedPins.some(({ pin }) => pin.id === selectedPinId)) {
+      placedPins.push(placePin(selectedPin, 'pill'));
+    }
+    markers = [
+      ...placedPins.map((placedPin) => ({
+        ...createPinMarker(placedPin, placedPin.pin.id === selectedPinId),
         isMoveAnimated: !isClustered,
       })),
       ...clusters.map(createClusterMarker),
-      ...(userPosition ? [createUserMarker(userPosition)] : []),
-    ]);
+    ];
+    setMarkers(userPosition ? [...markers, createUserMarker(userPosition)] : markers);
   }
 
   map.on('move', renderMarkers);
@@ -60,6 +64,7 @@ export function createMarkerLayer(
 
   return {
     renderMarkers,
+    getFeatures: () => getMarkerFeatures(map, markers),
     indexPins() {
       queryPins = createPinQuery(getState());
     },
@@ -68,15 +73,15 @@ export function createMarkerLayer(
 
 function createPinQuery({ pins, isClustered }: MapState): ClusterQuery {
   if (isClustered) return createClusterQuery(pins);
-  return () => ({ placedPins: pins.map(placePin), clusters: [] });
+  return () => ({ placedPins: pins.map((pin) => placePin(pin, 'pill')), clusters: [] });
 }
 
-function createPinMarker(
-  { pin, ...placement }: PlacedPin,
-  size: 'dot' | 'pill' | 'selected',
-): MarkerSpecification {
+function createPinMarker(placedPin: PlacedPin, isSelected: boolean): MarkerSpecification {
+  const { pin, point, offsetPixels } = placedPin;
+  const size = isSelected ? 'selected' : placedPin.size;
   return {
-    ...placement,
+    point,
+    offsetPixels,
     key: `pin:${pin.id}`,
     content: getPinContent(pin, size),
     zIndex: Z_INDEXES[size],
@@ -88,17 +93,17 @@ function createUserMarker(point: MapPoint): MarkerSpecification {
   return {
     key: 'user',
     point,
-    content: { className: 'user' },
+    content: { shape: 'user' },
     zIndex: Z_INDEXES.user,
     isMoveAnimated: true,
   };
 }
 
-function getRenderedBox(map: MapLibreMap): [number, number, number, number] {
+function getRenderedBounds(map: MapLibreMap): MapBounds {
   const { width, height } = map.getCanvas();
   const right = width / map.getPixelRatio() + OVERSCAN_PIXELS;
   const bottom = height / map.getPixelRatio() + OVERSCAN_PIXELS;
   const southWest = map.unproject([-OVERSCAN_PIXELS, bottom]);
   const northEast = map.unproject([right, -OVERSCAN_PIXELS]);
-  return [southWest.lng, southWest.lat, northEast.lng, northEast.lat];
+  return { west: southWest.lng, south: southWest.lat, east: northEast.lng, north: northEast.lat };
 }

@@ -12,6 +12,7 @@ interface RoadStyle {
   id: string;
   filter: ExpressionSpecification;
   color: keyof Palette;
+  casingColor: keyof Palette;
   widthsByZoom: Record<number, number>;
   casingMinZoom: number;
 }
@@ -20,12 +21,19 @@ const PARK_KINDS = ['park', 'forest', 'wood', 'cemetery', 'pitch', 'golf_course'
 const FIELD_KINDS = ['grass', 'grassland', 'meadow', 'scrub', 'wetland', 'farmland'];
 const IS_LINK: ExpressionSpecification = ['has', 'is_link'];
 
+// Round caps and joins add vertices, and show only on wide lines.
+const LINE_LAYOUT: LineLayerSpecification['layout'] = {
+  'line-cap': ['step', ['zoom'], 'butt', 14, 'round'],
+  'line-join': ['step', ['zoom'], 'miter', 15, 'round'],
+};
+
 /** In drawing order. */
 const ROAD_STYLES: RoadStyle[] = [
   {
     id: 'service-road',
     filter: matchProperty('kind_detail', 'service', 'pedestrian', 'taxiway'),
     color: 'road',
+    casingColor: 'road-casing',
     widthsByZoom: { 12: 0.4, 14: 1.2, 16: 4, 19: 22 },
     casingMinZoom: 16,
   },
@@ -37,28 +45,32 @@ const ROAD_STYLES: RoadStyle[] = [
       ['all', matchProperty('kind', 'minor_road'), ['!', matchProperty('kind_detail', 'service')]],
     ],
     color: 'road',
-    widthsByZoom: { 11: 0.5, 13: 1.4, 15: 4.5, 19: 40 },
-    casingMinZoom: 14,
+    casingColor: 'road-casing',
+    widthsByZoom: { 11: 0.5, 13: 1.3, 15: 4.5, 19: 40 },
+    casingMinZoom: 13,
   },
   {
     id: 'secondary-road',
     filter: matchMainCarriageway('secondary', 'tertiary'),
     color: 'road-major',
-    widthsByZoom: { 8: 0.5, 12: 1.8, 15: 6.5, 19: 50 },
+    casingColor: 'road-major-casing',
+    widthsByZoom: { 8: 0.5, 12: 1.8, 15: 7, 19: 50 },
     casingMinZoom: 11,
   },
   {
     id: 'primary-road',
     filter: matchMainCarriageway('primary', 'runway'),
-    color: 'road-major',
-    widthsByZoom: { 6: 0.6, 12: 2.6, 15: 8, 19: 56 },
+    color: 'road-primary',
+    casingColor: 'road-primary-casing',
+    widthsByZoom: { 6: 0.6, 12: 2.8, 15: 9, 19: 56 },
     casingMinZoom: 9,
   },
   {
     id: 'motorway',
     filter: matchMainCarriageway('motorway', 'trunk'),
     color: 'motorway',
-    widthsByZoom: { 5: 0.9, 12: 3, 15: 8, 19: 56 },
+    casingColor: 'road-primary-casing',
+    widthsByZoom: { 5: 0.9, 12: 3.2, 15: 9, 19: 56 },
     casingMinZoom: 6,
   },
 ];
@@ -70,8 +82,12 @@ export function getBasemapLayers(source: string, palette: Palette): LayerSpecifi
     ...getWaterLayers(source, palette),
     createFill(source, 'buildings', {
       id: 'buildings',
-      minzoom: 14,
-      paint: { 'fill-color': palette.building, 'fill-opacity': scaleByZoom({ 14: 0.45, 16: 1 }) },
+      minzoom: 15,
+      paint: {
+        'fill-color': palette.building,
+        'fill-outline-color': palette['building-outline'],
+        'fill-opacity': scaleByZoom({ 15: 0.55, 16: 1 }),
+      },
     }),
     ...getRoadLayers(source, palette),
   ];
@@ -83,12 +99,12 @@ function getLandLayers(source: string, palette: Palette): LayerSpecification[] {
     createFill(source, 'landcover', {
       id: 'woodland',
       filter: matchProperty('kind', 'forest'),
-      paint: { 'fill-color': palette.field },
+      paint: { 'fill-color': palette.field, 'fill-antialias': false },
     }),
     createFill(source, 'landuse', {
       id: 'fields',
       filter: matchProperty('kind', ...FIELD_KINDS, 'aerodrome'),
-      paint: { 'fill-color': palette.field },
+      paint: { 'fill-color': palette.field, 'fill-antialias': false },
     }),
     createFill(source, 'landuse', {
       id: 'parks',
@@ -98,7 +114,7 @@ function getLandLayers(source: string, palette: Palette): LayerSpecification[] {
     createFill(source, 'landuse', {
       id: 'squares',
       filter: matchProperty('kind', 'pedestrian', 'beach'),
-      paint: { 'fill-color': palette.road, 'fill-opacity': 0.55 },
+      paint: { 'fill-color': palette.road, 'fill-opacity': 0.55, 'fill-antialias': false },
     }),
   ];
 }
@@ -125,15 +141,16 @@ function getRoadLayers(source: string, palette: Palette): LayerSpecification[] {
     filter: matchProperty('kind', 'path'),
     paint: { 'line-color': palette.path, 'line-width': scaleByZoom({ 14: 0.5, 16: 1.2, 19: 6 }) },
   });
-  const casings = ROAD_STYLES.map(({ id, filter, widthsByZoom, casingMinZoom }) =>
+  // A casing shares its road's geometry only if neither has a `minzoom`, so opacity hides it.
+  const casings = ROAD_STYLES.map(({ id, filter, casingColor, widthsByZoom, casingMinZoom }) =>
     createLine(source, 'roads', {
       id: `${id}-casing`,
       filter,
-      minzoom: casingMinZoom,
       paint: {
-        'line-color': palette['road-casing'],
+        'line-color': palette[casingColor],
+        'line-opacity': ['step', ['zoom'], 0, casingMinZoom, 1],
         'line-gap-width': scaleByZoom(widthsByZoom),
-        'line-width': scaleByZoom({ 12: 0.5, 18: 1 }),
+        'line-width': scaleByZoom({ 12: 0.6, 16: 1 }),
       },
     }),
   );
@@ -146,7 +163,12 @@ function getRoadLayers(source: string, palette: Palette): LayerSpecification[] {
   );
   const rails = createLine(source, 'roads', {
     id: 'rails',
-    filter: matchProperty('kind', 'rail'),
+    // At lower zoom levels, tram tracks would hide the street that they follow.
+    filter: [
+      'all',
+      matchProperty('kind', 'rail'),
+      ['any', ['>=', ['zoom'], 16], ['!', matchProperty('kind_detail', 'tram')]],
+    ],
     paint: { 'line-color': palette.rail, 'line-width': scaleByZoom({ 9: 0.5, 15: 0.8, 19: 2.5 }) },
   });
   return [paths, ...casings, ...roads, rails];
@@ -167,8 +189,7 @@ function createLine(
   layer: Omit<LineLayerSpecification, 'type' | 'source'>,
 ): LineLayerSpecification {
   const id = `${source}-${layer.id}`;
-  const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
-  return { ...layer, id, type: 'line', source, 'source-layer': sourceLayer, layout };
+  return { ...layer, id, type: 'line', source, 'source-layer': sourceLayer, layout: LINE_LAYOUT };
 }
 
 function matchMainCarriageway(...kindDetails: string[]): ExpressionSpecification {

@@ -9,6 +9,11 @@ const geometry = encode([
   [47.3, -1.6],
 ]);
 
+const view = {
+  showsOverview: true,
+  markerFeatures: { type: 'FeatureCollection', features: [] },
+};
+
 describe('createStyle', () => {
   it.each(['light', 'dark'] as const)(
     'is valid with every layer in the %s theme',
@@ -20,12 +25,14 @@ describe('createStyle', () => {
         traffic: [{ geometry, level: 'slow' }],
       });
 
-      expect(validateStyleMin(createStyle(state, { maxZoom: 15, overviewMaxZoom: 8 }))).toEqual([]);
+      expect(
+        validateStyleMin(createStyle(state, { maxZoom: 15, overviewMaxZoom: 8 }, view)),
+      ).toEqual([]);
     },
   );
 
   it('splits the archive at the last ready-made zoom level', () => {
-    const { sources } = createStyle(buildMapState(), { maxZoom: 15, overviewMaxZoom: 8 });
+    const { sources } = createStyle(buildMapState(), { maxZoom: 15, overviewMaxZoom: 8 }, view);
 
     expect(sources).toMatchObject({
       overview: { maxzoom: 8 },
@@ -34,7 +41,7 @@ describe('createStyle', () => {
   });
 
   it('uses one source when every zoom level is ready-made', () => {
-    const { sources } = createStyle(buildMapState(), { maxZoom: 8, overviewMaxZoom: 8 });
+    const { sources } = createStyle(buildMapState(), { maxZoom: 8, overviewMaxZoom: 8 }, view);
 
     expect(sources).not.toHaveProperty('overview');
     expect(sources.basemap).toMatchObject({ minzoom: 0, maxzoom: 8 });

@@ -1,7 +1,9 @@
 import type { ExpressionSpecification } from 'maplibre-gl';
 
 /** Interpolates between the values given by zoom level, growing as map distances do. */
-export function scaleByZoom(valuesByZoom: Record<number, number>): ExpressionSpecification {
+export function scaleByZoom(
+  valuesByZoom: Record<number, number | ExpressionSpecification>,
+): ExpressionSpecification {
   const stops = Object.entries(valuesByZoom).flatMap(([zoom, value]) => [Number(zoom), value]);
   return ['interpolate', ['exponential', 1.5], ['zoom'], ...stops];
 }

@@ -16,7 +16,7 @@ const LOCAL_LABEL_STYLES: LabelStyle[] = [
   {
     id: 'street-names',
     'source-layer': 'roads',
-    minzoom: 14.8,
+    minzoom: 15,
     filter: [
       'any',
       matchProperty('kind', 'minor_road'),
@@ -28,7 +28,7 @@ const LOCAL_LABEL_STYLES: LabelStyle[] = [
   {
     id: 'main-road-names',
     'source-layer': 'roads',
-    minzoom: 13.5,
+    minzoom: 13,
     filter: matchProperty('kind', 'major_road', 'highway'),
     color: 'text-secondary',
     layout: { 'symbol-placement': 'line', 'text-size': scaleByZoom({ 13: 9.5, 18: 14 }) },
@@ -36,7 +36,7 @@ const LOCAL_LABEL_STYLES: LabelStyle[] = [
   {
     id: 'park-names',
     'source-layer': 'pois',
-    minzoom: 13.5,
+    minzoom: 13,
     filter: matchProperty('kind', 'park', 'forest'),
     color: 'park-label',
     layout: { 'text-size': 11 },

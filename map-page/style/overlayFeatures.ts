@@ -24,14 +24,21 @@ export function getTrafficFeatures({ traffic }: MapState): FeatureCollection {
 }
 
 function createRouteFeatures(route: MapRoute, palette: Palette): Feature[] {
-  const { pattern, hasRingEnds, stops = [] } = route;
+  const { pattern, lane = 0, hasRingEnds, endNames = [], stops = [] } = route;
   const color = route.color ?? (pattern === 'solid' ? palette.text : palette['text-secondary']);
   const positions = decodePositions(route.geometry);
   const ends = hasRingEnds ? [...positions.slice(0, 1), ...positions.slice(-1)] : [];
   return [
-    createLine(positions, { role: pattern, color, casingColor: getCasingColor(color, palette) }),
+    createLine(positions, {
+      role: pattern,
+      lane,
+      color,
+      casingColor: getCasingColor(color, palette),
+    }),
     ...stops.map(({ lat, lon, name }) => createPoint([lon, lat], { role: 'stop', color, name })),
-    ...ends.map((position) => createPoint(position, { role: 'end', color })),
+    ...ends.map((position, index) =>
+      createPoint(position, { role: 'end', color, name: endNames[index] ?? '' }),
+    ),
   ];
 }
 
@@ -49,6 +56,6 @@ function createLine(coordinates: Position[], properties: GeoJsonProperties): Fea
   return { type: 'Feature', geometry: { type: 'LineString', coordinates }, properties };
 }
 
-function createPoint(coordinates: Position, properties: GeoJsonProperties): Feature {
+export function createPoint(coordinates: Position, properties: GeoJsonProperties): Feature {
   return { type: 'Feature', geometry: { type: 'Point', coordinates }, properties };
 }

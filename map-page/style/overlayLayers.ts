@@ -1,10 +1,16 @@
 import tokens from '@vialo/design-tokens/tokens.json';
-import type { LayerSpecification, LineLayerSpecification } from 'maplibre-gl';
+import { mapValues } from 'es-toolkit';
+import type {
+  ExpressionSpecification,
+  LayerSpecification,
+  LineLayerSpecification,
+} from 'maplibre-gl';
 
 import type { MapTrafficLevel } from '@/shared/map/mapTypes';
 
 import { matchProperty, scaleByZoom } from './expressions';
-import { createLabelLayer, SEMIBOLD_FONT } from './labelLayers';
+import { SEMIBOLD_FONT } from './labelLayers';
+import { createNameLayer } from './nameLayers';
 import type { Palette } from './palette';
 
 const ROUND_LINE = { type: 'line', layout: { 'line-cap': 'round', 'line-join': 'round' } } as const;
@@ -18,7 +24,7 @@ export function getCyclePathLayers(palette: Palette): LayerSpecification[] {
     filter: matchProperty('kind', kind),
     paint: {
       'line-color': palette['cycle-path'],
-      'line-width': scaleByZoom({ 10: 0.8, 15: 1.7, 19: 5 }),
+      'line-width': scaleByZoom({ 10: 1, 15: 2.2, 19: 6 }),
       'line-opacity': 0.85,
       ...paint,
     },
@@ -34,10 +40,27 @@ export function getTrafficLayers(): LayerSpecification[] {
     filter: matchProperty('level', level),
     paint: {
       'line-color': tokens.traffic[level],
-      'line-width': scaleByZoom({ 8: scale, 12: 1.8 * scale, 15: 3 * scale, 19: 10 * scale }),
+      'line-width': scaleByZoom({ 8: 1.3 * scale, 12: 1.8 * scale, 15: 3 * scale, 19: 10 * scale }),
     },
   });
   return [createLayer('fluid', 1), createLayer('slow', 1.45), createLayer('jammed', 2)];
+}
+
+export function getNetworkLayer(): LayerSpecification {
+  const widthsByZoom = { 9: 1.5, 13: 2.5, 18: 6 };
+  return {
+    ...ROUND_LINE,
+    id: 'route-network',
+    source: 'routes',
+    filter: matchProperty('role', 'network'),
+    paint: {
+      'line-color': ['get', 'color'],
+      'line-width': scaleByZoom(widthsByZoom),
+      'line-offset': scaleByZoom(
+        mapValues(widthsByZoom, (width): ExpressionSpecification => ['*', ['get', 'lane'], width]),
+      ),
+    },
+  };
 }
 
 export function getRouteLineLayers(): LayerSpecification[] {
@@ -80,36 +103,11 @@ export function getRouteStopLayers(palette: Palette): LayerSpecification[] {
       'circle-stroke-width': strokeWidth,
     },
   });
-  const stopNames = createLabelLayer(
-    'routes',
-    {
-      id: 'stop-names',
-      minzoom: 13,
-      filter: matchProperty('role', 'stop'),
-      color: 'text',
-      layout: {
-        'text-font': SEMIBOLD_FONT,
-        'text-size': 11,
-        'text-variable-anchor': [
-          'left',
-          'right',
-          'top-left',
-          'bottom-right',
-          'top',
-          'bottom',
-          'top-right',
-          'bottom-left',
-        ],
-        'text-radial-offset': 1.1,
-        'text-padding': 2,
-      },
-    },
-    palette,
-  );
   return [
     { ...createRing('stop', 2, 1.8), minzoom: 10.5 },
     createRing('end', 4.5, 4),
-    stopNames,
+    createNameLayer('routes', { role: 'stop', minzoom: 13, gapPixels: 12 }, palette),
+    createNameLayer('routes', { role: 'end', textSize: 12, gapPixels: 16 }, palette),
     createCollisionLayer(),
   ];
 }

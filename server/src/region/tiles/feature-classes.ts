@@ -47,7 +47,7 @@ const LANDUSE_RULES = createRules([
 
 const BUILDING: FeatureClass = {
   layer: 'buildings',
-  minZoom: 14,
+  minZoom: MAX_ZOOM,
   properties: { kind: 'building' },
 };
 const CYCLEWAY_KEYS = ['cycleway', 'cycleway:both', 'cycleway:left', 'cycleway:right'];
