@@ -20,7 +20,7 @@ test(
     await page.getByRole('button', { name: 'Search' }).click();
 
     const tramJourney = page.getByRole('button', { name: /^Leave at.* Tram 1/ }).first();
-    await expect(tramJourney).toContainText(/\d+ min/);
+    await expect(tramJourney).toContainText(/\d+\smin/);
     await expect(tramJourney).toContainText(TRAM_ICON_GLYPH);
     await tramJourney.click();
     await expect(page.getByLabel('Tram 1 to Grand Sud')).toBeVisible();

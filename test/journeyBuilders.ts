@@ -107,7 +107,7 @@ export function buildTransitLeg(
   };
 }
 
-export function buildJourney(legs: [Leg, ...Leg[]], overrides: Partial<Journey> = {}): Journey {
+function buildJourney(legs: [Leg, ...Leg[]], overrides: Partial<Journey> = {}): Journey {
   const [firstLeg] = legs;
   const lastLeg = legs.at(-1) ?? firstLeg;
   return {

@@ -52,3 +52,28 @@ test('trip guidance', async ({ app, page, simulators, capture }) => {
   await page.getByRole('button', { name: 'Done' }).waitFor();
   await capture('arrived');
 });
+
+test('cancelled trip', async ({ app, page, simulators, capture }) => {
+  await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.stadium), {
+    locationPermission: 'denied',
+    pushPermission: 'granted',
+  });
+  await openJourneyWithChange(page);
+  const { legs } = await startGuidance(page);
+  await capture('without-location');
+  await page.getByRole('button', { name: 'Expand the panel' }).click();
+  await capture('steps');
+  await page.getByRole('button', { name: 'End', exact: true }).click();
+  await capture('end-confirmation');
+  await page.getByRole('button', { name: 'Keep going' }).click();
+
+  await page.getByRole('button', { name: 'Collapse the panel' }).click();
+  await page.getByRole('button', { name: 'Hide guidance' }).click();
+  const tripId = legs.find((leg) => leg.transit)?.tripId ?? '';
+  await simulators.runScenario('cancel-trip', { tripId });
+  await app.refetchQueries();
+  await page.getByRole('button', { name: 'See other journeys' }).waitFor();
+  await capture('detail-cancelled');
+  await app.open('/plan');
+  await capture('plan-bar-problem');
+});

@@ -1,3 +1,5 @@
+import type { JourneyPage } from '@/shared/api';
+
 import { test } from '../support/fixtures';
 import {
   getJourneyCards,
@@ -56,12 +58,20 @@ test('location search', async ({ app, page, simulators, capture }) => {
   await page.getByRole('textbox').fill('stade');
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await capture('search-error');
+  await simulators.setFault('api', { mode: 'delay', delayMs: 10_000, match: '/geocoding/search' });
+  await page.getByRole('button', { name: 'Clear the search' }).click();
+  await page.getByRole('textbox').fill('musée');
+  await capture('search-loading');
 });
 
 test('results and detail', async ({ app, page, capture }) => {
   await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.stadium));
   await getJourneyCards(page).first().waitFor();
   await capture('results', MAIN_SCREEN);
+  const editButton = page.getByRole('button', { name: 'Edit start and destination' });
+  await editButton.click();
+  await capture('results-editing');
+  await editButton.click();
 
   await openJourneyWithChange(page);
   await capture('detail', MAIN_SCREEN);
@@ -76,6 +86,9 @@ test('results and detail', async ({ app, page, capture }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Bike,/ }).click();
   await capture('detail-bike');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Taxi,/ }).click();
+  await capture('detail-taxi');
 
   await page.getByRole('button', { name: 'Back' }).click();
   await app.setDeviceState({ isOffline: true });
@@ -90,6 +103,42 @@ test('date after the timetable', async ({ app, page, capture }) => {
   await app.open(`${path}&dateTime=2100-02-01T08:00:00Z`);
   await page.getByText('No timetable for this date yet').waitFor();
   await capture('results-after-timetable');
+});
+
+test('places beyond the network', async ({ app, page, capture }) => {
+  await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.forest));
+  await page.getByText('No journey found').waitFor();
+  await capture('results-none');
+
+  await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.hamlet));
+  await page.getByRole('button', { name: /^Walk up to/ }).waitFor();
+  await capture('results-relax-walk');
+  await toggleModes(page, ['Train']);
+  await page.getByRole('button', { name: 'Allow both' }).waitFor();
+  await capture('results-relax-both');
+});
+
+test('unusable links', async ({ app, capture }) => {
+  await app.open('/journey?to=47.0');
+  await capture('link-invalid');
+  await app.open(getJourneyPath(LOCATIONS.stadium, LOCATIONS.stadium));
+  await capture('results-same-endpoints');
+});
+
+test('earliest arrival listed second', async ({ app, page, capture }) => {
+  // The demo timetable is too regular to produce this order, so a real response is reordered.
+  await page.route('**/journeys/search', async (route) => {
+    const response = await route.fetch();
+    const body: JourneyPage = await response.json();
+    const [first, second, ...others] = body.journeys.filter(({ legs }) =>
+      legs.some(({ mode }) => mode === 'train'),
+    );
+    const journeys = [second, { ...first, labels: ['earliest_arrival'] }, ...others];
+    await route.fulfill({ response, json: { ...body, journeys } });
+  });
+  await app.open(getJourneyPath(LOCATIONS.south, LOCATIONS.otherCity));
+  await page.getByText('Arrives first').waitFor();
+  await capture('results-arrives-first');
 });
 
 test('results states', async ({ app, page, simulators, capture }) => {

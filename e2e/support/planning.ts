@@ -14,6 +14,10 @@ export const LOCATIONS = {
   north: '47.02806,2.00641,120 Avenue de la Liberté',
   south: '46.99180,2.00674,12 Avenue Jean Moulin',
   stadium: '46.99352,2.03236,Stade',
+  /** Too far from its station for the default longest walk. */
+  hamlet: '47.21976,3.23564,Les Granges, Hautecombe',
+  /** Too far from any stop for any walk. */
+  forest: '47.30000,3.23564,Forêt de Hautecombe',
   otherCity: '47.04562,2.24910,12 Avenue Victor Hugo, Valmont',
 };
 

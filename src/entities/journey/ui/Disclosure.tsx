@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { View } from 'react-native';
 
 import { joinSpoken } from '@/shared/lib';
-import { Icon, Text } from '@/shared/ui';
+import { FadeInView, Icon, Text, Touchable } from '@/shared/ui';
 
 interface DisclosureProps {
   summary: string;
@@ -50,17 +49,16 @@ export function Disclosure({ summary, spokenSummary, note, rows }: DisclosurePro
   return (
     <View>
       {/* The negative margin keeps a 44 pt touch target within the height of one text line. */}
-      <Pressable
-        role="button"
+      <Touchable
         aria-label={spokenLabel}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        className="-my-3 min-h-11 justify-center py-3 active:opacity-60"
+        className="-my-3 min-h-11 justify-center py-3"
       >
         {summaryLine}
-      </Pressable>
+      </Touchable>
       {isExpanded && (
-        <Animated.View entering={FadeIn}>
+        <FadeInView>
           {rows.map(({ label, value, spokenValue = value }, index) => (
             <View
               key={index}
@@ -76,7 +74,7 @@ export function Disclosure({ summary, spokenSummary, note, rows }: DisclosurePro
               </Text>
             </View>
           ))}
-        </Animated.View>
+        </FadeInView>
       )}
     </View>
   );

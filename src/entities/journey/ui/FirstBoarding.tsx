@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Leg } from '@/shared/api';
 import { useClockValue } from '@/shared/clock';
 import { getMinutesUntil, MAX_COUNTDOWN_MINUTES, useFormatters } from '@/shared/lib';
-import { getDelayTone, LiveIcon, Span, Text } from '@/shared/ui';
+import { getDelayTone, LiveIcon, Span, Text, useIsLargeText } from '@/shared/ui';
 
 import { getDepartureDelayMinutes } from '../model/legs';
 import { useJourneyText } from '../model/useJourneyText';
@@ -14,6 +14,7 @@ export function FirstBoarding({ leg }: { leg: Leg }): ReactElement {
   const { t } = useTranslation('plan');
   const { formatTime, formatDelay, formatDuration } = useFormatters();
   const { formatAvailability } = useJourneyText();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const delayMinutes = getDepartureDelayMinutes(leg);
   const time = formatTime(leg.startAt);
 
@@ -27,7 +28,7 @@ export function FirstBoarding({ leg }: { leg: Leg }): ReactElement {
 
   if (delayMinutes === null) {
     return (
-      <Text variant="caption" color="text-secondary" numberOfLines={1}>
+      <Text variant="caption" color="text-secondary" numberOfLines={lineCount}>
         {formatAvailability(leg) || `${time} ${leg.fromName}`}
       </Text>
     );
@@ -37,7 +38,7 @@ export function FirstBoarding({ leg }: { leg: Leg }): ReactElement {
   return (
     <View className="flex-row items-center gap-1">
       <LiveIcon color={tone} />
-      <Text variant="caption" color="text-secondary" numberOfLines={1} className="flex-1">
+      <Text variant="caption" color="text-secondary" numberOfLines={lineCount} className="flex-1">
         <Span weight="semibold" color={tone}>
           {liveTime}
         </Span>{' '}

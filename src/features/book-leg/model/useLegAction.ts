@@ -42,8 +42,10 @@ export function useLegAction(legs: Leg[]): (leg: Leg) => LegAction | null {
   return (leg) => {
     if (leg.bookable !== 'ticket') return getBookingAction(leg);
     const ticket = findTicketForLeg(tickets, leg);
+    if (ticket?.state === 'active') return { ticket };
+    if (leg.transit?.isCancelled) return null;
     if (!ticket) return getPurchaseAction(leg);
-    if (ticket.state === 'active' || imminentStartTimes.includes(leg.startAt)) return { ticket };
+    if (imminentStartTimes.includes(leg.startAt)) return { ticket };
     return {
       icon: 'wallet-outline',
       label: t('ticket.inWallet'),

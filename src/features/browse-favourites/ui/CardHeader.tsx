@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SeverityBadge, useTargetDisruptions } from '@/entities/disruption';
 import { useRegionPosition, useWalkText } from '@/entities/location';
 import type { Favourite, FavouriteCard } from '@/shared/api';
-import { Text } from '@/shared/ui';
+import { Text, Touchable } from '@/shared/ui';
 
 import { getDisruptionTarget } from '../model/getDisruptionTarget';
 import { useOpenFavourite } from '../model/useOpenFavourite';
@@ -24,10 +24,9 @@ export function CardHeader({ favourite, card }: CardHeaderProps): ReactElement {
   const originName = favourite.kind === 'line' ? card?.stop?.name : favourite.from?.label;
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       onPress={() => openFavourite(favourite)}
-      className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pb-1 pt-3 active:opacity-60"
+      className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 pb-1 pt-3"
     >
       <View className="shrink">
         <Text weight="semibold">{favourite.label}</Text>
@@ -43,6 +42,6 @@ export function CardHeader({ favourite, card }: CardHeaderProps): ReactElement {
           {walk.text}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   FirstBoarding,
@@ -11,7 +11,7 @@ import {
 import { useLineLabel } from '@/entities/line';
 import type { Journey } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
-import { Text } from '@/shared/ui';
+import { Text, Touchable } from '@/shared/ui';
 
 interface JourneyOptionProps {
   journey: Journey;
@@ -30,11 +30,10 @@ export function JourneyOption({ journey, onPress }: JourneyOptionProps): ReactEl
   const firstRide = journey.legs.find(isRide);
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={joinSpoken([directLabel ?? day, spokenJourney])}
       onPress={onPress}
-      className="gap-1.5 py-2 active:opacity-60"
+      className="gap-1.5 py-2"
     >
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text isTabular>{directLabel ?? joinDetails([day, formatTimeRange(journey)])}</Text>
@@ -44,6 +43,6 @@ export function JourneyOption({ journey, onPress }: JourneyOptionProps): ReactEl
       </View>
       <LegBar legs={journey.legs} />
       {firstRide && <FirstBoarding leg={firstRide} />}
-    </Pressable>
+    </Touchable>
   );
 }

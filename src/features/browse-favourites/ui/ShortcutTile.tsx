@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SHORTCUT_ICONS, useChangeFavourite, type Shortcut } from '@/entities/favourite';
 import { usePickLocation } from '@/entities/location';
 import type { Favourite } from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
 import { joinSpoken, useFormatters } from '@/shared/lib';
-import { Card, IconCircle, Text } from '@/shared/ui';
+import { Card, IconCircle, Text, useIsLargeText } from '@/shared/ui';
 
 import type { FavouriteCards } from '../model/useFavouriteCards';
 import { useOpenFavourite } from '../model/useOpenFavourite';
-
-// Above this font scale, two tiles no longer fit side by side.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface ShortcutTileProps {
   shortcut: Shortcut;
@@ -23,7 +20,7 @@ interface ShortcutTileProps {
 
 export function ShortcutTile({ shortcut, favourite, cards }: ShortcutTileProps): ReactElement {
   const { t } = useTranslation('account');
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { formatDuration, formatSpokenDuration } = useFormatters();
   const { changeFavourite } = useChangeFavourite();
   const openFavourite = useOpenFavourite();
@@ -50,7 +47,7 @@ export function ShortcutTile({ shortcut, favourite, cards }: ShortcutTileProps):
   return (
     <Card
       isPadded={false}
-      className={`grow flex-row items-center gap-2.5 px-3 py-2.5 ${fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 'basis-full' : 'basis-2/5'}`}
+      className={`grow flex-row items-center gap-2.5 px-3 py-2.5 ${isLargeText ? 'basis-full' : 'basis-2/5'}`}
       aria-label={joinSpoken([label, describeDestination(formatSpokenDuration)])}
       onPress={() =>
         favourite ? openFavourite(favourite) : requireSignIn('favourite', pickAddress)

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit';
 
 import type { LatLon, Leg } from '@/shared/api';
 import { getEpochMs } from '@/shared/lib';

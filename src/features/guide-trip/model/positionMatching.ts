@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit';
 
 import type { Leg } from '@/shared/api';
 import type { Position } from '@/shared/device';

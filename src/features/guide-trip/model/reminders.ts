@@ -1,4 +1,4 @@
-import { takeWhile } from 'es-toolkit/array';
+import { takeWhile } from 'es-toolkit';
 
 import type { Leg } from '@/shared/api';
 import { getEpochMs } from '@/shared/lib';

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import { useJourneyText } from '@/entities/journey';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Icon, Notice } from '@/shared/ui';
+import { Icon, Notice, Touchable } from '@/shared/ui';
 
 import { useActiveTrip } from '../model/activeTripStore';
 import { getExpectedArrivalMs } from '../model/instruction';
@@ -48,11 +47,11 @@ export function ActiveTripBar(): ReactElement | null {
     );
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
+      feedback="scale"
       aria-label={joinSpoken([t('activeTrip'), spokenInstruction?.title, ...summary])}
       onPress={openGuidance}
-      className="flex-row items-center gap-3 rounded-card px-4 py-3 active:opacity-70"
+      className="flex-row items-center gap-3 rounded-card px-4 py-3"
       style={{ backgroundColor: fillColor }}
     >
       <InstructionContent
@@ -63,6 +62,6 @@ export function ActiveTripBar(): ReactElement | null {
         color={textColor}
       />
       <Icon name="chevron-right" customColor={textColor} />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { triggerHaptic } from '@/shared/lib';
 import type { JourneyEndpoint } from '@/shared/navigation';
-import { FieldError, Icon, IconButton, Text } from '@/shared/ui';
+import { FieldError, Icon, IconButton, Text, Touchable } from '@/shared/ui';
 
 import { getEndpointLabel } from '../model/endpoints';
 import type { EndpointForm } from '../model/useEndpointForm';
@@ -24,11 +24,10 @@ function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactE
   const { t } = useTranslation('plan');
   const text = endpoint ? getEndpointLabel(t, endpoint) : t(`form.${field}.placeholder`);
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={`${t(`form.${field}.label`)}, ${text}`}
       onPress={onPress}
-      className="min-h-[50px] flex-row items-center gap-2.5 py-2 pl-3 active:opacity-60"
+      className="min-h-[50px] flex-row items-center gap-2.5 py-2 pl-3"
     >
       <Icon {...FIELD_ICONS[field]} />
       <Text
@@ -39,7 +38,7 @@ function EndpointField({ field, endpoint, onPress }: EndpointFieldProps): ReactE
       >
         {text}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

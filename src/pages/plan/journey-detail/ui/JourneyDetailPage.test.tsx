@@ -128,6 +128,12 @@ it('says when a trip of the journey is cancelled', async () => {
   expect(await screen.findByText('Tram 1 from Chantiers Navals is cancelled')).toBeOnTheScreen();
 });
 
+it('sells no ticket for a cancelled trip', async () => {
+  await renderDetail(buildTramJourney({}, { isCancelled: true }));
+
+  expect(screen.queryByRole('button', { name: /^Buy ticket/ })).not.toBeOnTheScreen();
+});
+
 it('keeps the journey and gives its age when a refresh fails', async () => {
   mockApiProblem('refreshJourney', 503, 'service_unavailable');
   await renderDetail();

@@ -90,7 +90,7 @@ export function JourneyDetailPage({
       </MapControls>
       <MapSheet
         collapsedHeight={sheetHeight}
-        footer={firstAction && <MainAction action={firstAction} />}
+        footer={firstAction && !problem && <MainAction action={firstAction} />}
       >
         <View className="flex-row flex-wrap items-center gap-3 pb-1">
           <JourneySummary journey={journey} />

@@ -4,12 +4,22 @@ import { View } from 'react-native';
 
 import { isRide, useJourneyText } from '@/entities/journey';
 import type { Journey } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { joinSpoken, useFormatters } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
-function Fact({ label, value }: { label: string; value: string }): ReactElement {
+interface FactProps {
+  label: string;
+  value: string;
+  spokenLabel?: string;
+}
+
+function Fact({ label, value, spokenLabel = joinSpoken([label, value]) }: FactProps): ReactElement {
   return (
-    <View accessible className="grow rounded-control bg-surface-muted px-3 py-2.5">
+    <View
+      accessible
+      aria-label={spokenLabel}
+      className="grow rounded-control bg-surface-muted px-3 py-2.5"
+    >
       <Text weight="bold">{value}</Text>
       <Text variant="caption" color="text-secondary">
         {label}
@@ -20,7 +30,7 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
 
 export function JourneyFacts({ journey }: { journey: Journey }): ReactElement {
   const { t } = useTranslation('plan');
-  const { formatMass, formatDistance } = useFormatters();
+  const { formatMass, formatDistance, formatSpokenDistance } = useFormatters();
   const { formatCost } = useJourneyText();
   const walkMeters = journey.legs.reduce(
     (sum, leg) => sum + (isRide(leg) ? 0 : leg.distanceMeters),
@@ -31,9 +41,19 @@ export function JourneyFacts({ journey }: { journey: Journey }): ReactElement {
       <View className="flex-row flex-wrap gap-2">
         <Fact label={t('detail.cost')} value={formatCost(journey)} />
         {journey.co2Grams !== null && (
-          <Fact label={t('detail.emissions')} value={formatMass(journey.co2Grams)} />
+          <Fact
+            label={t('detail.emissions')}
+            value={formatMass(journey.co2Grams)}
+            spokenLabel={t('journey.spokenEmissions', { count: journey.co2Grams })}
+          />
         )}
-        {walkMeters > 0 && <Fact label={t('detail.walking')} value={formatDistance(walkMeters)} />}
+        {walkMeters > 0 && (
+          <Fact
+            label={t('detail.walking')}
+            value={formatDistance(walkMeters)}
+            spokenLabel={joinSpoken([t('detail.walking'), formatSpokenDistance(walkMeters)])}
+          />
+        )}
       </View>
       {journey.isCostPartial && (
         <Text variant="caption" color="text-secondary">

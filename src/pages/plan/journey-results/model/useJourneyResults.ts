@@ -1,5 +1,5 @@
 import { skipToken, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { intersectionBy, uniqBy } from 'es-toolkit/array';
+import { intersectionBy, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -207,7 +207,7 @@ it('offers to relax the preference that leaves no result', async () => {
     buildJourneyPage([], { relaxation: { preference: 'maxWalkMin', preferences } }),
   );
   const { user } = await renderResults();
-  const relaxButton = await screen.findByRole('button', { name: 'Walk up to 25 min' });
+  const relaxButton = await screen.findByRole('button', { name: 'Walk up to 25 minutes' });
   const { requests } = mockApi('searchJourneys', buildJourneyPage([tramJourney]));
 
   await user.press(relaxButton);

@@ -16,7 +16,15 @@ import {
 } from '@/features/search-journeys';
 import type { PreferenceRelaxation } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Card, Chip, EmptyState, IconButton, NavigationHeader, Screen } from '@/shared/ui';
+import {
+  Card,
+  Chip,
+  EmptyState,
+  FadeInView,
+  IconButton,
+  NavigationHeader,
+  Screen,
+} from '@/shared/ui';
 
 import { MessageScrollView } from './MessageScrollView';
 import { SearchOutcome } from './SearchOutcome';
@@ -98,11 +106,13 @@ export function JourneyResultsPage({
   return (
     <Screen header={header} isScrollable={false}>
       {isEditing && (
-        <Card className="mx-4 mb-2">
-          <EndpointFields
-            form={{ from, to, hasSameEndpoints: false, pickEndpoint, swapEndpoints }}
-          />
-        </Card>
+        <FadeInView className="px-4 pb-2">
+          <Card>
+            <EndpointFields
+              form={{ from, to, hasSameEndpoints: false, pickEndpoint, swapEndpoints }}
+            />
+          </Card>
+        </FadeInView>
       )}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
         <View className="flex-row gap-2 px-4 pb-1">

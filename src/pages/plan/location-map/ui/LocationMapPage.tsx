@@ -1,6 +1,7 @@
+import { clamp } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { completeLocationPick, useRegionPosition } from '@/entities/location';
@@ -16,12 +17,14 @@ import {
   ListRow,
   MAP_CONTROLS_HEIGHT,
   MapControls,
+  useLiveRegion,
 } from '@/shared/ui';
 
 const STREET_ZOOM = 15.5;
 const MARKER_SIZE = 48;
 /** A constant, because a padding that follows the address's height would move the map's centre. */
 const PANEL_HEIGHT = 140;
+const MAX_PANEL_SCALE = 1.9;
 
 function CenterMarker({ padding }: { padding: MapPadding }): ReactElement {
   return (
@@ -42,6 +45,7 @@ function CenterMarker({ padding }: { padding: MapPadding }): ReactElement {
 export function LocationMapPage({ route, navigation }: ScreenProps<'LocationMap'>): ReactElement {
   const { t } = useTranslation(['plan', 'ui']);
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const region = useRegion();
   const { position } = useRegionPosition();
   const [camera, setCamera] = useState({
@@ -52,7 +56,11 @@ export function LocationMapPage({ route, navigation }: ScreenProps<'LocationMap'
   const [{ lat, lon }, setCenter] = useState(camera.center);
   const { data, isPending } = useReverseGeocode({ lat, lon });
   const label = data?.result?.name ?? t('map.droppedPin');
-  const padding = { top: insets.top + MAP_CONTROLS_HEIGHT, bottom: insets.bottom + PANEL_HEIGHT };
+  const liveRegionProps = useLiveRegion(isPending ? '' : label);
+  const padding = {
+    top: insets.top + MAP_CONTROLS_HEIGHT,
+    bottom: insets.bottom + PANEL_HEIGHT * clamp(fontScale, 1, MAX_PANEL_SCALE),
+  };
 
   function confirmLocation(): void {
     // Closes this screen and the location search below it.
@@ -88,7 +96,7 @@ export function LocationMapPage({ route, navigation }: ScreenProps<'LocationMap'
         )}
       </MapControls>
       <ActionBar>
-        <View aria-live="polite">
+        <View {...liveRegionProps}>
           <ListRow
             isInset={false}
             leading={<IconCircle name="map-marker" />}

@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
@@ -78,8 +78,8 @@ export function SearchResults({
   if (!results) {
     return error ? (
       <>
-        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
         <RecentLocations onSelect={onSelect} />
+        <ErrorState error={error} onRetry={refetch} isRetrying={isFetching} />
       </>
     ) : (
       <ListSkeleton />

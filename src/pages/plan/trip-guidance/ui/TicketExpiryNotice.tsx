@@ -1,5 +1,5 @@
 import { isAfter } from 'date-fns';
-import { maxBy } from 'es-toolkit/array';
+import { maxBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -133,12 +133,12 @@ export const plan = {
     },
     maxWalkMin: {
       title: 'No stop within your longest walk',
-      message: 'You can get there with a walk of up to {{minutes}} min.',
-      action: 'Walk up to {{minutes}} min',
+      message: 'You can get there with a walk of up to {{minutes}} minutes.',
+      action: 'Walk up to {{minutes}} minutes',
     },
     modesAndWalk: {
       title: 'No journey with these preferences',
-      message: 'You can get there with more modes and a walk of up to {{minutes}} min.',
+      message: 'You can get there with more modes and a walk of up to {{minutes}} minutes.',
       action: 'Allow both',
     },
     stepFree: {

@@ -140,12 +140,12 @@ export const plan: Translation<typeof english> = {
     },
     maxWalkMin: {
       title: 'Aucun arrêt assez proche à pied',
-      message: 'Vous pouvez y aller en marchant jusqu’à {{minutes}} min.',
-      action: 'Marcher jusqu’à {{minutes}} min',
+      message: 'Vous pouvez y aller en marchant jusqu’à {{minutes}} minutes.',
+      action: 'Marcher jusqu’à {{minutes}} minutes',
     },
     modesAndWalk: {
       title: 'Aucun trajet avec ces préférences',
-      message: 'Vous pouvez y aller avec plus de modes, en marchant jusqu’à {{minutes}} min.',
+      message: 'Vous pouvez y aller avec plus de modes, en marchant jusqu’à {{minutes}} minutes.',
       action: 'Autoriser les deux',
     },
     stepFree: {
