@@ -9,6 +9,7 @@ import {
   getHeading,
   pickCarStart,
   pressButton,
+  refetchUntilVisible,
   scanQrCode,
   setUpRider,
 } from './support/mobility';
@@ -86,7 +87,7 @@ test('a car is booked, picked up, extended, returned and billed', async ({
   await expect(page.getByRole('button', { name: /^Pick up from/ })).toBeDisabled();
 
   await simulators.runScenario('start-car-booking');
-  await app.refetchQueries();
+  await refetchUntilVisible(app, getHeading(page, 'Your car is ready'));
   await pressButton(page, 'Pick up');
   await expect(getHeading(page, /^Return by/)).toBeVisible();
   await pressButton(page, 'Extend');
@@ -161,8 +162,7 @@ test('the carpool of a journey is booked, listed in the Wallet and billed', asyn
   await pressButton(page, /^Carpool · /);
   await simulators.runScenario('start-carpool-ride');
   await simulators.runScenario('finish-carpool-ride');
-  await app.refetchQueries();
 
-  await expect(getHeading(page, 'You’ve arrived')).toBeVisible();
+  await refetchUntilVisible(app, getHeading(page, 'You’ve arrived'));
   await expectFareLine(app, page, 'carpool');
 });

@@ -6,6 +6,7 @@ import {
   getHeading,
   pickCarStart,
   pressButton,
+  refetchUntilVisible,
   scanQrCode,
   setUpRider,
 } from '../support/mobility';
@@ -98,6 +99,7 @@ test('car', async ({ app, page, simulators, capture }) => {
 
   await simulators.runScenario('start-car-booking');
   await pressButton(page, /^Shared car · /);
+  await refetchUntilVisible(app, getHeading(page, 'Your car is ready'));
   await pressButton(page, 'Pick up');
   await getHeading(page, /^Return by/).waitFor();
   await capture('car-in-use', { isMainScreen: true });
@@ -171,8 +173,7 @@ test('carpool', async ({ app, page, simulators, capture }) => {
   await getHeading(page, 'Your ride is booked').waitFor();
   await capture('carpool-booked', { isMainScreen: true });
   await simulators.runScenario('cancel-carpool-ride');
-  await app.refetchQueries();
-  await getHeading(page, 'Your driver cancelled').waitFor();
+  await refetchUntilVisible(app, getHeading(page, 'Your driver cancelled'));
   await capture('carpool-cancelled', { isMainScreen: true });
 });
 

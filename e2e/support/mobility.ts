@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 import { addCard } from './billing';
@@ -23,6 +23,16 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 
 export function getHeading(page: Page, name: string | RegExp): Locator {
   return page.getByRole('heading', { name, exact: true });
+}
+
+/** A job applies a partner's callback, and the app polls a car or a carpool only every 30 s. */
+export async function refetchUntilVisible(app: AppDriver, locator: Locator): Promise<void> {
+  await expect
+    .poll(async () => {
+      await app.refetchQueries();
+      return locator.isVisible();
+    })
+    .toBe(true);
 }
 
 export async function scanQrCode(page: Page, content: string): Promise<void> {

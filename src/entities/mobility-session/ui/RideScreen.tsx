@@ -8,13 +8,13 @@ import { MapView, useFollowingCamera } from '@/shared/map';
 import { useAppNavigation } from '@/shared/navigation';
 import {
   ActionBar,
-  Card,
   IconButton,
   MAP_CONTROLS_HEIGHT,
   MapControls,
   MapSheet,
   SHEET_CONTENT_OFFSET,
   Text,
+  useTheme,
 } from '@/shared/ui';
 
 import { getSheetHeight } from '../model/sheetHeight';
@@ -43,6 +43,7 @@ export function RideScreen({
   const { t } = useTranslation(['mobility', 'ui']);
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const { shadows } = useTheme();
   const { position } = useUserLocation();
   const { camera, isPaused, resumeFollowing, onViewportChange } = useFollowingCamera(map.camera);
   const [mapHeight, setMapHeight] = useState(useWindowDimensions().height);
@@ -74,11 +75,14 @@ export function RideScreen({
             onPress={navigation.goBack}
           />
           {title ? (
-            <Card isPadded={false} className="mr-auto min-h-11 shrink justify-center px-4">
+            <View
+              className="mr-auto min-h-11 shrink justify-center rounded-full border border-border bg-surface px-4"
+              style={{ boxShadow: shadows.floating }}
+            >
               <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {title}
               </Text>
-            </Card>
+            </View>
           ) : null}
           {isPaused && (
             <IconButton

@@ -2,7 +2,6 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { triggerHaptic } from '@/shared/lib';
-import { Notice } from '@/shared/ui';
 
 import { useBikeLookup } from '../model/useBikeLookup';
 import { Viewfinder } from './Viewfinder';
@@ -30,15 +29,8 @@ export function DockScanner({ onCameraError }: { onCameraError: () => void }): R
   return (
     <Viewfinder
       hint={t(lookup.isPending ? 'bike.scan.checking' : 'bike.scan.hint')}
-      notice={
-        lookup.errorMessage && (
-          <Notice
-            tone="danger"
-            title={lookup.errorMessage}
-            action={{ label: t('bike.scan.again'), onPress: lookup.clearError }}
-          />
-        )
-      }
+      errorMessage={lookup.errorMessage}
+      onRetry={lookup.clearError}
       onScan={handleScan}
       onCameraError={onCameraError}
     />

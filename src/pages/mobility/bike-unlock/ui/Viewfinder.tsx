@@ -1,5 +1,5 @@
 import tokens from '@vialo/design-tokens/tokens.json';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -7,7 +7,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useIsScreenActive } from '@/shared/clock';
 import { useDeviceServices, type ScannerViewProps } from '@/shared/device';
 import { addAlpha } from '@/shared/lib';
-import { IconButton, Text, useLiveRegion } from '@/shared/ui';
+import { IconButton, Notice, Text, useLiveRegion } from '@/shared/ui';
 
 // The camera image is not themed, so the overlay is light on dark in both colour schemes.
 const colors = tokens.colors.dark;
@@ -17,15 +17,21 @@ const CORNERS_PATH =
 interface ViewfinderProps extends Omit<ScannerViewProps, 'isTorchOn'> {
   hint: string;
   /** Covers the hint. */
-  notice: ReactNode;
+  errorMessage: string | null;
+  onRetry: () => void;
 }
 
-export function Viewfinder({ hint, notice, ...scannerProps }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  hint,
+  errorMessage,
+  onRetry,
+  ...scannerProps
+}: ViewfinderProps): ReactElement {
   const { t } = useTranslation('mobility');
   const { ScannerView } = useDeviceServices().scanner;
   const isScreenActive = useIsScreenActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const liveRegionProps = useLiveRegion(notice ? '' : hint);
+  const liveRegionProps = useLiveRegion(errorMessage ?? hint);
 
   return (
     <View
@@ -34,9 +40,9 @@ export function Viewfinder({ hint, notice, ...scannerProps }: ViewfinderProps): 
     >
       {isScreenActive && <ScannerView {...scannerProps} isTorchOn={isTorchOn} />}
       <View
-        aria-hidden={Boolean(notice)}
+        aria-hidden={errorMessage !== null}
         className="rounded-sheet px-4 py-2"
-        style={{ backgroundColor: addAlpha(colors.background, 0.7), opacity: notice ? 0 : 1 }}
+        style={{ backgroundColor: addAlpha(colors.background, 0.7), opacity: errorMessage ? 0 : 1 }}
       >
         <Text
           {...liveRegionProps}
@@ -64,7 +70,15 @@ export function Viewfinder({ hint, notice, ...scannerProps }: ViewfinderProps): 
         label={t(isTorchOn ? 'bike.scan.torchOff' : 'bike.scan.torchOn')}
         onPress={() => setIsTorchOn(!isTorchOn)}
       />
-      {notice ? <View className="absolute inset-x-3 top-3">{notice}</View> : null}
+      {errorMessage !== null && (
+        <View className="absolute inset-x-3 top-3">
+          <Notice
+            tone="danger"
+            title={errorMessage}
+            action={{ label: t('bike.scan.again'), onPress: onRetry }}
+          />
+        </View>
+      )}
     </View>
   );
 }
