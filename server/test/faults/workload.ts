@@ -54,7 +54,7 @@ async function advanceClock({ stack, cluster }: Workload, time: Date) {
   await enqueueScheduledJobs(context);
 }
 
-/** Every traveller runs a few operations. One of them sets off a kill, and one a database outage. */
+/** Every traveller runs a few operations. One operation triggers a kill, and one a database outage. */
 async function runRound(workload: Workload) {
   const { stack, injector, travellers, random } = workload;
   const operationCount = travellers.length * OPERATIONS_PER_ROUND;

@@ -73,14 +73,22 @@ async function insertClaims(transaction: Transaction, claims: Claim[]): Promise<
   if (claims.length === 0) return;
   await transaction.insert(payments).values(claims.map((claim) => claim.payment));
   const lineIds = claims.flatMap((claim) => claim.lineIds);
-  const paymentIds = claims.flatMap((claim) => claim.lineIds.map(() => claim.payment.id));
+  // A join with the claims would let PostgreSQL scan every line for each batch.
+  const paymentIdsByUser = Object.fromEntries(
+    claims.map(({ payment }) => [payment.userId, payment.id]),
+  );
   await transaction
     .update(statementLines)
-    .set({ settlement: 'charging', paymentId: sql`claim.payment_id` })
-    .from(
-      sql`unnest(${sql.param(lineIds)}::uuid[], ${sql.param(paymentIds)}::text[]) as claim(line_id, payment_id)`,
-    )
-    .where(eq(statementLines.id, sql`claim.line_id`));
+    .set({
+      settlement: 'charging',
+      paymentId: sql`${JSON.stringify(paymentIdsByUser)}::jsonb ->> ${statementLines.userId}::text`,
+    })
+    .where(
+      and(
+        inArray(statementLines.userId, Object.keys(paymentIdsByUser)),
+        sql`${statementLines.id} = any(${sql.param(lineIds)})`,
+      ),
+    );
 }
 
 /**

@@ -1,17 +1,4 @@
-import {
-  and,
-  eq,
-  exists,
-  gt,
-  inArray,
-  isNull,
-  lt,
-  ne,
-  notExists,
-  sql,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { compact } from 'es-toolkit';
 import type { Transaction } from '../../db/client.ts';
@@ -87,17 +74,22 @@ async function startRefunds(
   await insertRefunds(context, transaction, credits);
 }
 
-function selectUnpaidCharges(transaction: Transaction, condition: SQL | undefined): SQLWrapper {
-  return transaction
-    .select({ id: statementLines.id })
+/**
+ * Whether any unpaid charge in `scope` meets `predicate`; null when there is none. Unlike EXISTS,
+ * an aggregate never becomes a join, whose plan would depend on the stale statistics.
+ */
+function testUnpaidCharges(
+  transaction: Transaction,
+  scope: SQL | undefined,
+  predicate: SQL | undefined,
+): SQL {
+  const query = transaction
+    .select({ isMet: sql`bool_or(${predicate})` })
     .from(statementLines)
     .where(
-      and(
-        condition,
-        ne(statementLines.settlement, 'settled'),
-        isNull(statementLines.creditedLineId),
-      ),
+      and(scope, ne(statementLines.settlement, 'settled'), isNull(statementLines.creditedLineId)),
     );
+  return sql`${query}`;
 }
 
 export async function updateStatementStates(
@@ -107,15 +99,15 @@ export async function updateStatementStates(
 ): Promise<void> {
   const isOwned = inArray(statements.userId, userIds);
   const isOnStatement = and(
-    inArray(statementLines.userId, userIds),
     eq(statementLines.userId, statements.userId),
     eq(statementLines.month, statements.month),
   );
-  const isDeclined = and(
+  const hasDeclinedCharge = testUnpaidCharges(
+    transaction,
     isOnStatement,
-    eq(statementLines.isOverdue, true),
-    eq(statementLines.settlement, 'unsettled'),
+    and(eq(statementLines.isOverdue, true), eq(statementLines.settlement, 'unsettled')),
   );
+  const isFullyPaid = isNull(hasDeclinedCharge);
   await transaction
     .update(statements)
     .set({
@@ -123,27 +115,16 @@ export async function updateStatementStates(
       paidAt: now,
       emailDueAt: sql`case when ${statements.emailDueAt} is not null then ${now}::timestamptz end`,
     })
-    .where(
-      and(
-        isOwned,
-        inArray(statements.state, ['closed', 'failed']),
-        notExists(selectUnpaidCharges(transaction, isOnStatement)),
-      ),
-    );
+    .where(and(isOwned, inArray(statements.state, ['closed', 'failed']), isFullyPaid));
   await transaction
     .update(statements)
     .set({ state: 'failed', emailDueAt: now })
-    .where(
-      and(
-        isOwned,
-        eq(statements.state, 'closed'),
-        exists(selectUnpaidCharges(transaction, isDeclined)),
-      ),
-    );
+    .where(and(isOwned, eq(statements.state, 'closed'), hasDeclinedCharge));
 }
 
 async function cancelObsoleteRetries(transaction: Transaction, userIds: string[]): Promise<void> {
-  const isOverdue = and(
+  const hasOverdueCharge = testUnpaidCharges(
+    transaction,
     eq(statementLines.userId, billingAccounts.userId),
     eq(statementLines.isOverdue, true),
   );
@@ -154,7 +135,7 @@ async function cancelObsoleteRetries(transaction: Transaction, userIds: string[]
       and(
         inArray(billingAccounts.userId, userIds),
         gt(billingAccounts.declineCount, 0),
-        notExists(selectUnpaidCharges(transaction, isOverdue)),
+        sql`${hasOverdueCharge} is not true`,
       ),
     );
 }
