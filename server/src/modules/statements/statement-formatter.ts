@@ -42,7 +42,7 @@ export function createStatementFormatter(
         year: 'numeric',
         timeZone: 'UTC',
       }),
-    formatDay: (time) => dayFormat.format(time),
+    formatDay: (time) => dayFormat.format(time).replace(/^1\b/, texts.firstDayOfMonth),
     formatCard: ({ brand, last4 }) => `${brand || texts.card}\u00a0····\u00a0${last4}`,
   };
 }

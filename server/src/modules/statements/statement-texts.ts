@@ -2,6 +2,7 @@ import type { Language } from '../../db/schema/users.ts';
 
 const en = {
   locale: 'en-GB',
+  firstDayOfMonth: '1',
   title: 'Monthly statement',
   services: {
     ticket: 'Tickets',
@@ -39,6 +40,7 @@ export type StatementTexts = typeof en;
 
 const fr: StatementTexts = {
   locale: 'fr-FR',
+  firstDayOfMonth: '1er',
   title: 'Relevé mensuel',
   services: {
     ticket: 'Titres',
