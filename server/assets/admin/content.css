@@ -77,6 +77,10 @@ strong + .line-badges {
   font-weight: 600;
 }
 
+.notice a {
+  padding-block: 13px;
+}
+
 .empty-state {
   display: grid;
   gap: 8px;
@@ -112,7 +116,8 @@ strong + .line-badges {
 }
 
 .statistics .card {
-  flex: 1 1 9rem;
+  flex: 1 1 8.5rem;
+  min-width: min-content;
   gap: 4px;
 }
 
@@ -127,7 +132,8 @@ strong + .line-badges {
 
 .detail-list > div {
   display: flex;
-  gap: 24px;
+  flex-wrap: wrap;
+  gap: 0 24px;
   align-items: baseline;
   justify-content: space-between;
 }
@@ -139,12 +145,11 @@ strong + .line-badges {
 }
 
 .detail-list dt {
-  flex: none;
-  max-width: 50%;
   color: var(--color-text-secondary);
 }
 
 .detail-list dd {
+  flex: 1 1 min-content;
   text-align: right;
 }
 
@@ -156,6 +161,24 @@ time,
 
 progress {
   width: 100%;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--color-border);
+  appearance: none;
+}
+
+::-webkit-progress-bar {
+  background: none;
+}
+
+::-webkit-progress-value {
+  background: var(--color-brand);
+}
+
+::-moz-progress-bar {
+  background: var(--color-brand);
 }
 
 blockquote {

@@ -102,7 +102,7 @@ legend {
 }
 
 /* iOS zooms in on a focused control whose text is smaller than 16 px. */
-:where(input:not([type='checkbox'], [type='radio']), textarea) {
+:where(input:not([type='checkbox'], [type='radio']), textarea, select) {
   width: 100%;
   min-height: 48px;
   padding: 11px 14px;

@@ -1,8 +1,4 @@
 @media (prefers-reduced-motion: no-preference) {
-  @view-transition {
-    navigation: auto;
-  }
-
   .button,
   .icon-button,
   .choice,

@@ -94,13 +94,14 @@ td::before {
 
   td {
     display: flex;
-    gap: 16px;
+    flex-wrap: wrap;
+    gap: 0 16px;
     align-items: baseline;
     padding: 0;
   }
 
   td > div {
-    flex: 1;
+    flex: 1 1 min-content;
   }
 
   td .actions {
@@ -117,14 +118,19 @@ td::before {
 
   /* A badge in the second column needs no label, and fits beside the row's heading. */
   tr:has(> :nth-child(2) > div > .badge:only-child) {
-    grid-template-columns: 1fr auto;
+    display: flex;
+    flex-wrap: wrap;
+
+    > :first-child {
+      flex: 1 1 min-content;
+    }
 
     > :nth-child(2)::before {
       display: none;
     }
 
     > :nth-child(n + 3) {
-      grid-column: span 2;
+      flex-basis: 100%;
     }
   }
 }

@@ -25,7 +25,7 @@ export interface ScenarioState {
   alerts: SimulatedAlert[];
 }
 
-const TRIP_FIELD = { name: 'tripId', label: 'Trip ID (empty: the next train at the main station)' };
+const TRIP_FIELD = { name: 'tripId', label: 'Trip ID (or next train)' };
 const minutesSchema = z.coerce.number().int().min(-60).max(600);
 
 export function createScenarios(

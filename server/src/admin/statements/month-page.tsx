@@ -41,11 +41,11 @@ function MonthLinks({ month, hasEnded }: MonthPageProps): JSX.Element {
         variant="secondary"
         icon="mdiChevronLeft"
       >
-        {formatMonth(previousMonth)}
+        {formatMonth(previousMonth, 'MMMM')}
       </LinkButton>
       {hasEnded && (
         <LinkButton href={`/admin/statements/${nextMonth}`} variant="secondary">
-          {formatMonth(nextMonth)}
+          {formatMonth(nextMonth, 'MMMM')}
           <Icon name="mdiChevronRight" />
         </LinkButton>
       )}

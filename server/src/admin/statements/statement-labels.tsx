@@ -14,6 +14,6 @@ export function StateBadge({ state }: Pick<StatementSummary, 'state'>): JSX.Elem
   return <Badge tone={STATES[state].tone}>{STATES[state].label}</Badge>;
 }
 
-export function formatMonth(month: string): string {
-  return format(parseISO(month), 'MMMM yyyy');
+export function formatMonth(month: string, pattern = 'MMMM yyyy'): string {
+  return format(parseISO(month), pattern);
 }

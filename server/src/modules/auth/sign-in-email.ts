@@ -14,9 +14,9 @@ const TEXTS = {
   fr: {
     subjectSuffix: 'est votre code Vialo',
     heading: 'Votre code de connexion',
-    instruction: `Saisissez ce code dans l’application Vialo. Il est valable une seule fois, pendant ${CODE_LIFETIME_MINUTES}\u00a0minutes.`,
+    instruction: `Saisissez ce code dans l’application Vialo. À usage unique, il expire dans ${CODE_LIFETIME_MINUTES}\u00a0minutes.`,
     footnote:
-      'Si vous n’avez pas demandé de code, ignorez cet e-mail. Ne communiquez jamais ce code\u00a0: l’équipe Vialo ne vous le demandera pas.',
+      'Si vous n’avez pas demandé de code, ignorez ce message. Ne communiquez jamais ce code\u00a0: l’équipe Vialo ne vous le demandera pas.',
   },
 };
 
