@@ -2,6 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { types } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
+import { copyToSharedMemory } from '../routing/shared-memory.ts';
 import type { Region } from './region.ts';
 
 const REGION_FILE_NAME = 'region.bin';
@@ -13,8 +14,6 @@ interface RegionFile {
   formatVersion: number;
   region: Region;
 }
-
-type TypedArrayConstructor = new (buffer: SharedArrayBuffer) => NodeJS.TypedArray;
 
 export async function saveRegion(region: Region, directory: string): Promise<void> {
   const file: RegionFile = { formatVersion: FORMAT_VERSION, region };
@@ -46,14 +45,11 @@ function moveToSharedMemory(container: object): void {
   // Object.keys would allocate a string for each index of an array.
   for (const key of Array.isArray(container) ? container.keys() : Object.keys(container)) {
     const value: unknown = Reflect.get(container, key);
-    if (types.isTypedArray(value)) Reflect.set(container, key, copyToSharedMemory(value));
-    else if (typeof value === 'object' && value !== null) moveToSharedMemory(value);
+    if (typeof value !== 'object' || value === null) continue;
+    if (!types.isTypedArray(value)) moveToSharedMemory(value);
+    // An object with several references is visited once for each.
+    else if (!types.isSharedArrayBuffer(value.buffer)) {
+      Reflect.set(container, key, copyToSharedMemory(value));
+    }
   }
-}
-
-function copyToSharedMemory(array: NodeJS.TypedArray): NodeJS.TypedArray {
-  if (types.isSharedArrayBuffer(array.buffer)) return array;
-  const buffer = new SharedArrayBuffer(array.byteLength);
-  new Uint8Array(buffer).set(new Uint8Array(array.buffer, array.byteOffset, array.byteLength));
-  return new (array.constructor as TypedArrayConstructor)(buffer);
 }

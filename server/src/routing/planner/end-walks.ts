@@ -4,8 +4,8 @@ import type { NamedPoint, StreetSegment } from './itinerary.ts';
 import type { PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
 import { getMaxWalkSeconds, getWalkProfile } from './preferences.ts';
-import type { Direction } from './station-network.ts';
-import { getJourneyEnd, orderEnds } from './street-segments.ts';
+import { orderEnds, type Direction } from '../streets/search-direction.ts';
+import { getJourneyEnd } from './street-segments.ts';
 
 export interface TargetWalk {
   targetIndex: number;

@@ -1,10 +1,8 @@
 import type { LatLon } from '../geo.ts';
+import type { Direction } from '../streets/search-direction.ts';
 import type { StreetProfile, WalkProfile } from '../streets/street-graph.ts';
 import type { ReachedTarget, StreetRouter } from '../streets/street-router.ts';
 import type { StreetTargets } from '../streets/street-targets.ts';
-
-/** `forward` leaves a point, as from the origin. `reverse` leads to it, as to the destination. */
-export type Direction = 'forward' | 'reverse';
 
 const MAX_FEEDER_RIDE_SECONDS = 20 * 60;
 const MAX_WALK_TO_STOP_SECONDS = 4 * 60;

@@ -1,4 +1,5 @@
 import { getDistanceMeters, type LatLon } from '../geo.ts';
+import type { Direction, Ends } from '../streets/search-direction.ts';
 import { WALK_SPEED_METERS_PER_SECOND } from '../streets/street-graph.ts';
 import type { StreetPath } from '../streets/street-path.ts';
 import type { LinkedPoint } from '../streets/street-targets.ts';
@@ -13,24 +14,11 @@ import {
 import { isNearTerm, type PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
 import { getMaxWalkSeconds, getWalkProfile } from './preferences.ts';
-import type { Direction } from './station-network.ts';
 
-export interface SegmentEnds<Point = NamedPoint> {
-  from: Point;
-  to: Point;
-}
+export type SegmentEnds = Ends<NamedPoint>;
 
 export function getJourneyEnd(request: PlanRequest, direction: Direction): NamedPoint {
   return direction === 'forward' ? request.from : request.to;
-}
-
-/** Orders the point nearer to a journey's end and the farther point in the order of travel. */
-export function orderEnds<Point>(
-  direction: Direction,
-  nearer: Point,
-  farther: Point,
-): SegmentEnds<Point> {
-  return direction === 'forward' ? { from: nearer, to: farther } : { from: farther, to: nearer };
 }
 
 export function findWalk(
@@ -60,7 +48,7 @@ export function findDrivingPath(
  * Returns the path of a segment whose duration comes from a precomputed table. `ends` are the
  * linked points that the table was computed with.
  */
-export function getKnownPath(planner: Planner, { from, to }: SegmentEnds<LinkedPoint>): StreetPath {
+export function getKnownPath(planner: Planner, { from, to }: Ends<LinkedPoint>): StreetPath {
   // transfers.txt can declare a change between stops that no street joins.
   return (
     planner.streetRouter.findPath({ from, to, profile: from.profile }) ??

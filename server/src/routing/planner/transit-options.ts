@@ -10,7 +10,7 @@ import { findWalkConnections } from './modes/walk.ts';
 import { getStartPosition, toSearchAxis, type PlanRequest } from './plan-request.ts';
 import type { Planner } from './planner.ts';
 import { findBest } from './select-itineraries.ts';
-import type { Direction } from './station-network.ts';
+import type { Direction } from '../streets/search-direction.ts';
 import type { StopConnection, StopConnections } from './stop-connection.ts';
 import { findTransitPage, type TransitPage } from './transit-page.ts';
 

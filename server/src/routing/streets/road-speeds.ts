@@ -1,3 +1,4 @@
+import { copyToSharedMemory } from '../shared-memory.ts';
 import type { StreetGraph, Weights } from './street-graph.ts';
 
 /** `forward` follows the order of the way's nodes. */
@@ -36,10 +37,4 @@ export function createRoadSpeeds(graph: StreetGraph, speeds: readonly RoadSpeed[
     arcDurationsSeconds[arc]! += delaySeconds;
   }
   return { arcCosts, arcDurationsSeconds };
-}
-
-function copyToSharedMemory(values: Float32Array): Float32Array {
-  const copy = new Float32Array(new SharedArrayBuffer(values.byteLength));
-  copy.set(values);
-  return copy;
 }

@@ -1,6 +1,7 @@
 import { getDistanceMeters } from '../geo.ts';
 import type { LatLon } from '../geo.ts';
 import { findArrival } from './arrivals.ts';
+import { orderEnds, type Direction, type Ends } from './search-direction.ts';
 import { buildSteps } from './directions.ts';
 import { getArcPathPoints, joinPaths } from './edge-geometry.ts';
 import type { StreetLink } from './edge-geometry.ts';
@@ -30,8 +31,7 @@ interface PathQuery {
 
 interface TargetQuery {
   point: LatLon;
-  /** `forward` travels from `point` to the targets, and `reverse` from the targets to `point`. */
-  direction: 'forward' | 'reverse';
+  direction: Direction;
   maxDurationSeconds: number;
   roadSpeeds?: RoadSpeeds | null;
 }
@@ -98,7 +98,7 @@ function findPath(context: RouterContext, query: PathQuery): StreetPath | null {
     maxDurationSeconds,
     goals: [to.link],
   });
-  return search.goalArrival && buildPath(context.graph, search, search.goalArrival, [from, to]);
+  return search.goalArrival && buildPath(context.graph, search, search.goalArrival, { from, to });
 }
 
 function searchTargetSets(
@@ -123,7 +123,8 @@ function collectTargets(
   { point, search, tree }: { point: LinkedPoint; search: Search; tree: SearchTree },
   targets: StreetTargets,
 ): TargetSearch {
-  const { isReverse, maxDurationSeconds } = search;
+  const { maxDurationSeconds } = search;
+  const direction = search.isReverse ? 'reverse' : 'forward';
   const reachedTargets: ReachedTarget[] = [];
   const results = new Map<number, StreetPath | Arrival>();
   const rangeMeters = maxDurationSeconds * search.weights.maxSpeedMetersPerSecond;
@@ -132,8 +133,9 @@ function collectTargets(
     rangeMeters,
   )) {
     const target = targets.points[targetIndex]!;
+    const { from, to } = orderEnds(direction, point, target);
     const straightWalk = isWalkProfile(targets.profile)
-      ? findStraightWalk(...orderEnds(point, target, isReverse), context.countRiverCrossings)
+      ? findStraightWalk(from, to, context.countRiverCrossings)
       : null;
     const result = straightWalk ?? (target.link && findArrival(search, target.link));
     if (!result || result.durationSeconds > maxDurationSeconds) continue;
@@ -151,14 +153,10 @@ function collectTargets(
       const result = results.get(targetIndex);
       if (!result) throw new RangeError(`targetIndex=${targetIndex} was not reached`);
       if ('geometry' in result) return result;
-      const ends = orderEnds(point, targets.points[targetIndex]!, isReverse);
+      const ends = orderEnds(direction, point, targets.points[targetIndex]!);
       return buildPath(context.graph, tree, result, ends);
     },
   };
-}
-
-function orderEnds<Point>(point: Point, target: Point, isReverse: boolean): [Point, Point] {
-  return isReverse ? [target, point] : [point, target];
 }
 
 function isWalkProfile(profile: StreetProfile): boolean {
@@ -187,7 +185,7 @@ function buildPath(
   graph: StreetGraph,
   tree: SearchTree,
   arrival: Arrival,
-  [from, to]: [LatLon, LatLon],
+  { from, to }: Ends<LatLon>,
 ): StreetPath {
   const arcPath = getArcPath(tree, arrival);
   const arcPoints = getArcPathPoints(graph.network, arcPath);

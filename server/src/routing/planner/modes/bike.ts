@@ -5,9 +5,9 @@ import type { Itinerary, NamedPoint, SharingStation, StreetSegment } from '../it
 import type { PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
 import { getTransitModes, getWalkProfile } from '../preferences.ts';
-import type { Direction } from '../station-network.ts';
+import { orderEnds, type Direction } from '../../streets/search-direction.ts';
 import { isServedBy, type StopConnection } from '../stop-connection.ts';
-import { getKnownPath, orderEnds, scheduleAtRequestedTime } from '../street-segments.ts';
+import { getKnownPath, scheduleAtRequestedTime } from '../street-segments.ts';
 import { canRent, canReturn, findStationWalk } from './sharing-stations.ts';
 
 /** Below this, unlocking and docking take longer than the ride saves. */

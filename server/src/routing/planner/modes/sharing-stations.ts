@@ -5,8 +5,7 @@ import type { SharingStation } from '../itinerary.ts';
 import { isNearTerm, type PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
 import { getWalkProfile } from '../preferences.ts';
-import type { Direction } from '../station-network.ts';
-import { orderEnds } from '../street-segments.ts';
+import { orderEnds, type Direction } from '../../streets/search-direction.ts';
 
 interface StationChoice {
   stations: SharingStation[];

@@ -6,12 +6,11 @@ import type { Itinerary, StreetSegment } from '../itinerary.ts';
 import { isNearTerm, type PlanRequest } from '../plan-request.ts';
 import type { Planner } from '../planner.ts';
 import { getTransitModes } from '../preferences.ts';
-import type { Direction } from '../station-network.ts';
+import { orderEnds, type Direction } from '../../streets/search-direction.ts';
 import { isServedBy, type StopConnection } from '../stop-connection.ts';
 import {
   findDrivingPath,
   getJourneyEnd,
-  orderEnds,
   scheduleAtRequestedTime,
   type SegmentEnds,
 } from '../street-segments.ts';
