@@ -29,6 +29,7 @@ export const singleProduct: ListedProduct = {
   networkName: { en: 'Bus and tram', fr: 'Bus et tram' },
   priceCents: 180,
   savingCents: 0,
+  capCents: null,
   validityMin: 60,
   trips: 1,
   feedIds: ['city'],

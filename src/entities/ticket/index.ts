@@ -7,6 +7,7 @@ export {
   type WalletTicket,
 } from './model/ticketState';
 export { getSecondsLeft, getTimeLeft } from './model/timeLeft';
+export { useProducts } from './model/useProducts';
 export { useTicketSync } from './model/useTicketSync';
 export { useTicketText } from './model/useTicketText';
 export { useUsableTickets, useWallet, type WalletState } from './model/useWallet';

@@ -1,3 +1,4 @@
+export { isRefusal } from './model/isRefusal';
 export { useAddCard } from './model/useAddCard';
 export { useCheckout, type Checkout } from './model/useCheckout';
 export { useOutcomeLookups } from './model/useOutcomeLookups';

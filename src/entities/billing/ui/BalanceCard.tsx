@@ -30,7 +30,7 @@ export function BalanceCard(): ReactElement | null {
         trailing={
           !isPaymentInProgress && (
             <Button
-              label={t('balance.payNow')}
+              label={t('balance.shortAction')}
               variant="tonal"
               size="small"
               className="max-w-[50%]"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RefreshErrorNotice } from '@/entities/live-data/@x/billing';
 import { getErrorMessage } from '@/shared/api';
 import { FieldError, TextButton, useBottomClearance, useRefreshControl } from '@/shared/ui';
 
@@ -40,6 +41,11 @@ export function PaginatedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomClearance + 16 }}
       onEndReached={loadsOnScroll ? loadNextPage : undefined}
+      ListHeaderComponent={
+        query.isRefetchError ? (
+          <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
+        ) : null
+      }
       ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
       ListFooterComponent={
         query.hasNextPage ? (

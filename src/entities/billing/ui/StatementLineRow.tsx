@@ -5,8 +5,10 @@ import { getNow } from '@/shared/clock';
 import { useLanguage } from '@/shared/i18n';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { ListRow, Text } from '@/shared/ui';
+import { Text } from '@/shared/ui';
 
+import { useSpokenLineText } from '../model/useSpokenLineText';
+import { AmountRow } from './AmountRow';
 import { StatementLineIcon } from './StatementLineIcon';
 
 interface StatementLineRowProps {
@@ -22,6 +24,7 @@ export function StatementLineRow({
   const navigation = useAppNavigation();
   const { formatDate, formatDayAndTime, formatLongDate, formatMoney, getDayOffset } =
     useFormatters();
+  const getSpokenText = useSpokenLineText();
   const now = getNow();
   const isRecent = getDayOffset(line.createdAt, now) >= -1;
   const date = isRecent ? formatDayAndTime(line.createdAt, now) : formatDate(line.createdAt);
@@ -30,13 +33,18 @@ export function StatementLineRow({
   const amount = formatMoney(line.amountCents);
 
   return (
-    <ListRow
-      aria-label={joinSpoken([description, amount, formatLongDate(line.createdAt), note])}
+    <AmountRow
+      aria-label={joinSpoken([
+        getSpokenText(description),
+        amount,
+        formatLongDate(line.createdAt),
+        note && getSpokenText(note),
+      ])}
       leading={<StatementLineIcon line={line} />}
       title={description}
       // A fare cap's note names the capped day, which a late upload makes differ from `date`.
       subtitle={joinDetails([line.kind !== 'fare_cap' && date, note])}
-      trailing={
+      amount={
         <Text weight="semibold" color={line.amountCents < 0 ? 'success' : 'text'} isTabular>
           {amount}
         </Text>

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import type { Statement } from '@/shared/api';
 import { joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { ListRow, Text } from '@/shared/ui';
+import { Text } from '@/shared/ui';
 
+import { AmountRow } from './AmountRow';
 import { StatementBadge } from './StatementBadge';
 
 export function StatementRow({ statement }: { statement: Statement }): ReactElement {
@@ -16,7 +17,7 @@ export function StatementRow({ statement }: { statement: Statement }): ReactElem
   const month = formatMonth(statement.month);
   const total = formatMoney(statement.totalCents);
   return (
-    <ListRow
+    <AmountRow
       aria-label={joinSpoken([month, total, t(`statement.state.${statement.state}`)])}
       title={month}
       subtitle={
@@ -24,7 +25,7 @@ export function StatementRow({ statement }: { statement: Statement }): ReactElem
           <StatementBadge statement={statement} />
         </View>
       }
-      trailing={
+      amount={
         <Text variant="heading" isTabular>
           {total}
         </Text>

@@ -1,7 +1,8 @@
 import { captureException } from '@sentry/react-native';
 import { useQueries, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
+import { useIsSigningOut } from '@/entities/account/@x/ticket';
 import { invalidateBilling } from '@/entities/billing/@x/ticket';
 import { getGetWalletQueryKey, releaseTickets, useIsOffline } from '@/shared/api';
 import { useIsSignedIn, useSignOutHandler } from '@/shared/auth';
@@ -46,9 +47,8 @@ function useValidationUploads(): void {
 export function useTicketSync(): void {
   const queryClient = useQueryClient();
   const { secureStorage } = useDeviceServices();
-  const [isReleased, setIsReleased] = useState(false);
   // Fetching the Wallet after the release would bind the tickets to this device again.
-  const { data: wallet } = useWalletQuery({ subscribed: !isReleased });
+  const { data: wallet } = useWalletQuery({ subscribed: !useIsSigningOut() });
   useLocalTickets(wallet);
   useValidationUploads();
 
@@ -59,20 +59,13 @@ export function useTicketSync(): void {
   useSignOutHandler({
     upload: uploadPendingValidations,
     async release() {
-      setIsReleased(true);
       await queryClient.cancelQueries(WALLET_FILTER);
-      // If the user then stays signed in, the next screen with tickets fetches the rotated seeds.
+      // If the sign-out then fails, the stale Wallet is refetched, with the rotated seeds.
       await queryClient.invalidateQueries({ ...WALLET_FILTER, refetchType: 'none' });
-      try {
-        await releaseTickets({ opensSignIn: false });
-      } catch (error) {
-        setIsReleased(false);
-        throw error;
-      }
+      await releaseTickets({ opensSignIn: false });
       await replaceQrSeeds(secureStorage, []);
     },
     async clear() {
-      setIsReleased(false);
       await replaceQrSeeds(secureStorage, []);
       await clearLocalRecords();
     },

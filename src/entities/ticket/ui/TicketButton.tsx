@@ -26,7 +26,7 @@ export function TicketButton({
   ...buttonProps
 }: TicketButtonProps): ReactElement {
   const { t } = useTranslation('wallet');
-  const { formatInstant, formatProduct } = useTicketText();
+  const { formatExpiry, formatProduct } = useTicketText();
   const navigation = useAppNavigation();
   const activeTicket = useUsableTickets().find(isActiveTicket);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -67,7 +67,7 @@ export function TicketButton({
           title={t('companion.title')}
           message={t('companion.message', {
             product: formatProduct(activeTicket.product),
-            time: formatInstant(activeTicket.expiresAt, getNow()),
+            until: formatExpiry(activeTicket, getNow()),
           })}
           confirmLabel={t('companion.confirm')}
           onConfirm={confirmValidation}

@@ -3,6 +3,7 @@ import { ApiError, getErrorMessage, hasErrorCode } from '@/shared/api';
 import { i18n } from '@/shared/i18n';
 import { showToast } from '@/shared/ui';
 
+import { isRefusal } from './isRefusal';
 import {
   OPERATIONS,
   type OperationContext,
@@ -63,11 +64,12 @@ function isStored(request: PendingRequest): boolean {
   return pendingRequestStore.getRecords().some(({ id }) => id === request.id);
 }
 
-function isDefinitiveError({ code, status }: ApiError, isResend: boolean): boolean {
+function isDefinitiveError(error: ApiError, isResend: boolean): boolean {
+  const { code, status } = error;
   // `idempotency_key_reused` means that an earlier attempt did arrive, so its outcome is looked up.
   if (status === undefined || code === 'idempotency_key_reused') return false;
   if (UNPROCESSED_STATUSES.includes(status)) return !isResend;
-  return status < 500 || code === 'partner_unavailable';
+  return isRefusal(error) || code === 'partner_unavailable';
 }
 
 async function finishRequest(

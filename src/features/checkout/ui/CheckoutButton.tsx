@@ -6,7 +6,7 @@ import { useBillingSummary, usePaymentMethods } from '@/entities/billing';
 import { getErrorMessage, useIsOffline } from '@/shared/api';
 import { useIsSignedIn, useRequireSignIn } from '@/shared/auth';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, Notice, Text, type Action } from '@/shared/ui';
+import { Button, Notice, Text, useLiveRegion, type Action } from '@/shared/ui';
 
 import { useAddCard } from '../model/useAddCard';
 import type { CheckoutState } from '../model/useCheckout';
@@ -70,6 +70,20 @@ function useUnmetPrerequisite({
   });
 }
 
+function PendingNotice({ status }: { status: 'unconfirmed' | 'notReceived' }): ReactElement {
+  const { t } = useTranslation('wallet');
+  const title = t(`pending.${status}.title`);
+  useLiveRegion(title);
+  return (
+    <Notice
+      tone={status === 'unconfirmed' ? 'brand' : 'warning'}
+      icon={status === 'unconfirmed' ? 'clock-outline' : undefined}
+      title={title}
+      message={t(`pending.${status}.message`)}
+    />
+  );
+}
+
 function OutcomeNotice({
   checkout: { error, status },
 }: {
@@ -78,15 +92,7 @@ function OutcomeNotice({
   const { t } = useTranslation('wallet');
   if (error)
     return <Notice tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />;
-  if (status !== 'unconfirmed' && status !== 'notReceived') return null;
-  return (
-    <Notice
-      tone={status === 'unconfirmed' ? 'brand' : 'warning'}
-      icon={status === 'unconfirmed' ? 'clock-outline' : undefined}
-      title={t(`pending.${status}.title`)}
-      message={t(`pending.${status}.message`)}
-    />
-  );
+  return status && status !== 'sending' ? <PendingNotice status={status} /> : null;
 }
 
 interface CheckoutButtonProps extends Pick<Action, 'icon' | 'isDisabled' | 'label' | 'onPress'> {

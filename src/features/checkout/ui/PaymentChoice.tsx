@@ -52,7 +52,7 @@ function OptionList({ checkout, isInset, onSelect }: OptionListProps): ReactElem
 }
 
 /** Paying the balance makes the statement available again after the credit limit was reached. */
-function usePayNowAction(
+function usePayBalanceAction(
   { paymentOptions }: CheckoutState,
   onLeave?: () => void,
 ): Action | undefined {
@@ -60,7 +60,7 @@ function usePayNowAction(
   const navigation = useAppNavigation();
   if (paymentOptions.statementOption !== 'limitReached') return undefined;
   return {
-    label: t('balance.payNow'),
+    label: t('checkout.payBalance'),
     onPress() {
       onLeave?.();
       navigation.navigate('PayBalance');
@@ -73,13 +73,13 @@ export function PaymentChoice({ checkout }: PaymentChoiceProps): ReactElement | 
   const { t } = useTranslation('wallet');
   const { isLoading } = usePaymentMethods();
   const isSignedIn = useIsSignedIn();
-  const payNowAction = usePayNowAction(checkout);
+  const payBalanceAction = usePayBalanceAction(checkout);
   const { cards, selectOption } = checkout.paymentOptions;
 
   if (!isSignedIn || (!isLoading && cards.length === 0)) return null;
   return (
     <>
-      <SectionHeader title={t('checkout.payWith')} action={payNowAction} />
+      <SectionHeader title={t('checkout.payWith')} action={payBalanceAction} />
       {isLoading ? (
         <ListSkeleton rowCount={2} />
       ) : (
@@ -97,7 +97,7 @@ export function PaymentChoiceRow({ checkout }: PaymentChoiceProps): ReactElement
   const [isOpen, setIsOpen] = useState(false);
   const { selectedId, selectOption } = checkout.paymentOptions;
   const selectedRow = usePaymentOptionRows(checkout).find(({ id }) => id === selectedId);
-  const payNowAction = usePayNowAction(checkout, () => setIsOpen(false));
+  const payBalanceAction = usePayBalanceAction(checkout, () => setIsOpen(false));
 
   function selectAndClose(optionId: string): void {
     selectOption(optionId);
@@ -121,7 +121,7 @@ export function PaymentChoiceRow({ checkout }: PaymentChoiceProps): ReactElement
       <ModalSheet
         isOpen={isOpen}
         title={t('checkout.payWith')}
-        action={payNowAction}
+        action={payBalanceAction}
         onClose={() => setIsOpen(false)}
       >
         <OptionList checkout={checkout} isInset={false} onSelect={selectAndClose} />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useTicketText } from '@/entities/ticket';
 import { useIsOffline, type PurchaseSummary } from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
+import { joinSpoken } from '@/shared/lib';
 import { Button, Card, IconCircle, ListRow, Spinner } from '@/shared/ui';
 
 import {
@@ -44,19 +45,21 @@ function NotReceivedCard({ request }: { request: PendingRequest }): ReactElement
         title={request.description}
         subtitle={`${t('pending.notReceived.title')}. ${t('pending.notReceived.message')}`}
       />
-      <View className="flex-row gap-2 px-4">
+      <View className="flex-row flex-wrap gap-2 px-4">
         <Button
           label={t('pending.discard')}
+          aria-label={joinSpoken([t('pending.discard'), request.description])}
           variant="secondary"
           size="small"
-          className="flex-1"
+          className="min-w-[40%] grow"
           onPress={() => void discardRequest(request.id)}
         />
         <Button
           label={t('pending.resend')}
+          aria-label={joinSpoken([t('pending.resend'), request.description])}
           variant="tonal"
           size="small"
-          className="flex-1"
+          className="min-w-[40%] grow"
           isDisabled={isOffline}
           onPress={() => requireSignIn('expired', () => void sendPendingRequest(context, request))}
         />

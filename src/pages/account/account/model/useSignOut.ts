@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { SIGN_OUT_MUTATION_KEY } from '@/entities/account';
 import { hasErrorCode, revokeAccessToken } from '@/shared/api';
 import { prepareSignOut, useClearAccountData, useSessionStore } from '@/shared/auth';
 
@@ -10,8 +11,8 @@ interface SignOut {
   isOpen: boolean;
   isPending: boolean;
   openDialog: () => void;
-  confirm: () => void;
-  cancel: () => void;
+  closeDialog: () => void;
+  confirmStep: () => void;
 }
 
 async function revokeToken(): Promise<void> {
@@ -40,6 +41,7 @@ export function useSignOut(): SignOut {
   const [isOpen, setIsOpen] = useState(false);
 
   const { mutate, isPending } = useMutation({
+    mutationKey: SIGN_OUT_MUTATION_KEY,
     async mutationFn() {
       if (step === 'unsynced') {
         // The user accepted that the server may not be updated, so a failure changes nothing.
@@ -63,7 +65,7 @@ export function useSignOut(): SignOut {
     isOpen,
     isPending,
     openDialog,
-    confirm: () => mutate(),
-    cancel: () => setIsOpen(false),
+    closeDialog: () => setIsOpen(false),
+    confirmStep: () => mutate(),
   };
 }

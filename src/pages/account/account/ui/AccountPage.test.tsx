@@ -7,16 +7,14 @@ import {
   mockApiProblem,
   renderApp,
   setNetworkConnected,
+  testRegion,
   testUser,
 } from '@test';
+import { confirmSignOut } from '@test/accountActions';
 import { buildLineFavourite } from '@test/accountBuilders';
+import { mockBilling, visaCard } from '@test/walletBuilders';
 
 const route = { name: 'Account' } as const;
-
-async function confirmSignOut(user) {
-  await user.press(await screen.findByRole('button', { name: 'Sign out' }));
-  await user.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-}
 
 it('offers a guest sign-in instead of account actions', async () => {
   const { user } = await renderApp({ route });
@@ -25,6 +23,23 @@ it('offers a guest sign-in instead of account actions', async () => {
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
 
   expect(screen.getByRole('heading', { name: 'Sign in to Vialo' })).toBeOnTheScreen();
+});
+
+it('promises a guest no rides in a region without partners', async () => {
+  mockApi('getRegion', { ...testRegion, services: [] });
+
+  await renderApp({ route });
+
+  expect(screen.getByText('Buy and validate tickets on your phone')).toBeOnTheScreen();
+});
+
+it('leads from an expired default card to the list of cards', async () => {
+  mockBilling({ paymentMethods: [{ ...visaCard, isExpired: true }] });
+  const { user } = await renderApp({ route, isSignedIn: true });
+
+  await user.press(await screen.findByRole('button', { name: /^Your default card has expired/ }));
+
+  expect(screen.getByRole('button', { name: 'Add a card' })).toBeOnTheScreen();
 });
 
 it('shares the data export as a JSON file', async () => {
@@ -87,12 +102,12 @@ describe('line alerts', () => {
 describe('sign-out', () => {
   it('revokes the token and removes personal data from the phone', async () => {
     const { requests } = mockApi('revokeAccessToken', undefined);
-    const { user, device } = await renderApp({ route, isSignedIn: true });
+    const { device } = await renderApp({ route, isSignedIn: true });
     await screen.findByText(testUser.email);
     await advanceTime(2_000);
     expect(await AsyncStorage.getItem('vialo.queries')).toContain(testUser.email);
 
-    await confirmSignOut(user);
+    await confirmSignOut();
     await screen.findByRole('button', { name: 'Sign in' });
     await advanceTime(2_000);
 
@@ -105,7 +120,7 @@ describe('sign-out', () => {
     const { user } = await renderApp({ route, isSignedIn: true });
     setNetworkConnected(false);
 
-    await confirmSignOut(user);
+    await confirmSignOut();
     await user.press(await screen.findByRole('button', { name: 'Sign out anyway' }));
 
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

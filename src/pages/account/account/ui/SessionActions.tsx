@@ -9,7 +9,7 @@ import { useSignOut } from '../model/useSignOut';
 export function SessionActions(): ReactElement {
   const { t } = useTranslation('account');
   const navigation = useAppNavigation();
-  const { step, isOpen, isPending, openDialog, confirm, cancel } = useSignOut();
+  const { step, isOpen, isPending, openDialog, closeDialog, confirmStep } = useSignOut();
   return (
     <>
       <ListCard>
@@ -32,8 +32,8 @@ export function SessionActions(): ReactElement {
         confirmLabel={t(`signOut.${step}.action`)}
         isDestructive={step === 'unsynced'}
         isPending={isPending}
-        onConfirm={confirm}
-        onCancel={cancel}
+        onConfirm={confirmStep}
+        onCancel={closeDialog}
       />
     </>
   );

@@ -15,6 +15,14 @@ export function SettingsSection({ hasAccount }: { hasAccount: boolean }): ReactE
     <>
       <SectionHeader title={t('settings.title')} />
       <ListCard>
+        {hasAccount && (
+          <ListRow
+            leading={<Icon name="star-outline" size={22} />}
+            title={t('favourites.title')}
+            hasChevron
+            onPress={() => navigation.navigate('Favourites')}
+          />
+        )}
         <ListRow
           leading={<Icon name="tune-variant" size={22} />}
           title={t('settings.preferences')}

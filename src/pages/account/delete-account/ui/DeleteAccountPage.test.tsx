@@ -34,3 +34,11 @@ it('names the amount owed and keeps the session when the deletion is refused', a
   expect(await screen.findByText(/You still owe €12.50/)).toBeOnTheScreen();
   expect(device.secureStorage.items.has('vialo.sessionToken')).toBe(true);
 });
+
+it('does not claim that the account still exists after a server error', async () => {
+  mockApiProblem('deleteAccount', 500, 'internal_error');
+
+  await answerConfirmation('Delete for good');
+
+  expect(await screen.findByText('We couldn’t confirm the deletion')).toBeOnTheScreen();
+});

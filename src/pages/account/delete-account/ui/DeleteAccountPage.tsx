@@ -2,8 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAccount } from '@/shared/api';
+import { deleteAccount, useIsOffline } from '@/shared/api';
 import { uploadPendingData, useClearAccountData, useRequireSignIn } from '@/shared/auth';
+import { triggerHaptic } from '@/shared/lib';
 import { useOpenTab, type ScreenProps } from '@/shared/navigation';
 import {
   ActionBar,
@@ -18,7 +19,7 @@ import {
   Text,
 } from '@/shared/ui';
 
-import { RefusalNotice } from './RefusalNotice';
+import { FailureNotice } from './FailureNotice';
 
 const CONSEQUENCES = [
   { key: 'erased', icon: 'account-remove-outline', color: 'danger' },
@@ -31,6 +32,7 @@ export function DeleteAccountPage({ navigation }: ScreenProps<'DeleteAccount'>):
   const clearAccountData = useClearAccountData();
   const openTab = useOpenTab();
   const requireSignIn = useRequireSignIn();
+  const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const { mutate, error, isPending, reset } = useMutation({
@@ -44,6 +46,7 @@ export function DeleteAccountPage({ navigation }: ScreenProps<'DeleteAccount'>):
       openTab('Account');
       showToast({ tone: 'success', message: t('deletion.done') });
     },
+    onError: () => triggerHaptic('error'),
     onSettled: () => setIsConfirming(false),
   });
 
@@ -58,14 +61,20 @@ export function DeleteAccountPage({ navigation }: ScreenProps<'DeleteAccount'>):
       <Button
         label={t('deletion.action')}
         variant="danger"
+        isDisabled={isOffline}
         onPress={() => requireSignIn('account', () => setIsConfirming(true))}
       />
+      {isOffline && (
+        <Text variant="caption" color="text-secondary" className="text-center">
+          {t('deletion.offline')}
+        </Text>
+      )}
     </ActionBar>
   );
   return (
     <Screen header={<NavigationHeader title={t('deletion.title')} />} footer={footer}>
-      {error && <RefusalNotice error={error} />}
-      <Text role="heading" variant="display">
+      {error && <FailureNotice error={error} />}
+      <Text role="heading" variant="display" className="py-2">
         {t('deletion.heading')}
       </Text>
       <ListCard>

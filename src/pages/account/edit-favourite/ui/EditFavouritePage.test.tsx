@@ -47,6 +47,16 @@ it('narrows a stop to one direction', async () => {
   expect(favourites[0].lineFilters).toEqual([{ lineId: tramLine.id, direction: 'Beaujoire' }]);
 });
 
+it('has nothing to save after a direction is ticked and unticked', async () => {
+  const user = await openEditor();
+  const checkbox = await screen.findByRole('checkbox', { name: 'Tram 1 to Beaujoire' });
+
+  await user.press(checkbox);
+  await user.press(checkbox);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 it('keeps the input when saving fails', async () => {
   mockApiProblem('updateFavourite', 503, 'service_unavailable');
   const user = await openEditor();

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeFavourite } from '@/entities/favourite';
@@ -18,10 +19,7 @@ import {
 import { AddressField } from './AddressField';
 import { LineFilterField } from './LineFilterField';
 
-export function EditFavouritePage({
-  navigation,
-  route,
-}: ScreenProps<'EditFavourite'>): ReactElement {
+export function EditFavouritePage({ route }: ScreenProps<'EditFavourite'>): ReactElement {
   const { favourite } = route.params;
   const { t } = useTranslation(['account', 'common']);
   const maxLength = useRegion().limits.maxFavouriteLabelLength;
@@ -29,23 +27,20 @@ export function EditFavouritePage({
   const [name, setName] = useState(favourite.label);
   const [lineFilters, setLineFilters] = useState(favourite.lineFilters);
   const [to, setTo] = useState(favourite.to);
-  const [isFinished, setIsFinished] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const label = name.trim();
   const hasChanges =
-    label !== favourite.label || lineFilters !== favourite.lineFilters || to !== favourite.to;
-
-  // An effect, because the discard guard must render as clean before the screen is removed.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
+    label !== favourite.label ||
+    !isEqual(lineFilters, favourite.lineFilters) ||
+    !isEqual(to, favourite.to);
 
   function saveFavourite(): void {
     const update = { label, lineFilters, to };
-    changeFavourite({ type: 'update', favourite, update }, () => setIsFinished(true));
+    changeFavourite({ type: 'update', favourite, update }, () => setIsSaved(true));
   }
 
   function removeFavourite(): void {
-    changeFavourite({ type: 'remove', favourite }, () => setIsFinished(true));
+    changeFavourite({ type: 'remove', favourite }, () => setIsSaved(true));
   }
 
   const header = (
@@ -92,7 +87,7 @@ export function EditFavouritePage({
           onChange={setLineFilters}
         />
       )}
-      <DiscardGuard hasUnsavedInput={hasChanges && !isFinished} />
+      <DiscardGuard hasChanges={hasChanges} isSaved={isSaved} />
     </FormScreen>
   );
 }

@@ -89,13 +89,13 @@ export function SavedCardRow({ card, endsPostpaid }: SavedCardRowProps): ReactEl
           label={t('card.makeDefault')}
           aria-label={joinSpoken([t('card.makeDefault'), spokenLabel])}
           isPending={defaultChange.isPending}
-          className="-mt-4 ml-[68px] mr-14 self-start"
+          className="-mt-4 mb-1 ml-[68px] mr-14 self-start"
           onPress={() => defaultChange.mutate({ id: card.id })}
         />
       )}
       <ConfirmDialog
         isOpen={isConfirming}
-        title={t('card.removeTitle', { card: label })}
+        title={t('card.removeTitle', { card: spokenLabel })}
         message={t(endsPostpaid ? 'card.removeLastMessage' : 'card.removeMessage')}
         confirmLabel={t('card.remove')}
         isDestructive

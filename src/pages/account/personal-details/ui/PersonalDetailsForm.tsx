@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveAccount } from '@/entities/account';
@@ -6,7 +6,6 @@ import { DiscardGuard } from '@/features/confirm-discard';
 import { getErrorMessage, type User } from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
 import { useFormatters } from '@/shared/lib';
-import { useAppNavigation } from '@/shared/navigation';
 import {
   ActionBar,
   Button,
@@ -24,19 +23,13 @@ const MAX_NAME_LENGTH = 80;
 export function PersonalDetailsForm({ account }: { account: User }): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { formatLongDate } = useFormatters();
-  const navigation = useAppNavigation();
   const requireSignIn = useRequireSignIn();
   const { mutate, error, isPending, isSuccess } = useSaveAccount();
   const [name, setName] = useState(account.displayName);
-  const hasUnsavedInput = !isSuccess && name.trim() !== account.displayName;
-
-  // An effect, because the discard guard must render as clean before the screen is removed.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
+  const hasChanges = name.trim() !== account.displayName;
 
   function saveName(): void {
-    if (!hasUnsavedInput || isPending) return;
+    if (!hasChanges || isPending) return;
     const onSuccess = (): void => showToast({ tone: 'success', message: t('details.saved') });
     requireSignIn('account', () => mutate({ displayName: name.trim() }, { onSuccess }));
   }
@@ -45,7 +38,7 @@ export function PersonalDetailsForm({ account }: { account: User }): ReactElemen
     <ActionBar>
       <Button
         label={t('common:actions.save')}
-        isDisabled={!hasUnsavedInput}
+        isDisabled={!hasChanges}
         isPending={isPending}
         onPress={saveName}
       />
@@ -77,7 +70,7 @@ export function PersonalDetailsForm({ account }: { account: User }): ReactElemen
           subtitle={t('details.createdAt')}
         />
       </ListCard>
-      <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
+      <DiscardGuard hasChanges={hasChanges} isSaved={isSuccess} />
     </FormScreen>
   );
 }

@@ -17,17 +17,15 @@ const REJECTION_CODES = ['code_incorrect', 'code_expired', 'too_many_attempts'];
 interface CodeStepProps {
   email: string;
   reason: SignInReason;
-  onSignIn: () => void;
 }
 
-export function CodeStep({ email, reason, onSignIn }: CodeStepProps): ReactElement {
+export function CodeStep({ email, reason }: CodeStepProps): ReactElement {
   const { t } = useTranslation('account');
   const verifyCode = useVerifyCode(email);
   const [code, setCode] = useState('');
 
   function submitCode(fullCode: string): void {
     verifyCode.mutate(fullCode, {
-      onSuccess: onSignIn,
       onError(error) {
         triggerHaptic('error');
         // After a network failure the code may still be right, so it is kept for a retry.

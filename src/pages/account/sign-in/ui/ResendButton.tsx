@@ -39,7 +39,13 @@ export function ResendButton({
 
   if (remainingSeconds > 0) {
     return (
-      <Text variant="caption" color="text-secondary" isTabular className="py-3 text-center">
+      <Text
+        aria-label={t('signIn.spokenResendIn', { count: remainingSeconds })}
+        variant="caption"
+        color="text-secondary"
+        isTabular
+        className="py-3 text-center"
+      >
         {t('signIn.resendIn', { timer: formatTimer(remainingSeconds) })}
       </Text>
     );

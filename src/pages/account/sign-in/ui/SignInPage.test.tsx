@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setPreferences } from '@/entities/preferences';
 import {
@@ -11,6 +11,7 @@ import {
   restartApp,
   testUser,
 } from '@test';
+import { completeSignIn, submitCode, submitEmail } from '@test/accountActions';
 import { buildStopFavourite, commerceStop } from '@test/accountBuilders';
 import { buildPurchase, buildTicket, tenTripProduct } from '@test/walletBuilders';
 
@@ -18,21 +19,6 @@ const SIGN_IN_ROUTE = { name: 'SignIn', params: { reason: 'account' } } as const
 const STOP_ROUTE = { name: 'StopDetail', params: { stopId: commerceStop.id } } as const;
 const GRANT = { token: 'new-token', user: testUser, isNewAccount: false };
 const OTHER_ACCOUNT_GRANT = { ...GRANT, user: { ...testUser, id: 'another-user' } };
-
-async function submitEmail(email = testUser.email) {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), email);
-  fireEvent.press(screen.getByRole('button', { name: 'Send me a code' }));
-}
-
-async function submitCode(code = '481209') {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
-}
-
-async function completeSignIn(email?: string) {
-  await submitEmail(email);
-  await submitCode();
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
-}
 
 beforeEach(() => {
   mockApi('requestSignInCode', { expiresInSeconds: 600 });
@@ -133,6 +119,20 @@ it('offers a new code after 30 seconds', async () => {
   await user.press(screen.getByRole('button', { name: 'Send a new code' }));
 
   expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
+});
+
+it('closes when the code is accepted after the user went back to the email step', async () => {
+  let acceptCode;
+  const grant = new Promise((resolve) => (acceptCode = () => resolve(GRANT)));
+  mockApi('createAccessToken', () => grant);
+  const { user } = await renderApp({ route: SIGN_IN_ROUTE });
+  await submitEmail();
+  await submitCode();
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  acceptCode();
+
+  expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
 });
 
 it('resumes the action that a guest started', async () => {

@@ -5,10 +5,8 @@ import { buildStatement, buildStatementLine } from '@test/walletBuilders';
 
 const route = { name: 'StatementDetail', params: { statementId: 'statement-1' } } as const;
 
-it('shows the lines by service and what was already paid', async () => {
+it('shows the lines by service', async () => {
   const statement = buildStatement({
-    totalCents: 3160,
-    alreadyPaidCents: 1460,
     services: [
       { service: 'ticket', totalCents: 1700 },
       { service: 'taxi', totalCents: 1460 },
@@ -34,7 +32,14 @@ it('shows the lines by service and what was already paid', async () => {
     'Taxi',
     'To the airport',
   ]);
-  expect(screen.getByLabelText('Already paid, €14.60')).toBeOnTheScreen();
+});
+
+it('separates what was already paid from what is billed', async () => {
+  mockApi('getStatement', buildStatement({ totalCents: 3160, alreadyPaidCents: 1460 }));
+
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByLabelText('Already paid, €14.60')).toBeOnTheScreen();
   expect(screen.getByLabelText('Billed with this statement, €17.00')).toBeOnTheScreen();
 });
 
@@ -50,6 +55,16 @@ it('shares the PDF in the app’s language', async () => {
   expect(fileName).toBe('vialo-2027-02.pdf');
   expect(Buffer.from(content).toString()).toContain('%PDF-');
   expect(requests).toMatchObject([{ query: { language: 'en' } }]);
+});
+
+it('opens sign-in when the PDF request is refused with 401', async () => {
+  mockApi('getStatement', buildStatement());
+  mockApiProblem('getStatementPdf', 401, 'unauthenticated');
+  const { user } = await renderApp({ route, isSignedIn: true });
+
+  await user.press(await screen.findByRole('button', { name: 'Share as PDF' }));
+
+  expect(await screen.findByRole('heading', { name: 'Sign in again' })).toBeOnTheScreen();
 });
 
 it('recovers from an error with "Try again"', async () => {

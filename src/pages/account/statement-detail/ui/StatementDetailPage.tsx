@@ -18,7 +18,9 @@ import { useIsSignedIn } from '@/shared/auth';
 import { useFormatters } from '@/shared/lib';
 import type { ScreenProps } from '@/shared/navigation';
 import {
+  Card,
   ListCard,
+  ListSkeleton,
   NavigationHeader,
   Screen,
   SectionHeader,
@@ -31,13 +33,17 @@ import { StatementSummary } from './StatementSummary';
 import { StatementTotals } from './StatementTotals';
 
 const SKELETON = (
-  <SkeletonGroup>
-    <Skeleton className="h-28 rounded-card" />
-    <Skeleton className="mt-3 h-5 w-28" />
-    <Skeleton className="h-32 rounded-card" />
-    <Skeleton className="mt-3 h-5 w-20" />
-    <Skeleton className="h-16 rounded-card" />
-  </SkeletonGroup>
+  <>
+    <SkeletonGroup>
+      <Card className="gap-3">
+        <Skeleton className="h-9 w-32" />
+        <Skeleton className="h-2 rounded-full" />
+        <Skeleton className="h-3 w-40" />
+      </Card>
+      <Skeleton className="mt-3 h-5 w-28" />
+    </SkeletonGroup>
+    <ListSkeleton />
+  </>
 );
 
 function ServiceSections({ statement }: { statement: StatementDetail }): ReactElement[] {

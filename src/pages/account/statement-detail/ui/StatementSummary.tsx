@@ -4,14 +4,17 @@ import { View } from 'react-native';
 
 import { ServiceBar, StatementBadge, useCardLabel } from '@/entities/billing';
 import type { StatementDetail } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Card, Text } from '@/shared/ui';
 
 export function StatementSummary({ statement }: { statement: StatementDetail }): ReactElement {
   const { t } = useTranslation('wallet');
   const { formatMoney } = useFormatters();
   const getCardLabel = useCardLabel();
-  const { card, services, state, totalCents } = statement;
+  const getSpokenCardLabel = useCardLabel('spoken');
+  const { services, state, totalCents } = statement;
+  const card = state === 'paid' && statement.card;
+  const vatText = t('statement.vatIncluded');
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -19,8 +22,12 @@ export function StatementSummary({ statement }: { statement: StatementDetail }):
         <StatementBadge statement={statement} />
       </View>
       <ServiceBar services={services} />
-      <Text variant="caption" color="text-secondary">
-        {joinDetails([state === 'paid' && card && getCardLabel(card), t('statement.vatIncluded')])}
+      <Text
+        aria-label={joinSpoken([card && getSpokenCardLabel(card), vatText])}
+        variant="caption"
+        color="text-secondary"
+      >
+        {joinDetails([card && getCardLabel(card), vatText])}
       </Text>
     </Card>
   );

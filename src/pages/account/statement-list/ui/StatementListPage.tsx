@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   PaginatedList,
+  ServiceBar,
   StatementRow,
   useOfflineAgeText,
   usePaginatedQuery,
@@ -13,8 +15,11 @@ import { Card, EmptyState, NavigationHeader, Screen } from '@/shared/ui';
 
 function renderStatement({ item }: { item: Statement }): ReactElement {
   return (
-    <Card isPadded={false} className="my-1 py-1">
+    <Card isPadded={false} className="my-1.5 py-1">
       <StatementRow statement={item} />
+      <View className="px-4 pb-3 pt-0.5">
+        <ServiceBar services={item.services} />
+      </View>
     </Card>
   );
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   mockApi,
@@ -55,6 +56,48 @@ it('bills the selected product and quantity on the statement', async () => {
   expect(requests.map(({ body }) => body)).toEqual([
     { productId: singleProduct.id, quantity: 2, expectedTotalCents: 360, payWith: 'statement' },
   ]);
+});
+
+it('lets a screen reader user buy and validate by roles and labels alone', async () => {
+  mockApi('purchaseTickets', () => {
+    mockWallet({ tickets: purchase.tickets });
+    return purchase;
+  });
+  const { user } = await renderApp({ route: walletRoute, isSignedIn: true });
+
+  await pressButton(user, 'Buy a ticket');
+  for (const name of [
+    '10 trips, €17.00, 1 hour each, €1.70 a trip, Save €1.00',
+    'Visa ending in 4417, Charged now',
+  ]) {
+    await user.press(await screen.findByRole('radio', { name }));
+    expect(screen.getByRole('radio', { name })).toBeChecked();
+  }
+  await pressButton(user, 'Pay €17.00');
+  await screen.findByRole('heading', { name: 'Your ticket is ready' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Your ticket is ready',
+  );
+  await pressButton(user, 'Validate');
+
+  expect(
+    await screen.findByRole('img', { name: 'QR code to show to the inspector' }),
+  ).toBeVisible();
+  expect(await screen.findByRole('timer', { name: '59 minutes left' })).toBeVisible();
+  await pressButton(user, 'Close');
+  expect(await screen.findByRole('button', { name: /^Show ticket/ })).toHaveAccessibleName(
+    'Show ticket, 10 trips, Valid until 09:41, 59 minutes left, 9 trips left',
+  );
+});
+
+it('keeps the selected product when its network is pressed again', async () => {
+  const trainProduct = { ...singleProduct, id: 'train', networkName: { en: 'Trains', fr: '' } };
+  mockApi('listProducts', { products: [singleProduct, tenTripProduct, trainProduct] });
+  const { user } = await renderApp({ route });
+
+  await user.press(await screen.findByRole('checkbox', { name: 'Bus and tram' }));
+
+  expect(screen.getByRole('radio', { name: /^10 trips/ })).toBeChecked();
 });
 
 it('validates a new ticket even if the Wallet cannot be refreshed', async () => {
@@ -174,7 +217,7 @@ describe('idempotency key', () => {
     const { user } = await restartApp({ route: walletRoute });
     await screen.findByText('Send again');
     expect(retries.requests).toEqual([]);
-    await pressButton(user, 'Send again');
+    await pressButton(user, 'Send again, 10 trips · €17.00');
 
     await screen.findByText(/^Confirmed/);
     expect(getKeys(retries)).toEqual(getKeys(failures));

@@ -2,23 +2,18 @@ import { omit } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWallet } from '@/entities/ticket';
+import { useProducts, useWallet } from '@/entities/ticket';
 import { MoveTicketsCard } from '@/features/move-tickets';
-import { getPersistOptions, useListProducts, type ProductList, type Purchase } from '@/shared/api';
+import type { Purchase } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
 import { EmptyState, ErrorState, ListSkeleton, NavigationHeader, Screen } from '@/shared/ui';
 
 import { PurchaseConfirmation, type CompletedPurchase } from './PurchaseConfirmation';
 import { PurchaseForm } from './PurchaseForm';
 
-const { gcTime, meta } = getPersistOptions('products', 1);
-const PRODUCT_QUERY_OPTIONS = { gcTime, meta: { ...meta, isAccountIndependent: true } };
-
 export function BuyTicketPage({ navigation, route }: ScreenProps<'BuyTicket'>): ReactElement {
   const { t } = useTranslation(['wallet', 'ui']);
-  const { data, error, isFetching, refetch } = useListProducts<ProductList>({
-    query: PRODUCT_QUERY_OPTIONS,
-  });
+  const { data, error, isFetching, refetch } = useProducts();
   const wallet = useWallet().query.data;
   const [productId, setProductId] = useState(route.params?.productId);
   const [quantity, setQuantity] = useState(1);

@@ -1,13 +1,14 @@
 import { uniqBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { AmountRow } from '@/entities/billing';
 import { ProductIcon, useTicketText } from '@/entities/ticket';
 import type { ListedProduct } from '@/shared/api';
 import { useLanguage } from '@/shared/i18n';
-import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
-import { Badge, Card, Chip, ListRow, Text } from '@/shared/ui';
+import { joinDetails, joinSpoken, triggerHaptic, useFormatters } from '@/shared/lib';
+import { Badge, Card, Chip, Text } from '@/shared/ui';
 
 interface ProductCardProps {
   product: ListedProduct;
@@ -28,14 +29,19 @@ function ProductCard({ product, isSelected, onPress }: ProductCardProps): ReactE
     trips > 1 && t('buy.pricePerTrip', { amount: formatMoney(Math.round(priceCents / trips)) }),
   ];
 
+  function selectProduct(): void {
+    triggerHaptic('selection');
+    onPress();
+  }
+
   return (
     <Card
       aria-label={joinSpoken([name, price, ...details, saving])}
       isPadded={false}
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={selectProduct}
     >
-      <ListRow
+      <AmountRow
         leading={<ProductIcon product={product} />}
         title={
           <View className="flex-row flex-wrap items-center gap-x-1.5">
@@ -46,7 +52,7 @@ function ProductCard({ product, isSelected, onPress }: ProductCardProps): ReactE
           </View>
         }
         subtitle={joinDetails(details)}
-        trailing={
+        amount={
           <Text variant="heading" isTabular>
             {price}
           </Text>
@@ -63,39 +69,55 @@ interface ProductPickerProps {
   onSelect?: (productId: string) => void;
 }
 
-/** Lists the products of one network at a time. */
-export function ProductPicker({
+function NetworkChips({
   products,
   selectedProduct,
   onSelect,
-}: ProductPickerProps): ReactElement {
+}: ProductPickerProps): ReactElement | null {
   const { formatNetwork } = useTicketText();
-  const selectedNetwork = formatNetwork(selectedProduct);
   const firstProducts = uniqBy(products, formatNetwork);
+
+  if (firstProducts.length < 2) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-1.5 px-4"
+    >
+      {firstProducts.map((product) => {
+        const isSelected = formatNetwork(product) === formatNetwork(selectedProduct);
+        return (
+          <Chip
+            key={product.id}
+            label={formatNetwork(product)}
+            isSelected={isSelected}
+            onPress={() => onSelect?.(isSelected ? selectedProduct.id : product.id)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+/** Lists the products of one network at a time. */
+export function ProductPicker(props: ProductPickerProps): ReactElement {
+  const { products, selectedProduct, onSelect } = props;
+  const { formatNetwork } = useTicketText();
+  const networkProducts = products.filter(
+    (product) => formatNetwork(product) === formatNetwork(selectedProduct),
+  );
   return (
     <View className="gap-2">
-      {firstProducts.length > 1 && (
-        <View className="flex-row flex-wrap gap-x-1.5">
-          {firstProducts.map((product) => (
-            <Chip
-              key={product.id}
-              label={formatNetwork(product)}
-              isSelected={formatNetwork(product) === selectedNetwork}
-              onPress={() => onSelect?.(product.id)}
-            />
-          ))}
-        </View>
-      )}
-      {products
-        .filter((product) => formatNetwork(product) === selectedNetwork)
-        .map((product) => (
-          <ProductCard
-            key={product.id}
-            product={product}
-            isSelected={product.id === selectedProduct.id}
-            onPress={() => onSelect?.(product.id)}
-          />
-        ))}
+      <NetworkChips {...props} />
+      {networkProducts.map((product) => (
+        <ProductCard
+          key={product.id}
+          product={product}
+          isSelected={product.id === selectedProduct.id}
+          onPress={() => onSelect?.(product.id)}
+        />
+      ))}
     </View>
   );
 }

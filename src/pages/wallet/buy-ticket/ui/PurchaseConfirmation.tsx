@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/entities/billing';
 import { ProductIcon, TicketButton, useTicketText, useUsableTickets } from '@/entities/ticket';
 import { SuccessScreen } from '@/features/checkout';
 import type { PurchaseSummary } from '@/shared/api';
-import { useFormatters } from '@/shared/lib';
+import { joinSpoken, useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, ListCard, ListRow, Text } from '@/shared/ui';
+import { Button, ListCard, Text } from '@/shared/ui';
 
 export type CompletedPurchase = PurchaseSummary & { firstTicketId: string | undefined };
 
@@ -17,6 +18,9 @@ export function PurchaseConfirmation({ purchase }: { purchase: CompletedPurchase
   const navigation = useAppNavigation();
   const ticket = useUsableTickets().find(({ id }) => id === purchase.firstTicketId);
   const { product, quantity: count } = purchase;
+  const name = formatProduct(product, count);
+  const total = formatMoney(purchase.totalCents);
+  const paymentText = t(`buy.paidWith.${purchase.payWith}`);
 
   // "Done" takes the position of "Pay", so that a repeated tap cannot validate the ticket.
   const actions = (
@@ -32,13 +36,14 @@ export function PurchaseConfirmation({ purchase }: { purchase: CompletedPurchase
       actions={actions}
     >
       <ListCard>
-        <ListRow
+        <AmountRow
+          aria-label={joinSpoken([name, total, paymentText])}
           leading={<ProductIcon product={product} />}
-          title={formatProduct(product, count)}
-          subtitle={t(`buy.paidWith.${purchase.payWith}`)}
-          trailing={
+          title={name}
+          subtitle={paymentText}
+          amount={
             <Text variant="heading" isTabular>
-              {formatMoney(purchase.totalCents)}
+              {total}
             </Text>
           }
         />

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StatementLineIcon, useCardLabel, useVatLabel } from '@/entities/billing';
+import {
+  StatementLineIcon,
+  useCardLabel,
+  useSpokenLineText,
+  useVatLabel,
+} from '@/entities/billing';
 import { Perforation } from '@/entities/ticket';
 import type { Receipt, StatementLine } from '@/shared/api';
 import { useLanguage } from '@/shared/i18n';
@@ -37,7 +42,8 @@ export function ReceiptCard({
   const language = useLanguage();
   const { colors } = useTheme();
   const { formatLongDate, formatMoney, formatTime } = useFormatters();
-  const getCardLabel = useCardLabel();
+  const getCardLabel = useCardLabel('spoken');
+  const getSpokenText = useSpokenLineText();
   const getVatLabel = useVatLabel();
   const status = getStatus(line, paidAt);
 
@@ -46,11 +52,21 @@ export function ReceiptCard({
       <View className="items-center gap-2 pt-2">
         <StatementLineIcon line={line} size={56} />
         <View>
-          <Text role="heading" variant="heading" className="text-center">
+          <Text
+            role="heading"
+            aria-label={getSpokenText(line.description[language])}
+            variant="heading"
+            className="text-center"
+          >
             {line.description[language]}
           </Text>
           {line.note && (
-            <Text variant="caption" color="text-secondary" className="text-center">
+            <Text
+              aria-label={getSpokenText(line.note[language])}
+              variant="caption"
+              color="text-secondary"
+              className="text-center"
+            >
               {line.note[language]}
             </Text>
           )}

@@ -25,8 +25,18 @@ import { ReportCard } from './ReportCard';
 
 const SKELETON = (
   <SkeletonGroup>
-    <Skeleton className="h-80 rounded-card" />
-    <Skeleton className="h-[104px] rounded-card" />
+    <Card className="items-center gap-3">
+      <Skeleton className="mt-2 h-14 w-14 rounded-full" />
+      <Skeleton className="h-5 w-40" />
+      <Skeleton className="h-9 w-28" />
+      <Skeleton className="mb-6 h-5 w-20 rounded-full" />
+      <Skeleton className="h-4 w-full" />
+      <Skeleton className="h-4 w-full" />
+    </Card>
+    <Card className="gap-8">
+      <Skeleton className="h-5 w-2/5" />
+      <Skeleton className="h-5 w-3/5" />
+    </Card>
   </SkeletonGroup>
 );
 
@@ -129,7 +139,7 @@ export function ReceiptPage({ route }: ScreenProps<'Receipt'>): ReactElement {
           ))}
           <ReceiptActions
             receipt={receipt}
-            canReport={reports.every(({ state }) => state !== 'open')}
+            canReport={!reportQuery.isLoading && reports.every(({ state }) => state !== 'open')}
           />
           <ReceiptActivity receipt={receipt} />
         </>

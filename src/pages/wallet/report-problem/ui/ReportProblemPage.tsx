@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatementLineRow, useReceipt } from '@/entities/billing';
@@ -26,10 +26,7 @@ import {
   TextField,
 } from '@/shared/ui';
 
-export function ReportProblemPage({
-  navigation,
-  route,
-}: ScreenProps<'ReportProblem'>): ReactElement {
+export function ReportProblemPage({ route }: ScreenProps<'ReportProblem'>): ReactElement {
   const { t } = useTranslation('wallet');
   const { lineId } = route.params;
   const { maxReportMessageLength } = useRegion().limits;
@@ -45,11 +42,6 @@ export function ReportProblemPage({
       onSettled: () => void queryClient.invalidateQueries({ queryKey: getListReportsQueryKey() }),
     },
   });
-
-  // An effect, because the discard guard must render as clean before the screen is removed.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   function sendReport(): void {
     if (reason) requireSignIn('account', () => mutate({ data: { lineId, reason, message } }));
@@ -92,7 +84,7 @@ export function ReportProblemPage({
         maxLength={maxReportMessageLength}
         multiline
       />
-      <DiscardGuard hasUnsavedInput={!isSuccess && message.trim() !== ''} />
+      <DiscardGuard hasChanges={message.trim() !== ''} isSaved={isSuccess} />
     </FormScreen>
   );
 }

@@ -4,13 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateBilling } from '@/entities/billing';
 import { removeTicket, uploadPendingValidations, type WalletTicket } from '@/entities/ticket';
-import {
-  ApiError,
-  getErrorMessage,
-  getGetWalletQueryKey,
-  refundTicket,
-  useIsOffline,
-} from '@/shared/api';
+import { isRefusal } from '@/features/checkout';
+import { getErrorMessage, getGetWalletQueryKey, refundTicket, useIsOffline } from '@/shared/api';
 import { useRequireSignIn } from '@/shared/auth';
 import { useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
@@ -22,7 +17,7 @@ async function requestRefund(ticketId: string): Promise<'done' | 'unconfirmed'> 
     await refundTicket(ticketId);
     return 'done';
   } catch (error) {
-    if (error instanceof ApiError && error.status !== undefined && error.status < 500) throw error;
+    if (isRefusal(error)) throw error;
     return 'unconfirmed';
   }
 }

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CountdownCircleTimer, type ColorHex } from 'react-native-countdown-circle-timer';
 
-import { getSecondsLeft, getTimeLeft, type ActiveTicket } from '@/entities/ticket';
+import { getSecondsLeft, getTimeLeft, useTicketText, type ActiveTicket } from '@/entities/ticket';
 import { useNow } from '@/shared/clock';
-import { formatTimer, useFormatters } from '@/shared/lib';
-import { Text, useTheme } from '@/shared/ui';
+import { formatTimer } from '@/shared/lib';
+import { Text, useIsLargeText, useTheme } from '@/shared/ui';
 
 import { getTimeStep } from '../model/qrPayload';
 
 const WARNING_THRESHOLD_SECONDS = 5 * secondsInMinute;
-const MAX_FONT_SCALE = 1.1;
+const REGULAR_RING = { size: 100, maxFontScale: 1.1 };
+const LARGE_RING = { size: 160, maxFontScale: 1.8 };
 
 function toColorHex(color: string): ColorHex {
   return `#${color.slice(1)}`;
@@ -20,16 +21,16 @@ function toColorHex(color: string): ColorHex {
 
 export function ExpiryCountdown({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
-  const { formatSpokenDuration } = useFormatters();
+  const { formatSpokenTimeLeft } = useTicketText();
   const { colors } = useTheme();
+  const { size, maxFontScale } = useIsLargeText() ? LARGE_RING : REGULAR_RING;
   const now = useNow(1_000);
   const secondsLeft = getSecondsLeft(ticket, now);
   const { count, unit } = getTimeLeft(ticket, now);
   const days = unit === 'days' ? t('ticket.days', { count }) : undefined;
-  const duration = days ?? formatSpokenDuration(Math.floor(secondsLeft / secondsInMinute));
 
   return (
-    <View accessible role="timer" aria-label={t('validation.spokenTimeLeft', { duration })}>
+    <View accessible role="timer" aria-label={formatSpokenTimeLeft(ticket, now)}>
       <CountdownCircleTimer
         // The ring counts animation frames, which stop in the background; remounting resynchronises it.
         key={getTimeStep(now)}
@@ -37,7 +38,7 @@ export function ExpiryCountdown({ ticket }: { ticket: ActiveTicket }): ReactElem
         updateInterval={1}
         duration={ticket.product.validityMin * secondsInMinute}
         initialRemainingTime={secondsLeft}
-        size={100}
+        size={size}
         strokeWidth={7}
         rotation="counterclockwise"
         colors={toColorHex(
@@ -51,14 +52,14 @@ export function ExpiryCountdown({ ticket }: { ticket: ActiveTicket }): ReactElem
               variant={secondsLeft < secondsInHour ? 'title' : 'body'}
               weight="bold"
               isTabular
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
             >
               {days ?? formatTimer(secondsLeft)}
             </Text>
             <Text
               variant="caption"
               color="text-secondary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               className="-mt-1"
             >
               {t('validation.left')}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Perforation, useTicketText, type ActiveTicket } from '@/entities/ticket';
 import { useStartOfToday } from '@/shared/lib';
-import { Badge, DetailRow, Text, useTheme } from '@/shared/ui';
+import { Badge, DetailRow, Text, useIsLargeText, useTheme } from '@/shared/ui';
 
 import { ExpiryCountdown } from './ExpiryCountdown';
 import { RotatingQrCode } from './RotatingQrCode';
@@ -14,6 +14,7 @@ export function TicketCard({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { formatInstant, formatNetwork, formatProduct } = useTicketText();
   const { colors } = useTheme();
   const today = useStartOfToday();
+  const isLargeText = useIsLargeText();
   return (
     <View className="gap-4 rounded-sheet bg-surface p-5">
       <View className="items-center gap-1">
@@ -27,9 +28,9 @@ export function TicketCard({ ticket }: { ticket: ActiveTicket }): ReactElement {
       </View>
       <RotatingQrCode ticket={ticket} />
       <Perforation color={colors['border-strong']} />
-      <View className="flex-row items-center gap-4">
+      <View className={`items-center gap-4 ${isLargeText ? '' : 'flex-row'}`}>
         <ExpiryCountdown ticket={ticket} />
-        <View className="flex-1 gap-1.5">
+        <View className={`gap-1.5 ${isLargeText ? 'self-stretch' : 'flex-1'}`}>
           <DetailRow
             label={t('validation.validatedAt')}
             value={formatInstant(ticket.activatedAt, today)}

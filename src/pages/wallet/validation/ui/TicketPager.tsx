@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { TICKET_COLORS } from '@/entities/ticket';
+import { triggerHaptic } from '@/shared/lib';
 import { IconButton, Text } from '@/shared/ui';
 
 interface TicketPagerProps {
@@ -15,31 +16,35 @@ interface TicketPagerProps {
 export function TicketPager({ ticketIds, selectedId, onSelect }: TicketPagerProps): ReactElement {
   const { t } = useTranslation('wallet');
   const index = ticketIds.indexOf(selectedId);
-  const previousId = ticketIds[index - 1];
-  const nextId = ticketIds[index + 1];
+
+  function formatPosition(ticketIndex: number): string {
+    return t('validation.position', { position: ticketIndex + 1, total: ticketIds.length });
+  }
+
+  function selectTicket(nextIndex: number): void {
+    triggerHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(formatPosition(nextIndex));
+    onSelect(ticketIds[nextIndex] ?? selectedId);
+  }
+
   return (
     <View className="flex-row items-center">
       <IconButton
         icon="chevron-left"
         label={t('validation.previous')}
         customColor={TICKET_COLORS.text}
-        isDisabled={!previousId}
-        onPress={() => onSelect(previousId ?? selectedId)}
+        isDisabled={index === 0}
+        onPress={() => selectTicket(index - 1)}
       />
-      <Text
-        weight="semibold"
-        customColor={TICKET_COLORS.text}
-        aria-live="polite"
-        maxFontSizeMultiplier={1.4}
-      >
-        {t('validation.position', { position: index + 1, total: ticketIds.length })}
+      <Text weight="semibold" customColor={TICKET_COLORS.text} maxFontSizeMultiplier={1.4}>
+        {formatPosition(index)}
       </Text>
       <IconButton
         icon="chevron-right"
         label={t('validation.next')}
         customColor={TICKET_COLORS.text}
-        isDisabled={!nextId}
-        onPress={() => onSelect(nextId ?? selectedId)}
+        isDisabled={index === ticketIds.length - 1}
+        onPress={() => selectTicket(index + 1)}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   getTimeLeft,
@@ -13,11 +13,26 @@ import {
 import { useClockValue } from '@/shared/clock';
 import { addAlpha, joinSpoken, useStartOfToday } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Icon, Text } from '@/shared/ui';
+import { Icon, Text, Touchable } from '@/shared/ui';
 
 const TEXT_COLOR = TICKET_COLORS.text;
 const SECONDARY_TEXT_COLOR = addAlpha(TEXT_COLOR, 0.88);
 const NOTCH_CLASS = 'h-5 w-5 rounded-full bg-background';
+
+function ValidBadge(): ReactElement {
+  const { t } = useTranslation('wallet');
+  return (
+    <View
+      className="flex-row items-center gap-1.5 rounded-full px-2.5 py-0.5"
+      style={{ backgroundColor: TEXT_COLOR }}
+    >
+      <Icon name="circle" size={8} customColor={TICKET_COLORS.status} />
+      <Text variant="caption" weight="semibold" customColor={TICKET_COLORS.status}>
+        {t('ticket.valid')}
+      </Text>
+    </View>
+  );
+}
 
 function TimeLeft({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
@@ -34,37 +49,65 @@ function TimeLeft({ ticket }: { ticket: ActiveTicket }): ReactElement {
   );
 }
 
+function CardFooter({ tripsText }: { tripsText: string | false }): ReactElement {
+  const { t } = useTranslation('wallet');
+  return (
+    <>
+      <View className="-mx-2.5 flex-row items-center gap-1.5">
+        <View className={NOTCH_CLASS} />
+        <View className="flex-1">
+          <Perforation color={addAlpha(TEXT_COLOR, 0.4)} />
+        </View>
+        <View className={NOTCH_CLASS} />
+      </View>
+      <View className="flex-row items-center gap-2 px-4 pb-3.5 pt-1">
+        <Icon name="qrcode" customColor={TEXT_COLOR} />
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="semibold" customColor={TEXT_COLOR}>
+            {t('ticket.show')}
+          </Text>
+          {tripsText ? (
+            <Text variant="caption" customColor={SECONDARY_TEXT_COLOR}>
+              {tripsText}
+            </Text>
+          ) : null}
+        </View>
+        <Icon name="chevron-right" customColor={TEXT_COLOR} />
+      </View>
+    </>
+  );
+}
+
 export function ActiveTicketCard({ ticket }: { ticket: ActiveTicket }): ReactElement {
   const { t } = useTranslation('wallet');
-  const { formatInstant, formatNetwork, formatProduct } = useTicketText();
+  const { formatExpiry, formatNetwork, formatProduct, formatSpokenTimeLeft } = useTicketText();
   const navigation = useAppNavigation();
-  const { product, expiresAt, tripsLeft } = ticket;
+  const { product, tripsLeft } = ticket;
   const today = useStartOfToday();
   const name = formatProduct(product);
-  const until = t('ticket.until', { time: formatInstant(expiresAt, today) });
+  const expiry = formatExpiry(ticket, today);
+  const timeLeft = useClockValue((now) => formatSpokenTimeLeft(ticket, now));
   const trips = product.trips > 1 && t('ticket.tripsLeft', { count: tripsLeft });
 
   return (
-    <Pressable
-      role="button"
-      aria-label={joinSpoken([t('ticket.show'), name, `${t('ticket.valid')} ${until}`, trips])}
+    <Touchable
+      feedback="scale"
+      aria-label={joinSpoken([
+        t('ticket.show'),
+        name,
+        `${t('ticket.valid')} ${expiry}`,
+        timeLeft,
+        trips,
+      ])}
       onPress={() => navigation.navigate('Validation', { ticketId: ticket.id })}
-      className="overflow-hidden rounded-card active:opacity-80"
+      className="overflow-hidden rounded-card"
     >
       <TicketStripes />
       <View className="gap-3 px-4 pb-2 pt-4">
         <View className="flex-row items-center justify-between gap-3">
-          <View
-            className="flex-row items-center gap-1.5 rounded-full px-2.5 py-0.5"
-            style={{ backgroundColor: TEXT_COLOR }}
-          >
-            <Icon name="circle" size={8} customColor={TICKET_COLORS.status} />
-            <Text variant="caption" weight="semibold" customColor={TICKET_COLORS.status}>
-              {t('ticket.valid')}
-            </Text>
-          </View>
+          <ValidBadge />
           <Text customColor={SECONDARY_TEXT_COLOR} className="shrink text-right">
-            {until}
+            {expiry}
           </Text>
         </View>
         <View className="flex-row items-end gap-3">
@@ -77,27 +120,7 @@ export function ActiveTicketCard({ ticket }: { ticket: ActiveTicket }): ReactEle
           <TimeLeft ticket={ticket} />
         </View>
       </View>
-      <View className="-mx-2.5 flex-row items-center gap-1.5">
-        <View className={NOTCH_CLASS} />
-        <View className="flex-1">
-          <Perforation color={addAlpha(TEXT_COLOR, 0.4)} />
-        </View>
-        <View className={NOTCH_CLASS} />
-      </View>
-      <View className="flex-row items-center gap-2 px-4 pb-3.5 pt-1">
-        <Icon name="qrcode" customColor={TEXT_COLOR} />
-        <Text weight="semibold" customColor={TEXT_COLOR} className="flex-1">
-          {t('ticket.show')}
-        </Text>
-        <Text
-          variant="caption"
-          customColor={SECONDARY_TEXT_COLOR}
-          className="max-w-[48%] text-right"
-        >
-          {trips}
-        </Text>
-        <Icon name="chevron-right" customColor={TEXT_COLOR} />
-      </View>
-    </Pressable>
+      <CardFooter tripsText={trips} />
+    </Touchable>
   );
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { usePendingValidations, useTicketText } from '@/entities/ticket';
 import type { FareCap } from '@/shared/api';
 import { joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
-import { Card, IconCircle, ListRow, Text } from '@/shared/ui';
+import { Card, IconCircle, ListRow, SectionHeader, Text } from '@/shared/ui';
 
 interface FareCapCardProps {
   fareCap: FareCap;
@@ -47,8 +47,7 @@ function FareCapCard({ fareCap, pendingCount }: FareCapCardProps): ReactElement 
       <ListRow
         isInset={false}
         leading={<IconCircle name="piggy-bank-outline" color="success" />}
-        title={t('fareCap.title')}
-        subtitle={formatNetwork(fareCap)}
+        title={formatNetwork(fareCap)}
         trailing={
           <View className="items-end">
             <Text weight="semibold" isTabular>
@@ -81,16 +80,23 @@ function FareCapCard({ fareCap, pendingCount }: FareCapCardProps): ReactElement 
 }
 
 /** A cached Wallet can hold the progress of an earlier day, which is left out. */
-export function FareCapCards({ fareCaps }: { fareCaps: FareCap[] }): ReactElement[] {
+export function FareCapCards({ fareCaps }: { fareCaps: FareCap[] }): ReactElement | null {
+  const { t } = useTranslation('wallet');
   const zoneOptions = { in: tz(useFormatters().timeZone) };
   const today = useStartOfToday();
   const todayDate = format(today, 'yyyy-MM-dd', zoneOptions);
   const pendingCount = usePendingValidations().filter(({ validatedAt }) =>
     isSameDay(validatedAt, today, zoneOptions),
   ).length;
-  return fareCaps
-    .filter(({ date }) => date === todayDate)
-    .map((fareCap, index) => (
-      <FareCapCard key={index} fareCap={fareCap} pendingCount={pendingCount} />
-    ));
+  const todayCaps = fareCaps.filter(({ date }) => date === todayDate);
+
+  if (todayCaps.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('fareCap.title')} />
+      {todayCaps.map((fareCap, index) => (
+        <FareCapCard key={index} fareCap={fareCap} pendingCount={pendingCount} />
+      ))}
+    </>
+  );
 }

@@ -1,20 +1,30 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TICKET_COLORS, TicketStripes } from '@/entities/ticket';
-import { useRequireSignIn } from '@/shared/auth';
-import { Button, Card, Icon, IconCircle, Text } from '@/shared/ui';
+import { SignInPrompt } from '@/entities/account';
+import { TICKET_COLORS, TicketStripes, useProducts, useTicketText } from '@/entities/ticket';
+import { useFormatters } from '@/shared/lib';
+import { Card, Icon, Text } from '@/shared/ui';
 
-const BENEFITS = [
-  { key: 'offline', icon: 'wifi-off' },
-  { key: 'bestPrice', icon: 'piggy-bank-outline' },
-  { key: 'statement', icon: 'receipt-text-outline' },
-] as const;
+/** Returns undefined unless a product on sale has a fare cap. */
+function useFareCapText(): string | undefined {
+  const { t } = useTranslation('wallet');
+  const { formatMoney } = useFormatters();
+  const { formatNetwork } = useTicketText();
+  const product = useProducts().data?.products.find(({ capCents }) => capCents);
+
+  if (!product?.capCents) return undefined;
+  return t('guest.bestPrice', {
+    network: formatNetwork(product),
+    amount: formatMoney(product.capCents),
+  });
+}
 
 export function GuestCard(): ReactElement {
   const { t } = useTranslation('wallet');
-  const requireSignIn = useRequireSignIn();
+  const fareCapText = useFareCapText();
   return (
     <Card isPadded={false}>
       <View className="overflow-hidden rounded-t-card">
@@ -26,17 +36,13 @@ export function GuestCard(): ReactElement {
           <Icon name="qrcode" size={56} customColor={TICKET_COLORS.text} />
         </View>
       </View>
-      <View className="gap-3 p-4">
-        {BENEFITS.map(({ key, icon }) => (
-          <View key={key} className="flex-row items-center gap-3">
-            <IconCircle name={icon} />
-            <Text className="flex-1">{t(`guest.${key}`)}</Text>
-          </View>
-        ))}
-        <Button
-          label={t('signedOut.action')}
-          className="mt-1"
-          onPress={() => requireSignIn('account')}
+      <View className="p-4">
+        <SignInPrompt
+          benefits={compact([
+            { icon: 'wifi-off', text: t('guest.offline') },
+            fareCapText && { icon: 'piggy-bank-outline', text: fareCapText },
+            { icon: 'receipt-text-outline', text: t('guest.statement') },
+          ])}
         />
       </View>
     </Card>

@@ -7,7 +7,7 @@ import { isActiveTicket, useWallet } from '@/entities/ticket';
 import { PendingRequestCards } from '@/features/checkout';
 import { MoveTicketsCard } from '@/features/move-tickets';
 import { useIsSignedIn } from '@/shared/auth';
-import { Skeleton, SkeletonGroup } from '@/shared/ui';
+import { ListSkeleton, Skeleton } from '@/shared/ui';
 
 import { ActiveTicketCard } from './ActiveTicketCard';
 import { FareCapCards } from './FareCapCards';
@@ -17,11 +17,10 @@ import { OtherDeviceTickets, UnusedTickets } from './TicketSections';
 const POLLING_INTERVAL_MS = 30_000;
 
 const SKELETON = (
-  <SkeletonGroup>
+  <>
     <Skeleton className="mt-3 h-5 w-32" />
-    <Skeleton className="h-24 rounded-card" />
-    <Skeleton className="h-[76px] rounded-card" />
-  </SkeletonGroup>
+    <ListSkeleton rowCount={2} />
+  </>
 );
 
 export function WalletContent(): ReactElement {

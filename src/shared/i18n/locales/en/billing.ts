@@ -13,6 +13,7 @@ export const billing = {
     done: 'Done',
     signIn: 'Sign in to continue',
     addCard: 'Add a card to continue',
+    payBalance: 'Pay balance',
     settleBalance: 'Settle your balance',
     blocked: 'A declined payment has paused purchases and bookings.',
     offline: 'You need a connection to pay or book.',
@@ -84,6 +85,8 @@ export const billing = {
     default: 'Default',
     makeDefault: 'Make default',
     expired: 'Expired',
+    defaultExpiredTitle: 'Your default card has expired',
+    defaultExpiredMessage: 'Choose another one, so that your next payment goes through.',
     expiry: 'Valid until {{date}}',
     add: 'Add a card',
     addWhileBlocked: 'The overdue amount is charged to it at once',
@@ -108,7 +111,7 @@ export const billing = {
     terms: {
       statement: {
         title: 'One statement',
-        message: 'Tickets, bikes, cars, taxis and carpools add up as you go.',
+        message: 'All your tickets and rides add up as you go.',
       },
       charge: {
         title: 'Charged on the 1st',
@@ -123,7 +126,8 @@ export const billing = {
         message: 'Turn it off at any time. What you owe stays on that month’s statement.',
       },
     },
-    mandate: 'I authorise Vialo to charge each month’s statement to my default card, now {{card}}.',
+    mandate:
+      'I authorise Vialo to charge each month’s statement to my default card, currently {{card}}.',
     cardRequired: 'Your statement is charged to a card, so add one first.',
     agree: 'Agree and turn on',
     enabled: 'You now pay once a month',
@@ -154,9 +158,10 @@ export const billing = {
     emptyMessage: 'Your first statement starts with your first ticket or ride.',
   },
   balance: {
-    label: 'Your whole unpaid balance',
+    label: 'Total to pay',
     toPay: '{{amount}} to pay',
     payNow: 'Pay now',
+    shortAction: 'Pay now',
     paymentDescription: 'Payment of {{amount}}',
     overdue: 'Pay {{amount}} to buy and book again. Your tickets still work.',
     blockedTitle: 'Your payment was declined',

@@ -6,7 +6,7 @@ export const wallet = {
   guest: {
     title: 'Your tickets, always with you',
     offline: 'Validate and show your ticket, even in a tunnel',
-    bestPrice: 'Your city trips never cost more than a day pass',
+    bestPrice: '{{network}}: your trips are capped at {{amount}} a day',
     statement: 'Every ticket and ride on one monthly statement',
   },
   signedOut: {
@@ -27,7 +27,8 @@ export const wallet = {
   },
   ticket: {
     valid: 'Valid',
-    until: 'until {{time}}',
+    untilTime: 'until {{time}}',
+    untilDate: 'until {{time}}',
     show: 'Show ticket',
     validate: 'Validate',
     tripsLeftLabel: 'Trips left',
@@ -38,6 +39,8 @@ export const wallet = {
     count_other: '{{count}} tickets',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
+    spokenTimeLeft: '{{duration}} left',
+    lessThanOneMinute: 'less than a minute',
     timeLeft: {
       minutes_one: 'min left',
       minutes_other: 'min left',
@@ -50,7 +53,7 @@ export const wallet = {
   companion: {
     title: 'Validate another ticket?',
     message:
-      'Your “{{product}}” ticket is valid until {{time}}. You only need another for a companion, or for a journey that it doesn’t cover.',
+      'Your “{{product}}” ticket is valid {{until}}. You only need another for a companion, or for a journey that it doesn’t cover.',
     confirm: 'Validate another',
   },
   validation: {
@@ -58,7 +61,6 @@ export const wallet = {
     qrCode: 'QR code to show to the inspector',
     nextCode: 'New code in {{seconds}} s',
     left: 'left',
-    spokenTimeLeft: '{{duration}} left',
     validatedAt: 'Validated',
     validUntil: 'Valid until',
     worksOffline: 'Works without a connection',
@@ -71,12 +73,15 @@ export const wallet = {
     tripEndedMessage_one: 'You have {{count}} trip left. Validate again before you board.',
     tripEndedMessage_other: 'You have {{count}} trips left. Validate again before you board.',
     expiredTitle: 'This ticket has expired',
+    otherTickets_one: 'You have {{count}} other ticket ready to use.',
+    otherTickets_other: 'You have {{count}} other tickets ready to use.',
+    openWallet: 'Go to your Wallet',
     expiredMessage: 'You need another ticket to keep travelling.',
   },
   detail: {
     title: 'Ticket',
     network: 'Valid on',
-    validity: 'A validation lasts',
+    validity: 'Once validated, lasts',
     lastValidation: 'Last validated',
     purchasedAt: 'Bought on',
     price: 'Price',
@@ -114,7 +119,7 @@ export const wallet = {
     pending_one: '{{count}} validation will be counted once it’s sent.',
     pending_other: '{{count}} validations will be counted once they’re sent.',
     ofCap: 'of {{amount}}',
-    remaining: '{{amount}} to go, then your next trips are credited.',
+    remaining: '{{amount}} to go, then today’s trips are credited back.',
     reached: 'Day pass price reached. Your next trips today are credited back.',
     credited: '{{amount}} credited back. Keep validating: your next trips today are credited too.',
   },

@@ -15,6 +15,7 @@ export const billing: Translation<typeof english> = {
     done: 'Terminé',
     signIn: 'Se connecter pour continuer',
     addCard: 'Ajouter une carte',
+    payBalance: 'Régler le solde',
     settleBalance: 'Régler mon solde',
     blocked: 'Un paiement refusé suspend vos achats et réservations.',
     offline: 'Il faut une connexion pour payer ou réserver.',
@@ -68,7 +69,7 @@ export const billing: Translation<typeof english> = {
     },
     rideReview: 'Vérification du prix de ce trajet',
     details: 'Précisions (facultatif)',
-    nextStep: 'Vous recevrez notre réponse par notification et par e-mail.',
+    nextStep: 'Vous recevrez notre réponse par notification et par e‑mail.',
     send: 'Envoyer',
     sent: 'Signalement envoyé',
     yours: 'Votre signalement',
@@ -86,6 +87,8 @@ export const billing: Translation<typeof english> = {
     default: 'Par défaut',
     makeDefault: 'Utiliser par défaut',
     expired: 'Expirée',
+    defaultExpiredTitle: 'Votre carte par défaut a expiré',
+    defaultExpiredMessage: 'Choisissez-en une autre pour que votre prochain paiement aboutisse.',
     expiry: 'Fin de validité {{date}}',
     add: 'Ajouter une carte',
     addWhileBlocked: 'Le montant impayé y sera débité aussitôt',
@@ -95,7 +98,7 @@ export const billing: Translation<typeof english> = {
       pending: 'Aucune carte n’a encore été ajoutée',
     },
     remove: 'Supprimer la carte',
-    removeTitle: 'Supprimer {{card}} ?',
+    removeTitle: 'Supprimer la {{card}} ?',
     removeMessage: 'Vous pourrez l’ajouter à nouveau à tout moment.',
     removeLastMessage: 'C’est votre seule carte : le paiement mensuel sera désactivé.',
     neededForSession:
@@ -111,7 +114,7 @@ export const billing: Translation<typeof english> = {
     terms: {
       statement: {
         title: 'Un seul relevé',
-        message: 'Titres, vélo, autopartage, taxi et covoiturage s’y ajoutent au fil du mois.',
+        message: 'Tous vos titres et trajets s’y ajoutent au fil du mois.',
       },
       charge: {
         title: 'Prélevé le 1er du mois',
@@ -161,6 +164,7 @@ export const billing: Translation<typeof english> = {
     label: 'Solde total à régler',
     toPay: '{{amount}} à régler',
     payNow: 'Payer maintenant',
+    shortAction: 'Régler',
     paymentDescription: 'Paiement de {{amount}}',
     overdue:
       'Réglez {{amount}} pour acheter et réserver à nouveau. Vos titres restent utilisables.',

@@ -6,9 +6,9 @@ export const wallet: Translation<typeof english> = {
   title: 'Mes titres',
   sections: { ready: 'Prêts à valider', otherDevice: 'Sur votre autre téléphone' },
   guest: {
-    title: 'Vos titres, toujours sur vous',
+    title: 'Vos titres, toujours sur vous',
     offline: 'Validez et présentez votre titre, même dans un tunnel',
-    bestPrice: 'Vos trajets en ville ne coûtent jamais plus qu’un pass journée',
+    bestPrice: '{{network}} : vos trajets sont plafonnés à {{amount}} par jour',
     statement: 'Tous vos titres et trajets sur un seul relevé mensuel',
   },
   signedOut: {
@@ -29,7 +29,8 @@ export const wallet: Translation<typeof english> = {
   },
   ticket: {
     valid: 'Valide',
-    until: 'jusqu’à {{time}}',
+    untilTime: 'jusqu’à {{time}}',
+    untilDate: 'jusqu’au {{time}}',
     show: 'Voir le titre',
     validate: 'Valider',
     tripsLeftLabel: 'Voyages restants',
@@ -40,6 +41,8 @@ export const wallet: Translation<typeof english> = {
     count_other: '{{count}} titres',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
+    spokenTimeLeft: 'Il reste {{duration}}',
+    lessThanOneMinute: 'moins d’une minute',
     timeLeft: {
       minutes_one: 'min restante',
       minutes_other: 'min restantes',
@@ -52,7 +55,7 @@ export const wallet: Translation<typeof english> = {
   companion: {
     title: 'Valider un autre titre ?',
     message:
-      'Votre titre « {{product}} » est valide jusqu’à {{time}}. Un autre n’est utile que pour un accompagnant, ou pour un trajet qu’il ne couvre pas.',
+      'Votre titre « {{product}} » est valide {{until}}. Un autre n’est utile que pour un accompagnant, ou pour un trajet qu’il ne couvre pas.',
     confirm: 'Valider un autre titre',
   },
   validation: {
@@ -60,7 +63,6 @@ export const wallet: Translation<typeof english> = {
     qrCode: 'QR code à présenter au contrôleur',
     nextCode: 'Nouveau code dans {{seconds}} s',
     left: 'restants',
-    spokenTimeLeft: 'Il reste {{duration}}',
     validatedAt: 'Début',
     validUntil: 'Fin',
     worksOffline: 'Fonctionne sans connexion',
@@ -75,6 +77,9 @@ export const wallet: Translation<typeof english> = {
     tripEndedMessage_one: 'Il vous reste {{count}} voyage. Validez à nouveau avant de monter.',
     tripEndedMessage_other: 'Il vous reste {{count}} voyages. Validez à nouveau avant de monter.',
     expiredTitle: 'Ce titre a expiré',
+    otherTickets_one: 'Vous avez {{count}} autre titre prêt à valider.',
+    otherTickets_other: 'Vous avez {{count}} autres titres prêts à valider.',
+    openWallet: 'Voir mes titres',
     expiredMessage: 'Il vous faut un autre titre pour continuer à voyager.',
   },
   detail: {
@@ -114,11 +119,11 @@ export const wallet: Translation<typeof english> = {
     done: 'Vos titres sont sur ce téléphone',
   },
   fareCap: {
-    title: 'Meilleur prix',
+    title: 'Meilleur prix du jour',
     pending_one: '{{count}} validation sera comptée dès son envoi.',
     pending_other: '{{count}} validations seront comptées dès leur envoi.',
     ofCap: 'sur {{amount}}',
-    remaining: 'Encore {{amount}}, et vos trajets suivants sont recrédités.',
+    remaining: 'Encore {{amount}}, et vos trajets du jour sont recrédités.',
     reached: 'Prix du pass journée atteint. Vos prochains trajets du jour vous sont recrédités.',
     credited:
       'Déjà {{amount}} de crédit. Continuez à valider : vos prochains trajets du jour sont recrédités.',

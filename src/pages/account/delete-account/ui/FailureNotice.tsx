@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isRefusal } from '@/features/checkout';
 import { ApiError, getErrorMessage, hasErrorCode } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
 import { useAppNavigation, useOpenTab } from '@/shared/navigation';
-import { Notice, type Action } from '@/shared/ui';
+import { Notice, useLiveRegion, type Action } from '@/shared/ui';
 
-/** Says why the deletion was refused, and links to the screen that resolves it. */
-export function RefusalNotice({ error }: { error: Error }): ReactElement {
+/** Says why the deletion failed, and links to the screen that resolves it. */
+export function FailureNotice({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation(['account', 'wallet']);
   const { formatMoney } = useFormatters();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
 
-  function describeRefusal(): { message: string; action?: Action } {
+  function describeFailure(): { message: string; action?: Action } {
     if (error instanceof ApiError && error.code === 'balance_due') {
       const amount = formatMoney(Number(error.parameters.balanceCents));
       return {
@@ -38,5 +39,7 @@ export function RefusalNotice({ error }: { error: Error }): ReactElement {
     };
   }
 
-  return <Notice tone="danger" title={t('deletion.refused')} {...describeRefusal()} />;
+  const title = t(isRefusal(error) ? 'deletion.refused' : 'deletion.unconfirmed');
+  useLiveRegion(title);
+  return <Notice tone="danger" title={title} {...describeFailure()} />;
 }

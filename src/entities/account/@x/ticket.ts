@@ -1,0 +1,1 @@
+export { useIsSigningOut } from '../model/signOutMutation';

@@ -1,0 +1,1 @@
+export { RefreshErrorNotice } from '../ui/RefreshErrorNotice';
