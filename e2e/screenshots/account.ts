@@ -1,6 +1,7 @@
 import type { AppDriver } from '../support/AppDriver';
 import { addCard, buyTickets } from '../support/billing';
 import { test } from '../support/fixtures';
+import { pressButton, waitForText } from '../support/pageActions';
 
 interface GeocodingResults {
   results: { name: string; lat: number; lon: number }[];
@@ -46,21 +47,21 @@ async function signInWithFavourites(app: AppDriver): Promise<void> {
 test('guest and sign-in', async ({ app, capture, page }) => {
   await app.open('/account');
   await capture('guest', { isMainScreen: true });
-  await page.getByRole('button', { name: 'Language and theme' }).click();
+  await pressButton(page, 'Language and theme');
   await capture('language-and-theme');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Data credits' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Data credits');
   await capture('data-credits');
 
   await app.openTab('Plan');
   await capture('favourites-guest');
-  await page.getByRole('button', { name: /^Home/ }).click();
+  await pressButton(page, /^Home/);
   await capture('sign-in-email', { isMainScreen: true });
   await page.getByLabel('Email address').fill('camille.martin');
-  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await pressButton(page, 'Send me a code');
   await capture('sign-in-email-error');
   await page.getByLabel('Email address').fill('camille.martin@example.org');
-  await page.getByRole('button', { name: 'Send me a code' }).click();
+  await pressButton(page, 'Send me a code');
   await page.getByLabel('6-digit code').fill('481');
   await capture('sign-in-code', { isMainScreen: true });
   await page.getByLabel('6-digit code').fill('481000');
@@ -68,51 +69,70 @@ test('guest and sign-in', async ({ app, capture, page }) => {
   await capture('sign-in-code-error');
 });
 
-test('signed-in account', async ({ app, capture, page }) => {
+test('signed-in account', async ({ app, capture, page, simulators }) => {
   await app.open('/account');
   await signInWithFavourites(app);
   await addCard(app, page);
   await buyTickets(app, '10 trips');
   await page.getByRole('switch', { name: 'Alerts for Tram 1' }).click();
   await capture('alerts-explanation');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await pressButton(page, 'Continue');
   await capture('account', { isMainScreen: true });
   await app.setDeviceState({ pushPermission: 'blocked' });
   await capture('alerts-blocked');
 
-  await page.getByRole('button', { name: /^Personal details/ }).click();
+  await pressButton(page, /^Personal details/);
   await page.getByLabel('Name').fill('Camille Martin');
-  await capture('personal-details');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('personal-details', { isMainScreen: true });
+  await simulators.setFault('api', { mode: 'refuse', match: 'PATCH /me' });
+  await pressButton(page, 'Save');
+  await page.getByRole('alert').waitFor();
+  await capture('personal-details-error');
+  await pressButton(page, 'Back');
   await capture('personal-details-discard');
-  await page.getByRole('button', { name: 'Discard' }).click();
+  await pressButton(page, 'Discard');
 
-  await page.getByRole('button', { name: 'Delete account' }).click();
-  await capture('delete-account');
-  await app.setDeviceState({ isOffline: true });
-  await page.getByRole('button', { name: 'Delete my account' }).click();
-  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await pressButton(page, 'Delete account');
+  await capture('delete-account', { isMainScreen: true });
+  await simulators.setFault('api', { mode: 'fail', match: 'DELETE /me', requestCount: 1 });
+  await pressButton(page, 'Delete my account');
+  await capture('delete-account-confirmation');
+  await pressButton(page, 'Delete for good');
+  await waitForText(page, 'We couldn’t confirm the deletion');
   await capture('delete-account-error');
-  await page.getByRole('button', { name: 'Back' }).click();
+  await app.setDeviceState({ isOffline: true });
+  await capture('delete-account-offline');
+  await pressButton(page, 'Back');
 
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await pressButton(page, 'Sign out');
+  await capture('sign-out');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
   await capture('sign-out-offline');
+});
+
+test('deletion with a balance', async ({ app, capture, page }) => {
+  await app.open('/account');
+  await app.signIn('declined@vialo.test');
+  await pressButton(page, 'Delete account');
+  await pressButton(page, 'Delete my account');
+  await pressButton(page, 'Delete for good');
+  await waitForText(page, 'You still owe');
+  await capture('delete-account-balance');
 });
 
 test('favourites', async ({ app, capture, page }) => {
   await app.open('/favourites');
   await capture('favourite-list-empty');
   await signInWithFavourites(app);
-  await capture('favourite-list');
-  await page.getByRole('button', { name: /^République/ }).click();
+  await capture('favourite-list', { isMainScreen: true });
+  await pressButton(page, /^République/);
   await page.getByRole('checkbox').first().click();
   await capture('edit-favourite-stop', { isMainScreen: true });
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('button', { name: /^Home/ }).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Home/);
   await capture('edit-favourite-place');
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   const lastJourney = page.getByRole('button', { name: /^Leave at/ }).last();
   await lastJourney.waitFor();
@@ -136,7 +156,7 @@ test('disruptions', async ({ app, capture, page, simulators }) => {
   await app.open();
   await page.evaluate(() => window.deviceControls.fireDisruptionPush());
   await capture('push');
-  await page.getByRole('button', { name: /^Notification:/ }).click();
+  await pressButton(page, /^Notification:/);
   await capture('disruption', { isMainScreen: true });
 
   await simulators.setFault('api', { mode: 'delay', match: 'GET /disruptions/', requestCount: 1 });
@@ -144,7 +164,7 @@ test('disruptions', async ({ app, capture, page, simulators }) => {
   await capture('disruption-loading');
   await page.getByRole('button', { name: 'Try again' }).waitFor();
   await capture('disruption-timeout');
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await pressButton(page, 'Try again');
   await page.getByText('This notice was withdrawn').waitFor();
   await capture('disruption-withdrawn');
 });

@@ -1,21 +1,11 @@
-import type { Page } from '@playwright/test';
-
 import { addCard, buyTickets, completeCardPage } from '../support/billing';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { openBackOffice } from '../support/openBackOffice';
+import { pressButton, waitForText } from '../support/pageActions';
 
 const MAIN = { isMainScreen: true };
-const TOAST_DURATION_MS = 4_500;
 
 test.use({ serverName: 'wallet' });
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-function waitForText(page: Page, text: string): Promise<void> {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 test('first purchase', async ({ app, capture, page, simulators }) => {
   await app.open('/wallet');
@@ -38,7 +28,7 @@ test('first purchase', async ({ app, capture, page, simulators }) => {
   await waitForText(page, 'This order didn’t reach us');
   await capture('buy-not-received');
   await pressButton(page, 'Close');
-  await capture('wallet-not-received');
+  await capture('wallet-not-received', MAIN);
   await pressButton(page, 'Discard');
   await capture('wallet-empty');
 
@@ -49,7 +39,7 @@ test('first purchase', async ({ app, capture, page, simulators }) => {
   await simulators.runScenario('hold-next-payment');
   await pressButton(page, 'Pay €1.80');
   await waitForText(page, 'You can leave this screen');
-  await capture('buy-pending');
+  await capture('buy-pending', MAIN);
   await simulators.runScenario('complete-processing-payments');
   await simulators.advanceClock(1);
   await waitForText(page, 'Your ticket is ready');
@@ -108,17 +98,28 @@ test('statements and receipts', async ({ app, browser, capture, page, server, si
   await capture('account', MAIN);
   await pressButton(page, /^Statements/);
   await waitForText(page, 'February 2027');
-  await capture('statements');
+  await capture('statements', MAIN);
+  await pressButton(page, /^March 2027/);
+  await waitForText(page, 'to pay');
+  await capture('statement-open');
+  await pressButton(page, 'Back');
   await pressButton(page, /^February 2027/);
   await waitForText(page, 'Best price');
   await capture('statement', MAIN);
   await page.getByText('Billed with this statement').evaluate((row) => row.scrollIntoView());
   await capture('statement-totals');
+  await app.setDeviceState({ isOffline: true });
+  await capture('statement-offline');
+  await pressButton(page, 'Back');
+  await capture('statements-offline');
+  await pressButton(page, 'Back');
+  await capture('account-offline');
+  await app.setDeviceState({ isOffline: false });
 
   await app.openTab('Wallet');
   await pressButton(page, 'See all');
   await waitForText(page, 'March 2027');
-  await capture('history');
+  await capture('history', MAIN);
   await pressButton(page, /^4 × Single/);
   await waitForText(page, 'Report a problem');
   await capture('receipt', MAIN);
@@ -128,6 +129,10 @@ test('statements and receipts', async ({ app, browser, capture, page, server, si
     .getByLabel('Tell us more')
     .fill('The tram stopped after one station and I had to walk.');
   await capture('report', MAIN);
+  await simulators.setFault('api', { mode: 'refuse', match: 'POST /reports', requestCount: 1 });
+  await pressButton(page, 'Send report');
+  await page.getByRole('alert').waitFor();
+  await capture('report-error');
   await pressButton(page, 'Send report');
   await waitForText(page, 'Under review');
   await capture('receipt-report-open');
@@ -170,15 +175,19 @@ test('payment methods', async ({ app, capture, page }) => {
   await pressButton(page, /^Payment method/);
   await capture('cards-empty');
   await pressButton(page, 'Back');
+  await page.getByRole('switch', { name: 'Pay once a month' }).click();
+  await capture('postpaid-no-card');
   await addCard(app, page);
   await addCard(app, page, 'declines');
-  await page.getByRole('switch', { name: 'Pay once a month' }).click();
   await capture('postpaid-consent', MAIN);
   await pressButton(page, 'Agree and turn on');
   await pressButton(page, /^Payment method/);
   await buyTickets(app, '30-day pass');
-  await page.waitForTimeout(TOAST_DURATION_MS);
+  await expect(page.getByText('You now pay once a month')).not.toBeInViewport();
   await capture('cards', MAIN);
+  await pressButton(page, /^Remove card, Mastercard/);
+  await capture('cards-remove');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Pay now');
   await capture('pay-now-early');
   await pressButton(page, 'Close');
@@ -194,11 +203,24 @@ test('payment methods', async ({ app, capture, page }) => {
   await capture('validation-pass', MAIN);
 });
 
-test('loading and errors', async ({ app, capture, page, simulators }) => {
+test('expired ticket and session', async ({ app, capture, page, simulators }) => {
   await app.open('/wallet');
-  await simulators.setFault('api', { mode: 'delay', delayMs: 20_000, match: 'GET /tickets' });
   await app.signIn();
-  await capture('wallet-loading');
-  await waitForText(page, 'This is taking too long');
-  await capture('wallet-timeout');
+  await addCard(app, page);
+  await buyTickets(app, 'Single · 1 hour', 2);
+  await pressButton(page, 'Validate');
+  await page.getByRole('timer').waitFor();
+  await simulators.advanceClock(57);
+  await app.refetchQueries();
+  await capture('validation-ending');
+  await simulators.advanceClock(4);
+  await app.refetchQueries();
+  await waitForText(page, 'This ticket has expired');
+  await capture('validation-expired');
+  await pressButton(page, 'Close');
+
+  await app.callApi('DELETE', '/auth/tokens/current');
+  await app.refetchQueries();
+  await waitForText(page, 'Sign in again');
+  await capture('wallet-session-expired');
 });
