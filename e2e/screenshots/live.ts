@@ -74,6 +74,9 @@ test('nearby', async ({ page, app, capture }) => {
   await app.open('/nearby');
   await waitForMap(page);
   await capture('nearby', { isMainScreen: true });
+  await getButton(page, /^Expand/).click();
+  await capture('nearby-list');
+  await getButton(page, /^Collapse/).click();
 
   await page.getByRole('switch', { name: 'Cycle paths' }).click();
   await page.getByRole('checkbox', { name: 'Points of interest' }).dispatchEvent('click');
@@ -116,6 +119,15 @@ test('nearby without a usable position', async ({ page, app, capture }) => {
   });
   await waitForMap(page);
   await capture('nearby-empty');
+  await (
+    await waitForMap(page)
+  )
+    .locator('#map')
+    .evaluate(() =>
+      parent.postMessage(JSON.stringify({ type: 'failed', reason: 'WebGL is unavailable' }), '/'),
+    );
+  await getButton(page, 'Reload map').waitFor();
+  await capture('map-failed');
 });
 
 test('traffic', async ({ page, app, capture }) => {

@@ -8,10 +8,11 @@ function describePlacement(pins, zoom) {
 }
 
 describe('placePins', () => {
-  it('shrinks the pin beside a stop to a dot', () => {
-    expect(describePlacement(buildPins(['bike', 'stop'], 55), 15)).toEqual([
-      'stop pill 0',
-      'bike dot 0',
+  it('shrinks the last rank to a dot when a stack is full', () => {
+    const pins = buildPins(['poi', 'car', 'car', 'bike', 'bike', 'stop'], 0);
+
+    expect(placePins(pins, 15).filter(({ size }) => size === 'dot')).toMatchObject([
+      { pin: { kind: 'poi' } },
     ]);
   });
 
@@ -29,8 +30,8 @@ describe('placePins', () => {
     ]);
   });
 
-  it('stacks the pins that a stop would hide above and below it', () => {
-    expect(describePlacement(buildPins(['car', 'bike', 'stop'], 5), 15)).toEqual([
+  it('stacks the pins that touch a stop on their own side of it', () => {
+    expect(describePlacement(buildPins(['car', 'stop', 'bike'], 5), 15)).toEqual([
       'stop pill 0',
       'bike pill -30',
       'car pill 30',

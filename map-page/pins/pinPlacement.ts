@@ -21,10 +21,9 @@ interface PillBox {
 const TILE_PIXELS = 512;
 const PILL_HEIGHT_PIXELS = 30;
 const CHARACTER_PIXELS = 9;
-/** The gap between pills that leaves the map readable. */
-const MARGIN_PIXELS = 12;
-/** Within this distance of a pill's centre, the pill would hide a dot. */
-const STACK_RADIUS_PIXELS = 26;
+const MARGIN_PIXELS = 4;
+/** How far a stacked pill may be from its pin's position. */
+const MAX_SHIFT_PIXELS = 60;
 const STACK_SLOTS = [-1, 1, -2, 2];
 /** Larger than any pill with its margin, so that only adjacent cells can collide. */
 const CELL_PIXELS = 96;
@@ -39,21 +38,20 @@ export function placePin(pin: MapPin, size: PlacedPin['size']): PlacedPin {
 }
 
 /**
- * Makes each pin a pill if there is room at `zoom`, stops first. Otherwise it is a dot, or is
- * stacked on the pill that would hide it: a stop often has a bike station beside it.
+ * Makes each pin a pill if there is room at `zoom`, stops first. Otherwise it is stacked on the
+ * pill that it touches, because a stop often has a bike station beside it, or else is a dot.
  */
 export function placePins(pins: MapPin[], zoom: number): PlacedPin[] {
   const grid = createCollisionGrid();
 
   function findRoom(box: PillBox): PillBox | undefined {
-    const collisions = grid.findCollisions(box, MARGIN_PIXELS);
-    if (collisions.length === 0) return box;
-    const base = collisions.find(
-      ({ x, y }) => Math.hypot(x - box.x, y - box.y) <= STACK_RADIUS_PIXELS,
-    );
-    if (!base) return undefined;
-    return STACK_SLOTS.map((slot) => stackBox(box, base, slot)).find(
-      (stackedBox) => grid.findCollisions(stackedBox, 0).length === 0,
+    const [base] = grid.findCollisions(box, MARGIN_PIXELS);
+    if (!base) return box;
+    const getShift = ({ x, y }: PillBox): number => Math.hypot(x - box.x, y - box.y);
+    const candidates = STACK_SLOTS.map((slot) => stackBox(box, base, slot));
+    return sortBy(candidates, [getShift]).find(
+      (candidate) =>
+        getShift(candidate) <= MAX_SHIFT_PIXELS && grid.findCollisions(candidate, 0).length === 0,
     );
   }
 

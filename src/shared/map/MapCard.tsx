@@ -63,7 +63,7 @@ export function MapCard({
         className="shrink rounded-sheet border border-border bg-surface"
         style={{ boxShadow: shadows.floating }}
       >
-        <ScrollView alwaysBounceVertical={false}>
+        <ScrollView alwaysBounceVertical={false} className="rounded-sheet">
           <View className="gap-3 p-4 pb-3">
             <View className="-mr-2 flex-row items-center gap-3">
               {leading}

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import tokens from '@vialo/design-tokens/tokens.json';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -45,6 +46,10 @@ export function MapView({
     handlers,
   );
   const landColor = tokens.map[scheme].land;
+
+  // From iOS 26 a swipe anywhere goes back by default, which competes with panning the map.
+  const navigation = useNavigation();
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   return (
     <View className="absolute inset-0" style={{ backgroundColor: landColor }}>

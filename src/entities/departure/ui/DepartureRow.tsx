@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LineBadge } from '@/entities/line/@x/departure';
 import type { Departure } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
-import { Badge, DelayBadge, Text } from '@/shared/ui';
+import { Badge, DelayBadge, Text, useIsLargeText } from '@/shared/ui';
 
 import { getLiveDelayMinutes } from '../model/departureDelay';
 import { useClockTimes } from '../model/useClockTimes';
@@ -24,26 +24,44 @@ interface DepartureRowProps {
 
 export const DepartureRow = memo(function DepartureRow(props: DepartureRowProps): ReactElement {
   const { departure, showsStopName } = props;
+  // Between the badge and the countdown, large text would break the direction's words.
+  const isStacked = useIsLargeText();
   return (
     <DeparturePressable departure={departure} showsStopName={showsStopName}>
-      <View className="min-w-12 flex-row">
-        <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
-      </View>
       <View className="flex-1">
-        <Text
-          weight={props.isCompact ? 'regular' : 'semibold'}
-          color={departure.isCancelled ? 'text-secondary' : 'text'}
-          className={departure.isCancelled ? 'line-through' : ''}
-        >
-          {departure.direction}
-        </Text>
-        {showsStopName && <StopName name={departure.stopName} />}
-        <DepartureDetails {...props} />
+        <View className="flex-row items-center gap-2.5">
+          <View className="min-w-12 flex-row">
+            <LineBadge mode={departure.mode} name={departure.line} color={departure.color} />
+          </View>
+          <View className="flex-1">{!isStacked && <Direction {...props} />}</View>
+          <DepartureCountdown departure={departure} />
+        </View>
+        {isStacked && (
+          <View className="pb-2">
+            <Direction {...props} />
+          </View>
+        )}
       </View>
-      <DepartureCountdown departure={departure} />
     </DeparturePressable>
   );
 });
+
+function Direction(props: DepartureRowProps): ReactElement {
+  const { departure, isCompact, showsStopName } = props;
+  return (
+    <>
+      <Text
+        weight={isCompact ? 'regular' : 'semibold'}
+        color={departure.isCancelled ? 'text-secondary' : 'text'}
+        className={departure.isCancelled ? 'line-through' : ''}
+      >
+        {departure.direction}
+      </Text>
+      {showsStopName && <StopName name={departure.stopName} />}
+      <DepartureDetails {...props} />
+    </>
+  );
+}
 
 function DepartureDetails({ departure, isCompact }: DepartureRowProps): ReactElement {
   const { t } = useTranslation('live');

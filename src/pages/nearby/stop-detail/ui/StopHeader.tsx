@@ -4,17 +4,18 @@ import { View } from 'react-native';
 import { usePlanActions } from '@/features/plan-from-place';
 import { FavouriteStar } from '@/features/toggle-favourite';
 import type { StopDetail } from '@/shared/api';
-import { Chip, NavigationHeader } from '@/shared/ui';
+import { Chip, IconButton, NavigationHeader, useIsLargeText } from '@/shared/ui';
 
 export function StopHeader({ stop }: { stop: StopDetail }): ReactElement {
   const { planTo, planFrom } = usePlanActions(stop);
+  const PlanButton = useIsLargeText() ? IconButton : Chip;
   return (
     <NavigationHeader
       trailing={<FavouriteStar favourite={{ kind: 'stop', refId: stop.id, label: stop.name }} />}
     >
       <View className="flex-row flex-wrap justify-end gap-x-1.5">
-        <Chip {...planFrom} icon="map-marker-right" />
-        <Chip {...planTo} icon="directions" />
+        <PlanButton {...planFrom} icon="map-marker-right" />
+        <PlanButton {...planTo} icon="directions" />
       </View>
     </NavigationHeader>
   );

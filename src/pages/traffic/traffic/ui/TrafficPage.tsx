@@ -9,17 +9,12 @@ import { useGetTraffic, usePollingOptions, useRegion, type Incident } from '@/sh
 import { joinSpoken } from '@/shared/lib';
 import { getRouteBounds, MapView, type MapCamera } from '@/shared/map';
 import { useAppNavigation } from '@/shared/navigation';
-import {
-  Chip,
-  IconButton,
-  MAP_CONTROLS_HEIGHT,
-  MapControls,
-  useBottomClearance,
-} from '@/shared/ui';
+import { IconButton, MAP_CONTROLS_HEIGHT, MapControls, useBottomClearance } from '@/shared/ui';
 
 import { createIncidentPin } from '../model/incidents';
 import { useDisruptionPins } from '../model/useDisruptionPins';
 import { IncidentCard } from './IncidentCard';
+import { IncidentListButton } from './IncidentListButton';
 import { IncidentSheet } from './IncidentSheet';
 import { SpeedLegend } from './SpeedLegend';
 import { TrafficStatus } from './TrafficStatus';
@@ -80,10 +75,8 @@ export function TrafficPage(): ReactElement {
       <MapControls>
         <SpeedLegend />
         {(query.data || disruptions.length > 0) && (
-          <Chip
-            isFloating
-            icon="format-list-bulleted"
-            label={t('traffic.incidents', { count: incidents.length + disruptions.length })}
+          <IncidentListButton
+            count={incidents.length + disruptions.length}
             onPress={() => setIsListOpen(true)}
           />
         )}
