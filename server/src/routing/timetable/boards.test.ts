@@ -121,4 +121,15 @@ describe('listNextRides', () => {
     expect(describeTrip(timetable, nextRide).tripId).toBe('test:t5');
     expect(nextRide).toMatchObject({ boardPosition: 0, alightPosition: 1 });
   });
+
+  it('leaves out a trip that departs over 3 hours later', async () => {
+    const timetable = await parseTimetable(`
+      L1  A 08:00  B 08:05
+      L1  A 11:01  B 11:06
+    `);
+    const { realtime } = applyTripUpdates(timetable, []);
+    const [ride] = findPaths(timetable, { from: 'A', to: 'B', departAt: '08:00' }).paths[0].rides;
+
+    expect(listNextRides(timetable, realtime, ride, 1)).toEqual([]);
+  });
 });

@@ -12,12 +12,16 @@ export interface BoardQuery {
   /** Epoch seconds. */
   fromTime: number;
   limit: number;
+  /** How far after `fromTime` to look. The default is 7 days. */
+  maxWaitSeconds?: number;
   includePattern?: (pattern: Pattern, position: number) => boolean;
   includeCall?: (call: StopCall) => boolean;
 }
 
 /** A busy stop fills its board from the first window; a weekly service needs the last. */
 const WINDOW_ENDS_SECONDS = [900, 3600, 4 * 3600, SECONDS_PER_DAY, 7 * SECONDS_PER_DAY];
+/** A later ride is no alternative, and its time alone could be read as one of another day. */
+const MAX_NEXT_RIDE_WAIT_SECONDS = 3 * 3600;
 
 export function getExpectedTime(call: StopCall, event: BoardQuery['event']): number {
   return event === 'departure' ? call.expectedDeparture : call.expectedArrival;
@@ -34,10 +38,11 @@ export function listBoardCalls(
     ({ pattern, position }) => query.includePattern?.(pattern, position) ?? true,
   );
   const calls: StopCall[] = [];
+  const endTime = query.fromTime + (query.maxWaitSeconds ?? Infinity);
   let fromTime = query.fromTime;
   for (const windowEndSeconds of WINDOW_ENDS_SECONDS) {
-    if (calls.length >= query.limit) break;
-    const range = { fromTime, toTime: query.fromTime + windowEndSeconds };
+    if (calls.length >= query.limit || fromTime > endTime) break;
+    const range = { fromTime, toTime: Math.min(endTime, query.fromTime + windowEndSeconds) };
     for (const patternPosition of patternPositions) {
       calls.push(...listCallsInRange(timetable, realtime, query, patternPosition, range));
     }
@@ -69,6 +74,7 @@ export function listNextRides(
     stopIndexes: timetable.stations[board.stop.stationIndex]!.stopIndexes,
     fromTime: board.expectedDeparture + 1,
     limit,
+    maxWaitSeconds: MAX_NEXT_RIDE_WAIT_SECONDS,
     includePattern: (pattern, position) =>
       pattern.lineIndex === lineIndex && findAlight(pattern, position) !== undefined,
     includeCall: (call) =>
