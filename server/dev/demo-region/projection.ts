@@ -1,8 +1,10 @@
-import type { LatLon } from '../../src/routing/geo.ts';
+import {
+  getMetersPerDegreeLon,
+  METERS_PER_DEGREE_LAT,
+  type LatLon,
+} from '../../src/routing/geo.ts';
 import { CITY_CENTER, RIVER } from './definition/geography.ts';
 import type { Point } from './layout/vector.ts';
-
-const METERS_PER_DEGREE = 111_195;
 
 /** A line must be subdivided to this length before projection, to follow the warp smoothly. */
 export const MAX_SEGMENT_METERS = 55;
@@ -28,9 +30,8 @@ const WARPED_ORIGIN = warpPoint({ x: 0, y: 0 });
 /** Applies one smooth warp to the flat layout, so that the river meanders and streets curve. */
 export function projectPoint(point: Point): LatLon {
   const { x, y } = warpPoint(point);
-  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((CITY_CENTER.lat * Math.PI) / 180);
   return {
-    lat: CITY_CENTER.lat + (y - WARPED_ORIGIN.y) / METERS_PER_DEGREE,
-    lon: CITY_CENTER.lon + (x - WARPED_ORIGIN.x) / metersPerLonDegree,
+    lat: CITY_CENTER.lat + (y - WARPED_ORIGIN.y) / METERS_PER_DEGREE_LAT,
+    lon: CITY_CENTER.lon + (x - WARPED_ORIGIN.x) / getMetersPerDegreeLon(CITY_CENTER.lat),
   };
 }

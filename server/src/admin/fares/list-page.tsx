@@ -1,6 +1,7 @@
 import { minutesInDay } from 'date-fns/constants';
 import type { JSX } from 'preact';
-import { EMISSION_MODES, TARIFF_SERVICES } from '../../db/schema/fares.ts';
+import { LEG_MODES } from '../../routing/planner/leg-modes.ts';
+import { TARIFF_SERVICES } from '../../db/schema/fares.ts';
 import {
   findEmissionFactor,
   findTariff,
@@ -135,7 +136,7 @@ function TariffTable({ table }: { table: FareTable }): JSX.Element {
 function EmissionFactorTable({ table }: { table: FareTable }): JSX.Element {
   return (
     <Table
-      rows={EMISSION_MODES.map((mode) => ({ mode, factor: findEmissionFactor(table, mode) }))}
+      rows={LEG_MODES.map((mode) => ({ mode, factor: findEmissionFactor(table, mode) }))}
       columns={[
         {
           header: 'Mode',

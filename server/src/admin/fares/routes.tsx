@@ -1,6 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
-import { EMISSION_MODES, TARIFF_SERVICES } from '../../db/schema/fares.ts';
+import { LEG_MODES } from '../../routing/planner/leg-modes.ts';
+import { TARIFF_SERVICES } from '../../db/schema/fares.ts';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import type { AppContext } from '../../modules/context.ts';
 import {
@@ -88,7 +89,7 @@ function registerTariffPages(app: ApiInstance, context: AppContext): void {
 
 function registerEmissionFactorPages(app: ApiInstance, context: AppContext): void {
   const path = `${LIST_PATH}/emission-factors/:mode`;
-  const options = { schema: { params: z.object({ mode: z.enum(EMISSION_MODES) }) } };
+  const options = { schema: { params: z.object({ mode: z.enum(LEG_MODES) }) } };
 
   app.get(path, options, async (request, reply) => {
     const { mode } = request.params;

@@ -1,20 +1,8 @@
 import { boolean, doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { LEG_MODES } from '../../routing/planner/leg-modes.ts';
 import type { LocalizedText } from './users.ts';
 
 export const TARIFF_SERVICES = ['bike', 'car', 'taxi'] as const;
-export const EMISSION_MODES = [
-  'walk',
-  'bus',
-  'tram',
-  'metro',
-  'ferry',
-  'coach',
-  'train',
-  'bike',
-  'car',
-  'taxi',
-  'carpool',
-] as const;
 
 export const products = pgTable('products', {
   id: uuid().primaryKey().defaultRandom(),
@@ -45,7 +33,7 @@ export const tariffs = pgTable('tariffs', {
 });
 
 export const emissionFactors = pgTable('emission_factors', {
-  mode: text({ enum: EMISSION_MODES }).primaryKey(),
+  mode: text({ enum: LEG_MODES }).primaryKey(),
   /** Grams of CO2 equivalent per passenger-kilometre. */
   gramsPerKm: doublePrecision().notNull(),
   source: text().notNull(),

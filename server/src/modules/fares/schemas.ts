@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { EMISSION_MODES, TARIFF_SERVICES } from '../../db/schema/fares.ts';
+import { LEG_MODES } from '../../routing/planner/leg-modes.ts';
+import { TARIFF_SERVICES } from '../../db/schema/fares.ts';
 import { localizedTextSchema } from '../../http/schemas.ts';
 
 export const productSchema = z
@@ -40,7 +41,7 @@ const tariffSchema = z
   .meta({ id: 'Tariff' });
 
 const emissionFactorSchema = z
-  .object({ mode: z.enum(EMISSION_MODES), gramsPerKm: z.number(), source: z.string() })
+  .object({ mode: z.enum(LEG_MODES), gramsPerKm: z.number(), source: z.string() })
   .meta({ id: 'EmissionFactor' });
 
 export const productListSchema = z

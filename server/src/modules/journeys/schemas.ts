@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LEG_MODES } from '../../routing/planner/leg-modes.ts';
 import { isoDateTimeSchema, latLonSchema, locationSchema } from '../../http/schemas.ts';
 import { PREFERENCE_MODES } from '../../routing/planner/preferences.ts';
 import { WAY_TYPES } from '../../routing/streets/street-graph.ts';
@@ -17,21 +18,7 @@ export const preferencesSchema = z
   })
   .meta({ id: 'Preferences' });
 
-const legModeSchema = z
-  .enum([
-    'walk',
-    'bus',
-    'tram',
-    'metro',
-    'ferry',
-    'coach',
-    'train',
-    'bike',
-    'car',
-    'taxi',
-    'carpool',
-  ])
-  .meta({ id: 'LegMode' });
+const legModeSchema = z.enum(LEG_MODES).meta({ id: 'LegMode' });
 
 const streetDirectionSchema = z
   .object({

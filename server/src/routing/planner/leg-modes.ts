@@ -1,0 +1,13 @@
+export const LEG_MODES = [
+  'walk',
+  'bus',
+  'tram',
+  'metro',
+  'ferry',
+  'coach',
+  'train',
+  'bike',
+  'car',
+  'taxi',
+  'carpool',
+] as const;
