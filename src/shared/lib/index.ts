@@ -10,4 +10,5 @@ export {
   getEpochMs,
   getMinutesUntil,
   MAX_COUNTDOWN_MINUTES,
+  type Instant,
 } from './time';

@@ -52,9 +52,9 @@ it('names a month in a time zone west of UTC', () => {
 });
 
 it.each([
-  [1, '1 min', '1 minute'],
-  [60, '1 h', '1 hour'],
-  [125, '2 h 05', '2 hours 5 minutes'],
+  [1, '1\u00a0min', '1 minute'],
+  [60, '1\u00a0h', '1 hour'],
+  [125, '2\u00a0h\u00a005', '2 hours 5 minutes'],
 ])('formats %d min as "%s", spoken "%s"', (minutes, written, spoken) => {
   expect([english.formatDuration(minutes), english.formatSpokenDuration(minutes)]).toEqual([
     written,
@@ -63,8 +63,8 @@ it.each([
 });
 
 it.each([
-  [3, '+3 min', '3 minutes late'],
-  [-1, '−1 min', '1 minute early'],
+  [3, '+3\u00a0min', '3 minutes late'],
+  [-1, '−1\u00a0min', '1 minute early'],
   [0, 'on time', 'on time'],
 ])('formats a delay of %d min as "%s", spoken "%s"', (minutes, written, spoken) => {
   expect([english.formatDelay(minutes), english.formatSpokenDelay(minutes)]).toEqual([
@@ -74,10 +74,10 @@ it.each([
 });
 
 it.each([
-  [283, '280 m'],
-  [996, '1 km'],
-  [2140, '2.1 km'],
-  [38_400, '38 km'],
+  [283, '280\u00a0m'],
+  [996, '1\u00a0km'],
+  [2140, '2.1\u00a0km'],
+  [38_400, '38\u00a0km'],
 ])('formats %d m as "%s"', (meters, expected) => {
   expect(english.formatDistance(meters)).toBe(expected);
 });

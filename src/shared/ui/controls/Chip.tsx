@@ -12,8 +12,9 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
-  /** When defined, the chip is a checkbox instead of a button. */
+  /** When defined, the chip has `role` instead of being a button. */
   isSelected?: boolean;
+  role?: 'checkbox' | 'radio';
   /** Adds a shadow, for use over a map. */
   isFloating?: boolean;
   'aria-label'?: string;
@@ -24,23 +25,24 @@ export function Chip({
   onPress,
   icon,
   isSelected,
+  role = 'checkbox',
   isFloating = false,
   'aria-label': spokenLabel = label,
 }: ChipProps): ReactElement {
   const { shadows } = useTheme();
-  const isCheckbox = isSelected !== undefined;
+  const isSelectable = isSelected !== undefined;
   const color = isSelected ? 'on-brand' : 'text';
-  const borderClass = isFloating ? 'border-surface' : 'border-border-strong';
+  const borderClass = isFloating ? 'border-border' : 'border-border-strong';
 
   function handlePress(): void {
-    if (isCheckbox) triggerHaptic('selection');
+    if (isSelectable) triggerHaptic('selection');
     onPress();
   }
 
   return (
     <Touchable
       feedback="scale"
-      role={isCheckbox ? 'checkbox' : 'button'}
+      role={isSelectable ? role : 'button'}
       aria-label={spokenLabel}
       aria-checked={isSelected}
       onPress={handlePress}

@@ -16,12 +16,17 @@ const THUMB_STYLE = {
 };
 const THUMB_TRAVEL = 20;
 
-function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+function SwitchIndicator({
+  isOn,
+  isDisabled,
+}: Pick<SwitchRowProps, 'isOn' | 'isDisabled'>): ReactElement {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
   return (
-    <View className={`w-12 rounded-full p-0.5 ${isOn ? 'bg-brand' : 'bg-border-strong'}`}>
+    <View
+      className={`w-12 rounded-full p-0.5 ${isOn ? 'bg-brand' : 'bg-border-strong'} ${isDisabled ? 'opacity-40' : ''}`}
+    >
       <Animated.View style={[THUMB_STYLE, positionStyle]} />
     </View>
   );
@@ -45,7 +50,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       role="switch"
       aria-checked={isOn}
       onPress={toggleSwitch}
-      trailing={<SwitchIndicator isOn={isOn} />}
+      trailing={<SwitchIndicator isOn={isOn} isDisabled={rowProps.isDisabled} />}
     />
   );
 }
@@ -56,6 +61,8 @@ interface RadioRowProps extends RowContentProps {
 }
 
 export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps): ReactElement {
+  const enabledColor = isSelected ? 'brand' : 'text-secondary';
+
   function selectRow(): void {
     triggerHaptic('selection');
     onPress();
@@ -71,7 +78,7 @@ export function RadioRow({ isSelected, onPress, ...rowProps }: RadioRowProps): R
         <Icon
           name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
           size={24}
-          color={isSelected ? 'brand' : 'text-secondary'}
+          color={rowProps.isDisabled ? 'border-strong' : enabledColor}
         />
       }
     />

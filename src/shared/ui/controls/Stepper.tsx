@@ -21,7 +21,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
 
   function changeValue(nextValue: number): void {
     triggerHaptic('selection');
-    AccessibilityInfo.announceForAccessibility(String(nextValue));
+    AccessibilityInfo.announceForAccessibility(`${label}, ${nextValue}`);
     onChange(nextValue);
   }
 
@@ -37,7 +37,12 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
         isDisabled={value <= min}
         onPress={() => changeValue(value - 1)}
       />
-      <Text variant="heading" isTabular className="min-w-8 text-center">
+      <Text
+        variant="heading"
+        isTabular
+        aria-label={`${label}, ${value}`}
+        className="min-w-8 text-center"
+      >
         {value}
       </Text>
       <IconButton

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { triggerHaptic } from '@/shared/lib';
 
+import { Touchable } from '../controls/Touchable';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { THEMES } from '../theme/theme';
@@ -21,7 +22,9 @@ const { colors } = THEMES.dark;
 
 function ToastCard({ tone, message }: ToastContent): ReactElement {
   return (
-    <View
+    <Touchable
+      role="none"
+      onPress={Toast.hide}
       className="mx-4 flex-row items-center gap-2.5 self-stretch rounded-card px-4 py-3.5"
       style={{ backgroundColor: colors.border }}
     >
@@ -29,7 +32,7 @@ function ToastCard({ tone, message }: ToastContent): ReactElement {
       <Text weight="semibold" customColor={colors.text} className="flex-1">
         {message}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 

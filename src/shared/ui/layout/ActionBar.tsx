@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinSpoken } from '@/shared/lib';
+
 import { Text } from '../primitives/Text';
 import { useBottomClearance } from './useBottomClearance';
 import { MAX_PINNED_FONT_SCALE } from './useIsLargeText';
 
 interface ActionBarProps {
   children: ReactNode;
-  summary?: { label: string; value: string };
+  summary?: { label: string; spokenLabel?: string; value: string };
 }
 
 export function ActionBar({ children, summary }: ActionBarProps): ReactElement {
@@ -18,7 +20,11 @@ export function ActionBar({ children, summary }: ActionBarProps): ReactElement {
       style={{ paddingBottom: Math.max(bottomClearance, 8) + 4 }}
     >
       {summary && (
-        <View accessible className="flex-row items-center gap-3">
+        <View
+          accessible
+          aria-label={summary.spokenLabel && joinSpoken([summary.spokenLabel, summary.value])}
+          className="flex-row items-center gap-3"
+        >
           <Text
             variant="caption"
             color="text-secondary"

@@ -8,6 +8,8 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { triggerHaptic } from '@/shared/lib';
+
 import { Touchable } from '../controls/Touchable';
 import { useTheme } from '../theme/theme';
 
@@ -33,6 +35,11 @@ export function Card({
   const cardClass = `rounded-card bg-surface ${isPadded ? 'p-4' : ''} ${className}`;
   const style = { boxShadow: isSelected ? `0px 0px 0px 2px ${colors.brand}` : shadows.card };
 
+  function handlePress(): void {
+    if (isSelected !== undefined) triggerHaptic('selection');
+    onPress?.();
+  }
+
   if (!onPress) {
     return (
       <View
@@ -51,7 +58,7 @@ export function Card({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={spokenLabel}
-      onPress={onPress}
+      onPress={handlePress}
       className={cardClass}
       style={style}
     >

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
 import { Touchable } from '../controls/Touchable';
@@ -25,6 +25,15 @@ interface ListRowProps extends RowContentProps, Pick<AccessibilityProps, 'role' 
   isDestructive?: boolean;
 }
 
+function Caption({ children }: PropsWithChildren): ReactNode {
+  if (typeof children !== 'string') return children;
+  return children === '' ? null : (
+    <Text variant="caption" color="text-secondary">
+      {children}
+    </Text>
+  );
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -39,30 +48,22 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isValueStacked = useIsLargeText();
-  const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${isInset ? 'px-4' : ''} ${isDisabled ? 'opacity-50' : ''}`;
+  const className = `min-h-[52px] flex-row items-center gap-3 py-2.5 ${isInset ? 'px-4' : ''}`;
+  const enabledColor = isDestructive ? 'danger' : 'text';
+  // Texts keep their contrast, because the subtitle of a disabled row gives the reason.
   const content = (
     <>
-      {leading}
+      {leading && isDisabled ? <View className="opacity-40">{leading}</View> : leading}
       <View className="flex-1">
         {typeof title === 'string' ? (
-          <Text weight="semibold" color={isDestructive ? 'danger' : 'text'}>
+          <Text weight="semibold" color={isDisabled ? 'text-secondary' : enabledColor}>
             {title}
           </Text>
         ) : (
           title
         )}
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && (
-              <Text variant="caption" color="text-secondary">
-                {subtitle}
-              </Text>
-            )
-          : subtitle}
-        {value && isValueStacked ? (
-          <Text variant="caption" color="text-secondary">
-            {value}
-          </Text>
-        ) : null}
+        <Caption>{subtitle}</Caption>
+        {isValueStacked && <Caption>{value}</Caption>}
       </View>
       {value && !isValueStacked ? (
         <Text variant="caption" color="text-secondary" className="max-w-[45%] text-right">
@@ -70,14 +71,17 @@ export function ListRow({
         </Text>
       ) : null}
       {trailing}
-      {hasChevron && <Icon name="chevron-right" color="text-secondary" />}
+      {hasChevron && (
+        <Icon name="chevron-right" color={isDisabled ? 'border-strong' : 'text-secondary'} />
+      )}
     </>
   );
 
   if (!onPress) {
     return (
       <View
-        accessible={accessibilityProps['aria-label'] !== undefined}
+        // An accessible view hides its children, and `trailing` may be a control.
+        accessible={accessibilityProps['aria-label'] !== undefined || !trailing}
         className={className}
         {...accessibilityProps}
       >

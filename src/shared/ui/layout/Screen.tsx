@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -74,6 +74,7 @@ export function FormScreen({ header, footer, children }: ScreenSlots): ReactElem
     <Screen header={header} footer={stickyFooter} isScrollable={false}>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_FIELD_MARGIN}
+        keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
         contentContainerStyle={{ flexGrow: 1 }}
         keyboardShouldPersistTaps="handled"
       >

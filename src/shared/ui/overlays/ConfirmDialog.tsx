@@ -44,7 +44,7 @@ export function ConfirmDialog({
       <View
         role="alertdialog"
         aria-label={title}
-        className="mx-6 max-h-[80%] rounded-sheet bg-surface"
+        className="mx-6 max-h-[80%] rounded-sheet border border-border bg-surface"
       >
         <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
           <View className="gap-2 p-5">

@@ -9,6 +9,9 @@ import { Text } from '../primitives/Text';
 import { ModalWindow } from './ModalWindow';
 import { SHEET_PROPS } from './sheetProps';
 
+/** Exceeds the 10 pt after which a wheel of the iOS date picker claims the drag. */
+const DRAG_THRESHOLD = 16;
+
 interface ModalSheetProps {
   isOpen: boolean;
   onClose: () => void;
@@ -35,7 +38,7 @@ export function ModalSheet({
         <BottomSheet
           {...SHEET_PROPS}
           enablePanDownToClose
-          activeOffsetY={[-8, 8]}
+          activeOffsetY={[-DRAG_THRESHOLD, DRAG_THRESHOLD]}
           topInset={insets.top + 8}
           onClose={onClose}
         >

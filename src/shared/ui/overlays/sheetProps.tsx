@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { useTheme } from '../theme/theme';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  const { shadows } = useTheme();
-  return (
-    <View className="rounded-t-sheet bg-surface" style={[style, { boxShadow: shadows.floating }]} />
-  );
+  const { colors, shadows } = useTheme();
+  // The first shadow is an outline, which separates the sheet from a dark map.
+  const boxShadow = `0px 0px 0px 1px ${colors.border}, ${shadows.floating}`;
+  return <View className="rounded-t-sheet bg-surface" style={[style, { boxShadow }]} />;
 }
 
 export function SheetHandle(): ReactElement {
