@@ -27,6 +27,8 @@ export function createApiError({ code, response }: AxiosError): ApiError {
   if (!response) return new ApiError(code === AxiosError.ETIMEDOUT ? 'timeout' : 'network_error');
   const { data: problem } = problemSchema.safeParse(response.data);
   if (problem) return new ApiError(problem.code, response.status, problem.parameters);
+  // The body of a binary download is not parsed.
+  if (response.status === 401) return new ApiError('unauthenticated', 401);
   const isGatewayError = GATEWAY_STATUSES.includes(response.status);
   return new ApiError(isGatewayError ? 'network_error' : 'unexpected_response', response.status);
 }
