@@ -1,10 +1,11 @@
 import { tz } from '@date-fns/tz';
-import tokens from '@vialo/design-tokens/tokens.json';
 import { format, isValid, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import type { DateTimePickerProps } from '@/shared/device';
-import { useTheme } from '@/shared/ui';
+import { useFormatters } from '@/shared/lib';
+import { Icon, Text, useTheme } from '@/shared/ui';
 
 export function DateTimeInput({
   value,
@@ -13,7 +14,8 @@ export function DateTimeInput({
   minimumDate,
   maximumDate,
 }: DateTimePickerProps): ReactElement {
-  const { colors, scheme } = useTheme();
+  const { scheme } = useTheme();
+  const { formatDate, formatTime } = useFormatters();
   const inRegion = { in: tz(timeZone) };
 
   function formatInputValue(date: Date | undefined): string | undefined {
@@ -25,22 +27,23 @@ export function DateTimeInput({
     if (isValid(date)) onChange(new Date(date.getTime()));
   }
 
+  // The input is transparent, because a browser writes its value in the system's locale.
   return (
-    <input
-      type="datetime-local"
-      aria-label="Date and time"
-      value={formatInputValue(value)}
-      min={formatInputValue(minimumDate)}
-      max={formatInputValue(maximumDate)}
-      onChange={(event) => handleChange(event.target.value)}
-      style={{
-        color: colors.text,
-        colorScheme: scheme,
-        background: colors['surface-muted'],
-        borderRadius: tokens.radii.control,
-        font: `17px ${tokens.fonts.semibold}`,
-        padding: 16,
-      }}
-    />
+    <View className="flex-row items-center gap-3 rounded-control bg-surface-muted p-4">
+      <Text variant="heading" weight="semibold" className="flex-1">
+        {formatDate(value)}, {formatTime(value)}
+      </Text>
+      <Icon name="calendar-outline" />
+      <input
+        type="datetime-local"
+        aria-label="Date and time"
+        value={formatInputValue(value)}
+        min={formatInputValue(minimumDate)}
+        max={formatInputValue(maximumDate)}
+        onChange={(event) => handleChange(event.target.value)}
+        onClick={(event) => event.currentTarget.showPicker()}
+        style={{ position: 'absolute', inset: 0, opacity: 0, colorScheme: scheme }}
+      />
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
+import { clamp } from 'date-fns';
+import { maxTime, minTime } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -37,29 +39,37 @@ function AndroidDialogRows({
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
 
+  // The time dialog has no limits, and those of the date dialog are whole days.
+  function limitDate(date: Date): Date {
+    return clamp(date, {
+      start: dateProps.minimumDate ?? minTime,
+      end: dateProps.maximumDate ?? maxTime,
+    });
+  }
+
   function openDialog(mode: 'date' | 'time'): void {
     DateTimePickerAndroid.open({
       ...dateProps,
       mode,
       is24Hour: true,
       timeZoneName: timeZone,
-      onValueChange: (_event, date) => onChange(date),
+      onValueChange: (_event, date) => onChange(limitDate(date)),
     });
   }
 
   return (
     <View>
       <ListRow
-        title={t('dateTimePicker.date')}
-        value={formatDate(dateProps.value)}
+        title={formatDate(dateProps.value)}
+        subtitle={t('dateTimePicker.date')}
         leading={<Icon name="calendar-outline" />}
         isInset={false}
         hasChevron
         onPress={() => openDialog('date')}
       />
       <ListRow
-        title={t('dateTimePicker.time')}
-        value={formatTime(dateProps.value)}
+        title={formatTime(dateProps.value)}
+        subtitle={t('dateTimePicker.time')}
         leading={<Icon name="clock-outline" />}
         isInset={false}
         hasChevron

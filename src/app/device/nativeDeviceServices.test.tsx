@@ -93,26 +93,46 @@ describe('file sharing', () => {
   });
 });
 
-it("picks the time in the region's time zone", async () => {
-  const onChange = jest.fn();
-  const pickedDate = new Date('2027-03-16T09:00:00+01:00');
-  await renderAsync(
-    <FormattersProvider timeZone="Europe/Paris" currency="EUR">
-      <DateTimePicker
-        value={new Date('2027-03-16T08:41:00+01:00')}
-        timeZone="Europe/Paris"
-        onChange={onChange}
-      />
-    </FormattersProvider>,
-  );
+describe('the date and time picker', () => {
+  const minimumDate = new Date('2027-03-16T08:41:00+01:00');
 
-  if (Platform.OS === 'android') fireEvent.press(screen.getByText('08:41'));
-  const pickerProps =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
-      : screen.root.findByType('NativeDateTimePicker').props;
-  pickerProps.onValueChange({}, pickedDate);
+  async function pickTime(pickedDate: Date) {
+    const onChange = jest.fn();
+    await renderAsync(
+      <FormattersProvider timeZone="Europe/Paris" currency="EUR">
+        <DateTimePicker
+          value={minimumDate}
+          minimumDate={minimumDate}
+          timeZone="Europe/Paris"
+          onChange={onChange}
+        />
+      </FormattersProvider>,
+    );
+    if (Platform.OS === 'android') fireEvent.press(screen.getByText('08:41'));
+    const pickerProps =
+      Platform.OS === 'android'
+        ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0]
+        : screen.root.findByType('NativeDateTimePicker').props;
+    pickerProps.onValueChange({}, pickedDate);
+    return { onChange, pickerProps };
+  }
 
-  expect(pickerProps.timeZoneName).toBe('Europe/Paris');
-  expect(onChange).toHaveBeenCalledWith(pickedDate);
+  it("picks the time in the region's time zone", async () => {
+    const pickedDate = new Date('2027-03-16T09:00:00+01:00');
+
+    const { onChange, pickerProps } = await pickTime(pickedDate);
+
+    expect(pickerProps.timeZoneName).toBe('Europe/Paris');
+    expect(onChange).toHaveBeenCalledWith(pickedDate);
+  });
+
+  it("applies the minimum, which Android's time dialog lacks", async () => {
+    const { onChange, pickerProps } = await pickTime(new Date('2027-03-16T07:00:00+01:00'));
+
+    const appliedMinimum = Platform.select({
+      android: onChange.mock.lastCall[0],
+      ios: pickerProps.minimumDate,
+    });
+    expect(appliedMinimum).toEqual(minimumDate);
+  });
 });

@@ -22,6 +22,7 @@ const content = { title: 'Tram 1', body: 'Track works', data: { disruptionId: 't
 const notification = { request: { content } };
 
 beforeEach(() => jest.clearAllMocks());
+beforeEach(() => AsyncStorage.clear());
 
 it('returns the native token with its platform', async () => {
   expect(await pushGateway.getToken()).toEqual({ platform: Platform.OS, token: 'native-token' });
@@ -59,6 +60,16 @@ it('distinguishes "not asked" from "denied", which Android 13 reports alike', as
   expect(await pushGateway.permissionState()).toBe('denied');
 });
 
+it('reads the permission request that version 1.0.0 recorded', async () => {
+  nativeNotifications.getPermissionsAsync.mockResolvedValue({
+    status: 'denied',
+    canAskAgain: true,
+  });
+  await AsyncStorage.setItem('vialo.wasNotificationPermissionRequested', 'true');
+
+  expect(await pushGateway.permissionState()).toBe('denied');
+});
+
 it('distinguishes a foreground arrival from a tap', () => {
   const handler = jest.fn();
   pushGateway.onMessage(handler);
@@ -82,8 +93,6 @@ describe('the tap that launched the app', () => {
     await new Promise(setImmediate);
     return handler;
   }
-
-  beforeEach(() => AsyncStorage.clear());
 
   it('is delivered and cleared', async () => {
     const handler = await launchApp(1000);
