@@ -10,6 +10,8 @@ export type ScreenDefinition<Names extends keyof ScreenRoutes = keyof ScreenRout
     component: ComponentType<ScreenProps<Name>>;
     /** Opens inside the current tab, under the tab bar, instead of covering it. */
     hasTabBar?: boolean;
+    /** For a screen that says itself that it works offline. */
+    hidesOfflineBanner?: boolean;
     /** The deep link pattern after `vialo://`, such as `stops/:stopId`. */
     path?: string;
     options?: NativeStackNavigationOptions;

@@ -1,5 +1,5 @@
 import tokens from '@vialo/design-tokens/tokens.json';
-import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,9 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { useConnectivityStore, useIsOffline } from '@/shared/api';
 import { useAccountId } from '@/shared/auth';
 import { FadeInView, Icon, Span, Text, useLiveRegion } from '@/shared/ui';
+
+import { screens } from '../areas';
+import { navigationRef } from './navigationRef';
 
 // Dark in both themes, so that the banner stands out from cards and maps.
 const colors = tokens.colors.dark;
@@ -43,17 +46,27 @@ function OfflineBanner(): ReactElement {
   );
 }
 
-/** Shows the banner above every screen. The banner consumes the top inset while it is visible. */
+function subscribeToRoute(onChange: () => void): () => void {
+  return navigationRef.addListener('state', onChange);
+}
+
+function isBannerHiddenByRoute(): boolean {
+  const routeName = navigationRef.isReady() && navigationRef.getCurrentRoute()?.name;
+  return screens.some((screen) => screen.name === routeName && screen.hidesOfflineBanner);
+}
+
+/** Shows the banner above the screens. The banner consumes the top inset while it is visible. */
 export function OfflineBannerLayout({ children }: PropsWithChildren): ReactElement {
-  const isOffline = useIsOffline();
+  const isHiddenByRoute = useSyncExternalStore(subscribeToRoute, isBannerHiddenByRoute);
+  const isVisible = useIsOffline() && !isHiddenByRoute;
   const insets = useSafeAreaInsets();
   const contentInsets = useMemo(
-    () => (isOffline ? { ...insets, top: 0 } : insets),
-    [insets, isOffline],
+    () => (isVisible ? { ...insets, top: 0 } : insets),
+    [insets, isVisible],
   );
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: isOffline ? insets.top : 0 }}>
-      {isOffline && (
+    <View className="flex-1 bg-background" style={{ paddingTop: isVisible ? insets.top : 0 }}>
+      {isVisible && (
         <FadeInView>
           <OfflineBanner />
         </FadeInView>
