@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getModeIcon } from '@/entities/line/@x/mobility-session';
 import {
+  useIsOffline,
   useRegion,
   type BikeStation,
   type CarStation,
@@ -28,6 +29,7 @@ export function useLegBookingAction(): (leg: Leg) => Action | null {
   const navigation = useAppNavigation();
   const { services } = useRegion();
   const sessions = useActiveSessions();
+  const isOffline = useIsOffline();
 
   // "Current location" is no address for a driver, so the booking screen resolves it again.
   function toLocation(point: LatLon, label: string): JourneyLocation | undefined {
@@ -66,7 +68,12 @@ export function useLegBookingAction(): (leg: Leg) => Action | null {
           label: t(`show.${service}`),
           onPress: () => navigation.navigate('MobilitySession', { sessionId }),
         }
-      : { icon, label: t(`action.${service}`), onPress: () => openBooking(leg) };
+      : {
+          icon,
+          label: t(`action.${service}`),
+          isDisabled: isOffline,
+          onPress: () => openBooking(leg),
+        };
   };
 }
 

@@ -22,6 +22,7 @@ export function getRideMap({
     pattern: geometry ? 'solid' : 'approximate',
     color: service === 'taxi' ? undefined : getLineFill(service),
     hasRingEnds: true,
+    endNames: service === 'carpool' ? [from.label, to.label] : undefined,
   };
   return { camera: { bounds: getRouteBounds([route]) }, routes: [route] };
 }

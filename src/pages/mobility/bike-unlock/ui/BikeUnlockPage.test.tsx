@@ -198,6 +198,15 @@ it('returns to the guided trip after unlocking its bike', async () => {
   expect(await screen.findByRole('button', { name: 'Show ride' })).toBeOnTheScreen();
 });
 
+it('cannot be opened from a journey while offline', async () => {
+  await renderPage({ route: { name: 'JourneyDetail', params: { journey: buildBikeJourney() } } });
+  const [unlockButton] = await screen.findAllByRole('button', { name: 'Unlock bike' });
+
+  setDeviceState({ isOffline: true });
+
+  expect(unlockButton).toBeDisabled();
+});
+
 it('points to the ride in progress', async () => {
   mockActiveSession(buildSession('bike'));
   await renderPage();

@@ -57,7 +57,6 @@ function TaxiProgress({ state }: { state: SessionState }): ReactElement {
 }
 
 export function TaxiRide({ session, notices }: ActiveRideProps): ReactElement {
-  const { t } = useTranslation('mobility');
   const { formatDuration } = useFormatters();
   const status = useSessionStatus(session);
   const { liveDataMaxAgeMin } = useRegion().limits;
