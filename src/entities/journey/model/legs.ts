@@ -1,12 +1,9 @@
-import { differenceInHours, differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns';
 
 import { getLineFill, getLineStroke } from '@/entities/line/@x/journey';
 import type { Leg } from '@/shared/api';
 import { getDelayMinutes } from '@/shared/lib';
 import type { Theme } from '@/shared/ui';
-
-/** A later departure is no fallback, and its time alone would not show that it is on another day. */
-const MAX_NEXT_DEPARTURE_HOURS = 3;
 
 export function isRide(leg: Leg): boolean {
   return leg.mode !== 'walk';
@@ -28,10 +25,4 @@ export function getLegStroke(leg: Leg, theme: Theme): string {
 /** Null without live data. */
 export function getDepartureDelayMinutes({ transit, startAt }: Leg): number | null {
   return transit?.isRealtime ? getDelayMinutes(transit.scheduledStartAt, startAt) : null;
-}
-
-export function listNextDepartures({ transit, startAt }: Leg): string[] {
-  return (transit?.nextDepartures ?? []).filter(
-    (departure) => differenceInHours(departure, startAt) < MAX_NEXT_DEPARTURE_HOURS,
-  );
 }

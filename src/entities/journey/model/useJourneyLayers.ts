@@ -6,7 +6,14 @@ import { useTheme, type Theme } from '@/shared/ui';
 
 import { getLegStroke, isRide } from './legs';
 
-function createLegRoute(leg: Leg, theme: Theme): MapRoute {
+/** The stop of a change is named once, by the ride that starts there. */
+function getEndNames(leg: Leg, laterLegs: Leg[]): MapRoute['endNames'] {
+  if (!leg.transit && !leg.bike) return undefined;
+  const isChangeStop = laterLegs.find(isRide)?.fromName === leg.toName;
+  return isChangeStop ? [leg.fromName] : [leg.fromName, leg.toName];
+}
+
+function createLegRoute(leg: Leg, laterLegs: Leg[], theme: Theme): MapRoute {
   if (!isRide(leg)) {
     return { geometry: leg.geometry, pattern: leg.isApproximate ? 'approximate' : 'dotted' };
   }
@@ -16,6 +23,7 @@ function createLegRoute(leg: Leg, theme: Theme): MapRoute {
     // Taxi yellow has too little contrast on the light map, so a taxi uses the default colour.
     color: leg.mode === 'taxi' ? undefined : getLegStroke(leg, theme),
     hasRingEnds: true,
+    endNames: getEndNames(leg, laterLegs),
     stops: leg.transit?.intermediateStops.map(({ lat, lon, name }) => ({ lat, lon, name })),
   };
 }
@@ -26,7 +34,10 @@ export function useJourneyLayers({ legs, from, to }: Journey): {
   pins: MapPin[];
 } {
   const theme = useTheme();
-  const routes = useMemo(() => legs.map((leg) => createLegRoute(leg, theme)), [legs, theme]);
+  const routes = useMemo(
+    () => legs.map((leg, index) => createLegRoute(leg, legs.slice(index + 1), theme)),
+    [legs, theme],
+  );
   return {
     routes,
     pins: [

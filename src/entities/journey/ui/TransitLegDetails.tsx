@@ -7,7 +7,7 @@ import type { Leg, TransitDetails } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Badge, Text } from '@/shared/ui';
 
-import { getLegMinutes, listNextDepartures } from '../model/legs';
+import { getLegMinutes } from '../model/legs';
 import { Disclosure } from './Disclosure';
 
 const ACCESSIBILITY_TONES = {
@@ -35,7 +35,7 @@ export function TransitLegDetails({
   const direction = t('leg.direction', { direction: transit.direction });
   // Station boards show the train's number, while its line name can be an internal code.
   const trainNumber = leg.mode === 'train' ? transit.tripShortName : null;
-  const nextTimes = listNextDepartures(leg).map(formatTime).join(', ');
+  const nextTimes = transit.nextDepartures.map(formatTime).join(', ');
   const hasBadges =
     trainNumber !== null ||
     transit.fromPlatform !== null ||
