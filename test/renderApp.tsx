@@ -13,7 +13,7 @@ import { deviceControls } from '../dev/deviceControls';
 import { useFakeDeviceStore, type FakeDeviceState } from '../dev/fakeDeviceStore';
 import { createTestDevice } from './createTestDevice';
 import { API_URL, apiServer, closePendingRequests, mockApi } from './mockApi';
-import { resetStores } from './resettableZustand';
+import { rehydrateStores, resetStores } from './resettableZustand';
 import { TEST_NOW, testRegion } from './testRegion';
 import { TEST_TOKEN, testUser } from './testUser';
 import { mockEmptyWallet } from './walletBuilders';
@@ -24,9 +24,16 @@ type Route = {
   [Name in keyof ScreenRoutes]: { name: Name; params?: ScreenRoutes[Name] };
 }[keyof ScreenRoutes];
 
+interface DeviceStorage {
+  asyncStorage: Record<string, string>;
+  secureStorage: Record<string, string>;
+}
+
 interface RenderOptions extends Partial<FakeDeviceState> {
   route?: Route;
   isSignedIn?: boolean;
+  /** What the phone holds before the app starts. */
+  storage?: DeviceStorage;
 }
 
 let device = createTestDevice();
@@ -88,9 +95,22 @@ export function setNetworkConnected(isConnected: boolean): void {
   setDeviceState({ isOffline: !isConnected });
 }
 
+async function seedStorage({ asyncStorage, secureStorage }: DeviceStorage): Promise<void> {
+  await AsyncStorage.multiSet(Object.entries(asyncStorage));
+  for (const [key, value] of Object.entries(secureStorage))
+    await device.secureStorage.setItem(key, value);
+  await rehydrateStores();
+}
+
 /** Renders the real app at `route`, with fake device services, fake timers and the mocked API. */
-export async function renderApp({ route, isSignedIn, ...deviceState }: RenderOptions = {}) {
+export async function renderApp({
+  route,
+  isSignedIn,
+  storage,
+  ...deviceState
+}: RenderOptions = {}) {
   useFakeDeviceStore.setState(deviceState);
+  if (storage) await seedStorage(storage);
   if (isSignedIn)
     await saveSession(device.secureStorage, { accountId: testUser.id, token: TEST_TOKEN });
 
