@@ -100,10 +100,14 @@ button.marker:active .shape {
 }
 
 .pill.poi,
-.pill.stop,
-.pill.vehicle {
+.pill.stop {
   --size: 26px;
   font-size: 11px;
+}
+
+.pill.vehicle {
+  --size: 22px;
+  font-size: 10px;
 }
 
 .pill.incident {

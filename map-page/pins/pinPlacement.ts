@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { minBy, sortBy } from 'es-toolkit';
 
 import type { MapPin, MapPinKind, MapPoint } from '@/shared/map/mapTypes';
 
@@ -45,9 +45,9 @@ export function placePins(pins: MapPin[], zoom: number): PlacedPin[] {
   const grid = createCollisionGrid();
 
   function findRoom(box: PillBox): PillBox | undefined {
-    const [base] = grid.findCollisions(box, MARGIN_PIXELS);
-    if (!base) return box;
     const getShift = ({ x, y }: PillBox): number => Math.hypot(x - box.x, y - box.y);
+    const base = minBy(grid.findCollisions(box, MARGIN_PIXELS), getShift);
+    if (!base) return box;
     const candidates = STACK_SLOTS.map((slot) => stackBox(box, base, slot));
     return sortBy(candidates, [getShift]).find(
       (candidate) =>

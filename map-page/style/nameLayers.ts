@@ -12,28 +12,34 @@ interface NameStyle {
   minzoom?: number;
   textSize?: number;
   color?: keyof Palette;
+  /** Prefers a narrow name above or below, which fits in the margin around a fitted route. */
+  isCentered?: boolean;
 }
+
+const CENTERED_ANCHORS = ['bottom', 'top'] as const;
+const SIDE_ANCHORS = [
+  'left',
+  'right',
+  'top-left',
+  'bottom-right',
+  'top-right',
+  'bottom-left',
+] as const;
 
 /** Writes each feature's name on whichever side of it has room. */
 export function createNameLayer(
   source: string,
-  { role, gapPixels, minzoom = 0, textSize = 11, color = 'text' }: NameStyle,
+  { role, gapPixels, minzoom = 0, textSize = 11, color = 'text', isCentered }: NameStyle,
   palette: Palette,
 ): SymbolLayerSpecification {
   const layout: SymbolLayerSpecification['layout'] = {
     'text-font': SEMIBOLD_FONT,
     'text-size': textSize,
     'text-justify': 'auto',
-    'text-variable-anchor': [
-      'left',
-      'right',
-      'top-left',
-      'bottom-right',
-      'top',
-      'bottom',
-      'top-right',
-      'bottom-left',
-    ],
+    'text-variable-anchor': isCentered
+      ? [...CENTERED_ANCHORS, ...SIDE_ANCHORS]
+      : [...SIDE_ANCHORS, ...CENTERED_ANCHORS],
+    'text-max-width': isCentered ? 6 : 8,
     'text-radial-offset': gapPixels / textSize,
     'text-padding': 1,
   };

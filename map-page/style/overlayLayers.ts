@@ -107,7 +107,11 @@ export function getRouteStopLayers(palette: Palette): LayerSpecification[] {
     { ...createRing('stop', 2, 1.8), minzoom: 10.5 },
     createRing('end', 4.5, 4),
     createNameLayer('routes', { role: 'stop', minzoom: 13, gapPixels: 12 }, palette),
-    createNameLayer('routes', { role: 'end', textSize: 12, gapPixels: 16 }, palette),
+    createNameLayer(
+      'routes',
+      { role: 'end', textSize: 12, gapPixels: 16, isCentered: true },
+      palette,
+    ),
     createCollisionLayer(),
   ];
 }
