@@ -65,7 +65,6 @@ it('books the chosen car after the licence declaration', async () => {
   expect(requests).toMatchObject([{ body: { offerToken: 'token-2', hasDrivingLicence: true } }]);
 });
 
-// Android's time dialog ignores `minimumDate`, so it can also return a time in the past.
 it.each(['08:51', '07:00'])('rejects a start at %s', async (time) => {
   const { user } = await renderPage();
 
@@ -119,7 +118,7 @@ it('lists the cars of the station whose card in Nearby opened it', async () => {
   await user.press(await screen.findByText('Bouffay'));
   await user.press(await screen.findByRole('button', { name: 'Book car' }));
 
-  expect(await screen.findByText('Renault Zoe')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: /^Renault Zoe/ })).toBeChecked();
   expect(requests).toMatchObject([{ body: { stationId: '2' } }]);
 });
 
@@ -140,7 +139,7 @@ it('offers a retry after a partner error', async () => {
   mockApi('findOffers', { offers });
   await user.press(screen.getByRole('button', { name: 'Try again' }));
 
-  expect(await screen.findByText('Renault Zoe')).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: /^Renault Zoe/ })).toBeChecked();
 });
 
 it('disables booking while offline', async () => {

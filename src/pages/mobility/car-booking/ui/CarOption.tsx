@@ -43,7 +43,7 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
             size={44}
           />
         }
-        title={joinDetails([name, isAvailable && isLargeText && price])}
+        title={isAvailable && isLargeText ? `${name}\n${price}` : name}
         subtitle={joinDetails(details)}
         isDisabled={!isAvailable}
         trailing={
