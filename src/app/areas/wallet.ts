@@ -27,7 +27,12 @@ export const walletArea: AppArea = {
   screens: [
     { name: 'Wallet', component: WalletPage },
     { name: 'BuyTicket', component: BuyTicketPage, path: 'buy', options: MODAL_OPTIONS },
-    { name: 'Validation', component: ValidationPage, options: MODAL_OPTIONS },
+    {
+      name: 'Validation',
+      component: ValidationPage,
+      hidesOfflineBanner: true,
+      options: MODAL_OPTIONS,
+    },
     { name: 'TicketDetail', component: TicketDetailPage },
     { name: 'History', component: HistoryPage, hasTabBar: true },
     { name: 'Receipt', component: ReceiptPage, hasTabBar: true, path: 'receipts/:lineId' },

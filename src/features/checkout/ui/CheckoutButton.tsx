@@ -89,7 +89,6 @@ function OutcomeNotice({
 }: {
   checkout: CheckoutState;
 }): ReactElement | null {
-  const { t } = useTranslation('wallet');
   if (error)
     return <Notice tone="danger" icon="alert-circle-outline" title={getErrorMessage(error)} />;
   return status && status !== 'sending' ? <PendingNotice status={status} /> : null;

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import type { AxiosResponseHeaders } from 'axios';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,22 +8,12 @@ import { useDeviceServices } from '@/shared/device';
 import { getLanguage } from '@/shared/i18n';
 import { IconButton, showToast, Spinner } from '@/shared/ui';
 
-// `responseType` applies to an error response too, whose problem code would otherwise be lost.
-function parseProblemBody(
-  body: ArrayBuffer,
-  headers: AxiosResponseHeaders,
-  status?: number,
-): unknown {
-  const isProblem = status !== 200 && String(headers['content-type']).includes('json');
-  return isProblem ? JSON.parse(new TextDecoder().decode(body)) : body;
-}
-
 // React Native's Blob cannot return its bytes, so the generated response type is overridden.
 async function downloadPdf(statementId: string): Promise<Uint8Array<ArrayBuffer>> {
   const body: unknown = await getStatementPdf(
     statementId,
     { language: getLanguage() },
-    { responseType: 'arraybuffer', transformResponse: parseProblemBody, opensSignIn: true },
+    { responseType: 'arraybuffer', opensSignIn: true },
   );
   return new Uint8Array(body as ArrayBuffer);
 }

@@ -95,7 +95,7 @@ it('keeps the selected product when its network is pressed again', async () => {
   mockApi('listProducts', { products: [singleProduct, tenTripProduct, trainProduct] });
   const { user } = await renderApp({ route });
 
-  await user.press(await screen.findByRole('checkbox', { name: 'Bus and tram' }));
+  await user.press(await screen.findByRole('radio', { name: 'Bus and tram' }));
 
   expect(screen.getByRole('radio', { name: /^10 trips/ })).toBeChecked();
 });

@@ -7,7 +7,7 @@ import { AmountRow } from '@/entities/billing';
 import { ProductIcon, useTicketText } from '@/entities/ticket';
 import type { ListedProduct } from '@/shared/api';
 import { useLanguage } from '@/shared/i18n';
-import { joinDetails, joinSpoken, triggerHaptic, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Badge, Card, Chip, Text } from '@/shared/ui';
 
 interface ProductCardProps {
@@ -29,35 +29,32 @@ function ProductCard({ product, isSelected, onPress }: ProductCardProps): ReactE
     trips > 1 && t('buy.pricePerTrip', { amount: formatMoney(Math.round(priceCents / trips)) }),
   ];
 
-  function selectProduct(): void {
-    triggerHaptic('selection');
-    onPress();
-  }
-
   return (
     <Card
       aria-label={joinSpoken([name, price, ...details, saving])}
       isPadded={false}
       isSelected={isSelected}
-      onPress={selectProduct}
+      onPress={onPress}
     >
-      <AmountRow
-        leading={<ProductIcon product={product} />}
-        title={
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text weight="semibold" className="shrink">
-              {name}
+      <View aria-hidden>
+        <AmountRow
+          leading={<ProductIcon product={product} />}
+          title={
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              <Text weight="semibold" className="shrink">
+                {name}
+              </Text>
+              {saving ? <Badge label={saving} tone="success" /> : null}
+            </View>
+          }
+          subtitle={joinDetails(details)}
+          amount={
+            <Text variant="heading" isTabular>
+              {price}
             </Text>
-            {saving ? <Badge label={saving} tone="success" /> : null}
-          </View>
-        }
-        subtitle={joinDetails(details)}
-        amount={
-          <Text variant="heading" isTabular>
-            {price}
-          </Text>
-        }
-      />
+          }
+        />
+      </View>
     </Card>
   );
 }
@@ -90,6 +87,7 @@ function NetworkChips({
         return (
           <Chip
             key={product.id}
+            role="radio"
             label={formatNetwork(product)}
             isSelected={isSelected}
             onPress={() => onSelect?.(isSelected ? selectedProduct.id : product.id)}

@@ -79,6 +79,18 @@ it('re-renders only the two countdowns on a tick', async () => {
   ]);
 });
 
+it('hides the offline banner until it is closed', async () => {
+  const { user } = await renderWallet({ tickets: [ticket] });
+  const card = await findButton(/^Show ticket/);
+  setNetworkConnected(false);
+
+  await user.press(card);
+  expect(screen.queryByText('You’re offline.')).not.toBeOnTheScreen();
+  await user.press(await findButton('Close'));
+
+  expect(await screen.findByText('You’re offline.')).toBeOnTheScreen();
+});
+
 it('holds full brightness until it is closed', async () => {
   const { user, device } = await renderTicket();
   const restoreBrightness = device.display.holdFullBrightness.mock.results[0].value;

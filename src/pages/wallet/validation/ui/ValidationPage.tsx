@@ -40,8 +40,7 @@ function ActiveTicketScreen({ ticket, pager }: ActiveTicketScreenProps): ReactEl
 
   return (
     <View className="flex-1" style={{ paddingTop: insets.top }}>
-      {/* Without a top inset, the offline banner is the view behind the status bar. */}
-      {isScreenActive && insets.top > 0 && <StatusBar style="light" />}
+      {isScreenActive && <StatusBar style="light" />}
       <TicketStripes />
       <NavigationHeader
         icon="close"
