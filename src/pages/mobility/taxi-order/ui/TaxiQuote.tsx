@@ -44,7 +44,7 @@ function QuoteRow({ offer }: { offer: Offer }): ReactElement {
       aria-label={joinSpoken([getTitle(formatSpokenDuration), arrival, priceLabel, price])}
       className={isLargeText ? '-mt-1.5' : '-my-1.5 flex-row items-center gap-3'}
     >
-      <View className={isLargeText ? '' : 'flex-1'}>
+      <View aria-hidden className={isLargeText ? '' : 'flex-1'}>
         <ListRow
           isInset={false}
           leading={<ModeCircle mode="taxi" />}
