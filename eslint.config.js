@@ -16,6 +16,8 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
+    // Otherwise `import/no-cycle` parses every imported package.
+    settings: { 'import/ignore': ['node_modules'] },
     linterOptions: { noInlineConfig: true },
     rules: { 'max-lines': ['error', 300], eqeqeq: ['error', 'smart'] },
   },
@@ -38,6 +40,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       // `build:map` writes these files, so a fresh clone does not have them.
       'import/no-unresolved': ['error', { ignore: ['/assets/map/'] }],
     },
