@@ -23,6 +23,8 @@ function createDirectoryPattern(directory) {
 module.exports = function createMetroConfig(projectRoot) {
   const config = getSentryExpoConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // On two cores the default is one worker.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   config.resolver.assetExts.push('pmtiles');
   config.resolver.blockList = [
     config.resolver.blockList,

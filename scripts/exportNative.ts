@@ -1,5 +1,5 @@
 import { execSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
@@ -28,7 +28,8 @@ function checkBundle(platform: string, bundlePath: string): void {
       `The ${platform} bundle contains development files: ${developmentSources.join(', ')}`,
     );
   }
-  console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  const sizeBytes = statSync(path.join(OUTPUT_DIRECTORY, bundlePath)).size;
+  console.log(`${platform}: ${sizeBytes} bytes in ${sources.length} modules, none from dev/`);
 }
 
 // The Hermes compiler has no build for Linux on Arm.
