@@ -98,11 +98,18 @@ function RideCard(session: MobilitySession): JSX.Element {
 }
 
 function AnswerForm({ report, maxAmountCents, form }: ReportPageProps): JSX.Element {
-  const { id, user, heldCents, session } = report;
+  const { id, user, heldCents, session, line } = report;
   const suggestedCents = heldCents && Math.min(heldCents, session?.partnerAmountCents ?? heldCents);
   const limit = `At most ${formatAmount(maxAmountCents)}.`;
+  const creditedCents = line ? line.amountCents - maxAmountCents : 0;
   return (
     <Card title="Reply to the traveller">
+      {creditedCents > 0 && (
+        <Notice tone="warning">
+          <Money cents={creditedCents} /> of this purchase has already been credited. Check the
+          traveller’s account before you credit it again.
+        </Notice>
+      )}
       <Form
         action={`${REPORTS_PATH}/${id}`}
         state={form ?? { values: { amount: formatAmount(suggestedCents) } }}

@@ -101,7 +101,7 @@ export async function resolveReport(
     await lockBillingAccount(transaction, userId);
     const report = await getReport(transaction, id);
     if (report.state === 'resolved')
-      throw new ApiError(409, 'report_already_resolved', 'This report has already been answered.');
+      throw new ApiError(409, 'report_already_resolved', `Report id="${id}" has state=resolved`);
     const outcome = await applyAmount(context, transaction, report, amountCents);
     const resolved = getOnlyRow(
       await transaction

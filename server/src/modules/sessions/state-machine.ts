@@ -18,7 +18,7 @@ import type { SessionEvent } from './session-pushes.ts';
 /** A change of a session, with the effects that commit together with it. */
 export interface Transition {
   changes: Partial<MobilitySession>;
-  /** A negative adjustment is a credit on the fare. */
+  /** A negative adjustment credits the fare down to the session's `amountCents`. */
   charge?: { kind: (typeof CHARGE_KINDS)[number]; amountCents: number };
   report?: { kind: Report['kind']; message?: string };
   push?: SessionEvent;
@@ -57,6 +57,10 @@ export function listActions({ service, state, isPending }: MobilitySession): Ses
   return isPending ? [] : (RULES_BY_SERVICE[service].actions[state] ?? []);
 }
 
+function hasFixedPrice(session: MobilitySession): boolean {
+  return RULES_BY_SERVICE[session.service].hasFixedPrice?.(session) ?? false;
+}
+
 /** Returns the fields that `booking` determines. The state never moves backwards. */
 export function getBookingFields(
   session: MobilitySession,
@@ -72,7 +76,7 @@ export function getBookingFields(
     endAt: booking.endAt ?? session.endAt,
     vehicle: booking.vehicle ?? session.vehicle,
     distanceMeters: booking.distanceMeters ?? session.distanceMeters,
-    ...booking.price,
+    ...(!hasFixedPrice(session) && booking.price),
     cancellationFeeCents: booking.cancellationFeeCents,
     ...RULES_BY_SERVICE[session.service].getOverrides?.(session, booking),
   };
@@ -150,6 +154,10 @@ function isJournalOverdue({ endAt }: MobilitySession, now: Date): boolean {
   return addHours(endAt ?? now, MISSING_PRICE_TIMEOUT_HOURS) <= now;
 }
 
+function getFareCents(session: MobilitySession, { amountCents }: JournalTotal): number {
+  return hasFixedPrice(session) ? Math.min(amountCents, session.priceCents) : amountCents;
+}
+
 /** Returns the transition of a completed session that has no fare line yet. */
 export function billFare(
   session: MobilitySession,
@@ -160,9 +168,9 @@ export function billFare(
     const needsReview = isJournalOverdue(session, now) && !session.reportId;
     return { changes: {}, report: needsReview ? { kind: 'missing_price' } : undefined };
   }
-  const { amountCents } = total;
+  const amountCents = getFareCents(session, total);
   const changes = {
-    partnerAmountCents: amountCents,
+    partnerAmountCents: total.amountCents,
     distanceMeters: total.distanceMeters ?? session.distanceMeters,
   };
   // Staff decide the fare of a session that is under review.
@@ -182,10 +190,11 @@ export function adjustFare(
 ): Transition {
   if (!total) return { changes: isJournalOverdue(session, now) ? { nextSyncAt: null } : {} };
   const billedCents = session.amountCents ?? 0;
-  if (total.amountCents === billedCents) return { changes: { nextSyncAt: null } };
-  const { amountCents } = total;
+  const amountCents = getFareCents(session, total);
+  const changes = { amountCents, partnerAmountCents: total.amountCents, nextSyncAt: null };
+  if (amountCents === billedCents) return { changes };
   return {
-    changes: { amountCents, partnerAmountCents: amountCents, nextSyncAt: null },
+    changes,
     charge: { kind: 'adjustment', amountCents: amountCents - billedCents },
     push: 'adjusted',
   };

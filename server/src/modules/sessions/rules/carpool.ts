@@ -12,6 +12,9 @@ export const carpoolRules: ServiceRules = {
       throw new ApiError(409, 'offer_unavailable', `startAt=${startAt.toISOString()} has passed`);
   },
 
+  // The booking screen shows an exact price, also for a fare that the partner computes by distance.
+  hasFixedPrice: () => true,
+
   isExpired: ({ state, startAt }, now) => state === 'requested' && startAt <= now,
 
   describeRide: ({ to }) =>

@@ -1,7 +1,10 @@
 import { differenceInMinutes } from 'date-fns';
 import type { MobilitySession } from '../../../db/schema/sessions.ts';
 
-/** Returns "14 min", "3 h" or "3 h 05", which read the same in English and French. */
+/**
+ * Returns "14 min", "3 h" or "3 h 05", which read the same in English and French. The app parses
+ * this format to spell it out for screen readers.
+ */
 export function formatRideDuration({ startAt, endAt }: MobilitySession): string {
   const totalMinutes = Math.max(
     1,

@@ -18,6 +18,8 @@ export interface ServiceRules {
   /** Returns the query that finds the quoted option again. */
   getPlanningQuery(quote: Quote): PlanningQuery;
   assertBookable?(quote: Quote, body: SessionBody, now: Date): void;
+  /** Whether the traveller saw the price as final, which makes it the limit of the fare. */
+  hasFixedPrice?(session: MobilitySession): boolean;
   /** Returns the fields that this service reads differently from a booking. */
   getOverrides?(session: MobilitySession, booking: PartnerBooking): Partial<MobilitySession>;
   /** Whether the server must cancel the booking. */

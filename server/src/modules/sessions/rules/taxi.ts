@@ -10,6 +10,8 @@ export const taxiRules: ServiceRules = {
 
   getPlanningQuery: ({ from, to }) => ({ from, to }),
 
+  hasFixedPrice: ({ isEstimate }) => !isEstimate,
+
   // A partner may confirm an order before it has a driver. Until then, cancellation is free.
   getOverrides(_session, { state, vehicle }) {
     if (state !== 'CONDITIONAL_CONFIRMED' && state !== 'CONFIRMED') return {};
