@@ -6,6 +6,7 @@ import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { TONES, type Tone } from '../theme/tones';
+import { LIVE_REGION_PROPS } from './useLiveRegion';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-outline',
@@ -60,7 +61,7 @@ export function Notice({
 
   if (!onPress)
     return (
-      <View aria-live="polite" className={className}>
+      <View {...LIVE_REGION_PROPS} className={className}>
         {content}
       </View>
     );

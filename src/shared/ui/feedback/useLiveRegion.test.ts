@@ -12,5 +12,5 @@ it('announces each new text once on iOS, and leaves it to the live region on And
   expect(calls.map(([text]) => text)).toEqual(
     Platform.select({ ios: ['Unlocking', 'Unlocked'], android: [] }),
   );
-  expect(result.current).toEqual({ 'aria-live': 'polite' });
+  expect(result.current).toEqual({ accessibilityLiveRegion: 'polite', collapsable: false });
 });
