@@ -14,6 +14,7 @@ import { getExpectedArrivalMs } from './instruction';
 import type { PositionFix } from './positionMatching';
 import { advanceProgress, createProgress, type TripProgress } from './progress';
 import { updateReminders, type Reminder } from './reminders';
+import { createTripStorage } from './tripStorage';
 
 const EXPIRY_AFTER_ARRIVAL_MS = 30 * 60_000;
 
@@ -28,11 +29,14 @@ interface ActiveTripState {
   trip: ActiveTrip | null;
 }
 
+const INITIAL_STATE: ActiveTripState = { trip: null };
+
 export const useActiveTripStore = create<ActiveTripState>()(
-  persist(
-    (): ActiveTripState => ({ trip: null }),
-    createStorageOptions({ name: 'activeTrip', version: 1 }),
-  ),
+  persist(() => INITIAL_STATE, {
+    ...createStorageOptions({ name: 'activeTrip', version: 1 }),
+    storage: createTripStorage(),
+    migrate: () => INITIAL_STATE,
+  }),
 );
 
 /**
