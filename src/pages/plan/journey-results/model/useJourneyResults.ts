@@ -52,8 +52,15 @@ function useFetchPage({ from, to, time, preferences }: SearchCriteria): FetchPag
     searchJourneys({ from: origin, to: destination, ...time, preferences, cursor }, { signal });
 }
 
+/** A journey's `id` depends on its origin, so it changes with each fix of the current position. */
+function getTimetableKey({ legs }: Journey): string {
+  return legs
+    .flatMap(({ tripId, transit }) => (transit ? [tripId, transit.scheduledStartAt] : []))
+    .join();
+}
+
 function hasCommonJourney(first: JourneyPage, second: JourneyPage): boolean {
-  const commonJourneys = intersectionBy(first.journeys, second.journeys, ({ id }) => id);
+  const commonJourneys = intersectionBy(first.journeys, second.journeys, getTimetableKey);
   return commonJourneys.some(({ directMode }) => directMode === null);
 }
 

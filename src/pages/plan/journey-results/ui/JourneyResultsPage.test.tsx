@@ -111,23 +111,29 @@ it('adds earlier and later journeys without duplicates', async () => {
   ]);
 });
 
-it('drops the later journeys once the first page has moved past them', async () => {
-  mockApi('searchJourneys', buildJourneyPage([tramJourney], { laterCursor: 'later' }));
-  const { user } = await renderResults();
-  await screen.findByText('08:45 – 09:00');
-  mockApi('searchJourneys', ({ body }) =>
-    buildJourneyPage([
-      body.cursor ? buildBusJourney('09:10', '09:20') : buildBusJourney('10:10', '10:20'),
-    ]),
-  );
-  await user.press(screen.getByRole('button', { name: 'Later' }));
-  await screen.findByText('09:10 – 09:20');
+it.each([
+  ['drops', 'moved past them', buildBusJourney('10:10', '10:20'), 0],
+  ['keeps', 'new IDs for the same trips', { ...tramJourney, id: 'from-another-position' }, 1],
+])(
+  '%s the later journeys when the first page has %s',
+  async (_verb, _case, journey, expectedCount) => {
+    mockApi('searchJourneys', buildJourneyPage([tramJourney], { laterCursor: 'later' }));
+    const { user } = await renderResults();
+    await screen.findByText('08:45 – 09:00');
+    mockApi('searchJourneys', ({ body }) =>
+      buildJourneyPage([
+        body.cursor ? buildBusJourney('09:10', '09:20') : { ...journey, labels: ['cheapest'] },
+      ]),
+    );
+    await user.press(screen.getByRole('button', { name: 'Later' }));
+    await screen.findByText('09:10 – 09:20');
 
-  await advanceTime(30_000);
+    await advanceTime(30_000);
+    await screen.findByText('Cheapest');
 
-  expect(await screen.findByText('10:10 – 10:20')).toBeOnTheScreen();
-  expect(screen.queryByText('09:10 – 09:20')).not.toBeOnTheScreen();
-});
+    expect(screen.queryAllByText('09:10 – 09:20')).toHaveLength(expectedCount);
+  },
+);
 
 it('does not search for a destination equal to the start', async () => {
   const { requests } = mockApi('searchJourneys', buildJourneyPage([]));
