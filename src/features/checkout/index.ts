@@ -2,6 +2,7 @@ export { isRefusal } from './model/isRefusal';
 export { useAddCard } from './model/useAddCard';
 export { useCheckout, type Checkout } from './model/useCheckout';
 export { useOutcomeLookups } from './model/useOutcomeLookups';
+export { usePaymentSummary } from './model/usePaymentSummary';
 export { AddCardRow } from './ui/AddCardRow';
 export { CheckoutButton } from './ui/CheckoutButton';
 export { PaymentChoice, PaymentChoiceRow } from './ui/PaymentChoice';

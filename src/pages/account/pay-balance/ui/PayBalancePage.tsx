@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, StatementRow, useBillingSummary, useCardLabel } from '@/entities/billing';
-import { CheckoutButton, PaymentChoice, SuccessScreen, useCheckout } from '@/features/checkout';
+import {
+  CheckoutButton,
+  PaymentChoice,
+  SuccessScreen,
+  useCheckout,
+  usePaymentSummary,
+} from '@/features/checkout';
 import type { Payment } from '@/shared/api';
 import { useIsScreenActive } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
@@ -21,6 +27,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
   const query = useBillingSummary(useIsScreenActive() ? POLLING_INTERVAL_MS : undefined);
   const [payment, setPayment] = useState<Payment>();
   const checkout = useCheckout('payBalance', { onSuccess: setPayment });
+  const paymentSummary = usePaymentSummary(checkout);
   const summary = query.data;
   const isSettled = summary !== undefined && !summary.isBlocked && summary.balanceCents <= 0;
   const header = <NavigationHeader icon="close" />;
@@ -52,7 +59,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
   const amount = formatMoney(summary.balanceCents);
   const isPaidElsewhere = summary.isPaymentInProgress && !checkout.isBusy;
   const footer = (
-    <ActionBar summary={{ label: t('balance.label'), value: amount }}>
+    <ActionBar summary={{ ...paymentSummary, value: amount }}>
       {isPaidElsewhere && (
         <Notice
           tone="brand"

@@ -58,6 +58,17 @@ it('bills the selected product and quantity on the statement', async () => {
   ]);
 });
 
+it.each([
+  [true, 'Total, VAT included, Monthly statement, €17.00'],
+  [false, 'Total, VAT included, Visa ending in 4417, €17.00'],
+])('with postpaidEnabled=%s, labels the total "%s"', async (postpaidEnabled, expectedLabel) => {
+  mockBilling({ postpaidEnabled });
+
+  await renderApp({ route, isSignedIn: true });
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
 it('lets a screen reader user buy and validate by roles and labels alone', async () => {
   mockApi('purchaseTickets', () => {
     mockWallet({ tickets: purchase.tickets });

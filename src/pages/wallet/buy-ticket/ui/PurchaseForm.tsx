@@ -7,6 +7,7 @@ import {
   PaymentChoice,
   PendingRequestCards,
   useCheckout,
+  usePaymentSummary,
 } from '@/features/checkout';
 import { useRegion, type ListedProduct, type Purchase } from '@/shared/api';
 import { joinDetails, useFormatters } from '@/shared/lib';
@@ -38,6 +39,7 @@ export function PurchaseForm({
   const { formatProduct } = useTicketText();
   const { maxTicketQuantity } = useRegion().limits;
   const checkout = useCheckout('purchaseTickets', { onSuccess: onPurchased });
+  const paymentSummary = usePaymentSummary(checkout);
   // The server computes the amount, and refuses the purchase if it differs from the one shown.
   const expectedTotalCents = product.priceCents * quantity;
   const total = formatMoney(expectedTotalCents);
@@ -48,7 +50,7 @@ export function PurchaseForm({
   }
 
   const footer = (
-    <ActionBar summary={{ label: t('statement.total'), value: total }}>
+    <ActionBar summary={{ ...paymentSummary, value: total }}>
       <CheckoutButton
         checkout={checkout}
         label={t('checkout.pay', { amount: total })}

@@ -158,7 +158,6 @@ export const billing = {
     emptyMessage: 'Your first statement starts with your first ticket or ride.',
   },
   balance: {
-    label: 'Total to pay',
     toPay: '{{amount}} to pay',
     payNow: 'Pay now',
     shortAction: 'Pay now',

@@ -161,7 +161,6 @@ export const billing: Translation<typeof english> = {
     emptyMessage: 'Votre premier relevé commence avec votre premier titre ou trajet.',
   },
   balance: {
-    label: 'Solde total à régler',
     toPay: '{{amount}} à régler',
     payNow: 'Payer maintenant',
     shortAction: 'Régler',
