@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { setPreferences } from '@/entities/preferences';
 import {
@@ -13,6 +14,7 @@ import {
 } from '@test';
 import { completeSignIn, submitCode, submitEmail } from '@test/accountActions';
 import { buildStopFavourite, commerceStop } from '@test/accountBuilders';
+import { pressBackButton } from '@test/pressBackButton';
 import { buildPurchase, buildTicket, tenTripProduct } from '@test/walletBuilders';
 
 const SIGN_IN_ROUTE = { name: 'SignIn', params: { reason: 'account' } } as const;
@@ -120,6 +122,18 @@ it('offers a new code after 30 seconds', async () => {
 
   expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
 });
+
+if (Platform.OS === 'android') {
+  it('returns from the code step to the typed email with the back button', async () => {
+    await renderApp({ route: SIGN_IN_ROUTE });
+    await submitEmail();
+    await screen.findByLabelText('6-digit code');
+
+    pressBackButton();
+
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(testUser.email);
+  });
+}
 
 it('closes when the code is accepted after the user went back to the email step', async () => {
   let acceptCode;

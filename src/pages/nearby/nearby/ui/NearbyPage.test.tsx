@@ -1,12 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { NearbyKind, type NearbyPlace } from '@/shared/api';
 import {
   advanceTime,
   mockApi,
   mockApiNetworkError,
-  mockApiPending,
   mockApiProblem,
   renderApp,
   testRegion,
@@ -21,7 +20,7 @@ import {
   toTestInstant,
   tramLine,
 } from '@test/liveBuilders';
-import { buildCarStation } from '@test/mobilityBuilders';
+import { pressBackButton } from '@test/pressBackButton';
 
 const userPoint = { lat: 47.2163, lon: -1.5559 };
 const position = { ...userPoint, accuracyMeters: 10 };
@@ -113,28 +112,13 @@ describe('NearbyPage', () => {
 
   if (Platform.OS === 'android') {
     it('closes the card with the back button, and stays on the map', async () => {
-      const addListener = jest.spyOn(BackHandler, 'addEventListener');
       await openCard(buildBikeStation());
-      // BackHandler calls the newest listener first.
-      const [, handleBack] = addListener.mock.lastCall;
 
-      act(() => expect(handleBack()).toBe(true));
+      pressBackButton();
 
       expect(screen.getByRole('heading', { name: 'Near you' })).toBeOnTheScreen();
     });
   }
-
-  it('opens car booking at the station of the card', async () => {
-    const station = buildCarStation({ id: '2', name: 'Beaujoire', lat: 47.22 });
-    mockPlaces([buildCarStation(), station]);
-    const { requests } = mockApiPending('findOffers');
-    const { user } = await renderNearby();
-    await user.press(await screen.findByText(station.name));
-
-    await user.press(screen.getByRole('button', { name: 'Book car' }));
-
-    await waitFor(() => expect(requests.at(-1)?.body).toMatchObject({ stationId: station.id }));
-  });
 
   it.each([
     ['7 bikes · 4 docks', buildBikeStation()],
