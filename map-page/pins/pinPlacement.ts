@@ -44,7 +44,7 @@ export function placePin(pin: MapPin, size: PlacedPin['size']): PlacedPin {
 export function placePins(pins: MapPin[], zoom: number): PlacedPin[] {
   const grid = createCollisionGrid();
 
-  function findRoom(box: PillBox): PillBox | undefined {
+  function findFreeBox(box: PillBox): PillBox | undefined {
     const getShift = ({ x, y }: PillBox): number => Math.hypot(x - box.x, y - box.y);
     const base = minBy(grid.findCollisions(box, MARGIN_PIXELS), getShift);
     if (!base) return box;
@@ -58,7 +58,7 @@ export function placePins(pins: MapPin[], zoom: number): PlacedPin[] {
   // The ID makes the result independent of the order in which the pins arrive.
   return sortBy(pins, [getRank, 'id']).map((pin) => {
     if (zoom < MIN_ALL_RANKS_ZOOM && getRank(pin) > 0) return placePin(pin, 'dot');
-    const box = findRoom(createBox(pin, zoom));
+    const box = findFreeBox(createBox(pin, zoom));
     if (box) grid.addBox(box);
     return box?.placedPin ?? placePin(pin, 'dot');
   });

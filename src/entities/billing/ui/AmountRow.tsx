@@ -1,10 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow, Text, useIsLargeText } from '@/shared/ui';
 
 interface AmountRowProps extends Omit<ComponentProps<typeof ListRow>, 'trailing'> {
-  amount: ReactElement;
+  amount: ReactNode;
 }
 
 /** A row that ends with `amount`. With large text, `amount` moves under the title. */

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountRow } from '@/entities/billing';
 import { useRideTimeText, useVehicleText } from '@/entities/mobility-session';
 import type { Offer } from '@/shared/api';
 import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
-import { Card, IconCircle, ListRow, Text, useIsLargeText } from '@/shared/ui';
+import { Card, IconCircle, Text } from '@/shared/ui';
 
 interface CarOptionProps {
   offer: Offer;
@@ -17,7 +18,6 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
   const { formatMoney } = useFormatters();
   const { formatShortDateTime } = useRideTimeText();
   const { getVehicleName, listVehicleFeatures } = useVehicleText();
-  const isLargeText = useIsLargeText();
   const { isAvailable, bookedUntil, startAt, vehicle } = offer;
   const name = getVehicleName(offer);
   const bookedText = bookedUntil
@@ -35,7 +35,7 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
       onPress={isAvailable ? onSelect : undefined}
       className="py-1"
     >
-      <ListRow
+      <AmountRow
         leading={
           <IconCircle
             name={vehicle?.propulsion === 'electric' ? 'car-electric' : 'car-side'}
@@ -43,12 +43,11 @@ export function CarOption({ offer, isSelected, onSelect }: CarOptionProps): Reac
             size={44}
           />
         }
-        title={isAvailable && isLargeText ? `${name}\n${price}` : name}
+        title={name}
         subtitle={joinDetails(details)}
         isDisabled={!isAvailable}
-        trailing={
-          isAvailable &&
-          !isLargeText && (
+        amount={
+          isAvailable && (
             <Text variant="heading" isTabular>
               {price}
             </Text>

@@ -15,7 +15,7 @@ function getDurationMin({ startAt, endAt }: MobilitySession): number {
   return Math.max(1, differenceInMinutes(endAt ?? startAt, startAt, { roundingMethod: 'ceil' }));
 }
 
-function useDetails(session: MobilitySession): { written: string; spoken: string } {
+function useRideSubtitle(session: MobilitySession): { written: string; spoken: string } {
   const { t } = useTranslation('mobility');
   const { formatDistance, formatDuration, formatSpokenDistance, formatSpokenDuration } =
     useFormatters();
@@ -46,7 +46,7 @@ export function RideDetails({ session }: { session: MobilitySession }): ReactEle
   const { service, state, from, startAt, lineId } = session;
   const name = useVehicleText().getVehicleName(session);
   const day = useFormatters().formatDay(startAt, useStartOfToday());
-  const details = useDetails(session);
+  const details = useRideSubtitle(session);
 
   return (
     <ListCard>
