@@ -12,6 +12,7 @@ export {
   type SessionQuery,
 } from './model/sessionQueries';
 export { getPickupEtaMin, hasDriver, isSessionActive } from './model/sessionState';
+export { usePriceText } from './model/usePriceText';
 export { useRideTimeText } from './model/useRideTimeText';
 export { useSessionStatus } from './model/useSessionStatus';
 export { useVehicleText } from './model/useVehicleText';

@@ -6,11 +6,13 @@ import { joinDetails, useFormatters } from '@/shared/lib';
 
 import { isRide } from './legs';
 
+type TextForm = 'written' | 'spoken';
+
 interface JourneyText {
   formatTimeRange: (journey: Journey) => string;
   formatSpokenTimes: (journey: Journey) => string;
   formatChanges: (journey: Journey) => string;
-  formatCost: (journey: Journey) => string;
+  formatCost: (journey: Journey, form?: TextForm) => string;
   /** Empty when the emissions are unknown. */
   formatEmissions: (journey: Journey) => string;
   /** The live counts or waiting time of a bike, car, taxi or carpool leg; otherwise empty. */
@@ -20,15 +22,24 @@ interface JourneyText {
 }
 
 export function useJourneyText(): JourneyText {
-  const { t } = useTranslation('plan');
+  const { t } = useTranslation(['plan', 'mobility']);
   const formatters = useFormatters();
   const getLineLabel = useLineLabel();
 
-  function formatCost({ estCostCents, isCostPartial, legs }: Journey): string {
+  function formatEstimate(amountCents: number, form: TextForm): string {
+    return form === 'spoken'
+      ? t('mobility:price.about', { amount: formatters.formatMoney(amountCents) })
+      : formatters.formatApproximateMoney(amountCents);
+  }
+
+  function formatCost(
+    { estCostCents, isCostPartial, legs }: Journey,
+    form: TextForm = 'written',
+  ): string {
     if (estCostCents === 0) return t(isCostPartial ? 'cost.unknown' : 'cost.free');
     const isMetered = legs.some((leg) => leg.mode === 'taxi' || leg.mode === 'car');
     const amount = isMetered
-      ? formatters.formatApproximateMoney(estCostCents)
+      ? formatEstimate(estCostCents, form)
       : formatters.formatMoney(estCostCents);
     return isCostPartial ? t('cost.partial', { amount }) : amount;
   }

@@ -26,7 +26,7 @@ export function useSpokenJourney(journey: Journey): string {
     formatSpokenDuration(journey.durationMin),
     ...journey.legs.map(describeLeg),
     formatChanges(journey),
-    formatCost(journey),
+    formatCost(journey, 'spoken'),
     journey.co2Grams !== null && t('journey.spokenEmissions', { count: journey.co2Grams }),
   ]);
 }

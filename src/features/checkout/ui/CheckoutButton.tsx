@@ -38,7 +38,10 @@ function useUnmetPrerequisite({
   const { addCard, isPending } = useAddCard(paymentOptions.selectOption);
 
   function replaceAction(action: Action, reason?: string): Prerequisite {
-    return { action: { icon: undefined, isDisabled: false, ...action }, reason };
+    return {
+      action: { 'aria-label': undefined, icon: undefined, isDisabled: false, ...action },
+      reason,
+    };
   }
 
   if (isOffline) return { action: { isDisabled: true }, reason: t('checkout.offline') };
@@ -94,7 +97,7 @@ function OutcomeNotice({
   return status && status !== 'sending' ? <PendingNotice status={status} /> : null;
 }
 
-interface CheckoutButtonProps extends Pick<Action, 'icon' | 'isDisabled' | 'label' | 'onPress'> {
+interface CheckoutButtonProps extends Omit<Action, 'isPending'> {
   checkout: CheckoutState;
   pendingLabel?: string;
 }

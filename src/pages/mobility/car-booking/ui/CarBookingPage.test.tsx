@@ -71,7 +71,7 @@ it.each(['08:51', '07:00'])('rejects a start at %s', async (time) => {
   await pickTime(user, /^Start,/, time);
   await user.press(await findConfirmButton());
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Start at least 15 min from now/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Start at least 15 minutes from now/);
   expect(screen.queryByText('Do you hold a driving licence?')).toBeNull();
 });
 
@@ -83,6 +83,14 @@ it('corrects a booking that is too short in one press', async () => {
 
   expect(await screen.findByRole('button', { name: 'End, today 10:00' })).toBeOnTheScreen();
   expect(screen.queryByRole('alert')).toBeNull();
+});
+
+it('states the minimum duration in full words', async () => {
+  const { user } = await renderPage();
+
+  await pickTime(user, /^End,/, '09:30');
+
+  expect(await screen.findByText('Book for at least 1 hour.')).toBeOnTheScreen();
 });
 
 it('searches again at another station', async () => {

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ModeCircle } from '@/entities/line';
-import { useVehicleText } from '@/entities/mobility-session';
+import { usePriceText, useVehicleText } from '@/entities/mobility-session';
 import type { MobilitySession } from '@/shared/api';
 import { joinDetails, joinSpoken } from '@/shared/lib';
 import { Divider, IconCircle, ListRow, Spinner, Text, useIsLargeText } from '@/shared/ui';
-
-import { usePriceText } from '../model/usePriceText';
 
 function DriverSearchRow(): ReactElement {
   const { t } = useTranslation('mobility');

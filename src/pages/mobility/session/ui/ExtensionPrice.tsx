@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePriceText } from '@/entities/mobility-session';
 import { getErrorMessage, type ExtensionQuote } from '@/shared/api';
 import { Notice, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
-
-import { usePriceText } from '../model/usePriceText';
 
 export function ExtensionPrice({
   query: { data: quote, error, isFetching, refetch },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePriceText } from '@/entities/mobility-session';
 import { CheckoutButton, type Checkout } from '@/features/checkout';
 import type { Offer } from '@/shared/api';
-import { joinDetails, useFormatters } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters } from '@/shared/lib';
 import { Text } from '@/shared/ui';
 
 interface OrderFooterProps {
@@ -15,6 +16,7 @@ interface OrderFooterProps {
 export function OrderFooter({ checkout, offer }: OrderFooterProps): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
   const { formatApproximateMoney, formatMoney } = useFormatters();
+  const formatPrice = usePriceText();
   const formatFare = offer?.isEstimate ? formatApproximateMoney : formatMoney;
 
   function submitOrder(): void {
@@ -32,6 +34,7 @@ export function OrderFooter({ checkout, offer }: OrderFooterProps): ReactElement
       <CheckoutButton
         checkout={checkout}
         label={joinDetails([t('action.taxi'), offer && formatFare(offer.priceCents)])}
+        aria-label={joinSpoken([t('action.taxi'), offer && formatPrice(offer, 'spoken')])}
         isDisabled={!offer}
         onPress={submitOrder}
       />

@@ -30,7 +30,7 @@ it('orders the taxi and shows the search for a driver', async () => {
   const { user } = await renderPage();
 
   await user.press(
-    await screen.findByRole('button', { name: 'Order taxi · ~€12', disabled: false }),
+    await screen.findByRole('button', { name: 'Order taxi, About €12.00', disabled: false }),
   );
 
   expect(await screen.findByRole('heading', { name: 'Finding your taxi…' })).toBeOnTheScreen();

@@ -39,7 +39,11 @@ export function JourneyFacts({ journey }: { journey: Journey }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        <Fact label={t('detail.cost')} value={formatCost(journey)} />
+        <Fact
+          label={t('detail.cost')}
+          value={formatCost(journey)}
+          spokenLabel={joinSpoken([t('detail.cost'), formatCost(journey, 'spoken')])}
+        />
         {journey.co2Grams !== null && (
           <Fact
             label={t('detail.emissions')}

@@ -14,12 +14,13 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
   const { fontScale } = useWindowDimensions();
   const today = useStartOfToday();
 
-  function listDetails(formatMinutes: (minutes: number) => string): (string | false)[] {
+  function listDetails(form: 'written' | 'spoken'): (string | false)[] {
+    const formatMinutes = form === 'spoken' ? formatSpokenDuration : formatDuration;
     return [
       getDayOffset(journey.departAt, today) !== 0 && formatDay(journey.departAt, today),
       formatMinutes(journey.durationMin),
       journey.directMode === null && formatChanges(journey),
-      formatCost(journey),
+      formatCost(journey, form),
     ];
   }
 
@@ -27,7 +28,7 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
     <View
       accessible
       role="heading"
-      aria-label={joinSpoken([formatSpokenTimes(journey), ...listDetails(formatSpokenDuration)])}
+      aria-label={joinSpoken([formatSpokenTimes(journey), ...listDetails('spoken')])}
       className="shrink grow-[100]"
       style={{ flexBasis: TIME_RANGE_WIDTH * fontScale }}
     >
@@ -35,7 +36,7 @@ export function JourneySummary({ journey }: { journey: Journey }): ReactElement 
         {formatTimeRange(journey)}
       </Text>
       <Text variant="caption" color="text-secondary">
-        {joinDetails(listDetails(formatDuration))}
+        {joinDetails(listDetails('written'))}
       </Text>
     </View>
   );

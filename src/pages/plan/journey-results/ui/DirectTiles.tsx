@@ -14,7 +14,6 @@ function DirectTile({ journey, onPress }: { journey: Journey; onPress: () => voi
   const mode = journey.directMode ?? 'walk';
   // A booked car or an offered ride cannot start at once, so the duration alone would mislead.
   const departure = mode === 'car' || mode === 'carpool' ? formatTime(journey.departAt) : null;
-  const cost = formatCost(journey);
   return (
     <Card
       isPadded={false}
@@ -22,7 +21,7 @@ function DirectTile({ journey, onPress }: { journey: Journey; onPress: () => voi
         getLineLabel(mode),
         departure,
         formatSpokenDuration(journey.durationMin),
-        cost,
+        formatCost(journey, 'spoken'),
       ])}
       onPress={onPress}
       className="grow items-center px-1.5 py-2.5"
@@ -39,7 +38,7 @@ function DirectTile({ journey, onPress }: { journey: Journey; onPress: () => voi
         {formatDuration(journey.durationMin)}
       </Text>
       <Text variant="caption" color="text-secondary" isTabular>
-        {cost}
+        {formatCost(journey)}
       </Text>
     </Card>
   );

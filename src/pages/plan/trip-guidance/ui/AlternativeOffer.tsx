@@ -7,7 +7,7 @@ import { useLineLabel } from '@/entities/line';
 import { PreferencesChip } from '@/features/edit-preferences';
 import { getTripProgress, startTrip, type TripStage } from '@/features/guide-trip';
 import { getErrorMessage, type Journey } from '@/shared/api';
-import { joinDetails, useFormatters, useStartOfToday } from '@/shared/lib';
+import { joinDetails, joinSpoken, useFormatters, useStartOfToday } from '@/shared/lib';
 import { Button, Notice, showToast, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
 
 import { joinAlternative, selectAlternative, type ReplanningStart } from '../model/replanning';
@@ -23,16 +23,21 @@ function AlternativeSummary({ alternative }: { alternative: Journey }): ReactEle
   const ride = legs.find(isRide);
   // The traveller's ticket usually covers other scheduled legs, so only a booking's cost is shown.
   const hasBooking = legs.some((leg) => leg.bookable !== 'none' && !leg.transit);
+
+  function listDetails(form: 'written' | 'spoken'): (string | false)[] {
+    return [
+      t('arriveAt', { time: formatArrivalTime(arriveAt) }),
+      getDayOffset(arriveAt, today) !== 0 && formatDay(arriveAt, today),
+      hasBooking && formatCost(alternative, form),
+    ];
+  }
+
   return (
     <>
       <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="heading">{t('alternative.title')}</Text>
-        <Text weight="semibold" isTabular>
-          {joinDetails([
-            t('arriveAt', { time: formatArrivalTime(arriveAt) }),
-            getDayOffset(arriveAt, today) !== 0 && formatDay(arriveAt, today),
-            hasBooking && formatCost(alternative),
-          ])}
+        <Text weight="semibold" isTabular aria-label={joinSpoken(listDetails('spoken'))}>
+          {joinDetails(listDetails('written'))}
         </Text>
       </View>
       <LegBar legs={legs} />

@@ -232,8 +232,9 @@ export const mobility = {
     offer_unavailable: 'This is no longer available. Please choose again.',
     bike_session_in_progress: 'You already have a bike. Dock it before you unlock another.',
     too_many_sessions: 'You can have up to {{maxCount}} bookings at a time.',
-    car_start_too_soon: 'Start at least {{carLeadTimeMin}} min from now.',
-    car_duration_too_short: 'Book for at least {{minCarDurationHours}} h.',
+    car_start_too_soon: 'Start at least {{carLeadTimeMin}} minutes from now.',
+    car_duration_too_short:
+      'Book for at least $t(ui:spoken.hours, {"count": {{minCarDurationHours}} }).',
     car_duration_too_long: 'A booking lasts at most {{maxCarDurationHours}} hours.',
     car_end_too_early: 'Choose a later end.',
     driving_licence_required: 'You need a valid driving licence to book a car.',

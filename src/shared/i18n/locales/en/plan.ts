@@ -226,7 +226,6 @@ export const plan = {
     cost: 'Estimated cost',
     emissions: 'CO₂',
     walking: 'Walking',
-    offline: 'You need a connection to pay or book.',
     otherJourneys: 'See other journeys',
   },
   share: {

@@ -256,8 +256,9 @@ export const mobility: Translation<typeof english> = {
     offer_unavailable: 'Cette offre n’est plus disponible. Choisissez-en une autre.',
     bike_session_in_progress: 'Vous avez déjà un vélo. Rendez-le avant d’en prendre un autre.',
     too_many_sessions: 'Vous pouvez avoir jusqu’à {{maxCount}} réservations à la fois.',
-    car_start_too_soon: 'Commencez dans {{carLeadTimeMin}} min au plus tôt.',
-    car_duration_too_short: 'Réservez au moins {{minCarDurationHours}} h.',
+    car_start_too_soon: 'Commencez dans {{carLeadTimeMin}} minutes au plus tôt.',
+    car_duration_too_short:
+      'Réservez au moins $t(ui:spoken.hours, {"count": {{minCarDurationHours}} }).',
     car_duration_too_long: 'Une réservation dure {{maxCarDurationHours}} heures au plus.',
     car_end_too_early: 'Choisissez une fin plus tardive.',
     driving_licence_required: 'Il faut un permis valide pour réserver une voiture.',

@@ -234,7 +234,6 @@ export const plan: Translation<typeof english> = {
     cost: 'Coût estimé',
     emissions: 'CO₂',
     walking: 'À pied',
-    offline: 'Il faut une connexion pour payer ou réserver.',
     otherJourneys: 'Voir d’autres trajets',
   },
   share: {
