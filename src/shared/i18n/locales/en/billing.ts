@@ -155,7 +155,7 @@ export const billing = {
       'Paid with a single charge of {{amount}}, which also covered amounts from other months.',
     share: 'Share as PDF',
     emptyTitle: 'No statements yet',
-    emptyMessage: 'Your first statement starts with your first ticket or ride.',
+    emptyMessage: 'Your tickets and rides will add up here, month by month.',
   },
   balance: {
     toPay: '{{amount}} to pay',

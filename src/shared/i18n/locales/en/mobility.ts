@@ -23,7 +23,7 @@ export const mobility = {
   station: {
     change: 'Change',
     changeSpoken: 'Change station',
-    title: { bikes: 'Bike stations', docks: 'Free docks nearby', cars: 'Car stations' },
+    title: { bikes: 'Bike stations', docks: 'Stations nearby', cars: 'Car stations' },
     distance: '{{distance}} away',
     unlimitedDocks: 'Space available',
     emptyTitle: 'No stations around here',

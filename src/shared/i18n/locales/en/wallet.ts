@@ -81,7 +81,7 @@ export const wallet = {
   detail: {
     title: 'Ticket',
     network: 'Valid on',
-    validity: 'Once validated, lasts',
+    validity: 'Validity',
     lastValidation: 'Last validated',
     purchasedAt: 'Bought on',
     price: 'Price',
@@ -119,7 +119,7 @@ export const wallet = {
     pending_one: '{{count}} validation will be counted once it’s sent.',
     pending_other: '{{count}} validations will be counted once they’re sent.',
     ofCap: 'of {{amount}}',
-    remaining: '{{amount}} to go, then today’s trips are credited back.',
+    remaining: '{{amount}} to go, then further trips are credited back.',
     reached: 'Day pass price reached. Your next trips today are credited back.',
     credited: '{{amount}} credited back. Keep validating: your next trips today are credited too.',
   },

@@ -63,7 +63,7 @@ export const billing: Translation<typeof english> = {
     question: 'Que s’est-il passé ?',
     reasons: {
       wrong_amount: 'Le montant est incorrect',
-      service_not_received: 'Je n’ai pas eu le service payé',
+      service_not_received: 'Le service n’a pas été fourni',
       vehicle_problem: 'Un problème avec le véhicule',
       other: 'Autre chose',
     },
@@ -158,7 +158,7 @@ export const billing: Translation<typeof english> = {
       'Réglé par un seul prélèvement de {{amount}}, qui couvrait aussi des montants d’autres mois.',
     share: 'Partager en PDF',
     emptyTitle: 'Aucun relevé pour l’instant',
-    emptyMessage: 'Votre premier relevé commence avec votre premier titre ou trajet.',
+    emptyMessage: 'Vos titres et trajets s’additionneront ici, mois par mois.',
   },
   balance: {
     toPay: '{{amount}} à régler',

@@ -43,7 +43,7 @@ export const mobility: Translation<typeof english> = {
     changeSpoken: 'Changer de station',
     title: {
       bikes: 'Stations de vélos',
-      docks: 'Bornes libres à proximité',
+      docks: 'Stations à proximité',
       cars: 'Stations d’autopartage',
     },
     distance: 'À {{distance}}',

@@ -85,7 +85,7 @@ export const wallet: Translation<typeof english> = {
   detail: {
     title: 'Titre',
     network: 'Réseau',
-    validity: 'Durée d’une validation',
+    validity: 'Durée de validité',
     lastValidation: 'Dernière validation',
     purchasedAt: 'Acheté le',
     price: 'Prix',
@@ -123,7 +123,7 @@ export const wallet: Translation<typeof english> = {
     pending_one: '{{count}} validation sera comptée dès son envoi.',
     pending_other: '{{count}} validations seront comptées dès leur envoi.',
     ofCap: 'sur {{amount}}',
-    remaining: 'Encore {{amount}}, et vos trajets du jour sont recrédités.',
+    remaining: 'Encore {{amount}}, et les trajets suivants sont recrédités.',
     reached: 'Prix du pass journée atteint. Vos prochains trajets du jour vous sont recrédités.',
     credited:
       'Déjà {{amount}} de crédit. Continuez à valider : vos prochains trajets du jour sont recrédités.',
