@@ -58,8 +58,10 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
 
 module.exports = {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
-  // The default leaves one core idle. Each worker needs about 1 GB.
+  // The default leaves one core idle.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A larger worker can miss Jest's 500 ms exit timeout while its memory is released.
+  workerIdleMemoryLimit: '1GB',
   // The first render in a file loads React Native's lazy modules.
   testTimeout: 90_000,
 };
