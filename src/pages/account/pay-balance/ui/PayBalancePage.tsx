@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryFallback, StatementRow, useBillingSummary, useCardLabel } from '@/entities/billing';
 import {
+  CheckoutBar,
   CheckoutButton,
   PaymentChoice,
   SuccessScreen,
   useCheckout,
-  usePaymentSummary,
 } from '@/features/checkout';
 import type { Payment } from '@/shared/api';
 import { useIsScreenActive } from '@/shared/clock';
 import { useFormatters } from '@/shared/lib';
 import type { ScreenProps } from '@/shared/navigation';
-import { ActionBar, Button, ListCard, NavigationHeader, Notice, Screen } from '@/shared/ui';
+import { Button, ListCard, NavigationHeader, Notice, Screen } from '@/shared/ui';
 
 import { BalanceIntroduction } from './BalanceIntroduction';
 
@@ -27,7 +27,6 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
   const query = useBillingSummary(useIsScreenActive() ? POLLING_INTERVAL_MS : undefined);
   const [payment, setPayment] = useState<Payment>();
   const checkout = useCheckout('payBalance', { onSuccess: setPayment });
-  const paymentSummary = usePaymentSummary(checkout);
   const summary = query.data;
   const isSettled = summary !== undefined && !summary.isBlocked && summary.balanceCents <= 0;
   const header = <NavigationHeader icon="close" />;
@@ -59,7 +58,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
   const amount = formatMoney(summary.balanceCents);
   const isPaidElsewhere = summary.isPaymentInProgress && !checkout.isBusy;
   const footer = (
-    <ActionBar summary={{ ...paymentSummary, value: amount }}>
+    <CheckoutBar checkout={checkout} summary={{ label: t('statement.total'), value: amount }}>
       {isPaidElsewhere && (
         <Notice
           tone="brand"
@@ -80,7 +79,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
           )
         }
       />
-    </ActionBar>
+    </CheckoutBar>
   );
   return (
     <Screen header={header} footer={footer}>

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useVehicleText } from '@/entities/mobility-session';
-import { CheckoutButton, type Checkout } from '@/features/checkout';
+import { CheckoutBar, CheckoutButton, type Checkout } from '@/features/checkout';
 import { useRegion, type Offer } from '@/shared/api';
 import { useFormatters } from '@/shared/lib';
-import { ActionBar, Button, ConfirmDialog, showToast } from '@/shared/ui';
+import { Button, ConfirmDialog, showToast } from '@/shared/ui';
 
 import type { PeriodError } from '../model/bookingPeriod';
 
@@ -51,7 +51,7 @@ export function BookingFooter({ checkout, offer, periodError }: BookingFooterPro
     value: formatMoney(offer.priceCents),
   };
   return (
-    <ActionBar summary={summary}>
+    <CheckoutBar checkout={checkout} summary={summary}>
       {periodError && !checkout.isBusy ? (
         <Button
           label={t('car.confirm')}
@@ -75,6 +75,6 @@ export function BookingFooter({ checkout, offer, periodError }: BookingFooterPro
         onConfirm={submitBooking}
         onCancel={() => setConfirmedOffer(undefined)}
       />
-    </ActionBar>
+    </CheckoutBar>
   );
 }

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRideTimeText } from '@/entities/mobility-session';
-import { CheckoutButton, type Checkout } from '@/features/checkout';
+import { CheckoutBar, CheckoutButton, type Checkout } from '@/features/checkout';
 import type { Offer } from '@/shared/api';
 import { joinDetails, useFormatters } from '@/shared/lib';
-import { ActionBar } from '@/shared/ui';
 
 interface BookingFooterProps {
   checkout: Checkout<'createSession'>;
@@ -40,13 +39,13 @@ export function BookingFooter({ checkout, offer }: BookingFooterProps): ReactEle
   }
 
   return (
-    <ActionBar summary={offer && getSummary(offer)}>
+    <CheckoutBar checkout={checkout} summary={offer && getSummary(offer)}>
       <CheckoutButton
         checkout={checkout}
         label={t('carpool.book')}
         isDisabled={!offer}
         onPress={submitBooking}
       />
-    </ActionBar>
+    </CheckoutBar>
   );
 }

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useTicketText } from '@/entities/ticket';
 import {
+  CheckoutBar,
   CheckoutButton,
   PaymentChoice,
   PendingRequestCards,
   useCheckout,
-  usePaymentSummary,
 } from '@/features/checkout';
 import { useRegion, type ListedProduct, type Purchase } from '@/shared/api';
 import { joinDetails, useFormatters } from '@/shared/lib';
-import { ActionBar, Card, Screen, Stepper } from '@/shared/ui';
+import { Card, Screen, Stepper } from '@/shared/ui';
 
 import { ProductPicker } from './ProductPicker';
 
@@ -39,7 +39,6 @@ export function PurchaseForm({
   const { formatProduct } = useTicketText();
   const { maxTicketQuantity } = useRegion().limits;
   const checkout = useCheckout('purchaseTickets', { onSuccess: onPurchased });
-  const paymentSummary = usePaymentSummary(checkout);
   // The server computes the amount, and refuses the purchase if it differs from the one shown.
   const expectedTotalCents = product.priceCents * quantity;
   const total = formatMoney(expectedTotalCents);
@@ -50,14 +49,14 @@ export function PurchaseForm({
   }
 
   const footer = (
-    <ActionBar summary={{ ...paymentSummary, value: total }}>
+    <CheckoutBar checkout={checkout} summary={{ label: t('statement.total'), value: total }}>
       <CheckoutButton
         checkout={checkout}
         label={t('checkout.pay', { amount: total })}
         pendingLabel={t('checkout.paying')}
         onPress={submitPurchase}
       />
-    </ActionBar>
+    </CheckoutBar>
   );
   return (
     <Screen header={header} footer={footer}>
