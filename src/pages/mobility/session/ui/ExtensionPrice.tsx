@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { usePriceText } from '@/entities/mobility-session';
 import { getErrorMessage, type ExtensionQuote } from '@/shared/api';
-import { Notice, Skeleton, SkeletonGroup, Text } from '@/shared/ui';
+import { Notice, Skeleton, SkeletonGroup, Text, useLiveRegion } from '@/shared/ui';
 
 export function ExtensionPrice({
   query: { data: quote, error, isFetching, refetch },
@@ -14,6 +14,8 @@ export function ExtensionPrice({
 }): ReactElement {
   const { t } = useTranslation(['mobility', 'ui']);
   const formatPrice = usePriceText();
+  const spokenPrice = quote ? formatPrice(quote, 'spoken') : '';
+  const liveRegionProps = useLiveRegion(spokenPrice);
 
   if (error && !quote) {
     const action = {
@@ -24,12 +26,12 @@ export function ExtensionPrice({
     return <Notice tone="danger" title={getErrorMessage(error)} action={action} />;
   }
   return (
-    <View accessible aria-live="polite">
+    <View accessible {...liveRegionProps}>
       <Text variant="caption" color="text-secondary">
         {t('car.extend.total')}
       </Text>
       {quote ? (
-        <Text variant="heading" aria-label={formatPrice(quote, 'spoken')}>
+        <Text variant="heading" aria-label={spokenPrice}>
           {formatPrice(quote)}
         </Text>
       ) : (

@@ -7,6 +7,7 @@ import { advanceTime, mockApi, mockApiProblem, renderApp, setNetworkConnected } 
 import {
   buildBikeJourney,
   buildGeocodingResult,
+  buildTaxiJourney,
   buildTramJourney,
   toDateTime,
 } from '@test/journeyBuilders';
@@ -111,6 +112,12 @@ it('labels a boarding with its time, stop and delay in full words', async () => 
   await renderDetail(buildTramJourney({ startAt: toDateTime('08:53') }, { isRealtime: true }));
 
   expect(screen.getByLabelText('08:53, Chantiers Navals, 3 minutes late')).toBeOnTheScreen();
+});
+
+it('labels a metered fare as an estimate in full words', async () => {
+  await renderDetail(buildTaxiJourney());
+
+  expect(screen.getByLabelText('Estimated cost, About €12.00')).toBeOnTheScreen();
 });
 
 it('disables buying offline, with the reason', async () => {
