@@ -4,6 +4,12 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { importCycleRule } from './dev/import-cycle-rule.js';
 
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Import from date-fns/<function>. The index loads 250 modules at each start.',
+  allowTypeImports: true,
+};
+
 /** Forbids imports from the named directories, so that dependencies point one way. */
 function forbidImports(files, directories) {
   const regex = `^(\\.\\./)+(${directories.join('|')})/`;
@@ -11,7 +17,12 @@ function forbidImports(files, directories) {
   return {
     files: [files],
     ignores: ['**/*.test.*'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [DATE_FNS_INDEX], patterns: [{ regex, message }] },
+      ],
+    },
   };
 }
 

@@ -1,4 +1,5 @@
-import { max, startOfMinute } from 'date-fns';
+import { max } from 'date-fns/max';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { JSX } from 'preact';
 import { z } from 'zod';
 import { Card, Columns, DateTime } from './components/content.tsx';

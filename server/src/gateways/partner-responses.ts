@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import type { LatLon } from '../routing/geo.ts';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.ts';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { count, eq, lte, min, sql } from 'drizzle-orm';
 import { withTimeout } from 'es-toolkit';
 import { Gauge, type Registry } from 'prom-client';

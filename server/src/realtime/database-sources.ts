@@ -1,4 +1,5 @@
-import { max as getLatestDate, subMinutes } from 'date-fns';
+import { max as getLatestDate } from 'date-fns/max';
+import { subMinutes } from 'date-fns/subMinutes';
 import { desc, gt, gte, isNull, max, or } from 'drizzle-orm';
 import type { Clock } from '../clock.ts';
 import type { Database } from '../db/client.ts';

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { z } from 'zod';
 import type { Clock } from '../clock.ts';
 import { fetchSource } from './fetch-source.ts';

@@ -1,5 +1,5 @@
 // Reads versions 2.x and 3.0 of https://github.com/MobilityData/gbfs/blob/master/gbfs.md
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { z } from 'zod';
 import type { LatLon } from '../routing/geo.ts';
 import type { SourceData } from './polled-source.ts';

@@ -1,4 +1,5 @@
-import { min, subMinutes } from 'date-fns';
+import { min } from 'date-fns/min';
+import { subMinutes } from 'date-fns/subMinutes';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { ComponentChildren, JSX } from 'preact';
 import { usePageContext } from '../page-context.ts';
 import { Icon, type IconName } from './icon.tsx';

@@ -1,5 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { JSX } from 'preact';
 import { formatServiceDate } from '../../routing/timetable/calendar.ts';
 import type { Timetable } from '../../routing/timetable/timetable.ts';

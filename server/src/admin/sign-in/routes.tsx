@@ -1,4 +1,4 @@
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { z } from 'zod';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { ApiError } from '../../http/problem.ts';

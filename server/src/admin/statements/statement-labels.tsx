@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { JSX } from 'preact';
 import type { StatementSummary } from '../../modules/statements/schemas.ts';
 import { Badge, type Tone } from '../components/content.tsx';

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { accessTokens } from '../../db/schema/users.ts';

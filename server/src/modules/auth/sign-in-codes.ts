@@ -1,6 +1,8 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { normalizeIP } from '@fastify/rate-limit';
-import { addMinutes, differenceInSeconds, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable } from '../../db/client.ts';
 import { signInCodes } from '../../db/schema/users.ts';

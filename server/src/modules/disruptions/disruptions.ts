@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { eq } from 'drizzle-orm';
 import {
   DISRUPTION_SEVERITIES,

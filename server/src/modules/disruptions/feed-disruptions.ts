@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, inArray, lt, or } from 'drizzle-orm';
 import { omit, uniqBy } from 'es-toolkit';
 import type { Transaction } from '../../db/client.ts';

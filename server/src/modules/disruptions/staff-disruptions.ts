@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { and, desc, eq, lte } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../../db/client.ts';
 import { disruptions, type Disruption, type DisruptionRow } from '../../db/schema/disruptions.ts';

@@ -1,4 +1,5 @@
-import { addMinutes, min } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
 import { eq, gt, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { getExcludedColumns } from '../../db/excluded-columns.ts';
 import {

@@ -1,4 +1,4 @@
-import { getUnixTime } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import { encodePolyline } from '../../http/polyline.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { VehiclePosition } from '../../realtime/gtfs-vehicle-positions.ts';

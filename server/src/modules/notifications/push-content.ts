@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { getHours } from 'date-fns';
+import { getHours } from 'date-fns/getHours';
 
 const QUIET_START_HOUR = 22;
 const QUIET_END_HOUR = 6;

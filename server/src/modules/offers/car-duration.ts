@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { ApiError } from '../../http/problem.ts';
 import { LIMITS } from '../region/limits.ts';
 

@@ -1,4 +1,4 @@
-import { fromUnixTime } from 'date-fns';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { round } from 'es-toolkit';
 import type { PlanningQuery } from '../../gateways/partner-gateway.ts';
 import { getDistanceMeters, type LatLon } from '../../routing/geo.ts';

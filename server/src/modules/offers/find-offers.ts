@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import type { PlanningQuery, RideLocation } from '../../gateways/partner-gateway.ts';
 import { ApiError } from '../../http/problem.ts';
 import type { SharingService } from '../../realtime/gbfs-stations.ts';

@@ -1,4 +1,5 @@
-import { addSeconds, subDays } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, lt } from 'drizzle-orm';
 import pMap from 'p-map';
 import { getOnlyRow, type Queryable, type Transaction } from '../../db/client.ts';

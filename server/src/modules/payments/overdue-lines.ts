@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { statementLines } from '../../db/schema/statements.ts';

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import type { payments } from '../../db/schema/payments.ts';
 import type { DeclineReason } from '../../gateways/payment-gateway.ts';
 import { ApiError } from '../../http/problem.ts';

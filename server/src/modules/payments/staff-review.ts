@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, getTableColumns, lt } from 'drizzle-orm';
 import { payments } from '../../db/schema/payments.ts';
 import { refunds, statements } from '../../db/schema/statements.ts';

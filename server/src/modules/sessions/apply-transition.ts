@@ -1,4 +1,5 @@
-import { addSeconds, differenceInSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { and, eq } from 'drizzle-orm';
 import { clamp } from 'es-toolkit';
 import { getOnlyRow, type Queryable, type Transaction } from '../../db/client.ts';

@@ -1,4 +1,5 @@
-import { addHours, min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import { isUniqueViolation } from '../../db/client.ts';
 import { PARTNER_REF_CONSTRAINT, type MobilitySession } from '../../db/schema/sessions.ts';
 import {

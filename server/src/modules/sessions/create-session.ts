@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addSeconds } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
 import { getOnlyRow, isUniqueViolation, type Transaction } from '../../db/client.ts';
 import {
   mobilitySessions,

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { MobilitySession } from '../../db/schema/sessions.ts';
 import { getFarePrice, isTimeRate } from '../../gateways/partner-amounts.ts';
 import {

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { compact } from 'es-toolkit';
 import type { MobilitySession } from '../../db/schema/sessions.ts';
 import type { LocalizedText } from '../../db/schema/users.ts';

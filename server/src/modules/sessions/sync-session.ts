@@ -1,4 +1,4 @@
-import { differenceInMilliseconds } from 'date-fns';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { MobilitySession, Tracking } from '../../db/schema/sessions.ts';
 import type { JournalTotal, PartnerClient } from '../../gateways/partner-gateway.ts';
 import type { AppContext } from '../context.ts';

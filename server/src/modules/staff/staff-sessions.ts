@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { and, eq, getTableColumns, gt, lte } from 'drizzle-orm';
 import type { Queryable } from '../../db/client.ts';
 import { staffMembers, staffSessions, type StaffMember } from '../../db/schema/staff.ts';

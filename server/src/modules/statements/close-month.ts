@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { and, eq, gt, inArray, lte, min, sql } from 'drizzle-orm';
 import pMap from 'p-map';
 import type { Queryable, Transaction } from '../../db/client.ts';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, inArray, lte } from 'drizzle-orm';
 import { upperFirst } from 'es-toolkit';
 import pMap from 'p-map';

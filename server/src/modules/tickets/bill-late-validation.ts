@@ -1,4 +1,5 @@
-import { addMinutes, areIntervalsOverlapping } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/client.ts';
 import { tickets, validations } from '../../db/schema/tickets.ts';

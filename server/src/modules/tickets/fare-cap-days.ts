@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { fr } from 'date-fns/locale/fr';
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../db/client.ts';

@@ -1,4 +1,6 @@
-import { addMinutes, clamp, max } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { clamp } from 'date-fns/clamp';
+import { max } from 'date-fns/max';
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../../db/client.ts';
 import { tickets, validations } from '../../db/schema/tickets.ts';

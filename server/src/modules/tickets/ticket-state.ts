@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 
 export const TICKET_STATES = ['unused', 'active', 'expired', 'refunded'] as const;
 type TicketState = (typeof TICKET_STATES)[number];

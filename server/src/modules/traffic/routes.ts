@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { ApiInstance } from '../../http/api-instance.ts';
 import { memoizeLast } from '../../realtime/memoize-last.ts';
 import type { AppContext } from '../context.ts';

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { findTariff } from '../../fares/fare-table.ts';
 import { getTariffPriceCents } from '../../fares/tariff-price.ts';
 import { formatRideDuration } from './format-duration.ts';

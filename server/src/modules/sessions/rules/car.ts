@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { ApiError } from '../../../http/problem.ts';
 import { assertCarDuration } from '../../offers/car-duration.ts';
 import { LIMITS } from '../../region/limits.ts';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import type { ServiceRules } from './service-rules.ts';
 
 const DRIVER_SEARCH_TIMEOUT_MIN = 15;
