@@ -30,7 +30,7 @@ export function ActiveTripBar(): ReactElement | null {
     const problem = findTripProblem(trip);
     return problem && formatProblem(problem, trip.journey);
   });
-  if (!instruction || !summary) return null;
+  if (!instruction || !spokenInstruction || !summary) return null;
 
   function openGuidance(): void {
     navigation.navigate('TripGuidance');
@@ -46,10 +46,13 @@ export function ActiveTripBar(): ReactElement | null {
       />
     );
 
+  // Under "Get off at the next stop", the trip's destination would read as the name of that stop.
+  const isAlighting = instruction.kind === 'alight';
+  const spokenDetail = isAlighting ? spokenInstruction.detail : joinSpoken(summary);
   return (
     <Touchable
       feedback="scale"
-      aria-label={joinSpoken([t('activeTrip'), spokenInstruction?.title, ...summary])}
+      aria-label={joinSpoken([t('activeTrip'), spokenInstruction.title, spokenDetail])}
       onPress={openGuidance}
       className="flex-row items-center gap-3 rounded-card px-4 py-3"
       style={{ backgroundColor: fillColor }}
@@ -58,7 +61,7 @@ export function ActiveTripBar(): ReactElement | null {
         size="small"
         icon={instruction.icon}
         title={instruction.title}
-        detail={joinDetails(summary)}
+        detail={isAlighting ? instruction.detail : joinDetails(summary)}
         color={textColor}
       />
       <Icon name="chevron-right" customColor={textColor} />
