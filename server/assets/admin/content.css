@@ -153,6 +153,10 @@ strong + .line-badges {
   text-align: right;
 }
 
+.detail-list .line-badges {
+  justify-content: flex-end;
+}
+
 time,
 .money {
   font-variant-numeric: tabular-nums;

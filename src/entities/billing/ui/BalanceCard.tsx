@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '@/shared/lib';
 import { useAppNavigation } from '@/shared/navigation';
-import { Button, Card, ListRow } from '@/shared/ui';
+import { Button, Card, ListRow, useIsLargeText } from '@/shared/ui';
 
 import { useBillingSummary } from '../model/billingQueries';
 import { OverdueNotice } from './OverdueNotice';
@@ -13,11 +13,21 @@ export function BalanceCard(): ReactElement | null {
   const { t } = useTranslation('wallet');
   const { formatDayAndMonth, formatMoney } = useFormatters();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { data: summary } = useBillingSummary();
 
   if (!summary || summary.balanceCents <= 0) return null;
   if (summary.isBlocked) return <OverdueNotice />;
   const { balanceCents, isPaymentInProgress, nextCloseAt } = summary;
+  const payButton = !isPaymentInProgress && (
+    <Button
+      label={t('balance.shortAction')}
+      variant="tonal"
+      size="small"
+      className={isLargeText ? 'mx-4 mb-3' : 'max-w-[50%]'}
+      onPress={() => navigation.navigate('PayBalance')}
+    />
+  );
   return (
     <Card isPadded={false} className="py-1">
       <ListRow
@@ -27,18 +37,9 @@ export function BalanceCard(): ReactElement | null {
             ? t('statement.state.closed')
             : t('checkout.chargedOn', { date: formatDayAndMonth(nextCloseAt) })
         }
-        trailing={
-          !isPaymentInProgress && (
-            <Button
-              label={t('balance.shortAction')}
-              variant="tonal"
-              size="small"
-              className="max-w-[50%]"
-              onPress={() => navigation.navigate('PayBalance')}
-            />
-          )
-        }
+        trailing={!isLargeText && payButton}
       />
+      {isLargeText && payButton}
     </Card>
   );
 }

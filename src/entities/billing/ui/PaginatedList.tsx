@@ -14,6 +14,7 @@ interface PaginatedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   renderItem: ListRenderItem<Item>;
   emptyState: ReactElement;
+  skeleton?: ReactElement;
 }
 
 /** A list of statements or statement lines that loads its next page near the end. */
@@ -21,6 +22,7 @@ export function PaginatedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  skeleton,
 }: PaginatedListProps<Item>): ReactElement {
   const { t } = useTranslation('wallet');
   const refreshControl = useRefreshControl(query.refetch);
@@ -46,7 +48,9 @@ export function PaginatedList<Item extends { id: string }>({
           <RefreshErrorNotice error={query.error} hasData onRetry={() => void query.refetch()} />
         ) : null
       }
-      ListEmptyComponent={query.data ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />
+      }
       ListFooterComponent={
         query.hasNextPage ? (
           <View className="items-center pt-2">

@@ -28,10 +28,9 @@ function getIcon(favourite: Favourite): IconName {
 
 function listLineNames(favourite: Favourite): string {
   const names = [...new Set(getSelectedLines(favourite).map((line) => line.shortName))];
-  return (
-    names.slice(0, MAX_LISTED_LINE_COUNT).join(', ') +
-    (names.length > MAX_LISTED_LINE_COUNT ? '…' : '')
-  );
+  const listedNames = names.slice(0, MAX_LISTED_LINE_COUNT).join(', ');
+  const omittedCount = names.length - MAX_LISTED_LINE_COUNT;
+  return omittedCount > 0 ? `${listedNames} +${omittedCount}` : listedNames;
 }
 
 function useDescription(favourite: Favourite): string {

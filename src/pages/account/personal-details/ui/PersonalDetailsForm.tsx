@@ -9,6 +9,7 @@ import { useFormatters } from '@/shared/lib';
 import {
   ActionBar,
   Button,
+  FieldError,
   FormScreen,
   Icon,
   ListCard,
@@ -36,6 +37,7 @@ export function PersonalDetailsForm({ account }: { account: User }): ReactElemen
 
   const footer = (
     <ActionBar>
+      {error && <FieldError message={getErrorMessage(error)} />}
       <Button
         label={t('common:actions.save')}
         isDisabled={!hasChanges}
@@ -49,7 +51,6 @@ export function PersonalDetailsForm({ account }: { account: User }): ReactElemen
       <TextField
         label={t('details.name')}
         hint={t('details.nameHint')}
-        error={error && getErrorMessage(error)}
         value={name}
         onChangeText={setName}
         onSubmitEditing={saveName}

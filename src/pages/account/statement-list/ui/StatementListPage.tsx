@@ -11,7 +11,9 @@ import {
 } from '@/entities/billing';
 import { getListStatementsQueryKey, listStatements, type Statement } from '@/shared/api';
 import type { ScreenProps } from '@/shared/navigation';
-import { Card, EmptyState, NavigationHeader, Screen } from '@/shared/ui';
+import { Card, EmptyState, NavigationHeader, Screen, Skeleton, SkeletonGroup } from '@/shared/ui';
+
+const SKELETON_CARD_COUNT = 3;
 
 function renderStatement({ item }: { item: Statement }): ReactElement {
   return (
@@ -21,6 +23,27 @@ function renderStatement({ item }: { item: Statement }): ReactElement {
         <ServiceBar services={item.services} />
       </View>
     </Card>
+  );
+}
+
+function StatementListSkeleton(): ReactElement {
+  return (
+    <View className="pt-1.5">
+      <SkeletonGroup>
+        {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+          <Card key={index} className="gap-4">
+            <View className="flex-row items-center justify-between">
+              <View className="gap-2">
+                <Skeleton className="h-4 w-28" />
+                <Skeleton className="h-5 w-24 rounded-full" />
+              </View>
+              <Skeleton className="h-5 w-16" />
+            </View>
+            <Skeleton className="h-2 rounded-full" />
+          </Card>
+        ))}
+      </SkeletonGroup>
+    </View>
   );
 }
 
@@ -46,7 +69,12 @@ export function StatementListPage({ navigation }: ScreenProps<'Statements'>): Re
       header={<NavigationHeader title={t('statement.listTitle')} overline={ageText} />}
       isScrollable={false}
     >
-      <PaginatedList query={query} renderItem={renderStatement} emptyState={emptyState} />
+      <PaginatedList
+        query={query}
+        renderItem={renderStatement}
+        emptyState={emptyState}
+        skeleton={<StatementListSkeleton />}
+      />
     </Screen>
   );
 }

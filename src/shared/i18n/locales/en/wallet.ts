@@ -81,7 +81,7 @@ export const wallet = {
   detail: {
     title: 'Ticket',
     network: 'Valid on',
-    validity: 'Validity',
+    validity: 'Valid for',
     lastValidation: 'Last validated',
     purchasedAt: 'Bought on',
     price: 'Price',
