@@ -8,11 +8,11 @@ import {
   enterBikeNumber,
   getHeading,
   pickCarStart,
-  pressButton,
   refetchUntilVisible,
   scanQrCode,
   setUpRider,
 } from './support/mobility';
+import { pressButton } from './support/pageActions';
 import { getJourneyPath, LOCATIONS, pickLocation } from './support/planning';
 
 const JOURNEY_PATH = getJourneyPath(LOCATIONS.north, LOCATIONS.otherCity);
@@ -71,7 +71,7 @@ test('a car cannot be booked 10 minutes ahead @acceptance-8', async ({ app, page
   await pickCarStart(page, 10);
   await pressButton(page, 'Confirm booking');
 
-  await expect(page.getByRole('alert')).toContainText('Start at least 15 min from now.');
+  await expect(page.getByRole('alert')).toContainText('Start at least 15 minutes from now.');
   expect(await listSessions(app)).toEqual([]);
 });
 

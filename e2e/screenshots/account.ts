@@ -47,7 +47,7 @@ async function signInWithFavourites(app: AppDriver): Promise<void> {
 test('guest and sign-in', async ({ app, capture, page }) => {
   await app.open('/account');
   await capture('guest', { isMainScreen: true });
-  await pressButton(page, 'Language and theme');
+  await pressButton(page, /^Language and theme/);
   await capture('language-and-theme');
   await pressButton(page, 'Back');
   await pressButton(page, 'Data credits');

@@ -6,6 +6,7 @@ import {
   LOCATIONS,
   moveTraveller,
   openJourneyWithChange,
+  patchSearchResponses,
   startGuidance,
 } from '../support/planning';
 
@@ -76,4 +77,10 @@ test('cancelled trip', async ({ app, page, simulators, capture }) => {
   await capture('detail-cancelled');
   await app.open('/plan');
   await capture('plan-bar-problem');
+
+  // The demo network always has an alternative, so the journeys of a real response are removed.
+  await patchSearchResponses(page, () => ({ journeys: [] }));
+  await page.getByRole('button', { name: /^Trip in progress/ }).click();
+  await page.getByText('No alternative right now').waitFor();
+  await capture('no-alternative');
 });

@@ -5,11 +5,11 @@ import {
   enterBikeNumber,
   getHeading,
   pickCarStart,
-  pressButton,
   refetchUntilVisible,
   scanQrCode,
   setUpRider,
 } from '../support/mobility';
+import { pressButton } from '../support/pageActions';
 import { pickLocation } from '../support/planning';
 
 const DELAY_FAULT = { mode: 'delay', delayMs: 6000, requestCount: 1 } as const;

@@ -1,11 +1,10 @@
-import type { JourneyPage } from '@/shared/api';
-
 import { test } from '../support/fixtures';
 import {
   getJourneyCards,
   getJourneyPath,
   LOCATIONS,
   openJourneyWithChange,
+  patchSearchResponses,
   pickLocation,
   toggleModes,
 } from '../support/planning';
@@ -118,6 +117,28 @@ test('places beyond the network', async ({ app, page, capture }) => {
   await capture('results-relax-both');
 });
 
+test('results without transit', async ({ app, page, capture }) => {
+  await app.open(getJourneyPath(LOCATIONS.south, LOCATIONS.nearSouth));
+  await page.getByText('Close enough to walk').waitFor();
+  await capture('results-walkable');
+  await toggleModes(page, ['Bus and tram']);
+  await page.getByText('Bus and tram are turned off').waitFor();
+  await capture('results-transit-off');
+});
+
+test('results without a step-free journey', async ({ app, page, capture }) => {
+  // The hint of a real response is replaced, since the demo region's buses and trams are step-free.
+  await patchSearchResponses(page, ({ relaxation }) => ({
+    relaxation: relaxation && { ...relaxation, preference: 'stepFree' },
+  }));
+  await app.open(getJourneyPath(LOCATIONS.north, LOCATIONS.hamlet));
+  await page.getByRole('button', { name: /^Preferences/ }).click();
+  await page.getByRole('switch', { name: /^Step-free/ }).click();
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await page.getByRole('button', { name: 'Turn off step-free' }).waitFor();
+  await capture('results-relax-step-free');
+});
+
 test('unusable links', async ({ app, capture }) => {
   await app.open('/journey?to=47.0');
   await capture('link-invalid');
@@ -127,14 +148,11 @@ test('unusable links', async ({ app, capture }) => {
 
 test('earliest arrival listed second', async ({ app, page, capture }) => {
   // The demo timetable is too regular to produce this order, so a real response is reordered.
-  await page.route('**/journeys/search', async (route) => {
-    const response = await route.fetch();
-    const body: JourneyPage = await response.json();
+  await patchSearchResponses(page, (body) => {
     const [first, second, ...others] = body.journeys.filter(({ legs }) =>
       legs.some(({ mode }) => mode === 'train'),
     );
-    const journeys = [second, { ...first, labels: ['earliest_arrival'] }, ...others];
-    await route.fulfill({ response, json: { ...body, journeys } });
+    return { journeys: [second, { ...first, labels: ['earliest_arrival'] }, ...others] };
   });
   await app.open(getJourneyPath(LOCATIONS.south, LOCATIONS.otherCity));
   await page.getByText('Arrives first').waitFor();

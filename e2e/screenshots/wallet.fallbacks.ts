@@ -44,11 +44,29 @@ test('loading and errors', async ({ app, captureFallbacks, page }) => {
   await captureFallbacks('wallet', /^\/(tickets|statement-lines)$/, () => app.signIn());
   await addCard(app, page);
   await buyTickets(app, 'Day pass');
-  await captureFallbacks('history', /^\/statement-lines$/, () => pressButton(page, 'See all'));
+  await captureFallbacks('history', /^\/statement-lines$/, () => pressButton(page, /^See all/));
   await captureFallbacks('receipt', /^\/statement-lines\//, () => pressButton(page, /^Day pass/));
   await captureFallbacks('statement', /^\/statements\//, () => pressButton(page, /^Statement/));
   await captureFallbacks('account', /^\/(billing|payment-methods)$/, () => app.openTab('Account'));
   await captureFallbacks('statements', /^\/statements$/, () => pressButton(page, /^Statements/));
+});
+
+test('loading and errors of cards', async ({ app, captureFallbacks, page }) => {
+  await app.open('/account');
+  await captureFallbacks('cards', /^\/payment-methods$/, async () => {
+    await app.signIn();
+    await pressButton(page, /^Payment method/);
+  });
+});
+
+test('loading and errors of the balance', async ({ app, captureFallbacks }) => {
+  await app.open('/pay');
+  await captureFallbacks('pay-now', /^\/billing$/, () => app.signIn());
+});
+
+test('loading and errors of favourites', async ({ app, captureFallbacks }) => {
+  await app.open('/favourites');
+  await captureFallbacks('favourite-list', /^\/favourites$/, () => app.signIn());
 });
 
 test('timeout', async ({ app, capture, page, simulators }) => {

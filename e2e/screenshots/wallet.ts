@@ -29,7 +29,7 @@ test('first purchase', async ({ app, capture, page, simulators }) => {
   await capture('buy-not-received');
   await pressButton(page, 'Close');
   await capture('wallet-not-received', MAIN);
-  await pressButton(page, 'Discard');
+  await pressButton(page, /^Discard/);
   await capture('wallet-empty');
 
   await pressButton(page, 'Buy a ticket');
@@ -51,12 +51,12 @@ test('tickets', async ({ app, capture, page, simulators }) => {
   await app.signIn('camille@vialo.test');
   await pressButton(page, /^Single · 1 hour, 2 tickets/);
   await capture('ticket-detail', MAIN);
-  await pressButton(page, 'Refund this ticket');
+  await pressButton(page, /^Refund this ticket/);
   await capture('ticket-refund');
   await pressButton(page, 'Keep ticket');
   await pressButton(page, 'Back');
 
-  await pressButton(page, 'Validate, 10 trips');
+  await pressButton(page, /^Validate, 10 trips/);
   await page.getByRole('timer').waitFor();
   await simulators.advanceClock(13);
   await app.refetchQueries();
@@ -70,7 +70,7 @@ test('tickets', async ({ app, capture, page, simulators }) => {
   await pressButton(page, 'Close');
 
   await app.setDeviceState({ isOffline: true });
-  await pressButton(page, 'Validate, Single');
+  await pressButton(page, /^Validate, Single/);
   await capture('validation-companion');
   await pressButton(page, 'Validate another');
   await page.getByRole('timer').waitFor();
@@ -117,7 +117,7 @@ test('statements and receipts', async ({ app, browser, capture, page, server, si
   await app.setDeviceState({ isOffline: false });
 
   await app.openTab('Wallet');
-  await pressButton(page, 'See all');
+  await pressButton(page, /^See all/);
   await waitForText(page, 'March 2027');
   await capture('history', MAIN);
   await pressButton(page, /^4 × Single/);
@@ -198,7 +198,7 @@ test('payment methods', async ({ app, capture, page }) => {
   await waitForText(page, 'limit reached');
   await capture('buy-credit-limit');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Validate');
+  await pressButton(page, /^Validate/);
   await page.getByRole('timer').waitFor();
   await capture('validation-pass', MAIN);
 });
@@ -208,7 +208,7 @@ test('expired ticket and session', async ({ app, capture, page, simulators }) =>
   await app.signIn();
   await addCard(app, page);
   await buyTickets(app, 'Single · 1 hour', 2);
-  await pressButton(page, 'Validate');
+  await pressButton(page, /^Validate/);
   await page.getByRole('timer').waitFor();
   await simulators.advanceClock(57);
   await app.refetchQueries();

@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { AppDriver } from './AppDriver';
 import { addCard } from './billing';
+import { pressButton } from './pageActions';
 import type { SimulatorConsole } from './SimulatorConsole';
 
 /** Signs a new traveller in with a card. Partners then wait for scenarios instead of timers. */
@@ -15,10 +16,6 @@ export async function setUpRider(
   await app.open(path);
   await app.signIn();
   await addCard(app, page, cardName);
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export function getHeading(page: Page, name: string | RegExp): Locator {

@@ -1,7 +1,7 @@
 import { decode } from '@googlemaps/polyline-codec';
 import type { Locator, Page } from '@playwright/test';
 
-import type { Journey, LatLon, Leg, RefreshedJourney } from '@/shared/api';
+import type { Journey, JourneyPage, LatLon, Leg, RefreshedJourney } from '@/shared/api';
 
 import type { AppDriver } from './AppDriver';
 import type { SimulatorConsole } from './SimulatorConsole';
@@ -13,6 +13,7 @@ const APPROACH_DEGREES = 0.001;
 export const LOCATIONS = {
   north: '47.02806,2.00641,120 Avenue de la Liberté',
   south: '46.99180,2.00674,12 Avenue Jean Moulin',
+  nearSouth: '46.99090,2.00700,30 Avenue Jean Moulin',
   stadium: '46.99352,2.03236,Stade',
   /** Too far from its station for the default longest walk. */
   hamlet: '47.21976,3.23564,Les Granges, Hautecombe',
@@ -42,6 +43,18 @@ export async function toggleModes(page: Page, names: string[]): Promise<void> {
   await page.getByRole('button', { name: /^Preferences/ }).click();
   for (const name of names) await page.getByRole('checkbox', { name, exact: true }).click();
   await page.getByRole('button', { name: 'Apply' }).click();
+}
+
+/** Merges the fields that `getPatch` returns into each response of the journey search. */
+export async function patchSearchResponses(
+  page: Page,
+  getPatch: (body: JourneyPage) => object,
+): Promise<void> {
+  await page.route('**/journeys/search', async (route) => {
+    const response = await route.fetch();
+    const body: JourneyPage = await response.json();
+    await route.fulfill({ response, json: { ...body, ...getPatch(body) } });
+  });
 }
 
 /** Opens the second journey with two scheduled legs, since the first may be leaving at once. */
