@@ -80,7 +80,7 @@ test('cancelled trip', async ({ app, page, simulators, capture }) => {
 
   // The demo network always has an alternative, so the journeys of a real response are removed.
   await patchSearchResponses(page, () => ({ journeys: [] }));
-  await page.getByRole('button', { name: /^Trip in progress/ }).click();
+  await page.getByRole('button', { name: /See the best alternative/ }).click();
   await page.getByText('No alternative right now').waitFor();
   await capture('no-alternative');
 });

@@ -16,6 +16,7 @@ import type { ScreenProps } from '@/shared/navigation';
 import { Button, ListCard, NavigationHeader, Notice, Screen } from '@/shared/ui';
 
 import { BalanceIntroduction } from './BalanceIntroduction';
+import { BalanceSkeleton } from './BalanceSkeleton';
 
 // A scheduled retry or a new card can settle the balance while this screen is open.
 const POLLING_INTERVAL_MS = 5_000;
@@ -50,7 +51,7 @@ export function PayBalancePage({ navigation }: ScreenProps<'PayBalance'>): React
   if (!summary || isSettled) {
     return (
       <Screen header={header}>
-        <QueryFallback query={query} />
+        <QueryFallback query={query} skeleton={<BalanceSkeleton />} />
       </Screen>
     );
   }

@@ -67,6 +67,10 @@ export function JourneyResultsPage({
     if (relaxesModes) navigation.setParams({ excludedModes: undefined });
   }
 
+  function enableTransit(): void {
+    setPreferences({ ...savedPreferences, modes: [...savedPreferences.modes, 'transit'] });
+  }
+
   function pickEndpoint(field: 'from' | 'to'): void {
     pickLocation({
       title: t(`form.${field}.title`),
@@ -135,7 +139,7 @@ export function JourneyResultsPage({
           // Discards the earlier and later pages of the previous criteria.
           key={hashKey([criteria])}
           criteria={criteria}
-          actions={{ applyRelaxation, pickEndpoint, resetTime }}
+          actions={{ applyRelaxation, enableTransit, pickEndpoint, resetTime }}
         />
       )}
     </Screen>

@@ -27,6 +27,7 @@ function getDirectOnlyReason(
 /** The changes that a search without results can offer. */
 export interface SearchActions {
   applyRelaxation: (relaxation: PreferenceRelaxation) => void;
+  enableTransit: () => void;
   pickEndpoint: (field: 'from' | 'to') => void;
   resetTime: () => void;
 }
@@ -67,6 +68,11 @@ export function NoJourneys({
         icon={reason === 'walkable' ? 'walk' : 'map-marker-path'}
         title={t(`results.${reason}.title`)}
         message={t(`results.${reason}.message`)}
+        action={
+          reason === 'transitExcluded'
+            ? { label: t('results.transitExcluded.action'), onPress: actions.enableTransit }
+            : undefined
+        }
       />
     );
   }

@@ -114,7 +114,8 @@ export const plan = {
     sameEndpoints: 'You’re already there',
     transitExcluded: {
       title: 'Bus and tram are turned off',
-      message: 'Turn them on in Preferences to compare more journeys.',
+      message: 'Turn them on to compare more journeys.',
+      action: 'Turn on bus and tram',
     },
     walkable: {
       title: 'Close enough to walk',

@@ -121,7 +121,8 @@ export const plan: Translation<typeof english> = {
     sameEndpoints: 'Vous y êtes déjà',
     transitExcluded: {
       title: 'Bus et tram sont désactivés',
-      message: 'Activez-les dans les préférences pour comparer plus de trajets.',
+      message: 'Activez-les pour comparer plus de trajets.',
+      action: 'Activer bus et tram',
     },
     walkable: {
       title: 'Vous pouvez y aller à pied',
