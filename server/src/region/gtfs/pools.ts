@@ -18,14 +18,14 @@ export class SequencePool {
   /** Returns the offset of `sequence` in `toArray()`. */
   internSequence(sequence: number[]): number {
     let hash = 0;
-    for (const value of sequence) hash = Math.imul(hash ^ value, FNV_PRIME);
+    for (let index = 0; index < sequence.length; index++) {
+      hash = Math.imul(hash ^ sequence[index]!, FNV_PRIME);
+    }
     // A hash collision moves on to the next key.
     for (let entry = this.#entries.get(hash); entry; entry = this.#entries.get(++hash)) {
-      const { offset, length } = entry;
-      const isEqual =
-        length === sequence.length &&
-        sequence.every((value, index) => this.#values[offset + index] === value);
-      if (isEqual) return offset;
+      if (entry.length === sequence.length && this.#hasValuesAt(entry.offset, sequence)) {
+        return entry.offset;
+      }
     }
 
     const offset = this.#length;
@@ -38,6 +38,13 @@ export class SequencePool {
 
   toArray(): Int32Array {
     return this.#values.slice(0, this.#length);
+  }
+
+  #hasValuesAt(offset: number, sequence: number[]): boolean {
+    for (let index = 0; index < sequence.length; index++) {
+      if (this.#values[offset + index] !== sequence[index]) return false;
+    }
+    return true;
   }
 }
 
