@@ -18,8 +18,7 @@ async function tryOpenDatabase(context: AppContext, workers: JobWorker[]): Promi
   const { config, jobQueue, region, logger } = context;
   try {
     await migrateDatabase(config.DATABASE_URL);
-    await openQueues(jobQueue, workers);
-    await refreshCaches(context);
+    await Promise.all([openQueues(jobQueue, workers), refreshCaches(context)]);
     await startWorkers(jobQueue, workers, region.timeZone, logger);
     return true;
   } catch (error) {
