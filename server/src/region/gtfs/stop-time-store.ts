@@ -65,6 +65,14 @@ export class StopTimeStore {
       });
       address = page[offset + PREVIOUS_ADDRESS]!;
     }
-    return stopTimes.reverse().sort((a, b) => a.sequence - b.sequence);
+    return sortBySequence(stopTimes.reverse());
   }
+}
+
+/** Most feeds list a trip's rows in order, and checking that is faster than sorting. */
+function sortBySequence(stopTimes: StopTime[]): StopTime[] {
+  const isSorted = stopTimes.every(
+    ({ sequence }, index) => index === 0 || stopTimes[index - 1]!.sequence <= sequence,
+  );
+  return isSorted ? stopTimes : stopTimes.sort((a, b) => a.sequence - b.sequence);
 }
