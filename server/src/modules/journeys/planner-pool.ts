@@ -9,7 +9,7 @@ const MAX_QUEUED_TASKS_PER_THREAD = 64;
 /** A quarter of V8's default, which is enough for the garbage of a search. */
 const YOUNG_GENERATION_MB = 12;
 /** When every core is busy, the main thread goes first. */
-const NICE_INCREMENT = 5;
+const NICE_INCREMENT = 10;
 
 export interface PlannerPool {
   /** Throws a 503 error when the queue is full, as `run` does. */
