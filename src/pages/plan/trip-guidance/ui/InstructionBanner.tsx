@@ -5,9 +5,11 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InstructionContent, useInstructionText, useTripColors } from '@/features/guide-trip';
+import { InstructionContent } from '@/features/guide-trip';
 import { joinSpoken, triggerHaptic } from '@/shared/lib';
 import { useTheme } from '@/shared/ui';
+
+import { useBannerContent } from '../model/useBannerContent';
 
 interface InstructionBannerProps {
   onHeightChange: (height: number) => void;
@@ -17,9 +19,7 @@ export function InstructionBanner({ onHeightChange }: InstructionBannerProps): R
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { shadows } = useTheme();
-  const instruction = useInstructionText();
-  const spokenInstruction = useInstructionText({ isSpoken: true });
-  const { fillColor, textColor } = useTripColors();
+  const { instruction, spokenInstruction, fillColor, textColor } = useBannerContent();
   const kind = instruction?.kind;
   const announcement = spokenInstruction?.title;
   // The offline banner replaces the top inset, and is then the view behind the status bar.

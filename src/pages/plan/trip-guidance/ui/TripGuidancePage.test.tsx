@@ -230,6 +230,16 @@ it('replans from the position of a traveller who missed the departure', async ()
   expect(requests[0]?.body).toMatchObject({ from: toLatLon([0, -200]) });
 });
 
+it('stops guiding the traveller to a departure that they will miss', async () => {
+  mockApi('searchJourneys', buildJourneyPage([busJourney]));
+  await startGuidance();
+
+  await moveTo('08:52', [0, -200]);
+  await screen.findByRole('button', { name: 'Take this route' });
+
+  expect(screen.getByRole('heading', { name: /^Change of plan/ })).toBeOnTheScreen();
+});
+
 it('replans for a traveller who is still at the stop after a live departure', async () => {
   mockApi('searchJourneys', buildJourneyPage([taxiJourney]));
   const legs = busJourney.legs.map((leg) => ({

@@ -32,6 +32,8 @@ export const guidance = {
   arriveAt: 'Arrive {{time}}',
   timeLeft: '{{duration}} left',
   alternative: {
+    bannerTitle: 'Change of plan',
+    bannerDetail: 'See your options below',
     title: 'Best alternative',
     firstRide: '{{line}} at {{time}} from {{stop}}',
     accept: 'Take this route',

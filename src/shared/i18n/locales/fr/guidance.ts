@@ -35,6 +35,8 @@ export const guidance: Translation<typeof english> = {
   arriveAt: 'Arrivée {{time}}',
   timeLeft: 'Encore {{duration}}',
   alternative: {
+    bannerTitle: 'Trajet à revoir',
+    bannerDetail: 'Vos options sont ci-dessous',
     title: 'Meilleure alternative',
     firstRide: '{{line}} à {{time}} depuis {{stop}}',
     accept: 'Prendre cet itinéraire',
