@@ -10,7 +10,7 @@ export const common = {
   offline: {
     noNetwork: 'You’re offline.',
     apiUnreachable: 'Can’t reach Vialo.',
-    guestHint: 'Showing saved information.',
+    guestHint: 'Live updates are paused.',
     accountHint: 'Your tickets still work.',
   },
   firstLaunch: {
