@@ -4,7 +4,7 @@ import { ApiError } from '../../http/problem.ts';
 import type { PlannerData } from '../../routing/planner/planner.ts';
 import type { PlannerTask } from './plan-page.ts';
 
-/** Bounds the wait for a thread to about 2 seconds. */
+/** About 2 seconds of work per thread. */
 const MAX_QUEUED_TASKS_PER_THREAD = 64;
 /** A quarter of V8's default, which is enough for the garbage of a search. */
 const YOUNG_GENERATION_MB = 12;

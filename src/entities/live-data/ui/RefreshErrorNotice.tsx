@@ -18,7 +18,7 @@ export function RefreshErrorNotice({
 }: RefreshErrorNoticeProps): ReactElement | null {
   const { t } = useTranslation(['live', 'ui']);
   const isOffline = useIsOffline();
-  // The offline banner already says that saved information is shown.
+  // The offline banner already says that live updates are paused.
   if (!error || (isOffline && hasData)) return null;
   return (
     <Notice
