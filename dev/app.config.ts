@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 import rootConfig from '../app.config';
 
 // Native settings come from the development build, which is made from the repository root.
-const { name, slug, version, scheme, userInterfaceStyle } = rootConfig;
+const { name, slug, version, scheme, icon, userInterfaceStyle } = rootConfig;
 
 const config: ExpoConfig = {
   name,
@@ -14,7 +14,8 @@ const config: ExpoConfig = {
   scheme,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/brand/icon.png' },
+  // Expo resolves this path from the working directory, which is the repository root.
+  web: { favicon: icon },
   extra: { apiPort: process.env.PORT ?? '3000' },
 };
 
